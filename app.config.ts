@@ -1,0 +1,14 @@
+import type { ExpoConfig } from 'expo/config';
+
+const config: ExpoConfig = {
+  name: 'L17 Logbook',
+  slug: 'l17-logbook',
+  version: '0.1.0',
+  scheme: 'l17logbook',
+  userInterfaceStyle: 'automatic',
+  web: { bundler: 'metro', output: 'single' },
+  plugins: ['expo-router'],
+  experiments: { typedRoutes: true, baseUrl: '/app' },
+};
+
+export default config;

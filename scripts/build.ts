@@ -1,0 +1,3 @@
+import { runExpo } from './run';
+
+await runExpo(['export', '--platform', 'web', '--output-dir', 'dist/app']);
