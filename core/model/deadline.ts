@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { calendarDateSchema, idSchema, instantSchema, TEXT_LIMITS } from './fields';
+
+export const DEADLINE_KINDS = ['trainingDrive1000', 'trainingDrive2000', 'examEarliest', 'custom'] as const;
+export type DeadlineKind = (typeof DEADLINE_KINDS)[number];
+
+export const deadlineSchema = z.object({
+  /** A built-in deadline's id is its kind, so that two phones make the same record. */
+  id: idSchema,
+  kind: z.enum(DEADLINE_KINDS),
+  title: z.string().trim().max(TEXT_LIMITS.name),
+  /** Null while a km deadline has not been reached. */
+  dueAt: calendarDateSchema.nullable(),
+  remindAt: z.array(instantSchema).max(10),
+  done: z.boolean(),
+  updatedAt: instantSchema,
+});
+export type Deadline = z.infer<typeof deadlineSchema>;

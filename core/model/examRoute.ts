@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { coordinateSchema, idSchema, TEXT_LIMITS } from './fields';
+
+export const MAX_WAYPOINTS = 5000;
+
+/** An empty instruction marks a point that only shapes the line. */
+export const waypointSchema = coordinateSchema.extend({ instruction: z.string().max(500) });
+export type Waypoint = z.infer<typeof waypointSchema>;
+
+export const examRouteSchema = z.object({
+  id: idSchema,
+  regionName: z.string().trim().min(1).max(TEXT_LIMITS.place),
+  name: z.string().trim().min(1).max(TEXT_LIMITS.place),
+  lengthKm: z.number().min(0),
+  reportedCount: z.int().min(0),
+  waypoints: z.array(waypointSchema).min(2).max(MAX_WAYPOINTS),
+});
+export type ExamRoute = z.infer<typeof examRouteSchema>;

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { calendarDateSchema, coordinateSchema, idSchema, instantSchema, LANGUAGES, TEXT_LIMITS } from './fields';
+
+const nameSchema = z.string().trim().min(1).max(TEXT_LIMITS.name);
+
+/** The part of the spec's User that the learner edits. `id` is the account's. */
+export const profileSchema = z.object({
+  id: idSchema,
+  displayName: nameSchema,
+  birthDate: calendarDateSchema,
+  courseDate: calendarDateSchema,
+  regionName: z.string().trim().min(1).max(TEXT_LIMITS.place),
+  /** Null for a region that was typed without a connection. */
+  regionLat: coordinateSchema.shape.lat.nullable(),
+  regionLon: coordinateSchema.shape.lon.nullable(),
+  targetKm: z.int().min(1).max(100_000),
+  notificationsOn: z.boolean(),
+  language: z.enum(LANGUAGES),
+  updatedAt: instantSchema,
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export const companionSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  relation: z.string().trim().max(TEXT_LIMITS.name),
+  active: z.boolean(),
+  updatedAt: instantSchema,
+});
+export type Companion = z.infer<typeof companionSchema>;

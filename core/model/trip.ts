@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { coordinateSchema, idSchema, instantSchema, TEXT_LIMITS } from './fields';
+import { MAX_TRIP_POINTS } from './fix';
+
+export const ROAD_TYPES = ['town', 'countryRoad', 'motorway', 'night'] as const;
+export type RoadType = (typeof ROAD_TYPES)[number];
+
+export const FAULT_TYPES = ['speed', 'priority', 'lane', 'signalling', 'other'] as const;
+export type FaultType = (typeof FAULT_TYPES)[number];
+
+export const MAX_FAULTS = 1000;
+export const MAX_ODOMETER_KM = 9_999_999;
+/** More than 24 hours at the highest speed that the distance rule accepts. */
+const MAX_TRIP_KM = 6000;
+
+const odometerSchema = z.int().min(0).max(MAX_ODOMETER_KM).nullable();
+const utcOffsetSchema = z.int().min(-14 * 60).max(14 * 60);
+
+export const faultSchema = z.object({ type: z.enum(FAULT_TYPES), at: instantSchema });
+export type Fault = z.infer<typeof faultSchema>;
+
+/** What the learner may add to any trip. */
+export const tripDetailsSchema = z.object({
+  roadTypes: z.array(z.enum(ROAD_TYPES)).max(ROAD_TYPES.length),
+  note: z.string().max(TEXT_LIMITS.note),
+  plate: z.string().max(TEXT_LIMITS.plate),
+  odometerFrom: odometerSchema,
+  odometerTo: odometerSchema,
+  conditions: z.string().max(TEXT_LIMITS.name),
+});
+export type TripDetails = z.infer<typeof tripDetailsSchema>;
+
+export const NO_DETAILS: TripDetails = { roadTypes: [], note: '', plate: '', odometerFrom: null, odometerTo: null, conditions: '' };
+
+/** Road types and `night` together, so that the two cannot disagree. */
+export const withNight = <T extends Pick<TripDetails, 'roadTypes'>>(trip: T): T & { night: boolean } => ({
+  ...trip,
+  night: trip.roadTypes.includes('night'),
+});
+
+export const tripSchema = tripDetailsSchema
+  .extend({
+    id: idSchema,
+    companionId: idSchema,
+    source: z.enum(['tracked', 'manual', 'practice']),
+    status: z.enum(['recording', 'saved']),
+    startAt: instantSchema,
+    endAt: instantSchema,
+    /** Minutes east of UTC where the trip was driven. Two, since a drive can cross a daylight-saving change. */
+    startUtcOffset: utcOffsetSchema,
+    endUtcOffset: utcOffsetSchema,
+    distanceKm: z.number().min(0).max(MAX_TRIP_KM).multipleOf(0.1),
+    startPlace: z.string().max(TEXT_LIMITS.place),
+    endPlace: z.string().max(TEXT_LIMITS.place),
+    startCoordinate: coordinateSchema.nullable(),
+    endCoordinate: coordinateSchema.nullable(),
+    night: z.boolean(),
+    examRouteId: idSchema.nullable(),
+    faults: z.array(faultSchema).max(MAX_FAULTS),
+    simulated: z.boolean(),
+    pointCount: z.int().min(0).max(MAX_TRIP_POINTS),
+    updatedAt: instantSchema,
+  })
+  .refine((trip) => trip.endAt >= trip.startAt, { path: ['endAt'], message: 'must not be before startAt' })
+  .refine((trip) => trip.night === withNight(trip).night, { path: ['night'], message: 'must follow the road type "night"' });
+export type Trip = z.infer<typeof tripSchema>;
+export type TripSource = Trip['source'];

@@ -1,0 +1,37 @@
+import type { DeadlineKind } from './model/deadline';
+import type { Language } from './model/fields';
+import type { FaultType, RoadType, TripSource } from './model/trip';
+
+interface Vocabulary {
+  roadType: Record<RoadType, string>;
+  fault: Record<FaultType, string>;
+  source: Record<TripSource, string>;
+  deadline: Record<Exclude<DeadlineKind, 'custom'>, string>;
+  simulated: string;
+}
+
+/** Words that the app, the protocol and the website share. */
+export const vocabulary: Record<Language, Vocabulary> = {
+  en: {
+    roadType: { town: 'Town', countryRoad: 'Country road', motorway: 'Motorway', night: 'Night' },
+    fault: { speed: 'Speed', priority: 'Priority', lane: 'Lane', signalling: 'Signalling', other: 'Other' },
+    source: { tracked: 'Tracked', manual: 'Manual', practice: 'Route practice' },
+    deadline: {
+      trainingDrive1000: 'First training drive',
+      trainingDrive2000: 'Second training drive',
+      examEarliest: 'Earliest exam date',
+    },
+    simulated: 'Simulated',
+  },
+  de: {
+    roadType: { town: 'Ortsgebiet', countryRoad: 'Freilandstraße', motorway: 'Autobahn', night: 'Nacht' },
+    fault: { speed: 'Tempo', priority: 'Vorrang', lane: 'Fahrstreifen', signalling: 'Blinken', other: 'Sonstiges' },
+    source: { tracked: 'Aufgezeichnet', manual: 'Händisch', practice: 'Übungsfahrt' },
+    deadline: {
+      trainingDrive1000: 'Erste begleitende Schulung',
+      trainingDrive2000: 'Zweite begleitende Schulung',
+      examEarliest: 'Frühester Prüfungstermin',
+    },
+    simulated: 'Simuliert',
+  },
+};
