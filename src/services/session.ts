@@ -1,0 +1,6 @@
+import { useSessionStore } from '@/stores/sessionStore';
+
+export function restoreSession(): Promise<void> {
+  useSessionStore.setState({ accountId: 'local' });
+  return Promise.resolve();
+}
