@@ -1,0 +1,7 @@
+import { useRouter } from 'expo-router';
+import { FailureScreen } from '@/components/shell/FailureScreen';
+
+export default function NotFound() {
+  const router = useRouter();
+  return <FailureScreen title="common.notFound.title" text="common.notFound.body" action="common.toHome" onAction={() => router.dismissTo('/')} />;
+}

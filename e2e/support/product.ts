@@ -1,0 +1,56 @@
+import { join } from 'node:path';
+import type { Browser, BrowserContext, BrowserContextOptions, Page } from 'playwright-core';
+import { afterAll, afterEach, beforeAll, expect } from 'vitest';
+import { ROOT } from '../../scripts/run';
+import { startServer } from '../../server/src/startServer';
+import { launchChrome } from './chrome';
+
+export interface Product {
+  /** The server's origin. The website is at `/` and the app at `/app`. */
+  readonly url: string;
+  /** A clean browser profile at phone size, in English and Vienna's time zone, on a blank page. */
+  newPhone(options?: BrowserContextOptions): Promise<Page>;
+}
+
+const PHONE: BrowserContextOptions = { viewport: { width: 360, height: 740 }, locale: 'en-GB', timezoneId: 'Europe/Vienna' };
+
+/** Runs the real server and Chromium for one test file. A test fails if a page throws or contacts another host. */
+export function runProduct(): Product {
+  let browser: Browser;
+  let server: Awaited<ReturnType<typeof startServer>>;
+  const contexts: BrowserContext[] = [];
+  const problems: string[] = [];
+
+  beforeAll(async () => {
+    [browser, server] = await Promise.all([launchChrome(), startServer({ port: 0, dataDir: ':memory:', publicDir: join(ROOT, 'dist') })]);
+  });
+  afterEach(async () => {
+    await Promise.all(contexts.splice(0).map((context) => context.close()));
+    expect(problems.splice(0)).toEqual([]);
+  });
+  afterAll(() => Promise.all([browser.close(), server.close()]));
+
+  return {
+    get url() {
+      return server.url;
+    },
+    async newPhone(options) {
+      const context = await browser.newContext({ ...PHONE, baseURL: server.url, ...options });
+      contexts.push(context);
+      context.setDefaultTimeout(30_000);
+      context.on('weberror', (failure) => problems.push(failure.error().stack ?? failure.error().message));
+      context.on('request', (request) => {
+        const { protocol, origin } = new URL(request.url());
+        if (protocol.startsWith('http') && origin !== server.url) problems.push(`Request to ${origin}`);
+      });
+      return context.newPage();
+    },
+  };
+}
+
+/** Screens further down the stack stay in the page, hidden, so a search has to keep to what is visible. */
+export const shown = (page: Page, text: string | RegExp) => page.getByText(text, { exact: true }).filter({ visible: true });
+
+export const textOf = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true }).innerText();
+
+export const tap = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).filter({ visible: true }).last().click();

@@ -1,0 +1,21 @@
+import { Button, EmptyState, Screen } from '@/components/ui';
+import { useTexts } from '@/contexts/TextsContext';
+import type { AppTextKey } from '@/i18n';
+
+interface FailureScreenProps {
+  title: AppTextKey;
+  text: AppTextKey;
+  action: AppTextKey;
+  onAction: () => void;
+}
+
+export function FailureScreen({ title, text, action, onAction }: FailureScreenProps) {
+  const { t } = useTexts();
+  return (
+    <Screen first title={t('common.appName')}>
+      <EmptyState icon="alert-circle-outline" title={t(title)} text={t(text)}>
+        <Button label={t(action)} onPress={onAction} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import type { Language } from '@logbook/core/model/fields';
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { AppearanceProvider } from '@/contexts/AppearanceContext';
+import { TextsProvider } from '@/contexts/TextsContext';
+import { deviceLanguage, type ThemeChoice } from '@/services/preferences';
+import { queryClient } from '@/services/queryClient';
+
+interface ProvidersProps {
+  theme?: ThemeChoice;
+  language?: Language;
+  children: ReactNode;
+}
+
+export function Providers({ theme = 'system', language = deviceLanguage(), children }: ProvidersProps) {
+  return (
+    <GestureHandlerRootView>
+      <QueryClientProvider client={queryClient}>
+        <AppearanceProvider initial={theme}>
+          <TextsProvider initial={language}>{children}</TextsProvider>
+        </AppearanceProvider>
+      </QueryClientProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,62 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useAppearance } from '@/contexts/AppearanceContext';
+import { corner, space, TOUCH_TARGET } from '@/theme';
+import { Icon } from './Icon';
+import { Label } from './Label';
+
+interface ChipsProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  /** `radio` for one of many, `checkbox` for any of many. */
+  role: 'radio' | 'checkbox';
+  isChosen: (value: Value) => boolean;
+  onPress: (value: Value) => void;
+}
+
+export function Chips<Value extends string | number>({ label, options, role, isChosen, onPress }: ChipsProps<Value>) {
+  const { palette } = useAppearance();
+  return (
+    <View role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label} style={styles.group}>
+      {options.map((option) => {
+        const chosen = isChosen(option.value);
+        return (
+          <Pressable
+            key={option.value}
+            role={role}
+            aria-checked={chosen}
+            aria-label={option.label}
+            onPress={() => onPress(option.value)}
+            style={({ pressed }) => [
+              styles.chip,
+              chosen ? { backgroundColor: palette.brandTint, borderColor: palette.brand } : { borderColor: palette.fieldEdge },
+              pressed && { backgroundColor: palette.raised },
+            ]}
+          >
+            {chosen && <Icon name="checkmark" size={16} ink="brandInk" />}
+            <Label variant="smallStrong" ink={chosen ? 'brandInk' : 'ink'} style={styles.label}>
+              {option.label}
+            </Label>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.hair,
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.normal,
+    paddingVertical: space.hair,
+    borderWidth: 1,
+    borderRadius: corner.pill,
+  },
+  label: { flexShrink: 1 },
+});

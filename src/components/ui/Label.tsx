@@ -1,0 +1,42 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { useAppearance } from '@/contexts/AppearanceContext';
+import { typeface, typeSize } from '@/theme';
+
+export type Ink = 'ink' | 'quietInk' | 'brandInk' | 'danger' | 'caution' | 'good' | 'onFill';
+
+interface LabelProps extends TextProps {
+  variant?: keyof typeof variants;
+  ink?: Ink;
+  centred?: boolean;
+}
+
+/** All text in the app. */
+export function Label({ variant = 'body', ink = 'ink', centred, style, ...text }: LabelProps) {
+  const { palette } = useAppearance();
+  // The large figures are already readable, and would leave the screen at the largest text sizes.
+  const maxFontSizeMultiplier = variant === 'hero' || variant === 'figure' ? 1.2 : undefined;
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={[variants[variant], { color: palette[ink] }, centred && styles.centred, style]}
+      {...text}
+    />
+  );
+}
+
+const set = (fontSize: number, fontFamily: string, leading: number) => ({ fontSize, fontFamily, lineHeight: Math.round(fontSize * leading) });
+
+const variants = StyleSheet.create({
+  caption: set(typeSize.caption, typeface.regular, 1.4),
+  small: set(typeSize.small, typeface.regular, 1.4),
+  smallStrong: set(typeSize.small, typeface.strong, 1.4),
+  body: set(typeSize.body, typeface.regular, 1.45),
+  strong: set(typeSize.body, typeface.strong, 1.4),
+  lead: set(typeSize.lead, typeface.strong, 1.35),
+  title: set(typeSize.title, typeface.strong, 1.25),
+  headline: set(typeSize.headline, typeface.strong, 1.25),
+  figure: { ...set(typeSize.figure, typeface.strong, 1.2), fontVariant: ['tabular-nums'] },
+  hero: { ...set(typeSize.hero, typeface.strong, 1.15), fontVariant: ['tabular-nums'] },
+});
+
+const styles = StyleSheet.create({ centred: { textAlign: 'center' } });

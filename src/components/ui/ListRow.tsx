@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useAppearance } from '@/contexts/AppearanceContext';
+import { corner, space, TOUCH_TARGET } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Label } from './Label';
+
+interface ListRowProps {
+  icon: IconName;
+  iconLabel?: string;
+  title: string;
+  detail?: string;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  testID?: string;
+}
+
+export function ListRow({ icon, iconLabel, title, detail, trailing, onPress, testID }: ListRowProps) {
+  const { palette } = useAppearance();
+  const look = (pressed: boolean) => [styles.row, { backgroundColor: pressed ? palette.raised : palette.card, borderColor: palette.hairline }];
+  const content = (
+    <>
+      <View style={[styles.tile, { backgroundColor: palette.brandTint }]}>
+        <Icon name={icon} ink="brandInk" label={iconLabel} />
+      </View>
+      <View style={styles.texts}>
+        <Label variant="strong">{title}</Label>
+        {detail ? <Label variant="small" ink="quietInk">{detail}</Label> : null}
+      </View>
+      {trailing}
+    </>
+  );
+  if (!onPress) return <View testID={testID} style={look(false)}>{content}</View>;
+  return (
+    <Pressable role="button" testID={testID} onPress={() => onPress()} style={({ pressed }) => look(pressed)}>
+      {content}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.tight + space.hair,
+    minHeight: TOUCH_TARGET + space.tight,
+    paddingHorizontal: space.tight + space.hair,
+    paddingVertical: space.tight,
+    borderWidth: 1,
+    borderRadius: corner.control,
+  },
+  tile: { width: 36, height: 36, alignItems: 'center', justifyContent: 'center', borderRadius: corner.control },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppearance } from '@/contexts/AppearanceContext';
+import { useTexts } from '@/contexts/TextsContext';
+import { useGoBack } from '@/hooks/useGoBack';
+import { COLUMN_WIDTH, space, TOUCH_TARGET } from '@/theme';
+import { IconAction } from './IconAction';
+import { Label } from './Label';
+import { Mark } from './Mark';
+
+interface ScreenProps {
+  title: string;
+  /** A first screen shows the mark in place of the way back. */
+  first?: boolean;
+  /** Icon actions at the end of the top bar. */
+  actions?: ReactNode;
+  /** The main buttons, which stay under the thumb while the content scrolls. */
+  footer?: ReactNode;
+  /** For content that is itself a list. Give that list `screenContent` as its container style. */
+  scrollsItself?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({ title, first, actions, footer, scrollsItself, children }: ScreenProps) {
+  const { t } = useTexts();
+  const { palette } = useAppearance();
+  const insets = useSafeAreaInsets();
+  const goBack = useGoBack();
+  const bar = { backgroundColor: palette.bar, borderColor: palette.hairline };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: palette.page }]}>
+      <View role="banner" style={[styles.topBar, bar, { paddingTop: insets.top }]}>
+        <View style={[styles.column, styles.topRow]}>
+          {first ? <View style={styles.mark}><Mark /></View> : <IconAction icon="chevron-back" label={t('common.back')} onPress={goBack} />}
+          <Label role="heading" aria-level={1} variant="lead" maxFontSizeMultiplier={1.4} style={styles.fill}>{title}</Label>
+          {actions}
+        </View>
+      </View>
+      <View role="main" style={styles.fill}>
+        {scrollsItself ? children : (
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={[screenContent, styles.stack]}>
+            {children}
+          </ScrollView>
+        )}
+        <View style={[footer ? [styles.footer, bar] : null, { paddingBottom: insets.bottom }]}>
+          {footer ? <View style={[styles.column, styles.buttons]}>{footer}</View> : null}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  content: { flexGrow: 1, padding: space.normal },
+  stack: { gap: space.normal },
+  topBar: { borderBottomWidth: 1 },
+  topRow: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET + space.tight, paddingHorizontal: space.hair },
+  mark: { paddingHorizontal: space.tight + space.hair },
+  footer: { borderTopWidth: 1 },
+  buttons: { gap: space.tight, paddingHorizontal: space.normal, paddingVertical: space.tight + space.hair },
+});
+
+export const screenContent = [styles.column, styles.content];

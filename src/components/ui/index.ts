@@ -1,0 +1,16 @@
+export { Button } from './Button';
+export { Card } from './Card';
+export { Chips } from './Chips';
+export { Dialog } from './Dialog';
+export { EmptyState } from './EmptyState';
+export { Field } from './Field';
+export { Icon, type IconName } from './Icon';
+export { IconAction } from './IconAction';
+export { Label } from './Label';
+export { ListRow } from './ListRow';
+export { Mark } from './Mark';
+export { Notice } from './Notice';
+export { Screen, screenContent } from './Screen';
+export { Section } from './Section';
+export { TextField } from './TextField';
+export { Waiting } from './Waiting';

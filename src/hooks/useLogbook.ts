@@ -1,0 +1,39 @@
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { useTexts } from '@/contexts/TextsContext';
+import type { Logbook } from '@/services/logbook/Logbook';
+import { openLogbook } from '@/services/logbook/openLogbook';
+import { logbookKey } from '@/services/queryClient';
+import { useSessionStore } from '@/stores/sessionStore';
+import { showToast } from '@/stores/toastStore';
+
+/** Reads from the signed-in account's logbook, with or without a connection, and again whenever it changes. */
+export function useLogbookQuery<Result>(key: readonly (string | number)[], read: (logbook: Logbook) => Promise<Result>) {
+  const accountId = useSessionStore((session) => session.accountId);
+  return useQuery({
+    queryKey: [...logbookKey(accountId ?? ''), ...key],
+    queryFn: accountId === null ? skipToken : async () => read(await openLogbook(accountId)),
+    networkMode: 'always',
+    staleTime: Infinity,
+    retry: 1,
+  });
+}
+
+/** Writes to the signed-in account's logbook. A failure shows a toast and leaves the screen as it is. */
+export function useLogbookEdit<Input = void, Result = void>(write: (logbook: Logbook, input: Input) => Promise<Result>) {
+  const { t } = useTexts();
+  const accountId = useSessionStore((session) => session.accountId);
+  return useMutation({
+    mutationFn: async (input: Input) => {
+      if (accountId === null) throw new Error('Nobody is signed in');
+      return write(await openLogbook(accountId), input);
+    },
+    networkMode: 'always',
+    onError: () => showToast(t('common.saveFailed'), 'danger'),
+  });
+}
+
+export const useProfile = () => useLogbookQuery(['profile'], (logbook) => logbook.profile());
+export const useCompanions = () => useLogbookQuery(['companions'], (logbook) => logbook.list('companion'));
+export const useTotalKm = () => useLogbookQuery(['total'], (logbook) => logbook.totalKm());
+export const useTrips = (limit = -1) => useLogbookQuery(['trips', limit], (logbook) => logbook.trips(limit));
+export const useTrip = (id: string) => useLogbookQuery(['trip', id], (logbook) => logbook.find('trip', id));

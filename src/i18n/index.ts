@@ -1,0 +1,18 @@
+import { createTranslators, type TextKey, type TextsOf } from '@logbook/core/translations';
+import { vocabulary } from '@logbook/core/vocabulary';
+import { account } from './locales/account';
+import { common } from './locales/common';
+import { deadlines } from './locales/deadlines';
+import { examRoutes } from './locales/examRoutes';
+import { history } from './locales/history';
+import { home } from './locales/home';
+import { liveTrip } from './locales/liveTrip';
+import { protocol } from './locales/protocol';
+import { settings } from './locales/settings';
+import { tripForm } from './locales/tripForm';
+
+const groups = { account, common, deadlines, examRoutes, history, home, liveTrip, protocol, settings, tripForm, words: vocabulary };
+
+export type AppTextKey = TextKey<TextsOf<typeof groups>>;
+
+export const translators = createTranslators(groups);

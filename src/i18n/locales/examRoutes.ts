@@ -1,0 +1,3 @@
+import { inBothLanguages } from '@logbook/core/translations';
+
+export const examRoutes = inBothLanguages({}, {});
