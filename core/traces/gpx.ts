@@ -1,0 +1,82 @@
+import { XMLParser, XMLValidator } from 'fast-xml-parser';
+import type { Coordinate } from '../model/fields';
+import { MAX_TRACE_CHARACTERS, TraceError } from './TraceError';
+import { readCoordinate } from './values';
+
+/** Texts are trimmed, and empty where the file has none. */
+export interface GpxPoint extends Coordinate {
+  name: string;
+  desc: string;
+  time: string;
+  speed: string;
+  accuracy: string;
+}
+
+export interface GpxPath {
+  name: string;
+  desc: string;
+  points: GpxPoint[];
+}
+
+export interface Gpx {
+  /** Each `<trk>`, with its segments joined. */
+  tracks: GpxPath[];
+  /** Each `<rte>`. */
+  routes: GpxPath[];
+}
+
+const parser = new XMLParser({
+  ignoreAttributes: false,
+  attributeNamePrefix: '',
+  removeNSPrefix: true,
+  parseTagValue: false,
+  htmlEntities: true,
+});
+
+function children(node: unknown, ...path: string[]): unknown[] {
+  const [name, ...rest] = path;
+  if (name === undefined) return [node];
+  const found = typeof node === 'object' && node !== null ? (node as Record<string, unknown>)[name] : undefined;
+  return found === undefined ? [] : [found].flat().flatMap((child) => children(child, ...rest));
+}
+
+function textOf(node: unknown, ...path: string[]): string {
+  const [found] = children(node, ...path);
+  return typeof found === 'string' ? found.trim() : '';
+}
+
+function parse(text: string): unknown {
+  const verdict = XMLValidator.validate(text);
+  if (verdict !== true) throw new TraceError('badGpx', { row: verdict.err.line });
+  try {
+    return parser.parse(text);
+  } catch {
+    throw new TraceError('badGpx');
+  }
+}
+
+export const looksLikeXml = (text: string): boolean => /^\s*</.test(text);
+
+/** The tracks and routes of a GPX 1.0 or 1.1 file. Throws `TraceError`. */
+export function readGpx(text: string): Gpx {
+  if (text.length > MAX_TRACE_CHARACTERS) throw new TraceError('tooLarge');
+  const [gpx] = children(parse(text.trimStart()), 'gpx');
+  if (gpx === undefined) throw new TraceError('badGpx');
+
+  let row = 0;
+  const readPoint = (node: unknown): GpxPoint => ({
+    ...readCoordinate(textOf(node, 'lat'), textOf(node, 'lon'), ++row),
+    name: textOf(node, 'name'),
+    desc: textOf(node, 'desc'),
+    time: textOf(node, 'time'),
+    speed: textOf(node, 'speed') || textOf(node, 'extensions', 'speed') || textOf(node, 'extensions', 'TrackPointExtension', 'speed'),
+    accuracy: textOf(node, 'extensions', 'accuracy') || textOf(node, 'extensions', 'TrackPointExtension', 'accuracy_horizontal'),
+  });
+  const readPaths = (tag: string, ...pointPath: string[]) =>
+    children(gpx, tag).map((node) => ({
+      name: textOf(node, 'name'),
+      desc: textOf(node, 'desc'),
+      points: children(node, ...pointPath).map(readPoint),
+    }));
+  return { tracks: readPaths('trk', 'trkseg', 'trkpt'), routes: readPaths('rte', 'rtept') };
+}
