@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { deadlineSchema } from '../model/deadline';
+import { idSchema, instantSchema } from '../model/fields';
+import { companionSchema, profileSchema } from '../model/profile';
+import { tripSchema } from '../model/trip';
+
+const version = { id: idSchema, updatedAt: instantSchema };
+
+/**
+ * One version of anything that syncs. `id` and `updatedAt` repeat the body's, and a profile's id is the account's.
+ * A null body is a tombstone. Only trips and deadlines can be deleted.
+ */
+export const syncRecordSchema = z
+  .discriminatedUnion('kind', [
+    z.object({ kind: z.literal('profile'), ...version, body: profileSchema }),
+    z.object({ kind: z.literal('companion'), ...version, body: companionSchema }),
+    z.object({ kind: z.literal('deadline'), ...version, body: deadlineSchema.nullable() }),
+    z.object({ kind: z.literal('trip'), ...version, body: tripSchema.nullable() }),
+  ])
+  .refine(({ id, body }) => !body || body.id === id, { path: ['id'], message: "must be the body's id" })
+  .refine(({ updatedAt, body }) => !body || body.updatedAt === updatedAt, { path: ['updatedAt'], message: "must be the body's updatedAt" });
+export type SyncRecord = z.infer<typeof syncRecordSchema>;
+export type SyncKind = SyncRecord['kind'];
+export type BodyOf<Kind extends SyncKind> = NonNullable<Extract<SyncRecord, { kind: Kind }>['body']>;
