@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { L17 } from '../l17';
+import { calendarDateSchema, coordinateSchema, TEXT_LIMITS } from '../model/fields';
+import { dayjs } from '../time/dayjs';
+
+/** Each message of these rules is one of these words, which the app translates. */
+export type ProfileProblem = 'required' | 'tooLong' | 'notADate' | 'tooYoung' | 'courseTooFarAhead';
+
+const problem = (name: ProfileProblem) => ({ error: name });
+
+const text = (limit: number) => z.string().trim().max(limit, problem('tooLong'));
+const requiredText = (limit: number) => text(limit).min(1, problem('required'));
+
+/** A date field reports each digit of a year while it is typed, so `0020` has to be refused. */
+const isDate = (date: string) => calendarDateSchema.safeParse(date).success && date >= '1900';
+const dateField = z.string().min(1, { ...problem('required'), abort: true }).refine(isDate, problem('notADate'));
+
+/** Whole months of age. A birthday that a short month lacks counts from the first of the next, which is never too early. */
+function monthsOld(birthDate: string, date: string): number {
+  const [born, then] = [dayjs.utc(birthDate), dayjs.utc(date)];
+  return (then.year() - born.year()) * 12 + then.month() - born.month() - (then.date() < born.date() ? 1 : 0);
+}
+
+export const companionFormSchema = z.object({ name: requiredText(TEXT_LIMITS.name), relation: requiredText(TEXT_LIMITS.name) });
+export type CompanionFormValues = z.infer<typeof companionFormSchema>;
+
+/** `today` is the learner's calendar date. */
+export function profileFormSchema(today: string) {
+  const latestCourseDate = dayjs.utc(today).add(L17.maxCourseDaysAhead, 'day').format('YYYY-MM-DD');
+  return z
+    .object({
+      displayName: requiredText(TEXT_LIMITS.name),
+      birthDate: dateField,
+      courseDate: dateField.refine((date) => date <= latestCourseDate, problem('courseTooFarAhead')),
+      region: z.object({ name: requiredText(TEXT_LIMITS.place), coordinate: coordinateSchema.nullable() }),
+    })
+    .refine(({ birthDate, courseDate }) => monthsOld(birthDate, courseDate) >= L17.minAgeAtCourseMonths, {
+      ...problem('tooYoung'),
+      path: ['birthDate'],
+      // Also while other fields are still wrong, so that the learner sees every problem at once.
+      when: ({ value }) => z.object({ birthDate: dateField, courseDate: dateField }).safeParse(value).success,
+    });
+}
+export type ProfileFormValues = z.infer<ReturnType<typeof profileFormSchema>>;
