@@ -1,0 +1,19 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { getLicenseFileText } from 'generate-license-file';
+import { ROOT } from './run';
+
+const DATA_CREDIT = `Place names and coordinates: GeoNames (https://www.geonames.org), under Creative Commons Attribution 4.0
+(https://creativecommons.org/licenses/by/4.0/). This product uses an extract, with some names changed.`;
+
+/** The root's production dependencies include those of every workspace: app, website and server. */
+export async function writeLicences(): Promise<void> {
+  const file = join(ROOT, 'dist/website/third-party-licenses.txt');
+  const packages = await getLicenseFileText(join(ROOT, 'package.json'), {
+    // Our own workspaces, and two development tools whose licence files are ambiguous and which never ship.
+    exclude: ['/^@logbook\\//', '@bcoe/v8-coverage', 'fb-dotslash'],
+    replace: { rc: join(ROOT, 'node_modules/rc/LICENSE.MIT') },
+  });
+  await mkdir(dirname(file), { recursive: true });
+  await writeFile(file, `${DATA_CREDIT}\n\n-----------\n\n${packages}`);
+}
