@@ -7,7 +7,11 @@ const config: ExpoConfig = {
   scheme: 'l17logbook',
   userInterfaceStyle: 'automatic',
   web: { bundler: 'metro', output: 'single' },
-  plugins: ['expo-router'],
+  plugins: [
+    'expo-router',
+    // The plugin only uploads source maps, and without a token that step fails the native build.
+    ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
+  ],
   experiments: { typedRoutes: true, baseUrl: '/app' },
 };
 

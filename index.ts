@@ -1,1 +1,2 @@
+import './src/services/crashReports';
 import 'expo-router/entry';
