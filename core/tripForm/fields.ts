@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+/** Each message of the trip and deadline forms is one of these words, which the app translates. */
+export type FormProblem =
+  | 'required'
+  | 'tooLong'
+  | 'notADate'
+  | 'beforeCourse'
+  | 'inFuture'
+  | 'endNotAfterStart'
+  | 'skippedTime'
+  | 'notADistance'
+  | 'ambiguousDistance'
+  | 'distanceOutOfRange'
+  | 'noCompanion'
+  | 'notAnOdometer'
+  | 'odometerBackwards';
+
+export const problem = (name: FormProblem) => ({ error: name });
+
+/** Fails a transform, at `field` if the transform is a whole object's. */
+export function refuse(context: z.RefinementCtx, name: FormProblem, field?: string): never {
+  context.addIssue({ code: 'custom', message: name, path: field ? [field] : [] });
+  return z.NEVER;
+}
+
+export const textField = (limit: number) => z.string().trim().max(limit, problem('tooLong'));
+
+export const withoutUnit = (typed: string): string => typed.replace(/km\s*$/i, '').trim();
