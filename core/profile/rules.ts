@@ -2,14 +2,14 @@ import { z } from 'zod';
 import { L17 } from '../l17';
 import { calendarDateSchema, coordinateSchema, TEXT_LIMITS } from '../model/fields';
 import { dayjs } from '../time/dayjs';
+import { textField } from '../tripForm/fields';
 
 /** Each message of these rules is one of these words, which the app translates. */
 export type ProfileProblem = 'required' | 'tooLong' | 'notADate' | 'tooYoung' | 'courseTooFarAhead';
 
 const problem = (name: ProfileProblem) => ({ error: name });
 
-const text = (limit: number) => z.string().trim().max(limit, problem('tooLong'));
-const requiredText = (limit: number) => text(limit).min(1, problem('required'));
+const requiredText = (limit: number) => textField(limit).min(1, problem('required'));
 
 /** A date field reports each digit of a year while it is typed, so `0020` has to be refused. */
 const isDate = (date: string) => calendarDateSchema.safeParse(date).success && date >= '1900';

@@ -1,6 +1,68 @@
-import { useSessionStore } from '@/stores/sessionStore';
+import type { Session } from '@logbook/core/api/signIn';
+import { z } from 'zod';
+import { SIGNED_OUT, useSessionStore, type SessionStage } from '@/stores/sessionStore';
+import { tokenStore } from './account/tokenStore';
+import { appDatabase } from './database/appDatabase';
+import { localValue, THIS_DEVICE } from './database/localValues';
+import { onLogbookChange } from './logbook/changes';
+import { openLogbook } from './logbook/openLogbook';
+import { pullCursor } from './sync/cursor';
 
-export function restoreSession(): Promise<void> {
-  useSessionStore.setState({ accountId: 'local' });
-  return Promise.resolve();
+const accountSchema = z.object({ accountId: z.string(), email: z.string() });
+
+/**
+ * Who is signed in is kept apart from the token: a keychain that fails must not lock the learner out of
+ * the logbook, and one that outlives a reinstall, as iOS's does, must not sign anyone in.
+ */
+const signedIn = localValue('signedIn', accountSchema.nullable());
+
+/** The token is stored with its account, so that it can never be sent with another account's data. */
+const credentialSchema = z.object({ accountId: z.string(), token: z.string() });
+
+async function stageOf(accountId: string): Promise<SessionStage> {
+  const logbook = await openLogbook(accountId);
+  // In this order, because a restore that commits between the two reads brings cursor and profile together.
+  const hasPulled = (await pullCursor.read(logbook.database, accountId)) !== undefined;
+  if (await logbook.profile()) return 'ready';
+  return hasPulled ? 'onboarding' : 'restoring';
 }
+
+/** Resumes the last session from local data alone. */
+export async function restoreSession(): Promise<void> {
+  const account = await signedIn.read(await appDatabase(), THIS_DEVICE);
+  useSessionStore.setState(account ? { ...account, stage: await stageOf(account.accountId) } : { accountId: 'local' });
+}
+
+export async function beginSession({ token, user }: Session): Promise<void> {
+  await tokenStore.write(JSON.stringify({ accountId: user.id, token }));
+  await signedIn.write(await appDatabase(), THIS_DEVICE, { accountId: user.id, email: user.email });
+  await restoreSession();
+}
+
+/** Forgets the token. The account's records, and a trip that is being recorded, stay on the phone. */
+export async function endSession(): Promise<void> {
+  await tokenStore.clear();
+  await signedIn.write(await appDatabase(), THIS_DEVICE, null);
+  useSessionStore.setState(SIGNED_OUT);
+}
+
+/** Null unless that account is the one signed in. */
+export async function sessionToken(accountId: string | null): Promise<string | null> {
+  const credential = credentialSchema.safeParse(JSON.parse((await tokenStore.read()) ?? 'null')).data;
+  return credential?.accountId === accountId ? credential.token : null;
+}
+
+/** Ends the session whose token was refused or is gone. A late refusal leaves a newer session alone. */
+export async function expireSession(accountId: string | null, token: string | null): Promise<void> {
+  const account = await signedIn.read(await appDatabase(), THIS_DEVICE);
+  if (account?.accountId === accountId && (await sessionToken(accountId)) === token) await endSession();
+}
+
+async function advanceStage(accountId: string): Promise<void> {
+  const isWaiting = () => useSessionStore.getState().accountId === accountId && useSessionStore.getState().stage !== 'ready';
+  if (!isWaiting()) return;
+  const stage = await stageOf(accountId);
+  if (isWaiting()) useSessionStore.setState({ stage });
+}
+
+onLogbookChange(({ accountId }) => void advanceStage(accountId));

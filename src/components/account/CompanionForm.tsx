@@ -1,0 +1,47 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Companion } from '@logbook/core/model/profile';
+import { companionFormSchema, type CompanionFormValues } from '@logbook/core/profile/rules';
+import { randomUUID } from 'expo-crypto';
+import { FormProvider, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useTexts } from '@/contexts/TextsContext';
+import { useLogbookEdit } from '@/hooks/useLogbook';
+import { space } from '@/theme';
+import { useLeaveGuard } from '../form/useLeaveGuard';
+import { Button } from '../ui';
+import { CompanionFields } from './CompanionFields';
+
+interface CompanionFormProps {
+  /** The one to edit. Without it, a new one is added. */
+  companion?: Companion;
+  onSaved: (companionId: string) => void;
+  onCancel?: () => void;
+}
+
+export function CompanionForm({ companion, onSaved, onCancel }: CompanionFormProps) {
+  const { t } = useTexts();
+  const form = useForm({
+    resolver: zodResolver(companionFormSchema),
+    defaultValues: { name: companion?.name ?? '', relation: companion?.relation ?? '' },
+  });
+  const guard = useLeaveGuard(form.formState.isDirty);
+  const save = useLogbookEdit(async (logbook, values: CompanionFormValues) => {
+    const id = companion?.id ?? randomUUID();
+    await logbook.save('companion', { id, active: companion?.active ?? true, ...values });
+    // Not in the mutation's callback, which is skipped if the new companion has already replaced this form.
+    onSaved(id);
+  });
+  const submit = form.handleSubmit((values) => save.mutate(values));
+  return (
+    <FormProvider {...form}>
+      <View style={styles.form}>
+        <CompanionFields />
+        <Button label={t('account.companion.save')} busy={save.isPending} onPress={() => void submit()} />
+        {onCancel && <Button variant="raised" label={t('common.cancel')} onPress={onCancel} />}
+      </View>
+      {guard.dialog}
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: space.normal } });

@@ -1,0 +1,21 @@
+import type { Trip } from '@logbook/core/model/trip';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { apiFor } from '@/services/api';
+import { openLogbook } from '@/services/logbook/openLogbook';
+import { loadTrack } from '@/services/sync/tracks';
+import { useSessionStore } from '@/stores/sessionStore';
+
+/** A saved trip's points. A restored trip fetches them when it is first opened, and is in the error state if that fails. */
+export function useTrack(trip: Pick<Trip, 'id' | 'pointCount'>) {
+  const accountId = useSessionStore((session) => session.accountId);
+  return useQuery({
+    // Not under the logbook's key: a saved track never changes, so an edit need not read it again.
+    queryKey: ['track', accountId, trip.id],
+    queryFn: accountId === null ? skipToken : async () => loadTrack(await openLogbook(accountId), apiFor(accountId), trip),
+    networkMode: 'always',
+    staleTime: Infinity,
+    gcTime: 0,
+    retry: false,
+    refetchOnReconnect: true,
+  });
+}

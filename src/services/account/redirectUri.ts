@@ -1,0 +1,3 @@
+import { SIGN_IN } from '@logbook/core/api/signIn';
+
+export const redirectUri: string = SIGN_IN.nativeRedirectUri;

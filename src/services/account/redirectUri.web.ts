@@ -1,0 +1,3 @@
+import { SIGN_IN } from '@logbook/core/api/signIn';
+
+export const redirectUri = window.location.origin + SIGN_IN.webRedirectPath;

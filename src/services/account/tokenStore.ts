@@ -1,0 +1,12 @@
+import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+
+const KEY = 'session';
+
+/** Readable while the phone is locked, when a trip that ends by itself is pushed, and never copied to another phone. */
+const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const tokenStore = {
+  read: (): Promise<string | null> => getItemAsync(KEY, OPTIONS),
+  write: (value: string): Promise<void> => setItemAsync(KEY, value, OPTIONS),
+  clear: (): Promise<void> => deleteItemAsync(KEY, OPTIONS),
+};

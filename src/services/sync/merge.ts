@@ -1,0 +1,59 @@
+import { compareVersions } from '@logbook/core/api/merge';
+import type { SyncRecord } from '@logbook/core/api/records';
+import type { Sql } from '../database/Database';
+import { deleteTrack } from '../logbook/tracks';
+
+export interface VersionRow {
+  kind: string;
+  id: string;
+  updated_at: number;
+  pending: number;
+  body: string | null;
+}
+
+export const toRecord = ({ kind, id, updated_at, body }: VersionRow) =>
+  ({ kind, id, updatedAt: updated_at, body: body === null ? null : (JSON.parse(body) as unknown) }) as SyncRecord;
+
+const pointCountOf = (record: SyncRecord): number => (record.kind === 'trip' ? (record.body?.pointCount ?? 0) : 0);
+
+const keyOf = ({ kind, id }: { kind: string; id: string }) => `${kind} ${id}`;
+
+async function readHeld(sql: Sql, accountId: string, records: readonly SyncRecord[]): Promise<Map<string, VersionRow>> {
+  const rows = await sql.all<VersionRow>(
+    `SELECT kind, records.id, updated_at, pending, body FROM json_each(?) AS wanted
+     CROSS JOIN records ON account_id = ? AND kind = wanted.value ->> 0 AND records.id = wanted.value ->> 1`,
+    JSON.stringify(records.map(({ kind, id }) => [kind, id])), accountId,
+  );
+  return new Map(rows.map((row) => [keyOf(row), row]));
+}
+
+/**
+ * Stores the server's versions where they beat or confirm the phone's, and resolves to whether anything changed.
+ * A pending trip with points stays pending unless `tracksSettled` says that the server needs none from this phone.
+ * Run it in a transaction. A whole page takes two statements, since each one crosses the bridge to SQLite.
+ */
+export async function mergeRecords(
+  sql: Sql,
+  accountId: string,
+  records: readonly SyncRecord[],
+  { tracksSettled }: { tracksSettled: boolean },
+): Promise<boolean> {
+  const heldRows = await readHeld(sql, accountId, records);
+  const writes = [];
+  for (const record of records) {
+    const held = heldRows.get(keyOf(record));
+    const order = held ? compareVersions(record, toRecord(held)) : 1;
+    const pending = held?.pending === 1 && pointCountOf(record) > 0 && !tracksSettled ? 1 : 0;
+    if (order < 0 || (order === 0 && pending === held?.pending)) continue;
+    writes.push([record.kind, record.id, record.updatedAt, pending, record.body && JSON.stringify(record.body)]);
+    if (held && record.kind === 'trip' && !record.body) await deleteTrack(sql, { accountId, tripId: record.id });
+  }
+  if (writes.length === 0) return false;
+  await sql.run(
+    `INSERT INTO records (account_id, kind, id, updated_at, pending, body)
+     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET updated_at = excluded.updated_at, pending = excluded.pending, refusal = NULL, body = excluded.body`,
+    accountId, JSON.stringify(writes),
+  );
+  return true;
+}
