@@ -1,0 +1,85 @@
+import { METRES_PER_DEGREE, metresBetween, RADIANS_PER_DEGREE } from '../distance/haversine';
+import type { Coordinate } from '../model/fields';
+
+/** A place on the line, as seen from a position beside it. */
+export interface Spot {
+  /** Metres from the start, along the line. */
+  along: number;
+  /** Metres from the position. */
+  offset: number;
+}
+
+interface Leg {
+  from: Coordinate;
+  to: Coordinate;
+  startM: number;
+  lengthM: number;
+}
+
+/** The straight legs between a route's waypoints, measured in metres from its start. */
+export class RouteLine {
+  readonly lengthM: number = 0;
+  private readonly legs: Leg[] = [];
+
+  constructor(points: readonly Coordinate[]) {
+    for (const [index, to] of points.entries()) {
+      const from = points[index - 1];
+      if (!from) continue;
+      const lengthM = metresBetween(from, to);
+      this.legs.push({ from, to, startM: this.lengthM, lengthM });
+      this.lengthM += lengthM;
+    }
+  }
+
+  alongOfPoint(index: number): number {
+    return this.legs[index]?.startM ?? this.lengthM;
+  }
+
+  pointAt(along: number): Coordinate {
+    const leg = this.legs[this.legAt(along)];
+    if (!leg) throw new RangeError('A line needs two points');
+    const share = shareOf(leg, along);
+    return { lat: leg.from.lat + share * (leg.to.lat - leg.from.lat), lon: leg.from.lon + share * (leg.to.lon - leg.from.lon) };
+  }
+
+  /** The nearest spot of each leg that comes within `radiusM` of the position, from `fromM` up to about `toM` along the line. */
+  spotsNear(position: Coordinate, radiusM: number, fromM = 0, toM = this.lengthM): Spot[] {
+    const spots: Spot[] = [];
+    let index = this.legAt(fromM);
+    for (let leg = this.legs[index]; leg && leg.startM <= toM; leg = this.legs[index]) {
+      const spot = nearestSpot(leg, position, fromM);
+      if (spot.offset <= radiusM) spots.push(spot);
+      // A line that is 1 km too far away needs 1 km to come near, so that stretch is not searched.
+      index = Math.max(index + 1, this.legAt(spot.along + spot.offset - radiusM));
+    }
+    return spots;
+  }
+
+  private legAt(along: number): number {
+    let [low, high] = [0, this.legs.length - 1];
+    while (low < high) {
+      const middle = Math.ceil((low + high) / 2);
+      if ((this.legs[middle]?.startM ?? Infinity) <= along) low = middle;
+      else high = middle - 1;
+    }
+    return low;
+  }
+}
+
+const between = (least: number, value: number, most: number) => Math.min(most, Math.max(least, value));
+
+const shareOf = (leg: Leg, along: number) => (leg.lengthM === 0 ? 0 : between(0, (along - leg.startM) / leg.lengthM, 1));
+
+/** Works on a flat map around the position, which is exact to centimetres at the distances that matter here. */
+function nearestSpot(leg: Leg, position: Coordinate, fromM: number): Spot {
+  const { from, to } = leg;
+  const eastScale = Math.cos(position.lat * RADIANS_PER_DEGREE);
+  const [legNorth, legEast] = [to.lat - from.lat, (to.lon - from.lon) * eastScale];
+  const [north, east] = [position.lat - from.lat, (position.lon - from.lon) * eastScale];
+  const projected = (north * legNorth + east * legEast) / (legNorth ** 2 + legEast ** 2) || 0;
+  const share = between(shareOf(leg, fromM), projected, 1);
+  return {
+    along: leg.startM + share * leg.lengthM,
+    offset: Math.hypot(north - share * legNorth, east - share * legEast) * METRES_PER_DEGREE,
+  };
+}
