@@ -1,6 +1,9 @@
 import { writeLicences } from './licences';
-import { runExpo } from './run';
+import { runExpo, runTool } from './run';
 
-await runExpo(['export', '--platform', 'web', '--output-dir', 'dist/app']);
+await Promise.all([
+  runExpo(['export', '--platform', 'web', '--output-dir', 'dist/app']),
+  runTool('vite', ['build', 'website', '--configLoader', 'runner'], { NODE_ENV: 'production' }),
+]);
 // Last, because building the website empties its folder.
 await writeLicences();

@@ -1,0 +1,20 @@
+import { deriveDeadlines, nextDeadline } from '@logbook/core/deadlines/derive';
+import { deadlineStatus, deadlineTitle } from '@logbook/core/deadlines/describe';
+import { deviceWallTime } from '@logbook/core/time/wallTime';
+import { useTexts } from '../contexts/TextsContext';
+import { useLogbook, useVisit } from '../hooks/useVisit';
+import styles from './DeadlinePanel.module.css';
+import { Panel } from './ui';
+
+export function DeadlinePanel() {
+  const { t, language } = useTexts();
+  const { profile, trips, deadlines } = useLogbook();
+  const today = deviceWallTime(useVisit().dataUpdatedAt).date;
+  const next = nextDeadline(deriveDeadlines({ profile, trips, stored: deadlines, today }));
+  return (
+    <Panel title={t('progress.nextDeadline')}>
+      <p className={styles.title}>{next ? deadlineTitle(next, language) : t('progress.noDeadline')}</p>
+      {next && <p className={styles.status}>{deadlineStatus(next, today, language)}</p>}
+    </Panel>
+  );
+}

@@ -1,0 +1,45 @@
+.row {
+  display: flex;
+  align-items: center;
+  gap: calc(var(--space-tight) + var(--space-hair));
+  padding: var(--space-tight) calc(var(--space-tight) + var(--space-hair));
+  border: 1px solid var(--hairline);
+  border-radius: var(--corner-control);
+  background: var(--card);
+}
+
+.row strong {
+  font-weight: 600;
+}
+
+.tile {
+  display: flex;
+  padding: var(--space-tight);
+  border-radius: var(--corner-control);
+  background: var(--brand-tint);
+  color: var(--brand-ink);
+}
+
+.texts {
+  flex: 1;
+}
+
+.texts p {
+  color: var(--quiet-ink);
+  font-size: var(--type-small);
+}
+
+.simulated {
+  display: inline-block;
+  padding-inline: var(--space-tight);
+  border: 1px solid;
+  border-radius: var(--corner-pill);
+  background: var(--caution-tint);
+  color: var(--caution);
+  font-size: var(--type-caption);
+}
+
+.km {
+  font-variant-numeric: tabular-nums;
+  white-space: nowrap;
+}

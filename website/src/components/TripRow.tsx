@@ -1,0 +1,35 @@
+import { formatDate, formatDuration } from '@logbook/core/format';
+import type { Trip } from '@logbook/core/model/trip';
+import { tripStart } from '@logbook/core/time/wallTime';
+import { IoCreateOutline, IoNavigateOutline, IoSchoolOutline } from 'react-icons/io5';
+import { useTexts } from '../contexts/TextsContext';
+import { useCompanionName } from '../hooks/useCompanionName';
+import styles from './TripRow.module.css';
+
+const ICONS = { tracked: IoNavigateOutline, manual: IoCreateOutline, practice: IoSchoolOutline };
+
+export function TripRow({ trip }: { trip: Trip }) {
+  const { t, km, language } = useTexts();
+  const companionName = useCompanionName();
+  const Icon = ICONS[trip.source];
+  const start = tripStart(trip);
+  const details = [
+    [trip.startPlace, trip.endPlace].filter(Boolean).join(' – '),
+    formatDuration(trip.endAt - trip.startAt),
+    companionName(trip.companionId),
+    trip.roadTypes.map((type) => t(`words.roadType.${type}`)).join(', '),
+  ];
+  return (
+    <li className={styles.row}>
+      <span className={styles.tile} role="img" aria-label={t(`words.source.${trip.source}`)} title={t(`words.source.${trip.source}`)}>
+        <Icon aria-hidden size={20} />
+      </span>
+      <div className={styles.texts}>
+        <strong>{formatDate(start.date, language)}, {start.time}</strong>{' '}
+        {trip.simulated && <span className={styles.simulated}>{t('words.simulated')}</span>}
+        <p>{details.filter(Boolean).join(' · ')}</p>
+      </div>
+      <strong className={styles.km}>{km(trip.distanceKm)}</strong>
+    </li>
+  );
+}

@@ -1,0 +1,4 @@
+export { Action } from './Action';
+export { Message } from './Message';
+export { Panel } from './Panel';
+export { Picker } from './Picker';

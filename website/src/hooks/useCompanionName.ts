@@ -1,0 +1,8 @@
+import { useTexts } from '../contexts/TextsContext';
+import { useLogbook } from './useVisit';
+
+export function useCompanionName(): (companionId: string) => string {
+  const { t } = useTexts();
+  const { companions } = useLogbook();
+  return (companionId) => companions.find(({ id }) => id === companionId)?.name ?? t('site.unknownCompanion');
+}

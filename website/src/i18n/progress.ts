@@ -1,0 +1,46 @@
+import { inBothLanguages } from '@logbook/core/translations';
+
+export const progress = inBothLanguages(
+  {
+    total: 'Driven so far',
+    ofTarget: 'of %{target} km',
+    left: '%{km} to go',
+    reached: 'Target reached',
+    simulated: 'Includes %{km} of simulated trips',
+    nextDeadline: 'Next deadline',
+    noDeadline: 'Nothing is due',
+    asTable: 'Show as table',
+    km: 'Distance',
+    cumulative: { title: 'Kilometres over time', column: 'Date' },
+    months: { title: 'Kilometres per month', column: 'Month' },
+    companions: { title: 'Kilometres by companion', column: 'Companion' },
+    roadTypes: {
+      title: 'Kilometres by road type',
+      column: 'Road type',
+      note: 'A trip counts in full for each of its road types.',
+      none: 'No trip has a road type yet.',
+    },
+    faults: { title: 'Practice faults', column: 'Fault', count: 'Times marked', none: 'No faults have been marked in route practice.' },
+  },
+  {
+    total: 'Bisher gefahren',
+    ofTarget: 'von %{target} km',
+    left: 'Noch %{km}',
+    reached: 'Ziel erreicht',
+    simulated: 'Enthält %{km} aus simulierten Fahrten',
+    nextDeadline: 'Nächster Termin',
+    noDeadline: 'Nichts ist fällig',
+    asTable: 'Als Tabelle anzeigen',
+    km: 'Strecke',
+    cumulative: { title: 'Kilometer im Verlauf', column: 'Datum' },
+    months: { title: 'Kilometer pro Monat', column: 'Monat' },
+    companions: { title: 'Kilometer nach Begleitperson', column: 'Begleitperson' },
+    roadTypes: {
+      title: 'Kilometer nach Straßenart',
+      column: 'Straßenart',
+      note: 'Eine Fahrt zählt für jede ihrer Straßenarten ganz.',
+      none: 'Noch keine Fahrt hat eine Straßenart.',
+    },
+    faults: { title: 'Fehler bei Übungsfahrten', column: 'Fehler', count: 'Anzahl', none: 'Bei Übungsfahrten wurden keine Fehler notiert.' },
+  },
+);

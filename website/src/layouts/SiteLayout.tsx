@@ -1,0 +1,41 @@
+import { markSvg } from '@logbook/core/theme/mark';
+import { Link, NavLink, Outlet, ScrollRestoration } from 'react-router';
+import { SiteFooter } from '../components/SiteFooter';
+import { Action } from '../components/ui';
+import { useTexts } from '../contexts/TextsContext';
+import { useSignOut, useVisit } from '../hooks/useVisit';
+import styles from './SiteLayout.module.css';
+
+const MARK_URL = `data:image/svg+xml,${encodeURIComponent(markSvg)}`;
+
+export function SiteLayout() {
+  const { t } = useTexts();
+  const visit = useVisit();
+  const signOut = useSignOut();
+  const state = visit.data?.state ?? 'signedOut';
+  return (
+    <div className={styles.site}>
+      <link rel="icon" href={MARK_URL} />
+      <header className={styles.bar}>
+        <Link to="/" className={styles.brand}>
+          <img src={MARK_URL} alt="" width={28} height={28} />
+          {t('site.name')}
+        </Link>
+        {state === 'ready' && (
+          <nav aria-label={t('site.pages')} className={styles.pages}>
+            <NavLink to="/">{t('site.progress')}</NavLink>
+            <NavLink to="/history">{t('site.trips')}</NavLink>
+          </nav>
+        )}
+        {state !== 'signedOut' && <Action variant="plain" onClick={() => signOut.mutate()}>{t('site.signOut')}</Action>}
+      </header>
+      <main className={styles.content}>
+        {signOut.isError && <p role="alert" className={styles.warning}>{t('site.signOutFailed')}</p>}
+        {visit.isRefetchError && state === 'ready' && <p role="alert" className={styles.warning}>{t('site.outdated')}</p>}
+        <Outlet />
+      </main>
+      <SiteFooter />
+      <ScrollRestoration />
+    </div>
+  );
+}

@@ -1,0 +1,24 @@
+import { lazy, Suspense } from 'react';
+import { DeadlinePanel } from '../components/DeadlinePanel';
+import { NoTrips } from '../components/NoTrips';
+import { TotalPanel } from '../components/TotalPanel';
+import { useLogbook } from '../hooks/useVisit';
+import styles from './ProgressPage.module.css';
+
+// The chart library is the largest part of the website, and the total need not wait for it.
+const ProgressCharts = lazy(() => import('../components/charts/ProgressCharts'));
+
+export function ProgressPage() {
+  const { profile, trips } = useLogbook();
+  return (
+    <>
+      <h1>{profile.displayName}</h1>
+      <div className={styles.panels}>
+        <TotalPanel />
+        <DeadlinePanel />
+        {trips.length > 0 && <Suspense><ProgressCharts /></Suspense>}
+      </div>
+      {trips.length === 0 && <NoTrips />}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { totalKm } from '@logbook/core/distance/total';
+import { useState } from 'react';
+import { NoTrips } from '../components/NoTrips';
+import { TripRow } from '../components/TripRow';
+import { Action } from '../components/ui';
+import { useTexts } from '../contexts/TextsContext';
+import { useLogbook } from '../hooks/useVisit';
+import styles from './TripsPage.module.css';
+
+const PAGE_TRIPS = 100;
+
+export function TripsPage() {
+  const { t, km } = useTexts();
+  const { trips } = useLogbook();
+  const [shown, setShown] = useState(PAGE_TRIPS);
+  if (trips.length === 0) return <NoTrips />;
+  return (
+    <>
+      <div className={styles.head}>
+        <h1>{t('site.tripCount', { count: trips.length })}</h1>
+        <p data-testid="total">{km(totalKm(trips))}</p>
+      </div>
+      <ul className={styles.trips}>
+        {trips.slice(0, shown).map((trip) => <TripRow key={trip.id} trip={trip} />)}
+      </ul>
+      {shown < trips.length && <Action variant="raised" onClick={() => setShown(shown + PAGE_TRIPS)}>{t('site.olderTrips')}</Action>}
+    </>
+  );
+}
