@@ -1,2 +1,4 @@
 import './src/services/crashReports';
+// Before the router: the system may start the app for the location task alone, with no screen.
+import './src/services/recorder';
 import 'expo-router/entry';

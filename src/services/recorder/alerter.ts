@@ -1,0 +1,32 @@
+import { formatKm } from '@logbook/core/format';
+import type { Language } from '@logbook/core/model/fields';
+import type { Alerter, TripAlert } from '@logbook/core/recording/ports';
+import { translators } from '@/i18n';
+import { notify, withdraw } from '../notifications';
+import { languagePreference } from '../preferences';
+
+const NOTICE_ID = 'trip';
+
+function wordsFor(alert: TripAlert, language: Language): { title: string; body: string } {
+  const t = translators[language];
+  switch (alert.kind) {
+    case 'standstill':
+    case 'storageFailed':
+      return { title: t(`liveTrip.${alert.kind}.title`), body: t(`liveTrip.${alert.kind}.text`) };
+    case 'silence':
+    case 'waiting':
+      return { title: t(`liveTrip.notifications.${alert.kind}Title`), body: t(`liveTrip.notifications.${alert.kind}Body`) };
+    case 'saved':
+      return {
+        title: t('liveTrip.ended.title', { km: t('common.km', { km: formatKm(alert.km, language) }) }),
+        body: t(`liveTrip.ended.${alert.endedBy}`),
+      };
+  }
+}
+
+export const alerter: Alerter = async (alert) => {
+  await withdraw(NOTICE_ID);
+  if (!alert) return;
+  const notice = { id: NOTICE_ID, ...wordsFor(alert, await languagePreference.read()) };
+  await notify(notice, alert.kind === 'silence' ? Date.now() + alert.inMs : undefined);
+};

@@ -1,0 +1,298 @@
+import { trackOf } from '@logbook/core/distance/Track';
+import { metresToKm } from '@logbook/core/distance/total';
+import { MAX_TRIP_POINTS } from '@logbook/core/model/fix';
+import { NO_DETAILS } from '@logbook/core/model/trip';
+import { sampleDrive } from '@logbook/core/recording/sampleDrive';
+import { DRIVE_START, simulateDrive } from '@logbook/core/test/drives';
+import { HOUR, MINUTE, SECOND } from '@logbook/core/time/units';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { ACCOUNT, PLAN, RecorderRig } from '@/test/recorderRig';
+import { connect, testDatabase } from '@/test/sqlite';
+import { prepareDatabase } from '../database/migrations';
+import { Logbook } from '../logbook/Logbook';
+import { automaticSave } from './recordingStore';
+
+const fiveKm = simulateDrive([[400, 12.5]]).fixes;
+
+async function startedRig() {
+  const rig = new RecorderRig(await testDatabase());
+  await rig.start();
+  return rig;
+}
+
+describe('a drive', () => {
+  test('is saved with its km, times, places, details and every fix', async () => {
+    const rig = await startedRig();
+    await rig.drive(fiveKm);
+    expect(rig.view).toMatchObject({ km: 5, signal: 'good', isShort: false });
+    await rig.recorder.stop(ACCOUNT);
+    expect(rig.gps.running).toBe(false);
+    await rig.recorder.save(ACCOUNT, { ...NO_DETAILS, roadTypes: ['night'], note: 'Rain' });
+
+    const [trip] = await rig.logbook.trips();
+    expect(trip).toMatchObject({
+      distanceKm: 5, source: 'tracked', startAt: DRIVE_START, endAt: DRIVE_START + 400 * SECOND, startPlace: 'Krems an der Donau',
+      night: true, note: 'Rain', pointCount: 401, simulated: false, pendingSync: true,
+    });
+    expect(await rig.logbook.track(trip!.id)).toHaveLength(401);
+    expect(rig.views).toEqual({});
+  });
+
+  test('stores the fixes that the rule skips, but none from before Start and none that is no position', async () => {
+    const rig = await startedRig();
+    const [first] = fiveKm;
+    await rig.recorder.receive([{ ...first!, t: DRIVE_START - 1 }, { ...first!, lat: NaN }, { ...first!, lon: 181 }, { ...first!, accuracyM: 900 }]);
+    expect(await rig.logbook.track(rig.view.recording.tripId)).toMatchObject([{ t: DRIVE_START, accuracyM: 900 }]);
+  });
+
+  test('is kept in chunks of at most 2,000 points, which are full once it is saved', async () => {
+    const rig = await startedRig();
+    const { fixes } = simulateDrive([[4499, 20]]);
+    const sizes = async () => (await rig.database.all<{ n: number }>('SELECT json_array_length(points) AS n FROM track_chunks')).map(({ n }) => n);
+    await rig.drive(fixes.slice(0, 10));
+    await rig.drive(fixes.slice(10), 4490);
+    expect((await sizes()).slice(9)).toEqual([1, 2000, 2000, 490]);
+    await rig.recorder.save(ACCOUNT);
+    expect(await sizes()).toEqual([2000, 2000, 500]);
+  });
+
+  test('shows the same km live, after a relaunch, when saved and from its stored track, however it was delivered', async () => {
+    const leg = fc.tuple(fc.integer({ min: 5, max: 90 }), fc.integer({ min: 0, max: 35 }), fc.integer({ min: -8, max: 8 }));
+    const property = fc.asyncProperty(fc.array(leg, { minLength: 1 }), fc.nat(), fc.integer({ min: 1, max: 60 }), async (legs, seed, batch) => {
+      const rig = await startedRig();
+      await rig.drive(simulateDrive(legs, { seed, noiseM: 2 }).fixes, batch);
+      const relaunched = new RecorderRig(rig.database, rig.time);
+      await relaunched.recorder.pulse();
+      expect(relaunched.view).toMatchObject({ km: rig.view.km, line: rig.view.line });
+
+      await relaunched.recorder.save(ACCOUNT);
+      const stored = trackOf(await rig.logbook.track(rig.view.recording.tripId));
+      expect([await rig.logbook.totalKm(), metresToKm(stored.reading().metres)]).toEqual([rig.view.km, rig.view.km]);
+    });
+    await fc.assert(property, { seed: 3, numRuns: 40 });
+  });
+
+  test('under 0.2 km or 2 minutes is short', async () => {
+    const shortness = async (seconds: number, speed: number) => {
+      const rig = await startedRig();
+      await rig.drive(simulateDrive([[seconds, speed], [Math.max(0, 119 - seconds), 0]], { noiseM: 0 }).fixes);
+      const before = rig.view.isShort;
+      await rig.wait(SECOND);
+      return [before, rig.view.isShort];
+    };
+    expect(await shortness(119, 20)).toEqual([true, false]);
+    expect(await shortness(15, 10)).toEqual([true, true]);
+  });
+
+  test('of the bundled sample is 5.0 km', () => {
+    expect(metresToKm(trackOf(sampleDrive()).reading().metres)).toBe(5);
+  });
+});
+
+describe('mistakes', () => {
+  test('double taps on Start and Save make one trip', async () => {
+    const rig = new RecorderRig(await testDatabase());
+    await Promise.all([rig.start(), rig.start()]);
+    await rig.drive(fiveKm, 50);
+    await Promise.all([rig.recorder.save(ACCOUNT), rig.recorder.save(ACCOUNT), rig.recorder.discard(ACCOUNT)]);
+    expect(await rig.logbook.trips()).toMatchObject([{ distanceKm: 5 }]);
+    expect(await rig.database.all('SELECT * FROM recordings')).toEqual([]);
+  });
+
+  test('"Keep driving" undoes Stop and bridges the pause', async () => {
+    const rig = await startedRig();
+    await rig.drive(fiveKm.slice(0, 100));
+    await rig.recorder.stop(ACCOUNT);
+    await rig.drive(fiveKm.slice(100, 200));
+    expect(rig.view.fixCount).toBe(100);
+    await rig.recorder.goOn(ACCOUNT);
+    expect(rig.gps.running).toBe(true);
+    await rig.drive(fiveKm.slice(200));
+    expect(rig.view.km).toBe(5);
+  });
+
+  test('a stopped trip cannot go on after a pause too long to bridge', async () => {
+    const rig = await startedRig();
+    await rig.drive(fiveKm, 50);
+    await rig.recorder.stop(ACCOUNT);
+    rig.sleep(31 * MINUTE);
+    await rig.recorder.goOn(ACCOUNT);
+    expect(rig.view).toMatchObject({ canGoOn: false, recording: { end: { reason: 'stopped' } } });
+  });
+
+  test('fixes from before Stop count although they arrive after it', async () => {
+    const rig = await startedRig();
+    await rig.drive(fiveKm.slice(0, 361));
+    await rig.wait(40 * SECOND);
+    await rig.recorder.stop(ACCOUNT);
+    await rig.recorder.receive(fiveKm.slice(361));
+    expect(rig.view.km).toBe(5);
+  });
+
+  test('the end moves back and forth within the trip, and Save drops what lies beyond it', async () => {
+    const rig = await startedRig();
+    await rig.drive(fiveKm, 20);
+    await rig.recorder.stop(ACCOUNT);
+    const kmAfter = async (ms: number) => (await rig.recorder.moveEnd(ACCOUNT, ms), rig.view.km);
+    expect([await kmAfter(-HOUR), await kmAfter(HOUR), await kmAfter(-160 * SECOND)]).toEqual([0, 5, 3]);
+    await rig.recorder.save(ACCOUNT);
+    const [trip] = await rig.logbook.trips();
+    expect(trip).toMatchObject({ distanceKm: 3, endAt: DRIVE_START + 240 * SECOND, pointCount: 241 });
+    expect(await rig.logbook.track(trip!.id)).toHaveLength(241);
+  });
+
+  test('Discard leaves no fix behind', async () => {
+    const rig = await startedRig();
+    await rig.drive(fiveKm, 50);
+    await rig.recorder.discard(ACCOUNT);
+    expect([await rig.database.all('SELECT * FROM track_chunks'), await rig.logbook.trips(), rig.gps.running]).toEqual([[], [], false]);
+  });
+});
+
+describe('recovery', () => {
+  async function relaunchedAfter(ms: number) {
+    const crashed = await startedRig();
+    await crashed.drive(fiveKm.slice(0, 241), 10);
+    const rig = new RecorderRig(crashed.database, crashed.time + ms);
+    await rig.recorder.pulse();
+    return rig;
+  }
+
+  test('a trip that was still being recorded simply reappears, and its updates are restarted', async () => {
+    const rig = await relaunchedAfter(2 * SECOND);
+    expect(rig.view).toMatchObject({ km: 3, isInterrupted: false });
+    expect(rig.gps.running).toBe(true);
+  });
+
+  test('after a crash the trip is offered with its km, and can go on', async () => {
+    const rig = await relaunchedAfter(80 * SECOND);
+    expect(rig.view).toMatchObject({ km: 3, isInterrupted: true });
+    await rig.recorder.goOn(ACCOUNT);
+    await rig.drive(fiveKm.slice(320));
+    expect(rig.view).toMatchObject({ km: 5, isInterrupted: false });
+  });
+
+  test('saving a crashed trip ends it at its last movement', async () => {
+    const rig = await relaunchedAfter(8 * MINUTE);
+    await rig.recorder.save(ACCOUNT);
+    const [trip] = await rig.logbook.trips();
+    expect(trip!.distanceKm).toBe(3);
+    expect(Math.abs(trip!.endAt - fiveKm[240]!.t)).toBeLessThan(5 * SECOND);
+  });
+
+  test('after a night with a flat battery the trip waits for the learner', async () => {
+    const rig = await relaunchedAfter(10 * HOUR);
+    await rig.drive([{ ...fiveKm[400]!, t: rig.time }]);
+    expect(rig.view).toMatchObject({ km: 3, canGoOn: false, recording: { end: { reason: 'interrupted' } } });
+    expect([await rig.logbook.trips(), rig.gps.running, rig.alerts.at(-1)]).toEqual([[], false, { kind: 'waiting' }]);
+  });
+
+  test('dying on the summary keeps the moved end, the details and the faults', async () => {
+    const dying = await startedRig();
+    await dying.drive(fiveKm, 50);
+    for (const fault of ['lane', 'speed'] as const) await dying.recorder.markFault(ACCOUNT, fault);
+    await dying.recorder.undoFault(ACCOUNT);
+    await dying.recorder.stop(ACCOUNT);
+    await dying.recorder.moveEnd(ACCOUNT, -80 * SECOND);
+    await dying.recorder.describe(ACCOUNT, { ...NO_DETAILS, note: 'Half typed' });
+
+    const rig = new RecorderRig(dying.database, dying.time + 5 * HOUR);
+    await rig.recorder.save(ACCOUNT);
+    expect(await rig.logbook.trips()).toMatchObject([{ distanceKm: 4, note: 'Half typed', faults: [{ type: 'lane' }] }]);
+  });
+
+  test('a source that falls silent or fails to start is started again', async () => {
+    const rig = new RecorderRig(await testDatabase());
+    rig.gps.failing = true;
+    await rig.start();
+    rig.gps.failing = false;
+    await rig.wait(3 * SECOND);
+    await rig.drive(fiveKm);
+    expect(rig.gps.starts).toBe(1);
+    await rig.wait(MINUTE);
+    expect([rig.gps.starts, rig.view.signal]).toEqual([2, 'silent']);
+  });
+
+  test('a source that an earlier process left on is stopped when no trip runs', async () => {
+    const rig = new RecorderRig(await testDatabase());
+    rig.gps.running = true;
+    await rig.drive(fiveKm.slice(0, 1));
+    expect([rig.gps.running, await rig.database.all('SELECT * FROM track_chunks')]).toEqual([false, []]);
+  });
+});
+
+describe('a full disk', () => {
+  async function rigOnSmallDisk() {
+    const connection = connect();
+    const rig = new RecorderRig(await prepareDatabase(connection));
+    const leavePages = (pages: number) =>
+      connection.sqlite.pragma(`max_page_count = ${(connection.sqlite.pragma('page_count', { simple: true }) as number) + pages}`);
+    return { rig, leavePages, sqlite: connection.sqlite };
+  }
+
+  test('is shown, and every fix is stored once there is room', async () => {
+    const { rig, leavePages } = await rigOnSmallDisk();
+    await rig.start();
+    leavePages(0);
+    await rig.drive(fiveKm);
+    expect(rig.view).toMatchObject({ km: 5, storageFailed: true });
+    expect(rig.alerts.at(-1)).toEqual({ kind: 'storageFailed' });
+
+    await expect(rig.recorder.save(ACCOUNT)).rejects.toThrow('full');
+    expect([await rig.logbook.trips(), rig.view.km]).toEqual([[], 5]);
+
+    leavePages(1000);
+    await rig.wait(SECOND);
+    expect(rig.view.storageFailed).toBe(false);
+    expect(await rig.logbook.track(rig.view.recording.tripId)).toHaveLength(401);
+    await rig.recorder.save(ACCOUNT);
+    expect(await rig.logbook.totalKm()).toBe(5);
+  });
+
+  test('refuses Start, and leaves the GPS off', async () => {
+    const { rig, sqlite } = await rigOnSmallDisk();
+    sqlite.pragma('query_only = ON');
+    await expect(rig.start()).rejects.toThrow('readonly');
+    expect([rig.views, rig.gps.running]).toEqual([{}, false]);
+  });
+
+  test('does not report an automatic end as saved until it is', async () => {
+    const { rig, sqlite } = await rigOnSmallDisk();
+    await rig.start();
+    await rig.drive(fiveKm, 50);
+    sqlite.pragma('query_only = ON');
+    await rig.wait(31 * MINUTE);
+    expect([rig.view.storageFailed, rig.alerts.some((alert) => alert?.kind === 'saved')]).toEqual([true, false]);
+    sqlite.pragma('query_only = OFF');
+    await rig.wait(SECOND);
+    expect([await rig.logbook.totalKm(), rig.alerts.at(-1)]).toEqual([5, { kind: 'saved', endedBy: 'gap', km: 5 }]);
+  });
+});
+
+describe('limits', () => {
+  test('a trip is saved and ended at 24 hours', async () => {
+    const rig = await startedRig();
+    await rig.drive(simulateDrive([[25 * 3600, 10]], { fixesPerSecond: 0.1 }).fixes, 100);
+    expect(await rig.logbook.trips()).toMatchObject([{ endAt: DRIVE_START + 24 * HOUR, distanceKm: 864 }]);
+    expect(await automaticSave.read(rig.database, ACCOUNT)).toEqual({ endedBy: 'limit', km: 864 });
+  });
+
+  test('a trip is saved and ended at 200,000 points', async () => {
+    const rig = await startedRig();
+    await rig.drive(simulateDrive([[41_000, 10]], { fixesPerSecond: 5 }).fixes, 5000);
+    expect(await rig.logbook.trips()).toMatchObject([{ pointCount: MAX_TRIP_POINTS }]);
+    expect([rig.alerts.at(-1), rig.gps.running]).toMatchObject([{ kind: 'saved', endedBy: 'limit' }, false]);
+  });
+});
+
+test('another account’s Start stops the first one’s trip, and each keeps its own km', async () => {
+  const rig = await startedRig();
+  await rig.drive(fiveKm.slice(0, 241));
+  await rig.recorder.start('account-2', PLAN);
+  await rig.drive(fiveKm.slice(240));
+  await rig.recorder.save(ACCOUNT);
+  expect(rig.gps.running).toBe(true);
+  await rig.recorder.save('account-2');
+  expect([await rig.logbook.totalKm(), await new Logbook(rig.database, 'account-2').totalKm()]).toEqual([3, 2]);
+});

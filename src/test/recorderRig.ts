@@ -1,0 +1,85 @@
+import type { Fix } from '@logbook/core/model/fix';
+import type { TripAlert } from '@logbook/core/recording/ports';
+import { Recorder } from '@logbook/core/recording/Recorder';
+import type { TripView } from '@logbook/core/recording/tripView';
+import { DRIVE_START } from '@logbook/core/test/drives';
+import { SECOND } from '@logbook/core/time/units';
+import type { Database } from '../services/database/Database';
+import { Logbook } from '../services/logbook/Logbook';
+import { recordingStore } from '../services/recorder/recordingStore';
+
+export const ACCOUNT = 'account-1';
+export const PLAN = { companionId: 'companion-1', examRouteId: null };
+
+let tripsStarted = 0;
+
+/** The real recorder on a real database, in a phone whose time the test moves. A second rig on the same database is a relaunch. */
+export class RecorderRig {
+  /** True time. The phone's clock shows `time + clockErrorMs`. */
+  time: number;
+  clockErrorMs = 0;
+  utcOffset = (_instant: number) => 120;
+  gps = { running: false, starts: 0, failing: false };
+  alerts: (TripAlert | null)[] = [];
+  views: Record<string, TripView> = {};
+  readonly recorder: Recorder;
+  readonly logbook: Logbook;
+  private awakeMs = 0;
+
+  constructor(
+    readonly database: Database,
+    time = DRIVE_START,
+  ) {
+    this.time = time;
+    this.logbook = new Logbook(database, ACCOUNT);
+    const source = {
+      start: async () => {
+        if (this.gps.failing) throw new Error('The app is not in front');
+        this.gps.running = true;
+        this.gps.starts++;
+      },
+      stop: async () => void (this.gps.running = false),
+    };
+    const clock = { now: () => this.time + this.clockErrorMs, steady: () => this.awakeMs, utcOffset: (at: number) => this.utcOffset(at) };
+    this.recorder = new Recorder({
+      phone: { source, clock },
+      store: recordingStore(async () => database),
+      alerter: async (alert) => void this.alerts.push(alert),
+      newId: () => `trip-${++tripsStarted}`,
+      publish: (views) => void (this.views = views),
+    });
+  }
+
+  get view(): TripView {
+    return this.views[ACCOUNT]!;
+  }
+
+  start = () => this.recorder.start(ACCOUNT, PLAN);
+
+  /** Delivers the fixes as their time comes, stamped by the phone's clock. */
+  async drive(fixes: readonly Fix[], perDelivery = 1): Promise<void> {
+    for (let from = 0; from < fixes.length; from += perDelivery) {
+      const delivery = fixes.slice(from, from + perDelivery);
+      this.pass(Math.max(0, delivery.at(-1)!.t - this.time));
+      await this.recorder.receive(delivery.map((fix) => ({ ...fix, t: fix.t + this.clockErrorMs })));
+    }
+  }
+
+  /** Time passes with the app open and no fix. */
+  async wait(ms: number): Promise<void> {
+    for (let waited = 0; waited < ms; waited += SECOND) {
+      this.pass(SECOND);
+      await this.recorder.pulse();
+    }
+  }
+
+  /** Time passes with no code running and the steady clock stopped. */
+  sleep(ms: number): void {
+    this.time += ms;
+  }
+
+  private pass(ms: number): void {
+    this.time += ms;
+    this.awakeMs += ms;
+  }
+}
