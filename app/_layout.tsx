@@ -3,6 +3,7 @@ import { AppStack } from '@/components/shell/AppStack';
 import { Chrome } from '@/components/shell/Chrome';
 import { FailureScreen } from '@/components/shell/FailureScreen';
 import { Providers } from '@/components/shell/Providers';
+import { RecorderPulse } from '@/components/shell/RecorderPulse';
 import { useLaunch } from '@/hooks/useLaunch';
 import { OpenElsewhereError } from '@/services/database/appDatabase';
 import { NewerDatabaseError } from '@/services/database/migrations';
@@ -29,6 +30,7 @@ export default function Root() {
       <Providers key="launched" {...launch.data}>
         <AppStack />
         <Chrome />
+        <RecorderPulse />
       </Providers>
     );
   }

@@ -1,13 +1,32 @@
-import { Card, Label, Screen, Waiting } from '@/components/ui';
+import { useRouter } from 'expo-router';
+import { NextDeadline } from '@/components/deadlines/NextDeadline';
+import { AutomaticSaveNotice } from '@/components/drive/AutomaticSaveNotice';
+import { StartTripButton } from '@/components/drive/StartTripButton';
+import { OpenTripBanner } from '@/components/home/OpenTripBanner';
+import { Progress } from '@/components/home/Progress';
+import { RecentTrips } from '@/components/home/RecentTrips';
+import { Shortcuts } from '@/components/home/Shortcuts';
+import { IconAction, Screen, Section } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
-import { useTotalKm } from '@/hooks/useLogbook';
 
 export default function Home() {
-  const { t, km } = useTexts();
-  const total = useTotalKm();
+  const { t } = useTexts();
+  const router = useRouter();
   return (
-    <Screen first title={t('common.appName')}>
-      {total.data === undefined ? <Waiting on={[total]} /> : <Card><Label testID="total-km" variant="hero">{km(total.data)}</Label></Card>}
+    <Screen
+      first
+      title={t('common.appName')}
+      actions={<IconAction icon="settings-outline" label={t('home.settings')} onPress={() => router.navigate('/settings')} />}
+      footer={<StartTripButton />}
+    >
+      <OpenTripBanner />
+      <AutomaticSaveNotice />
+      <Progress />
+      <Section title={t('home.nextDeadline')}>
+        <NextDeadline />
+      </Section>
+      <Shortcuts />
+      <RecentTrips />
     </Screen>
   );
 }

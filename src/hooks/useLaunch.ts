@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { loadAsync as loadFonts } from 'expo-font';
 import { languagePreference, themePreference } from '@/services/preferences';
 import { queryClient } from '@/services/queryClient';
+import { recorder } from '@/services/recorder';
 import { restoreSession } from '@/services/session';
 import { fontAssets } from '@/theme/fontAssets';
 
@@ -10,6 +11,7 @@ async function launch() {
     themePreference.read(),
     languagePreference.read(),
     restoreSession(),
+    recorder.pulse(),
     // The system's typeface is better than no logbook.
     loadFonts(fontAssets).catch(() => undefined),
   ]);

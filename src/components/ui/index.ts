@@ -3,6 +3,7 @@ export { Card } from './Card';
 export { Chips } from './Chips';
 export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
+export { Facts } from './Facts';
 export { Field } from './Field';
 export { Icon, type IconName } from './Icon';
 export { IconAction } from './IconAction';

@@ -1,3 +1,42 @@
 import { inBothLanguages } from '@logbook/core/translations';
 
-export const home = inBothLanguages({}, {});
+export const home = inBothLanguages(
+  {
+    settings: 'Settings',
+    ofTarget: 'of %{target} km',
+    progress: 'Progress towards %{target} km',
+    left: '%{km} to go',
+    reached: 'Target reached. Book your third training (Perfektionsschulung) with your driving school.',
+    startTrip: 'Start trip',
+    backToTrip: 'Back to your trip',
+    finishTrip: 'Finish your trip',
+    running: 'Trip running: %{km}',
+    waiting: 'Trip not saved yet: %{km}',
+    waitingDetail: 'It counts once you save it.',
+    examRoutes: 'Exam routes',
+    export: 'Export',
+    nextDeadline: 'Next deadline',
+    recentTrips: 'Last trips',
+    allTrips: 'History',
+    noTrips: 'Your first trip will appear here.',
+  },
+  {
+    settings: 'Einstellungen',
+    ofTarget: 'von %{target} km',
+    progress: 'Fortschritt bis %{target} km',
+    left: 'noch %{km}',
+    reached: 'Ziel erreicht. Mach dir mit deiner Fahrschule die Perfektionsschulung aus.',
+    startTrip: 'Fahrt starten',
+    backToTrip: 'Zurück zu deiner Fahrt',
+    finishTrip: 'Fahrt abschließen',
+    running: 'Fahrt läuft: %{km}',
+    waiting: 'Noch nicht gespeichert: %{km}',
+    waitingDetail: 'Die Fahrt zählt, sobald du sie speicherst.',
+    examRoutes: 'Prüfungsstrecken',
+    export: 'Export',
+    nextDeadline: 'Nächster Termin',
+    recentTrips: 'Letzte Fahrten',
+    allTrips: 'Verlauf',
+    noTrips: 'Hier erscheint deine erste Fahrt.',
+  },
+);

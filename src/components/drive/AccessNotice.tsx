@@ -1,0 +1,30 @@
+import { useRouter } from 'expo-router';
+import { Button, Notice } from '@/components/ui';
+import { useTexts } from '@/contexts/TextsContext';
+import { useLocationAccess } from '@/hooks/useLocationAccess';
+import { HAS_BACKGROUND_LOCATION, openLocationSettings } from '@/services/location/access';
+import { showToast } from '@/stores/toastStore';
+
+/** Says what the phone's location settings stand in the way of, and leads to the remedy. */
+export function AccessNotice({ midTrip }: { midTrip?: boolean }) {
+  const { t } = useTexts();
+  const router = useRouter();
+  const access = useLocationAccess();
+  if (access === undefined || access === 'full' || (access === 'unasked' && !midTrip)) return null;
+
+  const openSettings = async () => {
+    if (!(await openLocationSettings(access))) showToast(t('liveTrip.access.browserSettings'));
+  };
+  const settingsButton = <Button variant="raised" icon="settings-outline" label={t('liveTrip.openSettings')} onPress={() => void openSettings()} />;
+
+  if (access === 'foregroundOnly') {
+    return <Notice text={t('liveTrip.access.foregroundOnly')}>{!midTrip && HAS_BACKGROUND_LOCATION && settingsButton}</Notice>;
+  }
+  const problem = access === 'unasked' || (access === 'refused' && midTrip) ? 'withdrawn' : access;
+  return (
+    <Notice tone="danger" title={t(`liveTrip.access.${problem}.title`)} text={t(`liveTrip.access.${problem}.text`)}>
+      {settingsButton}
+      {!midTrip && <Button variant="raised" icon="create-outline" label={t('liveTrip.addManually')} onPress={() => router.replace('/manual-trip')} />}
+    </Notice>
+  );
+}

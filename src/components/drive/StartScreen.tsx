@@ -1,0 +1,70 @@
+import type { Fix } from '@logbook/core/model/fix';
+import { useState, type ReactNode } from 'react';
+import { CompanionForm } from '@/components/account/CompanionForm';
+import { CompanionChips } from '@/components/form/CompanionChips';
+import { Button, Card, Dialog, Label, Screen, Waiting } from '@/components/ui';
+import { useTexts } from '@/contexts/TextsContext';
+import { useCompanions, useTrips } from '@/hooks/useLogbook';
+import { useTripStart } from '@/hooks/useTripStart';
+import { AccessNotice } from './AccessNotice';
+import { AutomaticSaveNotice } from './AutomaticSaveNotice';
+
+interface StartScreenProps {
+  title: string;
+  examRouteId?: string;
+  /** Fixes to play in place of the GPS. */
+  replay?: readonly Fix[];
+  /** Stands above the choice of companion. */
+  children?: ReactNode;
+}
+
+export function StartScreen({ title, examRouteId, replay, children }: StartScreenProps) {
+  const { t } = useTexts();
+  const companions = useCompanions();
+  const latestTrip = useTrips(1);
+  const { start, isStarting, question } = useTripStart();
+  const [chosenId, setChosenId] = useState<string>();
+
+  const active = companions.data?.filter((companion) => companion.active) ?? [];
+  const withId = (id: string | undefined) => active.find((companion) => companion.id === id);
+  const companion = withId(chosenId) ?? withId(latestTrip.data?.[0]?.companionId) ?? active[0];
+
+  const startButton = (
+    <Button
+      size="large"
+      icon="play"
+      label={t(replay ? 'liveTrip.replay.start' : 'liveTrip.start')}
+      disabled={!companion}
+      busy={isStarting}
+      onPress={() => companion && start({ plan: { companionId: companion.id, examRouteId: examRouteId ?? null }, replay })}
+    />
+  );
+  return (
+    <Screen title={title} footer={startButton}>
+      <AutomaticSaveNotice />
+      {!replay && <AccessNotice />}
+      {children}
+      {!companions.data ? (
+        <Waiting on={[companions]} />
+      ) : companion ? (
+        <CompanionChips companions={active} value={companion.id} onChange={setChosenId} />
+      ) : (
+        <Card>
+          <Label variant="strong">{t('liveTrip.noCompanion')}</Label>
+          <CompanionForm onSaved={setChosenId} />
+        </Card>
+      )}
+      {question && (
+        <Dialog
+          visible
+          title={t(`liveTrip.access.${question.reason}.title`)}
+          text={t(`liveTrip.access.${question.reason}.text`)}
+          confirmLabel={t('liveTrip.access.goAhead')}
+          cancelLabel={t('liveTrip.access.notNow')}
+          onConfirm={() => question.answer(true)}
+          onCancel={() => question.answer(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import type { TripView } from '@logbook/core/recording/tripView';
+import { useRouter } from 'expo-router';
+import { Button, Notice } from '@/components/ui';
+import { useTexts } from '@/contexts/TextsContext';
+import { useLocationAccess } from '@/hooks/useLocationAccess';
+import { useRecorder } from '@/hooks/useOpenTrip';
+import { canRecord } from '@/services/location/accessLevel';
+import { AccessNotice } from './AccessNotice';
+import { DiscardButton } from './DiscardButton';
+import { tripHref } from './tripHref';
+
+/** Everything about an open trip that needs the learner, most urgent first. */
+export function TripNotices({ view }: { view: TripView }) {
+  const { t } = useTexts();
+  const { end, simulated } = view.recording;
+  return (
+    <>
+      {view.storageFailed && <Notice tone="danger" title={t('liveTrip.storageFailed.title')} text={t('liveTrip.storageFailed.text')} />}
+      {!end && (view.isInterrupted || view.isStandingStill) && <GoOnQuestion view={view} />}
+      {!end && !simulated && <SignalNotices view={view} />}
+    </>
+  );
+}
+
+function GoOnQuestion({ view }: { view: TripView }) {
+  const { t, km } = useTexts();
+  const tell = useRecorder();
+  const router = useRouter();
+  const openTrip = () => router.navigate(tripHref(view.recording));
+  const goOn = () => void tell('goOn').then(openTrip);
+  const stop = () => void tell('stop').then(openTrip);
+  if (view.isInterrupted) {
+    return (
+      <Notice tone="caution" title={t('liveTrip.recovery.title')} text={t('liveTrip.recovery.text', { km: km(view.km) })}>
+        <Button label={t('liveTrip.recovery.continue')} onPress={goOn} />
+        <Button variant="raised" label={t('liveTrip.recovery.save')} onPress={stop} />
+        <DiscardButton km={view.km} />
+      </Notice>
+    );
+  }
+  return (
+    <Notice tone="caution" title={t('liveTrip.standstill.title')} text={t('liveTrip.standstill.text')}>
+      <Button label={t('liveTrip.standstill.end')} onPress={stop} />
+      <Button variant="raised" label={t('liveTrip.standstill.keepGoing')} onPress={goOn} />
+    </Notice>
+  );
+}
+
+function SignalNotices({ view: { signal, isInterrupted } }: { view: TripView }) {
+  const { t } = useTexts();
+  const access = useLocationAccess();
+  const unexplained = access !== undefined && canRecord(access) && !isInterrupted;
+  return (
+    <>
+      {unexplained && (signal === 'weak' || signal === 'silent') && (
+        <Notice tone="caution" title={t('liveTrip.noFix.title')} text={t(`liveTrip.noFix.${signal}`)} />
+      )}
+      <AccessNotice midTrip />
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import { useRouter } from 'expo-router';
+import { TripRow } from '@/components/trip/TripRow';
+import { Button, Label, Section, Waiting } from '@/components/ui';
+import { useTexts } from '@/contexts/TextsContext';
+import { useCompanionNames } from '@/hooks/useCompanionNames';
+import { useTrips } from '@/hooks/useLogbook';
+
+export function RecentTrips() {
+  const { t } = useTexts();
+  const router = useRouter();
+  const trips = useTrips(3);
+  const companionNames = useCompanionNames();
+  return (
+    <Section title={t('home.recentTrips')} aside={<Button variant="plain" label={t('home.allTrips')} onPress={() => router.navigate('/history')} />}>
+      {!trips.data && <Waiting on={[trips]} />}
+      {trips.data?.length === 0 && <Label ink="quietInk">{t('home.noTrips')}</Label>}
+      {trips.data?.map((trip) => <TripRow key={trip.id} trip={trip} companionName={companionNames.get(trip.companionId)} />)}
+    </Section>
+  );
+}

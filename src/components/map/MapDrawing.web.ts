@@ -1,0 +1,1 @@
+export { TrackSketch as MapDrawing } from './TrackSketch';

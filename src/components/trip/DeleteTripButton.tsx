@@ -1,0 +1,32 @@
+import type { Trip } from '@logbook/core/model/trip';
+import { useState } from 'react';
+import { Button, Dialog } from '@/components/ui';
+import { useTexts } from '@/contexts/TextsContext';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useLogbookEdit } from '@/hooks/useLogbook';
+
+export function DeleteTripButton({ trip }: { trip: Trip }) {
+  const { t, km } = useTexts();
+  const goBack = useGoBack();
+  const [asking, setAsking] = useState(false);
+  const deletion = useLogbookEdit((logbook) => logbook.deleteTrip(trip.id));
+  const confirm = () => {
+    setAsking(false);
+    // The promise, since this button is gone by the time that a callback would run.
+    deletion.mutateAsync().then(goBack, () => undefined);
+  };
+  return (
+    <>
+      <Button variant="plainDestructive" icon="trash-outline" label={t('history.detail.delete')} onPress={() => setAsking(true)} />
+      <Dialog
+        visible={asking}
+        destructive
+        title={t('history.detail.deleteTitle')}
+        text={t('history.detail.deleteText', { km: km(trip.distanceKm) })}
+        confirmLabel={t('history.detail.deleteConfirm')}
+        onConfirm={confirm}
+        onCancel={() => setAsking(false)}
+      />
+    </>
+  );
+}

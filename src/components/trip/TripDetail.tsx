@@ -1,0 +1,48 @@
+import { trackOf } from '@logbook/core/distance/Track';
+import type { Trip } from '@logbook/core/model/trip';
+import { useMemo } from 'react';
+import { TripMap } from '@/components/map/TripMap';
+import { FaultSummary } from '@/components/practice/FaultSummary';
+import { Button, Card, Label, Notice } from '@/components/ui';
+import { useTexts } from '@/contexts/TextsContext';
+import { useTrack } from '@/hooks/useTrack';
+import type { Stored } from '@/services/logbook/records';
+import { RecordingFacts } from './RecordingFacts';
+import { TripFacts } from './TripFacts';
+
+export function TripDetail({ trip }: { trip: Stored<Trip> }) {
+  const { t, km } = useTexts();
+  const fixes = useTrack(trip);
+  const track = useMemo(() => (fixes.data?.length ? trackOf(fixes.data) : undefined), [fixes.data]);
+  return (
+    <>
+      <Card>
+        <Label testID="trip-km" variant="figure" centred>{km(trip.distanceKm)}</Label>
+        <Label ink="quietInk" centred>
+          {[t(`words.source.${trip.source}`), trip.simulated && t('words.simulated')].filter(Boolean).join(' · ')}
+        </Label>
+        <TripMap
+          height={trip.startCoordinate ?? trip.endCoordinate ? undefined : 0}
+          label={t('history.detail.mapLabel')}
+          emptyText={t('history.detail.noMap')}
+          track={track?.line()}
+          start={trip.startCoordinate}
+          end={trip.endCoordinate}
+        />
+      </Card>
+      {fixes.isError && (
+        <Notice tone="caution" text={t('history.detail.trackFailed')}>
+          <Button variant="raised" label={t('common.retry')} busy={fixes.isFetching} onPress={() => void fixes.refetch()} />
+        </Notice>
+      )}
+      {trip.refusal !== null ? (
+        <Notice tone="danger" title={t('history.refused')} text={t('history.detail.refusedText', { reason: trip.refusal })} />
+      ) : (
+        trip.pendingSync && <Notice text={t('history.detail.unsyncedText')} />
+      )}
+      <TripFacts trip={trip} />
+      {trip.source === 'practice' && <FaultSummary faults={trip.faults} />}
+      {track && <RecordingFacts reading={track.reading()} />}
+    </>
+  );
+}

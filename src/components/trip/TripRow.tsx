@@ -1,0 +1,42 @@
+import { formatDate, formatDuration } from '@logbook/core/format';
+import type { Trip, TripSource } from '@logbook/core/model/trip';
+import { tripStart } from '@logbook/core/time/wallTime';
+import { useRouter } from 'expo-router';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Label, ListRow, type IconName } from '@/components/ui';
+import { useTexts } from '@/contexts/TextsContext';
+import type { Stored } from '@/services/logbook/records';
+
+const SOURCE_ICONS: Record<TripSource, IconName> = { tracked: 'navigate-outline', manual: 'create-outline', practice: 'school-outline' };
+
+export const TripRow = memo(function TripRow({ trip, companionName }: { trip: Stored<Trip>; companionName?: string }) {
+  const { t, km, language } = useTexts();
+  const router = useRouter();
+  const details = [formatDuration(trip.endAt - trip.startAt), companionName, trip.simulated && t('words.simulated')];
+  return (
+    <ListRow
+      testID="trip-row"
+      icon={SOURCE_ICONS[trip.source]}
+      iconLabel={t(`words.source.${trip.source}`)}
+      title={formatDate(tripStart(trip).date, language)}
+      detail={details.filter(Boolean).join(' · ')}
+      onPress={() => router.push(`/trip/${trip.id}`)}
+      trailing={
+        <View style={styles.trailing}>
+          <Label variant="strong" maxFontSizeMultiplier={1.4} style={styles.km}>{km(trip.distanceKm)}</Label>
+          {trip.refusal !== null ? (
+            <Icon name="alert-circle-outline" size={18} ink="danger" label={t('history.refused')} />
+          ) : (
+            trip.pendingSync && <Icon name="cloud-offline-outline" size={18} label={t('history.unsynced')} />
+          )}
+        </View>
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  trailing: { alignItems: 'flex-end' },
+  km: { fontVariant: ['tabular-nums'] },
+});

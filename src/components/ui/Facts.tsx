@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/theme';
+import { Card } from './Card';
+import { Label } from './Label';
+
+export interface Fact {
+  label: string;
+  /** A fact without a value is left out. */
+  value: string | undefined;
+  /** A part of the fact above it. */
+  nested?: boolean;
+}
+
+export function Facts({ facts }: { facts: readonly Fact[] }) {
+  return (
+    <Card>
+      {facts.filter(({ value }) => value).map(({ label, value, nested }) => (
+        <View key={label} accessible style={[styles.fact, nested && styles.nested]}>
+          <Label variant={nested ? 'small' : 'body'} ink="quietInk" style={styles.shrinking}>{label}</Label>
+          <Label variant={nested ? 'small' : 'body'} style={styles.shrinking}>{value}</Label>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.normal },
+  nested: { paddingLeft: space.normal },
+  shrinking: { flexShrink: 1 },
+});

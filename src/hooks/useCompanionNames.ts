@@ -1,0 +1,8 @@
+import { useMemo } from 'react';
+import { useCompanions } from './useLogbook';
+
+/** Names by id, of deactivated companions too, since old trips still name them. */
+export function useCompanionNames(): ReadonlyMap<string, string> {
+  const { data } = useCompanions();
+  return useMemo(() => new Map(data?.map(({ id, name }) => [id, name])), [data]);
+}

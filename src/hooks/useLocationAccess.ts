@@ -1,0 +1,11 @@
+import { useQuery } from '@tanstack/react-query';
+import { readAccess } from '@/services/location/access';
+import type { LocationAccess } from '@/services/location/accessLevel';
+
+/** No event announces a change that the learner makes in the phone's settings. */
+const ASK_EVERY_MS = 2000;
+
+export const ACCESS_KEY = ['locationAccess'];
+
+export const useLocationAccess = (enabled = true): LocationAccess | undefined =>
+  useQuery({ queryKey: ACCESS_KEY, queryFn: readAccess, enabled, networkMode: 'always', refetchInterval: ASK_EVERY_MS }).data;

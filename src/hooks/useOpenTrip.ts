@@ -1,0 +1,34 @@
+import type { TripView } from '@logbook/core/recording/tripView';
+import { useTexts } from '@/contexts/TextsContext';
+import { recorder } from '@/services/recorder';
+import { useOpenTripStore } from '@/stores/openTripStore';
+import { useSessionStore } from '@/stores/sessionStore';
+import { showToast } from '@/stores/toastStore';
+
+/** Picks from the signed-in account's open trip. The trip changes every second, so pick no more than is shown. */
+export function useOpenTrip<Picked>(pick: (view: TripView | undefined) => Picked): Picked {
+  const accountId = useSessionStore((session) => session.accountId);
+  return useOpenTripStore(({ views }) => pick(accountId === null ? undefined : views[accountId]));
+}
+
+export const wholeView = (view: TripView | undefined) => view;
+
+type Command = 'start' | 'stop' | 'goOn' | 'moveEnd' | 'describe' | 'markFault' | 'undoFault' | 'save' | 'discard';
+type ArgumentsOf<Name extends Command> = Parameters<(typeof recorder)[Name]> extends [string, ...infer Rest] ? Rest : never;
+const commands: { [Name in Command]: (accountId: string, ...values: ArgumentsOf<Name>) => Promise<void> } = recorder;
+
+/** Gives the recorder a command for the signed-in account. It resolves to whether that worked; a failure shows a toast. */
+export function useRecorder() {
+  const { t } = useTexts();
+  const accountId = useSessionStore((session) => session.accountId);
+  return async <Name extends Command>(name: Name, ...values: ArgumentsOf<Name>): Promise<boolean> => {
+    if (accountId === null) return false;
+    try {
+      await commands[name](accountId, ...values);
+      return true;
+    } catch {
+      showToast(t('common.saveFailed'), 'danger');
+      return false;
+    }
+  };
+}

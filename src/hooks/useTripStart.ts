@@ -1,0 +1,46 @@
+import type { Fix } from '@logbook/core/model/fix';
+import type { TripPlan } from '@logbook/core/recording/recording';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTexts } from '@/contexts/TextsContext';
+import { canRecord } from '@/services/location/accessLevel';
+import { obtainAccess, type AccessReason } from '@/services/location/obtainAccess';
+import { askToNotify } from '@/services/notifications';
+import { recorder } from '@/services/recorder';
+import { replaySensors } from '@/services/recorder/replay';
+import { showToast } from '@/stores/toastStore';
+import { ACCESS_KEY } from './useLocationAccess';
+import { useRecorder } from './useOpenTrip';
+
+interface Question {
+  reason: AccessReason;
+  answer: (goAhead: boolean) => void;
+}
+
+/** From the tap on Start to a running trip, with the questions on the way. A replay needs no permission. */
+export function useTripStart() {
+  const { t } = useTexts();
+  const tell = useRecorder();
+  const queryClient = useQueryClient();
+  const [question, setQuestion] = useState<Question | null>(null);
+
+  const explain = (reason: AccessReason) =>
+    new Promise<boolean>((answer) => setQuestion({ reason, answer })).finally(() => setQuestion(null));
+
+  const starting = useMutation({
+    networkMode: 'always',
+    mutationFn: async ({ plan, replay }: { plan: TripPlan; replay?: readonly Fix[] }) => {
+      if (replay) return tell('start', plan, replaySensors(replay, (fixes) => recorder.receive(fixes)));
+      const access = await obtainAccess(explain);
+      queryClient.setQueryData(ACCESS_KEY, access);
+      if (!canRecord(access)) return false;
+      const started = await tell('start', plan);
+      // After the start, so that a learner who drives off without answering loses nothing.
+      if (started) await askToNotify().catch(() => false);
+      return started;
+    },
+    onError: () => showToast(t('liveTrip.startFailed'), 'danger'),
+  });
+
+  return { start: starting.mutate, isStarting: starting.isPending, question };
+}
