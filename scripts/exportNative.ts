@@ -1,0 +1,24 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { ROOT, runExpo } from './run';
+
+const OUTPUT = 'dist/native';
+const BROWSER_ONLY = /\.web\.[jt]sx?$|node_modules\/(react-native-web|react-dom|papaparse|fast-xml-parser)\//;
+const MUST_HOLD = ['src/services/location/gpsSource.ts', 'src/components/map/GoogleMap.tsx'];
+
+// Hermes's compiler does not run on every machine, and a phone build compiles the bundle itself.
+await runExpo(['export', '--platform', 'ios', '--platform', 'android', '--no-bytecode', '--source-maps', '--output-dir', OUTPUT]);
+
+for (const platform of ['ios', 'android']) {
+  const folder = join(ROOT, OUTPUT, '_expo/static/js', platform);
+  const modules = readdirSync(folder)
+    .filter((name) => name.endsWith('.map'))
+    .flatMap((name) => (JSON.parse(readFileSync(join(folder, name), 'utf8')) as { sources: string[] }).sources);
+  const faults = [
+    ...modules.filter((path) => BROWSER_ONLY.test(path)).map((path) => `holds browser-only ${path}`),
+    ...MUST_HOLD.filter((needed) => !modules.some((path) => path.endsWith(needed))).map((path) => `lacks ${path}`),
+  ];
+  for (const fault of faults) console.error(`The ${platform} bundle ${fault}`);
+  if (faults.length > 0) process.exitCode = 1;
+  else console.log(`${platform}: ${modules.length} modules, none of them for the browser`);
+}
