@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { calendarDateSchema } from '../model/fields';
 
 /** Each message of the trip and deadline forms is one of these words, which the app translates. */
 export type FormProblem =
@@ -27,3 +28,8 @@ export function refuse(context: z.RefinementCtx, name: FormProblem, field?: stri
 export const textField = (limit: number) => z.string().trim().max(limit, problem('tooLong'));
 
 export const withoutUnit = (typed: string): string => typed.replace(/km\s*$/i, '').trim();
+
+export const requiredText = (limit: number) => textField(limit).min(1, problem('required'));
+
+/** A browser's date field reports a year while it is still being typed, such as `0020`. */
+export const isFormDate = (date: string): boolean => date.startsWith('20') && calendarDateSchema.safeParse(date).success;

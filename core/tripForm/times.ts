@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import type { Trip } from '../model/trip';
+import { dayjs } from '../time/dayjs';
+import { MINUTE } from '../time/units';
+import { deviceUtcOffset, tripEnd, tripStart, wallTime, type WallTime } from '../time/wallTime';
+import { isFormDate, refuse, type FormProblem } from './fields';
+
+export type TripTimes = Pick<Trip, 'startAt' | 'endAt' | 'startUtcOffset' | 'endUtcOffset'>;
+
+export interface TimeRules {
+  courseDate: string;
+  today: string;
+  /** The trip that is being edited. */
+  original?: TripTimes;
+}
+
+interface Moment {
+  at: number;
+  utcOffset: number;
+}
+
+const timeSchema = z.iso.time({ precision: -1 });
+
+const shows = ({ at, utcOffset }: Moment, wanted: WallTime) => {
+  const { date, time } = wallTime(at, utcOffset);
+  return date === wanted.date && time === wanted.time;
+};
+
+/** The moment at which a clock showed `wall`, or null if daylight saving skipped it. `before` is what the field held until now. */
+function momentOf(wall: WallTime, before?: Moment): Moment | null {
+  if (before && shows(before, wall)) return before;
+  const text = `${wall.date}T${wall.time}`;
+  // A trip that was driven in another time zone stays in it.
+  if (before && before.utcOffset !== deviceUtcOffset(before.at)) {
+    return { at: dayjs.utc(text).valueOf() - before.utcOffset * MINUTE, utcOffset: before.utcOffset };
+  }
+  const at = dayjs(text).valueOf();
+  const moment = { at, utcOffset: deviceUtcOffset(at) };
+  return shows(moment, wall) ? moment : null;
+}
+
+function dateProblem(date: string, { courseDate, today, original }: TimeRules): FormProblem | null {
+  // A trip stays editable after the course date has been moved past it.
+  if (original && date === tripStart(original).date) return null;
+  if (date === '') return 'required';
+  if (date < courseDate) return 'beforeCourse';
+  if (date > today) return 'inFuture';
+  return isFormDate(date) ? null : 'notADate';
+}
+
+/** A typed trip ends on its start date. Only one that was recorded past midnight may go on doing so. */
+function endDateOf({ date, startTime, endTime }: TimesText, original?: TripTimes): string {
+  if (!original) return date;
+  const [start, end] = [tripStart(original), tripEnd(original)];
+  const nights = dayjs.utc(end.date).diff(dayjs.utc(start.date), 'day');
+  const stillOvernight = endTime < startTime || (startTime === start.time && endTime === end.time);
+  return dayjs.utc(date).add(stillOvernight ? nights : 0, 'day').format('YYYY-MM-DD');
+}
+
+const timesText = z.object({ date: z.string(), startTime: z.string(), endTime: z.string() });
+type TimesText = z.infer<typeof timesText>;
+
+/** Turns a date and two clock times into instants. Whatever an edit leaves alone keeps its seconds and its UTC offset. */
+export const timesFormSchema = (rules: TimeRules) =>
+  timesText.transform((typed, context): TripTimes => {
+    const { original } = rules;
+    const wrongDate = dateProblem(typed.date, rules);
+    if (wrongDate) refuse(context, wrongDate, 'date');
+    const missing = (['startTime', 'endTime'] as const).filter((field) => !timeSchema.safeParse(typed[field]).success);
+    missing.forEach((field) => refuse(context, 'required', field));
+    if (missing.length > 0 || !isFormDate(typed.date)) return z.NEVER;
+
+    const start = momentOf({ date: typed.date, time: typed.startTime }, original && { at: original.startAt, utcOffset: original.startUtcOffset });
+    const end = momentOf(
+      { date: endDateOf(typed, original), time: typed.endTime },
+      original && { at: original.endAt, utcOffset: original.endUtcOffset },
+    );
+    if (!start || !end) return refuse(context, 'skippedTime', start ? 'endTime' : 'startTime');
+    const times = { startAt: start.at, startUtcOffset: start.utcOffset, endAt: end.at, endUtcOffset: end.utcOffset };
+    return end.at > start.at || sameTimes(times, original) ? times : refuse(context, 'endNotAfterStart', 'endTime');
+  });
+
+export const sameTimes = (times: TripTimes, other?: TripTimes): boolean => times.startAt === other?.startAt && times.endAt === other.endAt;
+
+/** The first other trip that shares a minute or more with this one. Typed times have no seconds, so less than that means nothing. */
+export const overlappingTrip = <Other extends Trip>(trip: TripTimes & Pick<Trip, 'id'>, others: readonly Other[]): Other | undefined =>
+  others.find((other) => other.id !== trip.id && Math.min(trip.endAt, other.endAt) - Math.max(trip.startAt, other.startAt) >= MINUTE);

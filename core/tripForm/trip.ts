@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { formatKm } from '../format';
+import { coordinateSchema, TEXT_LIMITS, type Language } from '../model/fields';
+import { NO_DETAILS, withNight, type Trip } from '../model/trip';
+import { tripEnd, tripStart } from '../time/wallTime';
+import { detailsAsText, tripDetailsFormSchema } from './details';
+import { distanceField } from './distance';
+import { problem, requiredText, textField } from './fields';
+import { timesFormSchema, type TimeRules } from './times';
+
+export type TripDraft = Omit<Trip, 'updatedAt'>;
+
+const TYPED_BY_HAND = { source: 'manual', status: 'saved', examRouteId: null, faults: [], simulated: false, pointCount: 0 } satisfies Partial<Trip>;
+
+/** Turns the form of a new manual trip, or of an edit of `original`, into the trip with that id. */
+export function tripFormSchema(id: string, rules: TimeRules & { original?: Trip }) {
+  const { original } = rules;
+  const recorded = original?.source === 'manual' ? undefined : original;
+  // A recorded trip has no place names where the gazetteer knows none.
+  const place = z.object({ name: (recorded ? textField : requiredText)(TEXT_LIMITS.place), coordinate: coordinateSchema.nullable() });
+  const route = z.object({
+    start: place,
+    end: place,
+    distanceKm: recorded ? z.string().transform(() => recorded.distanceKm) : distanceField,
+    companionId: z.string().min(1, problem('noCompanion')),
+  });
+  // Three schemas side by side, so that a mistake in one does not hide those in the others.
+  return timesFormSchema(rules)
+    .and(route)
+    .and(tripDetailsFormSchema)
+    .transform(({ start, end, ...typed }): TripDraft =>
+      withNight({
+        ...(original ?? TYPED_BY_HAND),
+        ...typed,
+        id,
+        startPlace: start.name,
+        endPlace: end.name,
+        startCoordinate: recorded ? recorded.startCoordinate : start.coordinate,
+        endCoordinate: recorded ? recorded.endCoordinate : end.coordinate,
+      }),
+    );
+}
+export type TripText = z.input<ReturnType<typeof tripFormSchema>>;
+
+export const emptyTripText = ({ date, companionId, plate }: Pick<TripText, 'date' | 'companionId' | 'plate'>): TripText => ({
+  ...detailsAsText({ ...NO_DETAILS, plate }),
+  date,
+  startTime: '',
+  endTime: '',
+  start: { name: '', coordinate: null },
+  end: { name: '', coordinate: null },
+  distanceKm: '',
+  companionId,
+});
+
+export const tripAsText = (trip: Trip, language: Language): TripText => ({
+  ...detailsAsText(trip),
+  date: tripStart(trip).date,
+  startTime: tripStart(trip).time,
+  endTime: tripEnd(trip).time,
+  start: { name: trip.startPlace, coordinate: trip.startCoordinate },
+  end: { name: trip.endPlace, coordinate: trip.endCoordinate },
+  distanceKm: formatKm(trip.distanceKm, language),
+  companionId: trip.companionId,
+});
