@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from 'expo-router';
+import { SummaryScreen } from '@/components/drive/SummaryScreen';
+import { OtherTripScreen } from '@/components/practice/OtherTripScreen';
+import { PracticeScreen } from '@/components/practice/PracticeScreen';
+import { PracticeStartScreen } from '@/components/practice/PracticeStartScreen';
+import { useOpenTrip, wholeView } from '@/hooks/useOpenTrip';
+
+export default function RoutePractice() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const view = useOpenTrip(wholeView);
+  if (!view) return <PracticeStartScreen routeId={id} />;
+  if (view.recording.examRouteId !== id) return <OtherTripScreen />;
+  return view.recording.end ? <SummaryScreen view={view} /> : <PracticeScreen view={view} />;
+}

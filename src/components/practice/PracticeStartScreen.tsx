@@ -1,0 +1,56 @@
+import type { ExamRoute } from '@logbook/core/model/examRoute';
+import { driveAlong } from '@logbook/core/practice/driveAlong';
+import { useRouter } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { Platform } from 'react-native';
+import { StartScreen } from '@/components/drive/StartScreen';
+import { ReplayControls } from '@/components/replay/ReplayControls';
+import { Button, Chips, EmptyState, Label, Screen } from '@/components/ui';
+import { useTexts } from '@/contexts/TextsContext';
+import { useExamRoutes } from '@/hooks/useExamRoutes';
+import { useKeptForPractice } from '@/hooks/usePractice';
+import { RouteCard } from './RouteCard';
+import { RoutesNotLoaded } from './RoutesNotLoaded';
+
+export function PracticeStartScreen({ routeId }: { routeId: string }) {
+  const { t } = useTexts();
+  const router = useRouter();
+  const list = useExamRoutes();
+  const route = list.routes?.find(({ id }) => id === routeId);
+  if (route) return <RouteStart route={route} />;
+  return (
+    <Screen title={t('examRoutes.practice')}>
+      {list.routes ? (
+        <EmptyState icon="map-outline" title={t('examRoutes.gone.title')}>
+          <Button variant="raised" label={t('examRoutes.gone.back')} onPress={() => router.dismissTo('/exam-routes')} />
+        </EmptyState>
+      ) : (
+        <RoutesNotLoaded list={list} />
+      )}
+    </Screen>
+  );
+}
+
+function RouteStart({ route }: { route: ExamRoute }) {
+  const { t } = useTexts();
+  const [replaying, setReplaying] = useState(false);
+  const replay = useMemo(() => (replaying ? driveAlong(route.waypoints) : undefined), [replaying, route]);
+  const replayLabel = t('examRoutes.replay');
+  useKeptForPractice(route);
+  return (
+    <StartScreen title={t('examRoutes.practice')} examRouteId={route.id} replay={replay}>
+      <RouteCard route={route} />
+      <Label ink="quietInk">{t('examRoutes.howTo')}</Label>
+      {Platform.OS === 'web' && (
+        <Chips
+          label={replayLabel}
+          role="checkbox"
+          options={[{ value: 'replay', label: replayLabel }]}
+          isChosen={() => replaying}
+          onPress={() => setReplaying(!replaying)}
+        />
+      )}
+      {replaying && <ReplayControls />}
+    </StartScreen>
+  );
+}

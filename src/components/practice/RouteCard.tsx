@@ -1,0 +1,40 @@
+import type { ExamRoute } from '@logbook/core/model/examRoute';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { TripMap } from '@/components/map/TripMap';
+import { Card, Icon, Label } from '@/components/ui';
+import { useTexts } from '@/contexts/TextsContext';
+import { space } from '@/theme';
+
+interface RouteCardProps {
+  route: ExamRoute;
+  onPress?: () => void;
+}
+
+export function RouteCard({ route, onPress }: RouteCardProps) {
+  const { t, km } = useTexts();
+  const facts = `${km(route.lengthKm)} · ${t('examRoutes.reported', { count: route.reportedCount })}`;
+  const card = (
+    <Card>
+      <View style={styles.head}>
+        <View style={styles.texts}>
+          <Label variant="strong">{route.name}</Label>
+          <Label variant="small" ink="quietInk">{facts}</Label>
+        </View>
+        {onPress && <Icon name="chevron-forward" />}
+      </View>
+      <TripMap label={t('examRoutes.map')} route={route.waypoints} start={route.waypoints[0]} height={160} />
+    </Card>
+  );
+  if (!onPress) return card;
+  return (
+    <Pressable role="button" aria-label={`${route.name}, ${facts}`} onPress={() => onPress()} style={({ pressed }) => pressed && styles.pressed}>
+      {card}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.tight },
+  texts: { flex: 1 },
+  pressed: { opacity: 0.6 },
+});
