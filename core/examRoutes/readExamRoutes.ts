@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { metresToKm } from '../distance/total';
+import { examRouteSchema, waypointSchema, MAX_WAYPOINTS, type ExamRoute } from '../model/examRoute';
+import { RouteLine } from '../practice/RouteLine';
+import { looksLikeXml, readGpx } from '../traces/gpx';
+import { TraceError } from '../traces/TraceError';
+
+const MAX_ROUTES = 1000;
+/** An exam takes under an hour, so a longer line has a mistyped coordinate. */
+const LENGTH_KM = { least: 0.1, most: 200 };
+
+export class RouteFileError extends Error {
+  override readonly name = 'RouteFileError';
+}
+
+/** For routes that lack these values, as those in a GPX file always do. */
+export type RouteDefaults = Partial<Pick<ExamRoute, 'regionName' | 'name' | 'reportedCount'>>;
+
+export type FileRoute = Omit<ExamRoute, 'id'> & { id?: string };
+
+const { id, regionName, name, reportedCount } = examRouteSchema.shape;
+const instruction = waypointSchema.shape.instruction.trim().default('');
+
+/** Strict, because a misspelt `instruction` would otherwise import a route without its cards. */
+const fileRouteSchema = z.strictObject({
+  id: id.optional(),
+  regionName,
+  name,
+  lengthKm: z.unknown().optional(),
+  reportedCount: reportedCount.default(0),
+  waypoints: z.array(waypointSchema.extend({ instruction }).strict()).min(2).max(MAX_WAYPOINTS),
+});
+
+function gpxRoutes(text: string): unknown[] {
+  try {
+    const { routes, tracks } = readGpx(text);
+    return (routes.length > 0 ? routes : tracks).map((path) => ({
+      ...(path.name && { name: path.name }),
+      waypoints: path.points.map(({ lat, lon, desc }) => ({ lat, lon, instruction: desc })),
+    }));
+  } catch (failure) {
+    throw failure instanceof TraceError ? new RouteFileError(failure.message) : failure;
+  }
+}
+
+function jsonRoutes(text: string): unknown[] {
+  try {
+    return [JSON.parse(text)].flat();
+  } catch (failure) {
+    throw new RouteFileError(`The file is neither GPX nor valid JSON: ${(failure as SyntaxError).message}`);
+  }
+}
+
+/** `Route 2, waypoint 17, lat`, counting from 1. */
+const placeOf = (index: number, path: readonly PropertyKey[] = []) =>
+  [`Route ${index + 1}`, ...path.map((key) => (typeof key === 'number' ? key + 1 : String(key)))].join(', ').replace('waypoints, ', 'waypoint ');
+
+function checkRoute(entry: unknown, index: number, defaults: RouteDefaults): FileRoute {
+  const filled = typeof entry === 'object' && entry !== null && !Array.isArray(entry) ? { ...defaults, ...entry } : entry;
+  const { data: route, error } = fileRouteSchema.safeParse(filled, { error: (issue) => (issue.input === undefined ? 'missing' : undefined) });
+  if (!route) {
+    const [issue] = error.issues;
+    throw new RouteFileError(`${placeOf(index, issue?.path)}: ${issue?.message}`);
+  }
+  const lengthKm = metresToKm(new RouteLine(route.waypoints).lengthM);
+  if (lengthKm < LENGTH_KM.least || lengthKm > LENGTH_KM.most) {
+    throw new RouteFileError(`${placeOf(index)}: ${lengthKm} km long, not ${LENGTH_KM.least} to ${LENGTH_KM.most}. Check its coordinates.`);
+  }
+  return { ...route, lengthKm };
+}
+
+/** The routes of a JSON or GPX file, with their lengths computed. Throws `RouteFileError` at the first fault. */
+export function readExamRoutes(text: string, defaults: RouteDefaults = {}): FileRoute[] {
+  const entries = looksLikeXml(text) ? gpxRoutes(text) : jsonRoutes(text);
+  if (entries.length === 0) throw new RouteFileError('The file holds no routes.');
+  if (entries.length > MAX_ROUTES) throw new RouteFileError(`The file holds more than ${MAX_ROUTES} routes. Split it.`);
+  return entries.map((entry, index) => checkRoute(entry, index, defaults));
+}
