@@ -1,17 +1,12 @@
-import type { Coordinate } from '../model/fields';
 import type { Fix } from '../model/fix';
+import { extendedLine, segmentsOf, type TrackSegment } from './line';
 import { Odometer, type Reading } from './Odometer';
 
-export interface TrackSegment {
-  points: Coordinate[];
-  /** A straight line across a gap in the fixes, which is drawn dashed. */
-  bridged: boolean;
-}
+export type { TrackSegment };
 
 /** The odometer and the line that it draws. */
 export class Track {
-  private readonly points: Coordinate[] = [];
-  private readonly odometer = new Odometer(({ lat, lon }) => this.points.push({ lat, lon }));
+  private readonly odometer = new Odometer(extendedLine);
 
   add(fix: Fix): void {
     this.odometer.add(fix);
@@ -21,8 +16,9 @@ export class Track {
     return this.odometer.reading();
   }
 
+  /** From the start to the last counted fix, simplified to a bounded number of points. */
   line(): TrackSegment[] {
-    return this.points.length ? [{ points: [...this.points], bridged: false }] : [];
+    return segmentsOf(this.odometer.observed());
   }
 }
 

@@ -1,0 +1,33 @@
+import type { Fix } from '../model/fix';
+import { SECOND } from '../time/units';
+import { METRES_PER_DEGREE, metresBetween, RADIANS_PER_DEGREE } from './haversine';
+import { MAX_ACCELERATION_MS2, MAX_BRIDGED_GAP_MS, MAX_SPEED_MS } from './limits';
+
+/** With an allowance for rounding, so that exactly the top speed passes. */
+export const TOP_SPEED_MS = MAX_SPEED_MS + 0.001;
+
+/** Whether a car can have driven from one fix to the other in a time that may be bridged. */
+export function canReach(from: Fix, to: Fix): boolean {
+  const ms = to.t - from.t;
+  return ms <= MAX_BRIDGED_GAP_MS && metresBetween(from, to) <= (TOP_SPEED_MS * ms) / SECOND;
+}
+
+/** In metres a second. Flat geometry serves for directions; every length that counts is a haversine. */
+function velocity(from: Fix, to: Fix): { north: number; east: number } {
+  const scale = (METRES_PER_DEGREE * SECOND) / (to.t - from.t);
+  return { north: (to.lat - from.lat) * scale, east: (to.lon - from.lon) * scale * Math.cos(to.lat * RADIANS_PER_DEGREE) };
+}
+
+/** Whether the course changes by less than 60° at `via`, as a car's does from one second to the next. */
+export function holdsCourse(from: Fix, via: Fix, to: Fix): boolean {
+  const a = velocity(from, via);
+  const b = velocity(via, to);
+  return 2 * (a.north * b.north + a.east * b.east) > Math.hypot(a.north, a.east) * Math.hypot(b.north, b.east);
+}
+
+/** Whether passing through `via` takes more acceleration than a car has. */
+export function swerves(from: Fix, via: Fix, to: Fix): boolean {
+  const a = velocity(from, via);
+  const b = velocity(via, to);
+  return Math.hypot(b.north - a.north, b.east - a.east) > (MAX_ACCELERATION_MS2 * (to.t - from.t)) / SECOND / 2;
+}
