@@ -36,7 +36,7 @@ export type User = z.infer<typeof userSchema>;
 export const sessionRequestSchema = z.object({
   code: z.string().min(1).max(200),
   codeVerifier: z.string().min(43).max(128),
-  redirectUri: z.string().min(1).max(500),
+  redirectUri: z.string().regex(/^[!-~]{1,500}$/),
 });
 export type SessionRequest = z.infer<typeof sessionRequestSchema>;
 

@@ -1,5 +1,17 @@
+import { resolve } from 'node:path';
+import { runCommand } from './commands/runCommand';
+import { sqlitePath } from './database/openDatabase';
+import { readSettings } from './settings';
 import { startServer } from './startServer';
 
-const { PORT = '3000', HOST, DATA_DIR = 'data' } = process.env;
-const { url } = await startServer({ port: Number(PORT), host: HOST, dataDir: DATA_DIR, publicDir: 'dist' });
-console.log(`App      ${url}/app\nWebsite  ${url}/`);
+await runCommand(async () => {
+  const settings = readSettings();
+  const server = await startServer({ ...settings, publicDir: 'dist' }).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'EADDRINUSE' ? new Error(`Port ${settings.port} is in use. Set PORT to another one.`) : error;
+  });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+
+  const { origin } = new URL(settings.publicUrl ?? server.url);
+  const data = settings.databaseUrl ? 'PostgreSQL' : resolve(sqlitePath(settings.dataDir));
+  console.log(`Listening on ${server.url}\n  App      ${origin}/app\n  Website  ${origin}/\n  Data     ${data}`);
+});

@@ -1,36 +1,54 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { isIPv6, type AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
-import { Hono } from 'hono';
-import { compress } from 'hono/compress';
-import { staticSites } from './http/staticSites';
+import { SECOND } from '@logbook/core/time/units';
+import { Accounts } from './auth/Accounts';
+import { openDatabase, type DatabaseSettings } from './database/openDatabase';
+import type { Db } from './database/tables';
+import { createApp, type AppSettings } from './http/createApp';
+import { DEFAULT_LIMITS, type Limits } from './limits';
 
-export interface ServerOptions {
+export interface ServerOptions extends DatabaseSettings, AppSettings {
   port: number;
   host?: string;
-  /** A folder, or `:memory:`. */
-  dataDir: string;
-  /** Holds `app/` and `website/`. Without it only the API is served. */
-  publicDir?: string;
+  limits?: Partial<Limits>;
 }
 
 export interface RunningServer {
+  /** Where it listens. */
   url: string;
+  db: Db;
+  /** Lets running requests finish, then closes the database. */
   close(): Promise<void>;
 }
 
-export async function startServer({ port, host = '127.0.0.1', publicDir }: ServerOptions): Promise<RunningServer> {
-  const app = new Hono().use(compress()).get('/health', (c) => c.json({ status: 'ok' }));
-  if (publicDir) app.route('/', staticSites(publicDir));
-  const listener = getRequestListener(app.fetch, { overrideGlobalObjects: false });
-  const server = createServer((request, response) => void listener(request, response)).listen(port, host);
-  await once(server, 'listening');
+const CLOSING_GRACE_MS = 2 * SECOND;
+/** Longer than a proxy or phone keeps an idle connection, so that none is closed under a request that is on its way. */
+const KEEP_ALIVE_MS = 310 * SECOND;
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { port, host = '127.0.0.1' } = options;
+  const database = await openDatabase(options);
+  const { db } = database;
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS });
+  try {
+    const app = createApp({ db, accounts: await Accounts.open(database), limits: { ...DEFAULT_LIMITS, ...options.limits } }, options);
+    const listener = getRequestListener(app.fetch);
+    await once(server.on('request', (request, response) => void listener(request, response)).listen(port, host), 'listening');
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+
   return {
-    url: `http://${host}:${(server.address() as AddressInfo).port}`,
+    url: `http://${isIPv6(host) ? `[${host}]` : host}:${(server.address() as AddressInfo).port}`,
+    db,
     async close() {
-      server.close().closeAllConnections();
-      await once(server, 'close');
+      const deadline = setTimeout(() => server.closeAllConnections(), CLOSING_GRACE_MS);
+      await new Promise((resolve) => server.close(resolve));
+      clearTimeout(deadline);
+      await db.destroy();
     },
   };
 }

@@ -6,10 +6,14 @@ import { Hono, type MiddlewareHandler } from 'hono';
 /** Metro and Vite put a hash of the content into the name of every file in these folders. */
 const HASHED_FILE = /^(\/app)?\/(_expo\/static|assets)\//;
 
-const cacheHeaders: MiddlewareHandler = async (c, next) => {
+/** Only our own scripts run. zod compiles its parsers and SQLite is WebAssembly, and both count as `eval`. */
+const CONTENT_POLICY = "script-src 'self' 'unsafe-eval'; worker-src 'self' blob:; object-src 'none'; base-uri 'self'";
+
+const siteHeaders: MiddlewareHandler = async (c, next) => {
   await next();
   const lasting = c.res.ok && HASHED_FILE.test(c.req.path) && !c.res.headers.get('Content-Type')?.startsWith('text/html');
   c.header('Cache-Control', lasting ? 'public, max-age=31536000, immutable' : 'no-cache');
+  c.header('Content-Security-Policy', CONTENT_POLICY);
 };
 
 /** A single-page build: its files, and its page for every other path that does not name a file. */
@@ -19,7 +23,7 @@ function singlePageSite(root: string, base: string): Hono {
   const page = serveStatic({ root, path: 'index.html' });
   return site.get(
     '*',
-    cacheHeaders,
+    siteHeaders,
     serveStatic({ root, rewriteRequestPath: (path) => path.slice(base.length) }),
     async (c, next) => (extname(c.req.path) ? c.notFound() : page(c, next)),
   );

@@ -1,0 +1,60 @@
+import { sql } from 'kysely';
+import type { Db, Engine } from './tables';
+
+/** The only column types that differ. The first two are the ones better-auth expects. */
+const COLUMN_TYPES = {
+  sqlite: { date: 'date', flag: 'integer', bytes: 'blob' },
+  postgres: { date: 'timestamptz', flag: 'boolean', bytes: 'bytea' },
+};
+type Migration = (types: (typeof COLUMN_TYPES)[Engine]) => string[];
+
+const OWNER = '"userId" text NOT NULL REFERENCES "user" (id) ON DELETE CASCADE';
+
+/** One entry per schema version. A released entry never changes; a change is a new entry. */
+const MIGRATIONS: Migration[] = [
+  ({ date, flag, bytes }) => {
+    const stamps = `"createdAt" ${date} NOT NULL, "updatedAt" ${date} NOT NULL`;
+    return [
+      `CREATE TABLE "user" (id text PRIMARY KEY, name text NOT NULL, email text NOT NULL UNIQUE, "emailVerified" ${flag} NOT NULL,
+        image text, "recoveryHash" text NOT NULL, ${stamps})`,
+      `CREATE TABLE account (id text PRIMARY KEY, ${OWNER}, "accountId" text NOT NULL, "providerId" text NOT NULL, password text,
+        "accessToken" text, "refreshToken" text, "idToken" text, scope text,
+        "accessTokenExpiresAt" ${date}, "refreshTokenExpiresAt" ${date}, ${stamps})`,
+      'CREATE INDEX account_by_user ON account ("userId")',
+      `CREATE TABLE session (id text PRIMARY KEY, ${OWNER}, token text NOT NULL UNIQUE, "expiresAt" ${date} NOT NULL,
+        "ipAddress" text, "userAgent" text, ${stamps})`,
+      'CREATE INDEX session_by_user ON session ("userId")',
+      `CREATE TABLE verification (id text PRIMARY KEY, identifier text NOT NULL, value text NOT NULL,
+        "expiresAt" ${date} NOT NULL, ${stamps})`,
+      'CREATE TABLE setting (name text PRIMARY KEY, value text NOT NULL)',
+      `CREATE TABLE "signInCode" ("codeHash" text PRIMARY KEY, "sessionToken" text NOT NULL REFERENCES session (token) ON DELETE CASCADE,
+        challenge text NOT NULL, "redirectUri" text NOT NULL, "expiresAt" bigint NOT NULL)`,
+      `CREATE TABLE logbook (${OWNER} PRIMARY KEY, revision bigint NOT NULL, "recordCount" bigint NOT NULL, "pointCount" bigint NOT NULL)`,
+      `CREATE TABLE checkpoint (${OWNER}, revision bigint NOT NULL, name text NOT NULL, PRIMARY KEY ("userId", revision))`,
+      `CREATE TABLE record (${OWNER}, kind text NOT NULL, id text NOT NULL, revision bigint NOT NULL, "updatedAt" bigint NOT NULL,
+        body text, PRIMARY KEY ("userId", kind, id))`,
+      'CREATE UNIQUE INDEX record_by_revision ON record ("userId", revision)',
+      `CREATE TABLE chunk (${OWNER}, "tripId" text NOT NULL, "chunkIndex" integer NOT NULL, body ${bytes} NOT NULL,
+        PRIMARY KEY ("userId", "tripId", "chunkIndex"))`,
+      `CREATE TABLE device (${OWNER}, platform text NOT NULL, "pushToken" text NOT NULL, PRIMARY KEY ("userId", platform))`,
+      `CREATE TABLE "examRoute" (id text PRIMARY KEY, "regionKey" text NOT NULL,
+        "startLat" double precision NOT NULL, "startLon" double precision NOT NULL, body text NOT NULL)`,
+    ];
+  },
+];
+
+const MIGRATION_LOCK = 17;
+
+/** One transaction on both engines. Kysely's own migrator uses none on SQLite, where a crash would leave half a schema. */
+export function migrate(db: Db, engine: Engine): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    if (engine === 'postgres') await sql`SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(trx);
+    await sql`CREATE TABLE IF NOT EXISTS "schemaVersion" (version integer PRIMARY KEY)`.execute(trx);
+    const applied = (await trx.selectFrom('schemaVersion').selectAll().execute()).length;
+    if (applied > MIGRATIONS.length) throw new Error('This database was written by a newer release. Update the server to open it.');
+    for (const [offset, migration] of MIGRATIONS.slice(applied).entries()) {
+      for (const statement of migration(COLUMN_TYPES[engine])) await sql.raw(statement).execute(trx);
+      await trx.insertInto('schemaVersion').values({ version: applied + offset + 1 }).execute();
+    }
+  });
+}

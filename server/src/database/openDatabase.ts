@@ -1,0 +1,60 @@
+import { closeSync, mkdirSync, openSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { Kysely, PostgresDialect, SqliteDialect, type Dialect } from 'kysely';
+import pg from 'pg';
+import { migrate } from './migrations';
+import type { Db, Engine, Tables } from './tables';
+
+export interface DatabaseSettings {
+  /** The folder of the SQLite file, or `:memory:`. */
+  dataDir: string;
+  /** PostgreSQL in place of SQLite. */
+  databaseUrl?: string;
+}
+
+export interface Database {
+  db: Db;
+  engine: Engine;
+}
+
+const IN_MEMORY = ':memory:';
+
+export const sqlitePath = (dataDir: string): string => (dataDir === IN_MEMORY ? IN_MEMORY : join(dataDir, 'logbook.sqlite'));
+
+async function prepare(dialect: Dialect, engine: Engine): Promise<Database> {
+  const db = new Kysely<Tables>({ dialect });
+  try {
+    await migrate(db, engine);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  return { db, engine };
+}
+
+export async function openSqlite(path: string): Promise<Database> {
+  if (path !== IN_MEMORY) {
+    // For its owner's eyes only. SQLite gives its side files the same mode.
+    mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
+    closeSync(openSync(path, 'a', 0o600));
+  }
+  const database = new Sqlite(path);
+  // secure_delete overwrites a deleted track instead of leaving it in free pages.
+  database.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+  return prepare(new SqliteDialect({ database }), 'sqlite');
+}
+
+function openPostgres(connectionString: string): Promise<Database> {
+  // Our bigints are instants and counters, which a number holds exactly.
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 30_000 });
+  // Unheard, a dropped connection would end the process. The query on it fails by itself, and the pool opens another.
+  pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
+  return prepare(new PostgresDialect({ pool }), 'postgres');
+}
+
+/** Opens the database, creating it and bringing its schema up to date as needed. Close it with `db.destroy()`. */
+export const openDatabase = ({ dataDir, databaseUrl }: DatabaseSettings): Promise<Database> =>
+  databaseUrl ? openPostgres(databaseUrl) : openSqlite(sqlitePath(dataDir));

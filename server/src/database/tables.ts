@@ -1,0 +1,29 @@
+import type { SyncKind } from '@logbook/core/api/records';
+import type { Kysely } from 'kysely';
+
+/** Of better-auth's tables, only the columns that our own queries use. */
+interface AuthTables {
+  user: { id: string; email: string; recoveryHash: string };
+  account: { id: string; userId: string; password: string };
+  session: { id: string; userId: string; token: string };
+}
+
+export interface Tables extends AuthTables {
+  schemaVersion: { version: number };
+  setting: { name: string; value: string };
+  signInCode: { codeHash: string; sessionToken: string; challenge: string; redirectUri: string; expiresAt: number };
+  /** `revision` counts the account's changes. Every write locks this row first. */
+  logbook: { userId: string; revision: number; recordCount: number; pointCount: number };
+  /** A random name for each revision that a cursor was issued at. A restored database does not know the later ones. */
+  checkpoint: { userId: string; revision: number; name: string };
+  /** `body` is JSON, or null for a tombstone. `revision` is that of the last change. */
+  record: { userId: string; kind: SyncKind; id: string; revision: number; updatedAt: number; body: string | null };
+  /** `body` is the gzipped JSON of a `ChunkBody`. */
+  chunk: { userId: string; tripId: string; chunkIndex: number; body: Buffer };
+  device: { userId: string; platform: string; pushToken: string };
+  /** The start is kept beside the JSON `body`, so that a search reads only the routes it returns. */
+  examRoute: { id: string; regionKey: string; startLat: number; startLon: number; body: string };
+}
+
+export type Db = Kysely<Tables>;
+export type Engine = 'sqlite' | 'postgres';

@@ -1,0 +1,76 @@
+import { Hono, type MiddlewareHandler } from 'hono';
+import { compress } from 'hono/compress';
+import { secureHeaders } from 'hono/secure-headers';
+import { ApiFailure } from '../ApiFailure';
+import { pageAssets } from '../auth/pages/assets';
+import { signInPages } from '../auth/pages/signInPages';
+import { requireSession } from '../auth/requireSession';
+import { MAX_FORM_BYTES, MAX_JSON_BYTES } from '../limits';
+import { examRouteRoutes } from '../routes/examRoutes';
+import { healthRoutes } from '../routes/health';
+import { listRoutes } from '../routes/lists';
+import { meRoutes } from '../routes/me';
+import { placeRoutes } from '../routes/places';
+import { sessionRoutes } from '../routes/session';
+import { syncRoutes } from '../routes/sync';
+import { tripRoutes } from '../routes/trips';
+import { answerError } from './answerError';
+import { identifyCaller, type ProxySettings } from './caller';
+import type { Guarded, Open, Services } from './context';
+import { limitBody } from './input';
+import { limitRate } from './limitRate';
+import { staticSites } from './staticSites';
+
+export interface AppSettings extends ProxySettings {
+  /** Holds `app/` and `website/`. Without it only the API is served. */
+  publicDir?: string;
+}
+
+const securityHeaders = secureHeaders({
+  // The app's sign-in popup answers through `window.opener`.
+  crossOriginOpenerPolicy: false,
+  // Under `no-referrer` a browser would send our own forms with `Origin: null`.
+  referrerPolicy: 'same-origin',
+  strictTransportSecurity: 'max-age=31536000',
+});
+
+const notStored: MiddlewareHandler = (c, next) => {
+  c.header('Cache-Control', 'no-store');
+  return next();
+};
+
+function noSuchRoute(): never {
+  throw new ApiFailure('not_found', 'There is no such route');
+}
+
+export function createApp(services: Services, settings: AppSettings): Hono<Open> {
+  const { limits } = services;
+  const app = new Hono<Open>().onError(answerError).notFound(noSuchRoute);
+  app.use(securityHeaders, compress(), identifyCaller(settings));
+
+  /** Gives the API a path with everything below it, so that a mistyped call gets an error and not the website. */
+  function mount<Env extends Open>(path: string, guards: MiddlewareHandler<Env>[], routes: Hono<Env>) {
+    app.route(path, new Hono<Env>().use(notStored, ...guards).route('/', routes).all('*', noSuchRoute));
+  }
+
+  app.route('/', pageAssets);
+  app.post('/auth/*', limitRate<Open>(limits.signInsPerAddress, (c) => c.var.address));
+  mount('/auth', [limitBody(MAX_FORM_BYTES)], new Hono<Open>().route('/', signInPages(services)).route('/session', sessionRoutes(services)));
+  mount('/health', [], healthRoutes(services));
+  mount('/places', [limitRate<Open>(limits.placeSearchesPerAddress, (c) => c.var.address)], placeRoutes);
+
+  const signedIn = [
+    requireSession(services),
+    limitRate<Guarded>(limits.requestsPerAccount, (c) => c.var.userId),
+    limitBody(MAX_JSON_BYTES),
+  ];
+  mount('/me', signedIn, meRoutes(services));
+  mount('/sync', signedIn, syncRoutes(services));
+  mount('/trips', signedIn, tripRoutes(services));
+  mount('/companions', signedIn, listRoutes(services, 'companion'));
+  mount('/deadlines', signedIn, listRoutes(services, 'deadline'));
+  mount('/exam-routes', signedIn, examRouteRoutes(services));
+
+  if (settings.publicDir) app.route('/', staticSites(settings.publicDir));
+  return app;
+}

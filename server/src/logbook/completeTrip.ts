@@ -1,0 +1,45 @@
+import { instantSchema } from '@logbook/core/model/fields';
+import { NO_DETAILS, tripDetailsSchema, tripSchema, withNight, type Trip } from '@logbook/core/model/trip';
+import { dayjs } from '@logbook/core/time/dayjs';
+import timezone from 'dayjs/plugin/timezone.js';
+import { z } from 'zod';
+import { validate } from '../ApiFailure';
+import { applyEdit, type Fields } from './edit';
+
+dayjs.extend(timezone);
+
+const DEFAULTS = {
+  ...NO_DETAILS,
+  source: 'manual',
+  status: 'saved',
+  startPlace: '',
+  endPlace: '',
+  startCoordinate: null,
+  endCoordinate: null,
+  examRouteId: null,
+  faults: [],
+  simulated: false,
+  pointCount: 0,
+} satisfies Partial<Trip>;
+
+const timeSchema = z.union([instantSchema, z.iso.datetime({ offset: true }).transform((text) => Date.parse(text))], {
+  error: 'must be milliseconds since 1970, or a time with its zone such as 2026-05-09T10:00:00+02:00',
+});
+
+/** The fields from which others follow. */
+const basisSchema = z.object({ startAt: timeSchema, endAt: timeSchema, roadTypes: tripDetailsSchema.shape.roadTypes });
+
+const austrianOffset = (instant: number) => dayjs(instant).tz('Europe/Vienna').utcOffset();
+
+/** A whole trip from the few fields that someone types. */
+export function completeTrip(given: Fields, held: Trip | null | undefined): Trip {
+  const fields = applyEdit(DEFAULTS, held, given);
+  const { night, ...basis } = withNight(validate(basisSchema, fields));
+  return validate(tripSchema, {
+    ...fields,
+    ...basis,
+    night: given.night ?? night,
+    startUtcOffset: given.startUtcOffset ?? (held?.startAt === basis.startAt ? held.startUtcOffset : austrianOffset(basis.startAt)),
+    endUtcOffset: given.endUtcOffset ?? (held?.endAt === basis.endAt ? held.endUtcOffset : austrianOffset(basis.endAt)),
+  });
+}

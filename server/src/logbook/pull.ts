@@ -1,0 +1,69 @@
+import { randomBytes } from 'node:crypto';
+import { PULL_PAGE_RECORDS, type Pull } from '@logbook/core/api/sync';
+import { z } from 'zod';
+import type { Db } from '../database/tables';
+import { fromRow, selectRecords } from './records';
+
+interface Checkpoint {
+  revision: number;
+  name: string;
+}
+
+/** How far the phone has read, and the state of the logbook when it last asked. */
+interface Cursor extends Checkpoint {
+  position: number;
+}
+
+const writeCursor = ({ position, revision, name }: Cursor) => `${position}.${revision}.${name}`;
+
+export const cursorSchema = z
+  .string()
+  .regex(/^(\d{1,15}\.\d{1,15}\.[\w-]{16})?$/, 'must come from an earlier pull')
+  .optional()
+  .transform((text): Cursor | null => {
+    const [position, revision, name] = (text ?? '').split('.');
+    return name ? { position: Number(position), revision: Number(revision), name } : null;
+  });
+
+/** A phone that has missed this many changes starts again, as after a restore. */
+const REVISIONS_REMEMBERED = 100_000;
+
+const findCheckpoint = (db: Db, userId: string, revision: number) =>
+  db.selectFrom('checkpoint').select(['revision', 'name']).where((row) => row.and({ userId, revision })).executeTakeFirst();
+
+async function latestCheckpoint(db: Db, userId: string): Promise<Checkpoint> {
+  const logbook = await db.selectFrom('logbook').select('revision').where('userId', '=', userId).executeTakeFirst();
+  const revision = logbook?.revision ?? 0;
+  const known = await findCheckpoint(db, userId, revision);
+  if (known) return known;
+  await db.deleteFrom('checkpoint').where('userId', '=', userId).where('revision', '<', revision - REVISIONS_REMEMBERED).execute();
+  return db
+    .insertInto('checkpoint')
+    .values({ userId, revision, name: randomBytes(12).toString('base64url') })
+    .onConflict((conflict) => conflict.columns(['userId', 'revision']).doUpdateSet((row) => ({ name: row.ref('checkpoint.name') })))
+    .returning(['revision', 'name'])
+    .executeTakeFirstOrThrow();
+}
+
+/**
+ * One page of the changes after the cursor. A revision alone would not reveal a restore, since other phones may
+ * have counted past it again. The checkpoint's random name does, by whatever means the database was put back.
+ */
+export async function pull(db: Db, userId: string, cursor: Cursor | null): Promise<Pull> {
+  const latest = await latestCheckpoint(db, userId);
+  const known = cursor && (cursor.revision === latest.revision ? latest : await findCheckpoint(db, userId, cursor.revision));
+  const reset = cursor !== null && known?.name !== cursor.name;
+  const rows = await selectRecords(db, userId)
+    .where('revision', '>', cursor && !reset ? cursor.position : 0)
+    .where('revision', '<=', latest.revision)
+    .orderBy('revision')
+    .limit(PULL_PAGE_RECORDS + 1)
+    .execute();
+  const next = rows[PULL_PAGE_RECORDS];
+  return {
+    records: rows.slice(0, PULL_PAGE_RECORDS).map(fromRow),
+    cursor: writeCursor({ ...latest, position: next ? next.revision - 1 : latest.revision }),
+    more: next !== undefined,
+    reset,
+  };
+}

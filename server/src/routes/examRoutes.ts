@@ -1,0 +1,23 @@
+import { coordinateSchema, TEXT_LIMITS } from '@logbook/core/model/fields';
+import { Hono } from 'hono';
+import { z } from 'zod';
+import { validate } from '../ApiFailure';
+import { findExamRoutes, regionKey } from '../examRoutes/store';
+import type { Guarded, Services } from '../http/context';
+import { findBody } from '../logbook/records';
+
+const degrees = z.string().trim().optional().transform((text) => (text ? Number(text) : undefined));
+const querySchema = z.object({ region: z.string().trim().max(TEXT_LIMITS.place).optional(), lat: degrees, lon: degrees });
+
+export const examRouteRoutes = ({ db }: Services): Hono<Guarded> =>
+  new Hono<Guarded>().get('/', async (c) => {
+    const { region, lat, lon } = validate(querySchema, c.req.query());
+    const profile = await findBody(db, c.var.userId, 'profile', c.var.userId);
+    const name = region || (profile?.regionName ?? '');
+    if (lat !== undefined || lon !== undefined) return c.json(await findExamRoutes(db, { name, centre: validate(coordinateSchema, { lat, lon }) }));
+
+    // The profile's coordinates say nothing about another region.
+    const own = profile && regionKey(profile.regionName) === regionKey(name) ? profile : null;
+    const centre = coordinateSchema.safeParse({ lat: own?.regionLat, lon: own?.regionLon }).data ?? null;
+    return c.json(await findExamRoutes(db, { name, centre }));
+  });

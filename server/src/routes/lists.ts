@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import type { SyncRecord } from '@logbook/core/api/records';
+import { MAX_PUSH_RECORDS } from '@logbook/core/api/sync';
+import { deadlineSchema } from '@logbook/core/model/deadline';
+import { companionSchema } from '@logbook/core/model/profile';
+import { Hono, type Context } from 'hono';
+import { z } from 'zod';
+import { validate } from '../ApiFailure';
+import type { Guarded, Services } from '../http/context';
+import { readJson } from '../http/input';
+import { changeLogbook } from '../logbook/changeLogbook';
+import { applyEdit, fieldsSchema } from '../logbook/edit';
+import { mergeAll } from '../logbook/mergeRecords';
+import { listBodies } from '../logbook/records';
+
+const LISTS = {
+  companion: { schema: z.array(companionSchema), defaults: { relation: '', active: true } },
+  deadline: { schema: z.array(deadlineSchema), defaults: { kind: 'custom', title: '', dueAt: null, remindAt: [], done: false } },
+};
+
+const editsSchema = z.array(fieldsSchema).max(MAX_PUSH_RECORDS);
+
+/** Companions and deadlines. `PUT` adds to the list and changes its members, but removes none. */
+export function listRoutes({ db, limits }: Services, kind: keyof typeof LISTS): Hono<Guarded> {
+  const { schema, defaults } = LISTS[kind];
+
+  async function answerList(c: Context<Guarded>) {
+    const { userId } = c.var;
+    return c.json((await listBodies(db, userId, kind)).map((body) => ({ ...body, userId })));
+  }
+
+  return new Hono<Guarded>().get('/', answerList).put('/', async (c) => {
+    const edits = await readJson(c, editsSchema);
+    await changeLogbook(db, c.var.userId, async (logbook) => {
+      const held = await listBodies(logbook.trx, logbook.userId, kind);
+      const completed = edits.map((given) => applyEdit({ ...defaults, id: randomUUID() }, held.find(({ id }) => id === given.id), given));
+      const records = validate(schema, completed).map((body) => ({ kind, id: body.id, updatedAt: body.updatedAt, body }) as SyncRecord);
+      await mergeAll(logbook, limits, records);
+    });
+    return answerList(c);
+  });
+}

@@ -1,0 +1,48 @@
+import { deviceSchema } from '@logbook/core/api/resources';
+import { L17 } from '@logbook/core/l17';
+import { profileSchema, type Profile } from '@logbook/core/model/profile';
+import { profileFormSchema } from '@logbook/core/profile/rules';
+import { deviceWallTime } from '@logbook/core/time/wallTime';
+import { Hono } from 'hono';
+import { validate } from '../ApiFailure';
+import type { Guarded, Services } from '../http/context';
+import { readJson } from '../http/input';
+import { changeLogbook } from '../logbook/changeLogbook';
+import { applyEdit, fieldsSchema } from '../logbook/edit';
+import { mergeAll } from '../logbook/mergeRecords';
+import { readUser } from '../logbook/readUser';
+import { findBody } from '../logbook/records';
+
+const DEFAULTS = { regionLat: null, regionLon: null, targetKm: L17.targetKm, notificationsOn: true, language: 'de' } satisfies Partial<Profile>;
+
+/** The rules of the app's form, for a profile that has not come through it. */
+function checkDates(profile: Profile): void {
+  validate(profileFormSchema(deviceWallTime(Date.now()).date), { ...profile, region: { name: profile.regionName, coordinate: null } });
+}
+
+export const meRoutes = ({ db, accounts, limits }: Services): Hono<Guarded> =>
+  new Hono<Guarded>()
+    .get('/', async (c) => c.json(await readUser(db, c.var.session)))
+    .put('/', async (c) => {
+      const given = await readJson(c, fieldsSchema);
+      const id = c.var.userId;
+      await changeLogbook(db, id, async (logbook) => {
+        const body = validate(profileSchema, { ...applyEdit(DEFAULTS, await findBody(logbook.trx, id, 'profile', id), given), id });
+        checkDates(body);
+        await mergeAll(logbook, limits, [{ kind: 'profile', id, updatedAt: body.updatedAt, body }]);
+      });
+      return c.json(await readUser(db, c.var.session));
+    })
+    .delete('/', async (c) => {
+      await accounts.delete(c.var.userId);
+      return c.body(null, 204);
+    })
+    .put('/device', async (c) => {
+      const device = { userId: c.var.userId, ...(await readJson(c, deviceSchema)) };
+      await db
+        .insertInto('device')
+        .values(device)
+        .onConflict((conflict) => conflict.columns(['userId', 'platform']).doUpdateSet({ pushToken: device.pushToken }))
+        .execute();
+      return c.json(device);
+    });

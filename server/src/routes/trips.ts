@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import type { OwnedTrip } from '@logbook/core/api/resources';
+import { idSchema } from '@logbook/core/model/fields';
+import type { Trip } from '@logbook/core/model/trip';
+import { Hono, type Context } from 'hono';
+import { z } from 'zod';
+import { ApiFailure, validate } from '../ApiFailure';
+import type { Guarded, Services } from '../http/context';
+import { readJson } from '../http/input';
+import { changeLogbook } from '../logbook/changeLogbook';
+import { completeTrip } from '../logbook/completeTrip';
+import { fieldsSchema, stampAfter } from '../logbook/edit';
+import { mergeAll } from '../logbook/mergeRecords';
+import { findBody, listBodies } from '../logbook/records';
+import { noSuchTrip, requireTrip } from '../logbook/trips';
+import { chunkRoutes } from './chunks';
+
+const withIdSchema = z.object({ id: idSchema });
+const checkId = (id: unknown) => validate(withIdSchema, { id }).id;
+
+const owned = (userId: string, trip: Trip): OwnedTrip => ({ ...trip, userId, pendingSync: false });
+
+export function tripRoutes(services: Services): Hono<Guarded> {
+  const { db, limits } = services;
+
+  async function save(c: Context<Guarded>, newId?: string) {
+    const given = await readJson(c, fieldsSchema);
+    const id = checkId(c.req.param('id') ?? given.id ?? newId);
+    if (given.id !== undefined && given.id !== id) throw new ApiFailure('invalid', 'must be the id in the path', 'id');
+    return changeLogbook(db, c.var.userId, async (logbook) => {
+      const { trx, userId } = logbook;
+      const isNew = (await findBody(trx, userId, 'trip', id)) === undefined;
+      const body = completeTrip({ ...given, id }, isNew ? null : await requireTrip(trx, userId, id));
+      await mergeAll(logbook, limits, [{ kind: 'trip', id, updatedAt: body.updatedAt, body }]);
+      return c.json(owned(userId, await requireTrip(trx, userId, id)), isNew ? 201 : 200);
+    });
+  }
+
+  return new Hono<Guarded>()
+    .get('/', async (c) => {
+      const trips = await listBodies(db, c.var.userId, 'trip');
+      return c.json(trips.sort((a, b) => b.startAt - a.startAt).map((trip) => owned(c.var.userId, trip)));
+    })
+    .get('/:id', async (c) => c.json(owned(c.var.userId, await requireTrip(db, c.var.userId, checkId(c.req.param('id'))))))
+    .post('/', (c) => save(c, randomUUID()))
+    .put('/:id?', (c) => save(c))
+    .delete('/:id?', async (c) => {
+      const id = checkId(c.req.param('id') ?? c.req.query('id'));
+      await changeLogbook(db, c.var.userId, async (logbook) => {
+        const held = await findBody(logbook.trx, logbook.userId, 'trip', id);
+        if (held === undefined) throw noSuchTrip();
+        if (held) await mergeAll(logbook, limits, [{ kind: 'trip', id, updatedAt: stampAfter(held), body: null }]);
+      });
+      return c.body(null, 204);
+    })
+    .route('/:id/chunks', chunkRoutes(services));
+}
