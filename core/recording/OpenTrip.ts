@@ -1,5 +1,5 @@
 import { metresBetween } from '../distance/haversine';
-import { MAX_BRIDGED_GAP_MS } from '../distance/Odometer';
+import { MAX_ACCURACY_M, MAX_BRIDGED_GAP_MS, MAX_SPEED_MS } from '../distance/limits';
 import { Track, trackOf } from '../distance/Track';
 import { MAX_TRIP_POINTS, type Fix } from '../model/fix';
 import { MAX_FAULTS, type FaultType, type TripDetails } from '../model/trip';
@@ -8,8 +8,6 @@ import { RECORDING_RULES as RULES, type EndReason, type Recording } from './reco
 import { storableFix } from './storableFix';
 import { TripClock, type Clock } from './TripClock';
 
-const FASTEST_MS = 60;
-const POSITION_ERROR_M = 30;
 /** Longer than a red light. */
 const UNDER_WAY_MS = 3 * MINUTE;
 
@@ -205,7 +203,7 @@ export class OpenTrip {
     const { position, lastMovedAt } = this.wholeTrack.reading();
     if (!position || lastMovedAt === null || position.t - lastMovedAt > UNDER_WAY_MS) return false;
     const latest = this.fixes.at(-1) ?? position;
-    const withinReach = metresBetween(latest, fix) <= (FASTEST_MS * elapsedMs) / SECOND + POSITION_ERROR_M;
+    const withinReach = metresBetween(latest, fix) <= (MAX_SPEED_MS * elapsedMs) / SECOND + MAX_ACCURACY_M;
     return withinReach && this.clock.place(fix.t) - latest.t > UNDER_WAY_MS;
   }
 

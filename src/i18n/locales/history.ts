@@ -35,9 +35,12 @@ export const history = inBothLanguages(
     skipReason: {
       invalid: 'invalid',
       inaccurate: 'worse than 30 m',
-      outOfOrder: 'repeated or late',
-      tooFast: 'impossible jump',
-      tooClose: 'standing or too close',
+      repeated: 'delivered twice',
+      outOfOrder: 'too late or misdated',
+      badStart: 'false start position',
+      jump: 'impossible jump',
+      standing: 'car standing',
+      jitter: 'too close to the last',
     },
   },
   {
@@ -74,9 +77,12 @@ export const history = inBothLanguages(
     skipReason: {
       invalid: 'ungültig',
       inaccurate: 'ungenauer als 30 m',
-      outOfOrder: 'doppelt oder verspätet',
-      tooFast: 'unmöglicher Sprung',
-      tooClose: 'im Stand oder zu nah',
+      repeated: 'doppelt geliefert',
+      outOfOrder: 'zu spät oder falsch datiert',
+      badStart: 'falsche Startposition',
+      jump: 'unmöglicher Sprung',
+      standing: 'Auto im Stand',
+      jitter: 'zu nah an der letzten',
     },
   },
 );
