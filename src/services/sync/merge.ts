@@ -28,7 +28,7 @@ async function readHeld(sql: Sql, accountId: string, records: readonly SyncRecor
 }
 
 /**
- * Stores the server's versions where they beat or confirm the phone's, and resolves to whether anything changed.
+ * Stores the server's versions where they beat or confirm the phone's.
  * A pending trip with points stays pending unless `tracksSettled` says that the server needs none from this phone.
  * Run it in a transaction. A whole page takes two statements, since each one crosses the bridge to SQLite.
  */
@@ -37,7 +37,8 @@ export async function mergeRecords(
   accountId: string,
   records: readonly SyncRecord[],
   { tracksSettled }: { tracksSettled: boolean },
-): Promise<boolean> {
+): Promise<void> {
+  if (records.length === 0) return;
   const heldRows = await readHeld(sql, accountId, records);
   const writes = [];
   for (const record of records) {
@@ -48,12 +49,10 @@ export async function mergeRecords(
     writes.push([record.kind, record.id, record.updatedAt, pending, record.body && JSON.stringify(record.body)]);
     if (held && record.kind === 'trip' && !record.body) await deleteTrack(sql, { accountId, tripId: record.id });
   }
-  if (writes.length === 0) return false;
   await sql.run(
     `INSERT INTO records (account_id, kind, id, updated_at, pending, body)
      SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE SET updated_at = excluded.updated_at, pending = excluded.pending, refusal = NULL, body = excluded.body`,
     accountId, JSON.stringify(writes),
   );
-  return true;
 }

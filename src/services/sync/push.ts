@@ -2,74 +2,50 @@ import type { ApiError, ErrorCode } from '@logbook/core/api/errors';
 import type { SyncRecord } from '@logbook/core/api/records';
 import { MAX_PUSH_RECORDS, pushSchema, type PushRequest, type PushResult } from '@logbook/core/api/sync';
 import { RequestError, type Api } from '../api/client';
-import { announceChange } from '../logbook/changes';
 import type { Logbook } from '../logbook/Logbook';
-import { mergeRecords } from './merge';
-import { markRefused, readOutbox } from './outbox';
 import { uploadChunks } from './tracks';
 
-type Merged = Extract<PushResult, { outcome: 'merged' }>;
+/** The server holds this version and needs nothing more from this phone, unless it gave a `refusal`. */
+export interface Receipt {
+  record: SyncRecord;
+  refusal?: ApiError;
+}
 
 const REFUSALS: readonly string[] = ['invalid', 'immutable', 'logbook_full', 'deleted', 'too_large'] satisfies ErrorCode[];
 
-/** The server's reason, if it turned down what was sent. Any other failure says nothing about the record and is tried again. */
-const refusalIn = (error: unknown): ApiError | undefined =>
-  error instanceof RequestError && error.reason && REFUSALS.includes(error.reason.code) ? error.reason : undefined;
+/** The server's reason for turning down what was sent. Any other failure says nothing about the record and is thrown on. */
+function refusalIn(error: unknown): ApiError {
+  if (error instanceof RequestError && error.reason && REFUSALS.includes(error.reason.code)) return error.reason;
+  throw error;
+}
 
-/** Halves a batch that is too large for the server. */
+/** A batch that is turned down as a whole, for its size, is halved until the record at fault stands alone. */
 async function offer(api: Api, records: SyncRecord[]): Promise<PushResult[]> {
   try {
     return (await api.post('/sync', pushSchema, { records } satisfies PushRequest)).results;
-  } catch (error) {
-    const reason = refusalIn(error);
-    if (reason?.code !== 'too_large') throw error;
-    if (records.length === 1) return [{ outcome: 'refused', error: reason }];
+  } catch (failure) {
+    const error = refusalIn(failure);
+    if (records.length === 1) return [{ outcome: 'refused', error }];
     const half = Math.ceil(records.length / 2);
     return [...(await offer(api, records.slice(0, half))), ...(await offer(api, records.slice(half)))];
   }
 }
 
-/** Resolves to the trips whose points the server still lacks. */
-async function pushBatch({ database, accountId }: Logbook, api: Api, batch: SyncRecord[]): Promise<Merged[]> {
-  const results = await offer(api, batch);
-  const merged = results.filter((result) => result.outcome === 'merged');
-  const complete = merged.filter((result) => result.missingChunks.length === 0).map((result) => result.record);
-  await database.transaction(async (sql) => {
-    await mergeRecords(sql, accountId, complete, { tracksSettled: true });
+/** Sends the records and reports each one that is done with. Every trip's km are on the server before the first track is sent. */
+export async function push(logbook: Logbook, api: Api, outbox: readonly SyncRecord[], onReceipt: (receipt: Receipt) => void): Promise<void> {
+  const lackingPoints = [];
+  for (let start = 0; start < outbox.length; start += MAX_PUSH_RECORDS) {
+    const batch = outbox.slice(start, start + MAX_PUSH_RECORDS);
+    const results = await offer(api, batch);
     for (const [index, record] of batch.entries()) {
       const result = results[index];
-      if (result?.outcome === 'refused') await markRefused(sql, accountId, record, result.error);
+      if (result?.outcome === 'refused') onReceipt({ record, refusal: result.error });
+      else if (result?.missingChunks.length) lackingPoints.push(result);
+      else if (result) onReceipt({ record: result.record });
     }
-  });
-  return merged.filter((result) => result.missingChunks.length > 0);
-}
-
-async function pushTrack(logbook: Logbook, api: Api, { record, missingChunks }: Merged): Promise<void> {
-  const { database, accountId } = logbook;
-  try {
-    await uploadChunks(logbook, api, record.id, missingChunks);
-  } catch (error) {
-    const reason = refusalIn(error);
-    if (!reason) throw error;
-    // If the trip was deleted meanwhile, the pull that follows replaces this mark with its tombstone.
-    return markRefused(database, accountId, record, reason);
   }
-  await database.transaction((sql) => mergeRecords(sql, accountId, [record], { tracksSettled: true }));
-}
-
-/** Sends what is pending, and resolves to whether there was any. Every trip's km are on the server before the first track is sent. */
-export async function push(logbook: Logbook, api: Api): Promise<boolean> {
-  const outbox = await readOutbox(logbook.database, logbook.accountId);
-  if (outbox.length === 0) return false;
-  try {
-    const lackingPoints: Merged[] = [];
-    for (let start = 0; start < outbox.length; start += MAX_PUSH_RECORDS) {
-      lackingPoints.push(...(await pushBatch(logbook, api, outbox.slice(start, start + MAX_PUSH_RECORDS))));
-    }
-    for (const trip of lackingPoints) await pushTrack(logbook, api, trip);
-  } finally {
-    // Once, because every announcement makes the open screens read the logbook again.
-    announceChange({ accountId: logbook.accountId, origin: 'server' });
+  for (const { record, missingChunks } of lackingPoints) {
+    // A trip that was deleted meanwhile is refused here, and the pull that follows brings its tombstone.
+    onReceipt({ record, refusal: await uploadChunks(logbook, api, record.id, missingChunks).then(() => undefined, refusalIn) });
   }
-  return true;
 }

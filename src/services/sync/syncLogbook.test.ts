@@ -1,0 +1,198 @@
+import { mkdtempSync, cpSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { tripListSchema } from '@logbook/core/api/resources';
+import { sampleCompanion, sampleProfile, sampleTrip } from '@logbook/core/test/samples';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { startServer, type RunningServer } from '../../../server/src/startServer';
+import { signUp } from '../../../server/src/test/signUp';
+import { openPhone, saveTracked, straightTrack } from '@/test/phone';
+import { onLogbookChange } from '../logbook/changes';
+import { countUnsynced, offerRefusedAgain } from './outbox';
+import { loadTrack } from './tracks';
+
+let server: RunningServer;
+beforeAll(async () => {
+  server = await startServer({ port: 0, dataDir: ':memory:' });
+});
+afterAll(() => server.close());
+
+const LONG_TRACK = straightTrack(4500);
+
+type Interference = (request: string, send: () => Promise<Response>, body: string) => Promise<Response>;
+
+const offline = () => Promise.reject(new TypeError('Network request failed'));
+
+/** A new account on a phone whose requests, such as `GET /sync`, are listed and can be interfered with. */
+async function setUp(url = () => server.url) {
+  const account = await signUp(url());
+  const line = { requests: [] as string[], interfere: undefined as Interference | undefined };
+  const newPhone = () =>
+    openPhone('', account, {
+      fetch: (path, init) => {
+        const request = `${init?.method} ${String(path).split('?')[0]}`;
+        line.requests.push(request);
+        const send = () => fetch(url() + String(path), init);
+        return line.interfere ? line.interfere(request, send, String(init?.body)) : send();
+      },
+    });
+  return { account, line, newPhone, ...(await newPhone()) };
+}
+
+test('a clean phone gets the profile, companions, list and total without a point, and a track when it is opened', async () => {
+  const { account, logbook, sync, line, newPhone } = await setUp();
+  await logbook.save('profile', sampleProfile({ id: account.user.id }));
+  await logbook.save('companion', sampleCompanion({ name: 'Zoë "Oma" O\'Neill 🚗' }));
+  await saveTracked(logbook, sampleTrip(), LONG_TRACK);
+  await sync();
+
+  line.requests.length = 0;
+  const clean = await newPhone();
+  await clean.sync();
+  expect(line.requests).toEqual(['GET /sync']);
+  expect(await clean.logbook.profile()).toEqual(await logbook.profile());
+  expect(await clean.logbook.list('companion')).toEqual(await logbook.list('companion'));
+  expect([await clean.logbook.totalKm(), await clean.logbook.track('trip-1')]).toEqual([42.5, []]);
+
+  const trip = { id: 'trip-1', pointCount: LONG_TRACK.length };
+  line.interfere = (request, send) => (request.endsWith('/chunks/2') ? offline() : send());
+  await expect(loadTrack(clean.logbook, clean.api, trip)).rejects.toThrow('cannot be reached');
+  expect(await clean.logbook.track('trip-1')).toEqual([]);
+
+  line.interfere = undefined;
+  expect(await loadTrack(clean.logbook, clean.api, trip)).toEqual(LONG_TRACK);
+  line.interfere = offline;
+  expect(await loadTrack(clean.logbook, clean.api, trip)).toEqual(LONG_TRACK);
+});
+
+test('a track is not kept if its trip is deleted during the download', async () => {
+  const { logbook, sync, line, newPhone } = await setUp();
+  await saveTracked(logbook, sampleTrip(), straightTrack(5));
+  await sync();
+  const clean = await newPhone();
+  await clean.sync();
+  line.interfere = (_, send) => clean.logbook.deleteTrip('trip-1').then(send);
+  await loadTrack(clean.logbook, clean.api, { id: 'trip-1', pointCount: 5 });
+  expect(await clean.logbook.track('trip-1')).toEqual([]);
+});
+
+test('a logbook of several pages arrives whole or not at all, and then a sync is one small request', async () => {
+  const { logbook, sync, line, newPhone } = await setUp();
+  await logbook.edit(async (save) => {
+    for (let i = 0; i < 1200; i++) await save('trip', sampleTrip({ id: `trip-${i}`, distanceKm: 0.1 }));
+  });
+  await sync();
+
+  const clean = await newPhone();
+  let pulls = 0;
+  line.interfere = (_, send) => (++pulls === 3 ? offline() : send());
+  await expect(clean.sync()).rejects.toThrow();
+  expect(await clean.logbook.totalKm()).toBe(0);
+  await clean.sync();
+  expect(await clean.logbook.totalKm()).toBe(120);
+
+  const sizes: number[] = [];
+  line.interfere = async (_, send) => {
+    const text = await (await send()).text();
+    sizes.push(text.length);
+    return new Response(text);
+  };
+  onTestFinished(onLogbookChange(() => expect.fail('Nothing has changed')));
+  await clean.sync();
+  expect(sizes).toHaveLength(1);
+  expect(sizes[0]).toBeLessThan(200);
+});
+
+test('a trip stays pending until its last point is on the server, and only the missing chunks are sent again', async () => {
+  const { logbook, sync, line } = await setUp();
+  await saveTracked(logbook, sampleTrip(), LONG_TRACK);
+  await logbook.save('trip', sampleTrip({ id: 'manual' }));
+  line.interfere = (request, send) => (request.endsWith('/chunks/2') ? offline() : send());
+  await expect(sync()).rejects.toThrow();
+  await expect(sync()).rejects.toThrow();
+  expect(await logbook.find('trip', 'trip-1')).toMatchObject({ pendingSync: true, refusal: null });
+  expect(await logbook.find('trip', 'manual')).toMatchObject({ pendingSync: false });
+
+  line.interfere = undefined;
+  line.requests.length = 0;
+  await sync();
+  expect(line.requests).toEqual(['GET /sync', 'POST /sync', 'PUT /trips/trip-1/chunks/2', 'GET /sync']);
+  expect(await logbook.find('trip', 'trip-1')).toMatchObject({ pendingSync: false });
+});
+
+test('a refused trip is marked, blocks nothing, and is offered again only after an edit or on request', async () => {
+  const { logbook, api, sync, line } = await setUp();
+  await logbook.save('trip', sampleTrip({ id: 'bad-record', status: 'recording' }));
+  await saveTracked(logbook, sampleTrip({ id: 'bad-track' }), straightTrack(2).map((fix) => ({ ...fix, lat: 91 })));
+  await saveTracked(logbook, sampleTrip({ id: 'good' }), straightTrack(2));
+  await sync();
+  expect(await logbook.find('trip', 'bad-record')).toMatchObject({ pendingSync: true, refusal: expect.stringContaining('status') });
+  expect(await logbook.find('trip', 'bad-track')).toMatchObject({ pendingSync: true, refusal: expect.stringContaining('points') });
+  expect(await logbook.find('trip', 'good')).toMatchObject({ pendingSync: false, refusal: null });
+
+  line.requests.length = 0;
+  await sync();
+  expect(line.requests).toEqual(['GET /sync']);
+
+  await logbook.save('trip', sampleTrip({ id: 'bad-record' }));
+  await sync();
+  expect(await api.get('/trips', tripListSchema)).toHaveLength(3);
+  await offerRefusedAgain(logbook.database, logbook.accountId);
+  await sync();
+  expect(line.requests).toContain('PUT /trips/bad-track/chunks/0');
+  expect(await countUnsynced(logbook.database, logbook.accountId)).toEqual({ records: 1, trips: 1, refused: 1 });
+});
+
+test('a batch that is too large is halved until only the record at fault is refused', async () => {
+  const { logbook, sync, line } = await setUp();
+  for (const id of ['a', 'b', 'huge', 'c', 'd']) await logbook.save('trip', sampleTrip({ id }));
+  const tooLarge = { error: { code: 'too_large', message: 'The body is too large' } };
+  line.interfere = async (_, send, body) => (body.includes('huge') ? Response.json(tooLarge, { status: 413 }) : send());
+  await sync();
+  expect((await logbook.trips()).filter((trip) => trip.pendingSync)).toMatchObject([{ id: 'huge', refusal: 'The body is too large' }]);
+});
+
+test.each([
+  ['a hotspot’s login page', () => new Response('<html>Welcome</html>')],
+  ['a proxy’s refusal', () => new Response('Bad request', { status: 400 })],
+  ['a rate limit', () => Response.json({ error: { code: 'rate_limited', message: 'Too many requests' } }, { status: 429 })],
+])('%s neither acknowledges nor refuses a trip', async (_, answer) => {
+  const { logbook, sync, line } = await setUp();
+  await saveTracked(logbook, sampleTrip(), straightTrack(2));
+  for (const method of ['POST', 'PUT']) {
+    line.interfere = async (request, send) => (request.startsWith(method) ? answer() : send());
+    await expect(sync()).rejects.toThrow();
+    expect(await logbook.trips()).toMatchObject([{ pendingSync: true, refusal: null }]);
+  }
+});
+
+test.each([
+  ['after its round', false],
+  ['whose round broke off before the last pull', true],
+])('a server that is put back to a backup gets back a trip and a deletion %s', async (_, breaksOff) => {
+  const folder = mkdtempSync(join(tmpdir(), 'logbook-'));
+  const start = (name: string) => startServer({ port: 0, dataDir: join(folder, name) });
+  let own = await start('live');
+  onTestFinished(() => own.close().then(() => rmSync(folder, { recursive: true })));
+  const { logbook, sync, line, newPhone } = await setUp(() => own.url);
+  await logbook.save('trip', sampleTrip({ id: 'deleted' }));
+  await sync();
+  await own.close();
+  cpSync(join(folder, 'live'), join(folder, 'backup'), { recursive: true });
+
+  own = await start('live');
+  await logbook.deleteTrip('deleted');
+  await saveTracked(logbook, sampleTrip(), LONG_TRACK);
+  let pulls = 0;
+  line.interfere = (request, send) => (breaksOff && request === 'GET /sync' && ++pulls === 2 ? offline() : send());
+  expect(await sync().then(() => false, () => true)).toBe(breaksOff);
+  await own.close();
+
+  own = await start('backup');
+  await sync();
+  const clean = await newPhone();
+  await clean.sync();
+  const trips = await clean.logbook.trips();
+  expect(trips.map(({ id }) => id)).toEqual(['trip-1']);
+  expect(await loadTrack(clean.logbook, clean.api, trips[0]!)).toEqual(LONG_TRACK);
+});
