@@ -1,4 +1,5 @@
 import './src/services/crashReports';
 // Before the router: the system may start the app for the location task alone, with no screen.
 import './src/services/recorder';
-import 'expo-router/entry';
+import './src/services/sync/triggers';
+import './src/startRouter';

@@ -1,19 +1,18 @@
 import { z } from 'zod';
 import { L17 } from '../l17';
 import { calendarDateSchema, coordinateSchema, TEXT_LIMITS } from '../model/fields';
+import type { Profile } from '../model/profile';
 import { dayjs } from '../time/dayjs';
-import { textField } from '../tripForm/fields';
+import { requiredText } from '../tripForm/fields';
 
-/** Each message of these rules is one of these words, which the app translates. */
-export type ProfileProblem = 'required' | 'tooLong' | 'notADate' | 'tooYoung' | 'courseTooFarAhead';
+/** Each message about the two dates is one of these words, which the app translates. */
+export type ProfileProblem = 'notADate' | 'tooYoung' | 'courseTooFarAhead';
 
 const problem = (name: ProfileProblem) => ({ error: name });
 
-const requiredText = (limit: number) => textField(limit).min(1, problem('required'));
-
 /** A date field reports each digit of a year while it is typed, so `0020` has to be refused. */
 const isDate = (date: string) => calendarDateSchema.safeParse(date).success && date >= '1900';
-const dateField = z.string().min(1, { ...problem('required'), abort: true }).refine(isDate, problem('notADate'));
+const dateField = z.string().refine(isDate, problem('notADate'));
 
 /** Whole months of age. A birthday that a short month lacks counts from the first of the next, which is never too early. */
 function monthsOld(birthDate: string, date: string): number {
@@ -42,3 +41,21 @@ export function profileFormSchema(today: string) {
     });
 }
 export type ProfileFormValues = z.infer<ReturnType<typeof profileFormSchema>>;
+
+export const onboardingSchema = (today: string) => profileFormSchema(today).safeExtend(companionFormSchema.shape);
+export type OnboardingValues = ProfileFormValues & CompanionFormValues;
+
+export const EMPTY_ONBOARDING: OnboardingValues = {
+  displayName: '', birthDate: '', courseDate: '', region: { name: '', coordinate: null }, name: '', relation: '',
+};
+
+export const toProfileFields = ({ region, ...learner }: ProfileFormValues) => ({
+  ...learner,
+  regionName: region.name,
+  regionLat: region.coordinate?.lat ?? null,
+  regionLon: region.coordinate?.lon ?? null,
+});
+
+export function toProfileForm({ displayName, birthDate, courseDate, regionName, regionLat: lat, regionLon: lon }: Profile): ProfileFormValues {
+  return { displayName, birthDate, courseDate, region: { name: regionName, coordinate: lat === null || lon === null ? null : { lat, lon } } };
+}

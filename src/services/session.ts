@@ -30,7 +30,7 @@ async function stageOf(accountId: string): Promise<SessionStage> {
 /** Resumes the last session from local data alone. */
 export async function restoreSession(): Promise<void> {
   const account = await signedIn.read(await appDatabase(), THIS_DEVICE);
-  useSessionStore.setState(account ? { ...account, stage: await stageOf(account.accountId) } : { accountId: 'local' });
+  useSessionStore.setState(account ? { ...account, stage: await stageOf(account.accountId) } : SIGNED_OUT);
 }
 
 export async function beginSession({ token, user }: Session): Promise<void> {

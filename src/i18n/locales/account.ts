@@ -8,6 +8,7 @@ export const account = inBothLanguages(
       action: 'Sign in',
       hint: 'New here? You can create your account on the next page.',
       failed: 'You are not signed in. Check your connection and try again.',
+      stillRecording: 'A trip is still being recorded. Sign in again to stop and save it.',
       noServer: 'This build has no server address. Set EXPO_PUBLIC_SERVER_URL and build it again.',
     },
     restore: {
@@ -26,7 +27,7 @@ export const account = inBothLanguages(
     },
     companion: { name: 'Companion’s name', relation: 'Relation', relationExample: 'Mother, uncle, neighbour', save: 'Save companion' },
     problems: {
-      notADate: 'Enter a real date, with all four digits of the year.',
+      notADate: 'Enter the full date: day, month and year.',
       tooYoung: 'You must be at least 15 years and 6 months old on the course date.',
       courseTooFarAhead: 'The course date can be at most 30 days from today.',
     },
@@ -36,8 +37,9 @@ export const account = inBothLanguages(
       headline: 'Jeder Kilometer zählt',
       pitch: 'Zeichne deine Ausbildungsfahrten auf, behalte die Summe im Blick und druck das Fahrtenprotokoll für die Fahrschule.',
       action: 'Anmelden',
-      hint: 'Neu hier? Auf der nächsten Seite kannst du dein Konto anlegen.',
+      hint: 'Neu hier? Auf der nächsten Seite kannst du dein Konto erstellen.',
       failed: 'Du bist nicht angemeldet. Prüfe deine Verbindung und versuch es noch einmal.',
+      stillRecording: 'Eine Fahrt wird noch aufgezeichnet. Melde dich wieder an, um sie zu beenden und zu speichern.',
       noServer: 'Diesem Build fehlt die Serveradresse. Setz EXPO_PUBLIC_SERVER_URL und bau ihn neu.',
     },
     restore: {
@@ -61,7 +63,7 @@ export const account = inBothLanguages(
     },
     companion: { name: 'Name der Begleitperson', relation: 'Naheverhältnis', relationExample: 'Mutter, Onkel, Nachbarin', save: 'Begleitperson speichern' },
     problems: {
-      notADate: 'Gib ein gültiges Datum mit vierstelliger Jahreszahl ein.',
+      notADate: 'Gib das ganze Datum ein: Tag, Monat und Jahr.',
       tooYoung: 'Am Kursdatum musst du mindestens 15 Jahre und 6 Monate alt sein.',
       courseTooFarAhead: 'Das Kursdatum darf höchstens 30 Tage in der Zukunft liegen.',
     },

@@ -3,6 +3,7 @@ import { createApi } from '../api/client';
 import { serverUrl } from '../api/serverUrl';
 import { appDatabase } from '../database/appDatabase';
 import { queryClient } from '../queryClient';
+import { recorder } from '../recorder';
 import { endSession, sessionToken } from '../session';
 import { syncAtRest } from '../sync';
 import { eraseAccount } from './eraseAccount';
@@ -19,6 +20,7 @@ export async function signOut(accountId: string): Promise<void> {
 export async function deleteAccount(accountId: string): Promise<void> {
   await apiFor(accountId).delete('/me');
   await endSession();
+  await recorder.discard(accountId);
   // A round that is under way could otherwise store its last answer after the erasure.
   await syncAtRest(accountId);
   await eraseAccount(await appDatabase(), accountId);

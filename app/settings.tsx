@@ -1,0 +1,25 @@
+import { AccountSection } from '@/components/settings/AccountSection';
+import { CompanionsSection } from '@/components/settings/CompanionsSection';
+import { PreferencesSections } from '@/components/settings/PreferencesSections';
+import { ProfileSection } from '@/components/settings/ProfileSection';
+import { Screen, Waiting } from '@/components/ui';
+import { useTexts } from '@/contexts/TextsContext';
+import { useCompanions, useProfile } from '@/hooks/useLogbook';
+
+export default function Settings() {
+  const { t } = useTexts();
+  const profile = useProfile();
+  const companions = useCompanions();
+  return (
+    <Screen title={t('settings.title')}>
+      {profile.data && companions.data ? (
+        <>
+          <ProfileSection profile={profile.data} />
+          <CompanionsSection companions={companions.data} />
+          <PreferencesSections profile={profile.data} />
+          <AccountSection />
+        </>
+      ) : <Waiting on={[profile, companions]} />}
+    </Screen>
+  );
+}

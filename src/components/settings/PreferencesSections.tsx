@@ -1,0 +1,79 @@
+import { LANGUAGES } from '@logbook/core/model/fields';
+import type { Profile } from '@logbook/core/model/profile';
+import { Linking } from 'react-native';
+import { useAppearance } from '@/contexts/AppearanceContext';
+import { useTexts } from '@/contexts/TextsContext';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useProfileEdit } from '@/hooks/useProfileEdit';
+import { THEME_CHOICES } from '@/services/preferences';
+import { showToast } from '@/stores/toastStore';
+import { Button, Chips, Notice, Section } from '../ui';
+
+/** Each in its own language, so that it can be found from the other. */
+const LANGUAGE_NAMES = { de: 'Deutsch', en: 'English' };
+
+interface ChoiceProps<Value> {
+  title: string;
+  values: readonly Value[];
+  nameOf: (value: Value) => string;
+  chosen: Value;
+  onChoose: (value: Value) => void;
+}
+
+function Choice<Value extends string>({ title, values, nameOf, chosen, onChoose }: ChoiceProps<Value>) {
+  const options = values.map((value) => ({ value, label: nameOf(value) }));
+  return (
+    <Section title={title}>
+      <Chips label={title} role="radio" options={options} isChosen={(value) => value === chosen} onPress={onChoose} />
+    </Section>
+  );
+}
+
+export function PreferencesSections({ profile }: { profile: Profile }) {
+  const { t } = useTexts();
+  const appearance = useAppearance();
+  const edit = useProfileEdit();
+  const permission = useNotificationPermission();
+
+  async function switchOn() {
+    const granted = await permission.ask();
+    edit.mutate({ notificationsOn: true });
+    return granted;
+  }
+
+  return (
+    <>
+      <Choice
+        title={t('settings.notifications.title')}
+        values={['on', 'off'] as const}
+        nameOf={(value) => t(`settings.notifications.${value}`)}
+        chosen={profile.notificationsOn ? 'on' : 'off'}
+        onChoose={(value) => (value === 'on' ? void switchOn() : edit.mutate({ notificationsOn: false }))}
+      />
+      {profile.notificationsOn && permission.missing && (
+        <Notice tone="caution" text={t('settings.notifications.blocked')}>
+          <Button
+            variant="raised"
+            label={t('settings.notifications.allow')}
+            // After a refusal the system no longer asks, and only its settings can change the answer.
+            onPress={() => void switchOn().then((granted) => (granted ? undefined : Linking.openSettings()))}
+          />
+        </Notice>
+      )}
+      <Choice
+        title={t('settings.language')}
+        values={LANGUAGES}
+        nameOf={(language) => LANGUAGE_NAMES[language]}
+        chosen={profile.language}
+        onChoose={(language) => edit.mutate({ language })}
+      />
+      <Choice
+        title={t('settings.theme.title')}
+        values={THEME_CHOICES}
+        nameOf={(theme) => t(`settings.theme.${theme}`)}
+        chosen={appearance.choice}
+        onChoose={(theme) => void appearance.choose(theme).catch(() => showToast(t('common.saveFailed'), 'danger'))}
+      />
+    </>
+  );
+}

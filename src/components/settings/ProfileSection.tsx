@@ -1,0 +1,41 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Profile } from '@logbook/core/model/profile';
+import { profileFormSchema, toProfileFields, toProfileForm } from '@logbook/core/profile/rules';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTexts } from '@/contexts/TextsContext';
+import { useProfileEdit } from '@/hooks/useProfileEdit';
+import { useToday } from '@/hooks/useToday';
+import { showToast } from '@/stores/toastStore';
+import { ProfileFields } from '../account/ProfileFields';
+import { useLeaveGuard } from '../form/useLeaveGuard';
+import { Button, Section } from '../ui';
+
+export function ProfileSection({ profile }: { profile: Profile }) {
+  const { t } = useTexts();
+  const form = useForm({
+    resolver: zodResolver(profileFormSchema(useToday())),
+    values: toProfileForm(profile),
+    // A change from another phone updates only the fields that have not been touched here.
+    resetOptions: { keepDirtyValues: true },
+  });
+  // react-hook-form keeps track of only those parts of its state that are read.
+  const { dirtyFields } = form.formState;
+  const guard = useLeaveGuard(Object.keys(dirtyFields).length > 0);
+  const edit = useProfileEdit();
+  const submit = form.handleSubmit((values) =>
+    edit.mutate(toProfileFields(values), {
+      onSuccess: () => {
+        form.reset(values, { keepDirtyValues: false });
+        showToast(t('settings.profile.saved'));
+      },
+    }),
+  );
+  return (
+    <FormProvider {...form}>
+      <Section title={t('settings.profile.title')} />
+      <ProfileFields />
+      <Button label={t('common.save')} busy={edit.isPending} onPress={() => void submit()} />
+      {guard.dialog}
+    </FormProvider>
+  );
+}

@@ -1,0 +1,29 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTexts } from '@/contexts/TextsContext';
+import type { AppTextKey } from '@/i18n';
+import { deleteAccount, signOut } from '@/services/account/leave';
+import { signIn } from '@/services/account/signIn';
+import { serverUrl } from '@/services/api/serverUrl';
+import { useSessionStore } from '@/stores/sessionStore';
+import { hideToast, showToast } from '@/stores/toastStore';
+
+function useAction(action: () => Promise<void>, failure: AppTextKey) {
+  const { t } = useTexts();
+  return useMutation({ mutationFn: action, networkMode: 'always', onMutate: hideToast, onError: () => showToast(t(failure), 'danger') });
+}
+
+function onSignedInAccount(action: (accountId: string) => Promise<void>) {
+  return async () => {
+    const { accountId } = useSessionStore.getState();
+    if (accountId !== null) await action(accountId);
+  };
+}
+
+export function useSignIn() {
+  const { language } = useTexts();
+  return useAction(() => signIn(language), serverUrl ? 'account.signIn.failed' : 'account.signIn.noServer');
+}
+
+export const useSignOut = () => useAction(onSignedInAccount(signOut), 'settings.signOut.failed');
+
+export const useDeleteAccount = () => useAction(onSignedInAccount(deleteAccount), 'settings.deleteAccount.failed');
