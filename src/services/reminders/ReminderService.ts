@@ -1,0 +1,88 @@
+import { recalculated } from '@logbook/core/deadlines/form';
+import { trainingsToRemindOf } from '@logbook/core/deadlines/reminders';
+import { totalKm } from '@logbook/core/distance/total';
+import { deviceWallTime } from '@logbook/core/time/wallTime';
+import { z } from 'zod';
+import { localValue } from '../database/localValues';
+import { readDeadlineSources } from '../deadlines/readDeadlineSources';
+import type { Logbook } from '../logbook/Logbook';
+import { planReminders } from './plan';
+import type { RemindedDeadline, Reminders } from './Reminders';
+
+/** The logbook as it was last looked at. It is stored, so that what changed while the app was closed is still noticed. */
+const lastSeen = localValue('remindersLastSeen', z.object({ totalKm: z.number(), dates: z.string() }));
+
+export interface ReminderParts {
+  reminders: Reminders;
+  mayNotify: () => Promise<boolean>;
+  signedInAccount: () => string | null;
+  openLogbook: (accountId: string) => Promise<Logbook>;
+  onFault: (error: unknown) => void;
+}
+
+/** Keeps the reminders in step with the signed-in account's logbook, and recalculates deadlines when the profile's dates change. */
+export class ReminderService {
+  private queue = Promise.resolve();
+  private waiting = false;
+  private changedOnPhone = false;
+  /** What was last handed to the system, so that an edit which moves no reminder makes no calls. */
+  private scheduled: string | undefined;
+
+  constructor(private readonly parts: ReminderParts) {}
+
+  /**
+   * Runs one at a time, and calls that come during a run share the next. It never rejects.
+   * What the `server` brought, as in a restore, fires no km reminder and recalculates nothing: the phone that made it did that.
+   */
+  refresh(origin: 'phone' | 'server'): Promise<void> {
+    this.changedOnPhone ||= origin === 'phone';
+    if (this.waiting) return this.queue;
+    this.waiting = true;
+    return (this.queue = this.queue.then(async () => {
+      const { changedOnPhone } = this;
+      this.waiting = this.changedOnPhone = false;
+      await this.run(changedOnPhone).catch((error: unknown) => {
+        this.changedOnPhone ||= changedOnPhone;
+        this.parts.onFault(error);
+      });
+    }));
+  }
+
+  private async run(changedBefore: boolean): Promise<void> {
+    const { signedInAccount, openLogbook, mayNotify } = this.parts;
+    const accountId = signedInAccount();
+    if (accountId === null) return this.apply([]);
+
+    const logbook = await openLogbook(accountId);
+    const [sources, before] = await Promise.all([readDeadlineSources(logbook), lastSeen.read(logbook.database, accountId)]);
+    if (!sources) return this.apply([]);
+    const { profile, trips, stored } = sources;
+    const seen = { totalKm: totalKm(trips), dates: `${profile.birthDate} ${profile.courseDate}` };
+    // An edit that was announced during the reading is already part of it.
+    const since = before && (changedBefore || this.changedOnPhone) ? before : seen;
+
+    if (since.dates !== seen.dates) {
+      for (const deadline of recalculated(stored)) await logbook.save('deadline', deadline);
+    }
+    const passedMarks = trainingsToRemindOf(since.totalKm, seen.totalKm);
+    const today = deviceWallTime(Date.now()).date;
+    const wanted = profile.notificationsOn && (await mayNotify());
+    await this.apply(wanted ? planReminders({ ...sources, today }, passedMarks, profile.language) : []);
+
+    // Last, so that a km reminder that failed is tried again. Nothing is written for an account that may just have been erased.
+    const moved = before?.totalKm !== seen.totalKm || before.dates !== seen.dates;
+    if (moved && signedInAccount() === accountId) await lastSeen.write(logbook.database, accountId, seen);
+  }
+
+  private async apply(plan: RemindedDeadline[]): Promise<void> {
+    const { reminders } = this.parts;
+    const fingerprint = JSON.stringify(plan);
+    if (fingerprint === this.scheduled) return;
+    this.scheduled = undefined;
+    for (const id of await reminders.deadlineIds()) {
+      if (!plan.some((deadline) => deadline.id === id)) await reminders.cancel(id);
+    }
+    for (const deadline of plan) await reminders.schedule(deadline);
+    this.scheduled = fingerprint;
+  }
+}
