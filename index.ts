@@ -3,3 +3,6 @@ import './src/services/crashReports';
 import './src/services/recorder';
 import './src/services/sync/triggers';
 import './src/startRouter';
+import './src/services/reminders/triggers';
+import './src/services/protocol/protocolFile';
+import 'expo-router/entry';

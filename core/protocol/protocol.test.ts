@@ -1,0 +1,96 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { totalKm } from '../distance/total';
+import { LANGUAGES } from '../model/fields';
+import { MAX_ODOMETER_KM, ROAD_TYPES } from '../model/trip';
+import { sampleTrip } from '../test/samples';
+import { inTimeZone, TIME_ZONES } from '../test/timeZones';
+import { DAY } from '../time/units';
+import { vocabulary } from '../vocabulary';
+import { ALL_TRIPS, protocolEntries } from './entries';
+import { layOutRow, paginate, type Row } from './rows';
+import { COLUMNS, type Column } from './sheet';
+import { wrap } from './wrap';
+
+/** Half past midnight in Austria, when it is still the day before in UTC. */
+const tripOn = (dayOfMay: number, distanceKm: number) => sampleTrip({ distanceKm, startAt: Date.UTC(2026, 4, 0, 22, 30) + (dayOfMay - 1) * DAY });
+
+describe.each(TIME_ZONES)('on a phone in %s', (zone) => {
+  inTimeZone(zone);
+
+  it('takes both ends of a range, and carries forward what came before', () => {
+    const trips = [tripOn(4, 8), tripOn(3, 0.2), tripOn(2, 0.1), tripOn(1, 100)];
+    const { entries, ...sums } = protocolEntries(trips, { from: '2026-05-02', to: '2026-05-03' });
+    expect(entries.map(({ number, date, runningKm }) => [number, date, runningKm])).toEqual([[2, '2026-05-02', 100.1], [3, '2026-05-03', 100.3]]);
+    expect(sums).toEqual({ carriedKm: 100, totalKm: 100.3, simulatedKm: 0 });
+  });
+});
+
+describe('protocolEntries', () => {
+  it('ends on the shared total, wherever the range begins', () => {
+    const trips = fc.array(fc.tuple(fc.integer({ min: 1, max: 31 }), fc.integer({ min: 0, max: 15_000 })), { maxLength: 60 });
+    fc.assert(
+      fc.property(trips, fc.integer({ min: 10, max: 31 }), (drives, day) => {
+        const all = drives.map(([dayOfMay, tenths]) => tripOn(dayOfMay, tenths / 10));
+        const protocol = protocolEntries(all, { from: `2026-05-${day}`, to: '' });
+        expect(protocol.totalKm).toBe(totalKm(all));
+        expect(totalKm(protocol.entries.map(({ trip }) => trip), protocol.carriedKm)).toBe(protocol.totalKm);
+      }),
+      { seed: 17 },
+    );
+  });
+
+  it('leaves out a trip that is still being recorded', () => {
+    expect(protocolEntries([sampleTrip({ status: 'recording' })], ALL_TRIPS).entries).toEqual([]);
+  });
+
+  it('counts simulated km also where they are only carried forward', () => {
+    const trips = [{ ...tripOn(1, 5), simulated: true }, tripOn(2, 10)];
+    expect(protocolEntries(trips, { from: '2026-05-02', to: '' })).toMatchObject({ totalKm: 15, simulatedKm: 5 });
+  });
+});
+
+describe('wrap', () => {
+  it.each([
+    ['Krems an der Donau', ['Krems an der', 'Donau']],
+    ['Wien-Floridsdorf', ['Wien-', 'Floridsdorf']],
+    ['a 00000000000000', ['a', '000000000000', '00']],
+    [' a \n\t b ', ['a b']],
+    ['', []],
+  ])('breaks "%s"', (text, lines) => {
+    expect(wrap(text, 7)).toEqual(lines);
+  });
+
+  it('loses no character', () => {
+    const printed = (text: string) => text.replace(/\s/g, '');
+    const texts = fc.oneof(fc.string({ unit: 'grapheme', maxLength: 100 }), fc.string({ unit: fc.constantFrom(...'W- \ni'), size: 'medium' }));
+    fc.assert(fc.property(texts, (text) => void expect(printed(wrap(text, 5).join(''))).toBe(printed(text))), { seed: 17, numRuns: 500 });
+  });
+});
+
+it.each(LANGUAGES)('breaks no date, time, figure or road type, in %s', (language) => {
+  const trip = sampleTrip({ startAt: Date.UTC(2026, 4, 30, 8), distanceKm: 1500, odometerTo: MAX_ODOMETER_KM, roadTypes: [...ROAD_TYPES] });
+  const { cells } = layOutRow({ number: 9999, date: '2026-05-30', trip, runningKm: 99_999.9 }, '', language);
+  const linesOf = (column: Column) => cells[COLUMNS.indexOf(column)]!;
+  for (const column of ['number', 'date', 'times', 'km', 'runningKm', 'odometerTo'] as const) expect(linesOf(column)).toHaveLength(1);
+  expect(linesOf('roadTypes').join(' ')).toBe(Object.values(vocabulary[language].roadType).join(', '));
+});
+
+describe('paginate', () => {
+  it('keeps every row, in order, and overfills no page', () => {
+    const room = { page: 400, beforeFirst: 20, afterLast: 80 };
+    fc.assert(
+      fc.property(fc.array(fc.integer({ min: 27, max: 300 }), { minLength: 1, maxLength: 80 }), (heights) => {
+        const rows = heights.map((height): Row => ({ height, type: 'row', cells: [] }));
+        const pages = paginate(rows, room);
+        expect(pages.flat()).toEqual(rows);
+        pages.forEach((page, index) => {
+          const extras = (index === 0 ? room.beforeFirst : 0) + (index === pages.length - 1 ? room.afterLast : 0);
+          expect(page.length).toBeGreaterThan(0);
+          expect(page.reduce((sum, { height }) => sum + height, extras)).toBeLessThanOrEqual(room.page);
+        });
+      }),
+      { seed: 17 },
+    );
+  });
+});

@@ -1,0 +1,12 @@
+import type { Page } from 'playwright-core';
+import { extractText } from 'unpdf';
+
+/** Prints HTML as the browser's "Save as PDF" does. */
+export async function printPdf(page: Page, html: string): Promise<Buffer> {
+  await page.setContent(html);
+  return page.pdf({ preferCSSPageSize: true });
+}
+
+/** Each page's text, with single spaces for all white space. */
+export const pdfPages = async (pdf: Buffer): Promise<string[]> =>
+  (await extractText(new Uint8Array(pdf))).text.map((text) => text.replace(/\s+/g, ' '));

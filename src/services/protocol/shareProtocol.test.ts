@@ -1,0 +1,52 @@
+import { beforeEach, expect, it, vi } from 'vitest';
+import { SIGNED_OUT, useSessionStore } from '@/stores/sessionStore';
+import { shareProtocol } from './shareProtocol';
+
+const phone = vi.hoisted(() => ({ files: new Map<string, object>(), shared: [] as object[] }));
+
+vi.mock('expo-print', () => ({
+  async printToFileAsync(options: object) {
+    const uri = `file:///cache/Print/${phone.shared.length}.pdf`;
+    phone.files.set(uri, options);
+    return { uri };
+  },
+}));
+vi.mock('expo-sharing', () => ({
+  shareAsync: async (uri: string, options: object) => void phone.shared.push({ uri, ...options, ...phone.files.get(uri) }),
+}));
+vi.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: class {
+    uri: string;
+    constructor(...parts: string[]) {
+      this.uri = parts.join('/');
+    }
+    get exists() {
+      return phone.files.has(this.uri);
+    }
+    delete() {
+      if (!phone.files.delete(this.uri)) throw new Error('The file does not exist');
+    }
+    async move(target: { uri: string; exists: boolean }, options?: { overwrite?: boolean }) {
+      if (target.exists && !options?.overwrite) throw new Error('The destination already exists');
+      phone.files.set(target.uri, phone.files.get(this.uri)!);
+      this.delete();
+    }
+  },
+}));
+
+beforeEach(() => useSessionStore.setState({ accountId: 'account-1' }));
+
+it('shares the latest protocol as an A4 landscape PDF with a telling name', async () => {
+  await shareProtocol('first');
+  await shareProtocol('second');
+  const uri = 'file:///cache/L17-Fahrtenprotokoll.pdf';
+  expect(phone.shared.at(-1)).toMatchObject({ uri, mimeType: 'application/pdf', html: 'second', width: 842, height: 595 });
+  expect([...phone.files.keys()]).toEqual([uri]);
+});
+
+it('leaves no protocol on the phone after signing out', async () => {
+  await shareProtocol('first');
+  useSessionStore.setState(SIGNED_OUT);
+  expect(phone.files.size).toBe(0);
+});
