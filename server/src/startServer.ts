@@ -45,9 +45,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     url: `http://${isIPv6(host) ? `[${host}]` : host}:${(server.address() as AddressInfo).port}`,
     db,
     async close() {
-      const deadline = setTimeout(() => server.closeAllConnections(), CLOSING_GRACE_MS);
+      const deadline = Date.now() + CLOSING_GRACE_MS;
+      const sweep = setInterval(() => (Date.now() < deadline ? server.closeIdleConnections() : server.closeAllConnections()), 20);
       await new Promise((resolve) => server.close(resolve));
-      clearTimeout(deadline);
+      clearInterval(sweep);
       await db.destroy();
     },
   };

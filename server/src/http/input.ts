@@ -1,17 +1,26 @@
 import { MAX_CHUNK_POINTS } from '@logbook/core/model/fix';
-import type { Context } from 'hono';
+import type { Context, MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import type { z } from 'zod';
 import { ApiFailure, validate } from '../ApiFailure';
 import { MAX_JSON_DEPTH } from '../limits';
 
-export const limitBody = (maxSize: number) =>
-  bodyLimit({
+export function limitBody(maxSize: number): MiddlewareHandler {
+  const tooLarge = () => new ApiFailure('too_large', `The body must not exceed ${maxSize} bytes`);
+  const limitStream = bodyLimit({
     maxSize,
-    onError() {
-      throw new ApiFailure('too_large', `The body must not exceed ${maxSize} bytes`);
+    onError(c) {
+      c.header('Connection', 'close');
+      throw tooLarge();
     },
   });
+  // Hono's limit opens the body, and an opened body that is left unread breaks the connection for the next request.
+  return (c, next) => {
+    if (c.req.header('Transfer-Encoding')) return limitStream(c, next);
+    if (Number(c.req.header('Content-Length')) > maxSize) throw tooLarge();
+    return next();
+  };
+}
 
 /** zod reports on every item of a list, so one longer than any that we take is refused before zod sees it. */
 function checkShape(value: object, path: string[]): void {

@@ -1,6 +1,7 @@
 import { instantSchema } from '@logbook/core/model/fields';
 import { NO_DETAILS, tripDetailsSchema, tripSchema, withNight, type Trip } from '@logbook/core/model/trip';
 import { dayjs } from '@logbook/core/time/dayjs';
+import { MANUAL_KM } from '@logbook/core/tripForm/distance';
 import timezone from 'dayjs/plugin/timezone.js';
 import { z } from 'zod';
 import { validate } from '../ApiFailure';
@@ -29,17 +30,21 @@ const timeSchema = z.union([instantSchema, z.iso.datetime({ offset: true }).tran
 /** The fields from which others follow. */
 const basisSchema = z.object({ startAt: timeSchema, endAt: timeSchema, roadTypes: tripDetailsSchema.shape.roadTypes });
 
+const manualRulesSchema = z.object({ distanceKm: z.number().min(MANUAL_KM.min).max(MANUAL_KM.max) });
+
 const austrianOffset = (instant: number) => dayjs(instant).tz('Europe/Vienna').utcOffset();
 
 /** A whole trip from the few fields that someone types. */
 export function completeTrip(given: Fields, held: Trip | null | undefined): Trip {
   const fields = applyEdit(DEFAULTS, held, given);
   const { night, ...basis } = withNight(validate(basisSchema, fields));
-  return validate(tripSchema, {
+  const trip = validate(tripSchema, {
     ...fields,
     ...basis,
     night: given.night ?? night,
     startUtcOffset: given.startUtcOffset ?? (held?.startAt === basis.startAt ? held.startUtcOffset : austrianOffset(basis.startAt)),
     endUtcOffset: given.endUtcOffset ?? (held?.endAt === basis.endAt ? held.endUtcOffset : austrianOffset(basis.endAt)),
   });
+  if (trip.source === 'manual') validate(manualRulesSchema, trip);
+  return trip;
 }
