@@ -58,3 +58,13 @@ function openPostgres(connectionString: string): Promise<Database> {
 /** Opens the database, creating it and bringing its schema up to date as needed. Close it with `db.destroy()`. */
 export const openDatabase = ({ dataDir, databaseUrl }: DatabaseSettings): Promise<Database> =>
   databaseUrl ? openPostgres(databaseUrl) : openSqlite(sqlitePath(dataDir));
+
+/** For a command: opens the database, and closes it whether `work` succeeds or not. */
+export async function withDatabase<Result>(settings: DatabaseSettings, work: (database: Database) => Promise<Result>): Promise<Result> {
+  const database = await openDatabase(settings);
+  try {
+    return await work(database);
+  } finally {
+    await database.db.destroy();
+  }
+}

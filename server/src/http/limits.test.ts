@@ -1,0 +1,107 @@
+import { MAX_PUSH_RECORDS } from '@logbook/core/api/sync';
+import { TEXT_LIMITS } from '@logbook/core/model/fields';
+import { MAX_FAULTS } from '@logbook/core/model/trip';
+import { HOUR } from '@logbook/core/time/units';
+import { sql } from 'kysely';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { MAX_JSON_BYTES } from '../limits';
+import { tripRecord } from '../test/Client';
+import { newLearner, runServer, serverForTest } from '../test/runServer';
+import { enter, signIn, signUp } from '../test/signUp';
+
+const twice = { limit: 2, windowMs: HOUR };
+
+describe('bodies', () => {
+  const server = runServer('sqlite');
+
+  it('takes a full push of the largest trips', async () => {
+    const faults = Array(MAX_FAULTS).fill({ type: 'signalling', at: Date.now() });
+    const trips = Array.from({ length: MAX_PUSH_RECORDS }, (_, n) => tripRecord({ id: `t${n}`, faults, note: '\u0001'.repeat(TEXT_LIMITS.note) }));
+    const results = await (await server.learner()).push(...trips);
+    expect(results.map(({ outcome }) => outcome)).toEqual(trips.map(() => 'merged'));
+  });
+
+  it.each([
+    ['no JSON', '{"records": [', 400, 'body'],
+    ['an empty body', '', 400, 'body'],
+    ['no object', 'null', 400, undefined],
+    ['too many records', JSON.stringify({ records: Array(MAX_PUSH_RECORDS + 1).fill(tripRecord()) }), 400, 'records'],
+    ['an endless list', `{"records":[{"body":{"faults":[${'0,'.repeat(500_000)}0]}}]}`, 400, 'records.0.body.faults'],
+    ['endless nesting', `{"records":${'['.repeat(100_000)}${']'.repeat(100_000)}}`, 400, 'records.0.0.0.0.0.0.0.0'],
+    ['too many bytes', ' '.repeat(MAX_JSON_BYTES + 1), 413, undefined],
+  ])('refuses %s', async (_, body, status, field) => {
+    const learner = await server.learner();
+    const answer = await learner.call('POST', '/sync', body);
+    expect([answer.status, answer.body.error.field]).toEqual([status, field]);
+    expect((await learner.pull()).records).toEqual([]);
+  });
+
+  it('counts the bytes of a form that states no length', async () => {
+    const body = new Blob(['x'.repeat(20_000)]).stream();
+    expect((await fetch(`${server.url}/auth/sign-in`, { method: 'POST', body, duplex: 'half' } as RequestInit)).status).toBe(413);
+  });
+});
+
+describe('rates', () => {
+  it('slows one account down and not its neighbour', async () => {
+    const { url } = await serverForTest({ limits: { requestsPerAccount: twice } });
+    const [busy, neighbour] = await Promise.all([newLearner(url), newLearner(url)]);
+    await busy.must('GET', '/me');
+    await busy.must('GET', '/trips');
+    const { status, headers, body } = await busy.call('GET', '/sync');
+    expect([status, body.error.code]).toEqual([429, 'rate_limited']);
+    expect(Number(headers.get('Retry-After'))).toBeGreaterThan(0);
+    expect((await neighbour.call('GET', '/sync')).status).toBe(200);
+  });
+
+  it('stops password guessing on both forms, and lets the owner in by recovery', async () => {
+    const { url } = await serverForTest({ limits: { wrongPasswordsPerEmail: twice } });
+    const account = await signUp(url);
+    for (let n = 0; n < 3; n++) await signIn(url, account);
+    await expect(signIn(url, { email: account.email, password: 'first guess' })).rejects.toThrow('422');
+    await expect(signUp(url, { email: account.email.toUpperCase(), password: 'second guess' })).rejects.toThrow('422');
+    await expect(signIn(url, account)).rejects.toThrow('429');
+    expect((await enter(url, 'recover', account)).user.id).toBe(account.user.id);
+  });
+
+  it('limits sign-ins from one address', async () => {
+    const { url } = await serverForTest({ limits: { signInsPerAddress: twice } });
+    await signUp(url);
+    await expect(signUp(url)).rejects.toThrow('429');
+  });
+
+  it.each([
+    ['ignores X-Forwarded-For without a proxy', undefined, [200, 200, 429, 429]],
+    ["believes only the proxy's own entry behind HTTPS", 'https://logbook.example.org', [200, 200, 429, 200]],
+  ])('%s', async (_, publicUrl, expected) => {
+    const { url } = await serverForTest({ publicUrl, limits: { placeSearchesPerAddress: twice } });
+    const statuses = [];
+    for (const forwarded of ['192.0.2.1', '192.0.2.8, 192.0.2.1', '192.0.2.9, 192.0.2.1', '192.0.2.2']) {
+      statuses.push((await fetch(`${url}/places?q=Wien`, { headers: { 'X-Forwarded-For': forwarded } })).status);
+    }
+    expect(statuses).toEqual(expected);
+  });
+});
+
+describe('a failing database', () => {
+  it('answers 500 and not 401, so that nobody is signed out', async () => {
+    const log = vi.spyOn(console, 'error').mockImplementation(() => {});
+    onTestFinished(() => log.mockRestore());
+    const { url, db } = await serverForTest();
+    const learner = await newLearner(url);
+    await sql`ALTER TABLE session RENAME TO elsewhere`.execute(db);
+    expect(await learner.call('GET', '/me')).toMatchObject({ status: 500, body: { error: { code: 'internal' } } });
+  });
+
+  it('is logged without the data that its message quotes', async () => {
+    const log = vi.spyOn(console, 'error').mockImplementation(() => {});
+    onTestFinished(() => log.mockRestore());
+    const { url, db } = await serverForTest();
+    const learner = await newLearner(url);
+    await learner.push(tripRecord());
+    await db.updateTable('record').set({ body: 'Melk 48.2' }).execute();
+    const answer = await learner.call('GET', '/trips');
+    expect(log.mock.calls).toEqual([[expect.stringMatching(/^GET \/trips failed: SyntaxError\n +at /)]]);
+    expect(JSON.stringify([answer.body, log.mock.calls])).not.toContain('Melk');
+  });
+});

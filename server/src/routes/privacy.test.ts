@@ -1,0 +1,84 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { chunkPath } from '@logbook/core/api/sync';
+import { sampleProfile, sampleTrip } from '@logbook/core/test/samples';
+import { sql } from 'kysely';
+import { describe, expect, it } from 'vitest';
+import { Client, sampleChunk, tombstone, tripRecord } from '../test/Client';
+import { runServer } from '../test/runServer';
+import { newAuthorization, sendForm } from '../test/signUp';
+import { ENGINES } from '../test/storage';
+
+const GUARDED = [
+  'GET /me', 'PUT /me', 'DELETE /me', 'PUT /me/device', 'GET /sync', 'POST /sync', 'GET /trips', 'POST /trips', 'PUT /trips',
+  'GET /trips/a', 'PUT /trips/a', 'DELETE /trips/a', 'GET /trips/a/chunks/0', 'PUT /trips/a/chunks/0', 'GET /companions',
+  'PUT /companions', 'GET /deadlines', 'PUT /deadlines', 'GET /exam-routes?region=Wien', 'DELETE /auth/session',
+];
+
+describe.each(ENGINES)('privacy on %s', (engine) => {
+  const server = runServer(engine);
+
+  async function fullLogbook(note: string) {
+    const learner = await server.learner();
+    await learner.must('PUT', '/me', sampleProfile({ displayName: note }));
+    await learner.must('PUT', '/me/device', { platform: 'ios', pushToken: 'token' });
+    await learner.must('PUT', '/companions', [{ id: 'c', name: note }]);
+    await learner.must('PUT', '/deadlines', [{ id: 'd', title: note }]);
+    await learner.upload('drive', 3);
+    await learner.pull();
+    return learner;
+  }
+
+  async function rowCounts() {
+    const counts: Record<string, unknown> = {};
+    for (const { name } of await server.db.introspection.getTables()) {
+      counts[name] = (await sql`SELECT count(*) AS count FROM ${sql.table(name)}`.execute(server.db)).rows;
+    }
+    return counts;
+  }
+
+  it.each(GUARDED)('answers %s with 401 without a session', async (route) => {
+    const [method, path] = route.split(' ') as [string, string];
+    expect((await fetch(server.url + path, { method })).status).toBe(401);
+    const answer = await new Client(server.url, 'x'.repeat(32)).call(method, path);
+    expect(answer).toMatchObject({ status: 401, body: { error: { code: 'unauthorized' } } });
+  });
+
+  it("neither shows nor changes another account's records, even with their ids", async () => {
+    const [owner, other] = await Promise.all([fullLogbook('Owner'), server.learner()]);
+    const before = await owner.pull();
+
+    for (const path of ['/trips', '/companions', '/deadlines']) expect(await other.must('GET', path)).toEqual([]);
+    expect((await other.pull()).records).toEqual([]);
+    expect((await other.call('GET', '/trips/drive')).status).toBe(404);
+    expect((await other.call('GET', chunkPath('drive', 0))).status).toBe(404);
+    expect((await other.call('PUT', chunkPath('drive', 0), { points: sampleChunk(3) })).status).toBe(404);
+    expect((await other.call('DELETE', '/trips/drive')).status).toBe(404);
+
+    await other.must('PUT', '/trips/drive', { ...sampleTrip({ id: 'drive', source: 'tracked', pointCount: 3 }), userId: owner.id });
+    expect(await other.push(tripRecord({ id: 'drive', updatedAt: 0 }))).toMatchObject([{ missingChunks: [0] }]);
+    await other.must('PUT', '/companions', [{ id: 'c', name: 'Other', userId: owner.id }]);
+    await other.must('PUT', '/me', sampleProfile({ id: owner.id }));
+    await other.push(tombstone('drive'));
+
+    expect(await owner.pull()).toEqual(before);
+    expect(await owner.must('GET', chunkPath('drive', 0))).toEqual({ points: sampleChunk(3) });
+  });
+
+  it('removes every row of a deleted account, and no other', async () => {
+    await fullLogbook('Stays');
+    const before = await rowCounts();
+    const leaving = await fullLogbook('Leaves for good');
+    const { email, password } = leaving.account;
+    await sendForm(`${server.url}/auth/sign-in${newAuthorization().search}`, { email, password });
+
+    await leaving.must('DELETE', '/me');
+    expect(await rowCounts()).toEqual(before);
+    expect((await leaving.call('GET', '/me')).status).toBe(401);
+    if (engine === 'sqlite') {
+      const { dataDir } = server.storage;
+      const files = readdirSync(dataDir).map((name) => readFileSync(join(dataDir, name), 'latin1')).join();
+      expect(['Stays', 'Leaves for good', email].filter((text) => files.includes(text))).toEqual(['Stays']);
+    }
+  });
+});
