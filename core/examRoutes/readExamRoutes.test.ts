@@ -12,6 +12,11 @@ describe('JSON', () => {
     expect(readExamRoutes(json({ ...route, lengthKm: '99 km' }))).toEqual([{ ...route, lengthKm: 3 }]);
   });
 
+  it('reads no-break spaces in a region as spaces, and a null instruction as none', () => {
+    const [read] = readExamRoutes(json({ ...withSecondWaypoint({ instruction: null }), regionName: 'Sankt\u00a0Pölten' }));
+    expect([read?.regionName, read?.waypoints[1]?.instruction]).toEqual(['Sankt Pölten', '']);
+  });
+
   it('takes one route without a list, and fills in only what it lacks', () => {
     const bare = { name: ' Bare ', waypoints: [{ lat: 48, lon: 15 }, { lat: 48.01, lon: 15, instruction: ' Stop ' }] };
     expect(readExamRoutes(JSON.stringify(bare), { regionName: 'Melk', name: 'Unused' })).toEqual([

@@ -19,13 +19,15 @@ export type RouteDefaults = Partial<Pick<ExamRoute, 'regionName' | 'name' | 'rep
 export type FileRoute = Omit<ExamRoute, 'id'> & { id?: string };
 
 const { id, regionName, name, reportedCount } = examRouteSchema.shape;
-const instruction = waypointSchema.shape.instruction.trim().default('');
+const instruction = waypointSchema.shape.instruction.trim().nullish().transform((text) => text ?? '');
+/** A name copied from a web page has no-break spaces, and would match no learner's region. */
+const plainSpaces = (text: string) => text.replace(/\s+/g, ' ');
 
 /** Strict, because a misspelt `instruction` would otherwise import a route without its cards. */
 const fileRouteSchema = z.strictObject({
   id: id.optional(),
-  regionName,
-  name,
+  regionName: regionName.transform(plainSpaces),
+  name: name.transform(plainSpaces),
   lengthKm: z.unknown().optional(),
   reportedCount: reportedCount.default(0),
   waypoints: z.array(waypointSchema.extend({ instruction }).strict()).min(2).max(MAX_WAYPOINTS),
