@@ -2,7 +2,6 @@ import './src/services/crashReports';
 // Before the router: the system may start the app for the location task alone, with no screen.
 import './src/services/recorder';
 import './src/services/sync/triggers';
-import './src/startRouter';
 import './src/services/reminders/triggers';
 import './src/services/protocol/protocolFile';
-import 'expo-router/entry';
+import './src/startRouter';
