@@ -1,0 +1,192 @@
+import { simulateDrive } from '@logbook/core/test/drives';
+import { HOUR, MINUTE } from '@logbook/core/time/units';
+import type { Page } from 'playwright-core';
+import { expect, test } from 'vitest';
+import { signUp } from './support/account';
+import { installGps } from './support/gps';
+import { runProduct, shown, tap, textOf } from './support/product';
+
+const product = runProduct();
+const fiveKm = simulateDrive([[150, 12.5], [10, 12.5, 9], [140, 12.5, -0.5], [100, 12.5]]).fixes;
+
+async function atHome(permission?: 'granted' | 'denied' | 'prompt') {
+  const page = await product.newPhone();
+  const gps = await installGps(page, permission);
+  await signUp(page);
+  return { page, gps };
+}
+
+async function driving() {
+  const { page, gps } = await atHome();
+  await tap(page, 'Start trip');
+  await tap(page, 'Start');
+  return { page, gps };
+}
+
+const expectText = (page: Page, testId: string, text: string | RegExp) =>
+  expect.poll(() => textOf(page, testId)).toMatch(typeof text === 'string' ? new RegExp(`^${text}$`) : text);
+const rows = (page: Page) => page.getByTestId('trip-row').filter({ visible: true });
+
+test('check 02: a fresh profile has no trips and 0.0 km', async () => {
+  const { page } = await atHome();
+  await expectText(page, 'total-km', '0.0 km');
+  await tap(page, 'History');
+  await shown(page, 'No trips yet').waitFor();
+  await tap(page, 'Start trip');
+  await shown(page, 'Live trip').waitFor();
+});
+
+test('check 05: a tracked 5.0 km route is saved with its distance and its line', async () => {
+  const { page, gps } = await driving();
+  await gps.drive(fiveKm);
+  await expectText(page, 'live-km', '5.0 km');
+  await expectText(page, 'live-time', /^0:06:[45]\d$|^0:07/);
+  await tap(page, 'Stop');
+  await page.getByRole('checkbox', { name: 'Country road' }).click();
+  await page.getByLabel('Note').fill('<b>First</b> drive');
+  await page.getByRole('button', { name: 'Save', exact: true }).dblclick();
+
+  await expectText(page, 'total-km', '5.0 km');
+  expect([await rows(page).count(), await gps.isWatched()]).toEqual([1, false]);
+  await rows(page).click();
+  await expectText(page, 'trip-km', '5.0 km');
+  const line = await page.getByTestId('map-track').boundingBox();
+  expect(Math.max(line!.width, line!.height)).toBeGreaterThan(150);
+  for (const text of ['Country road', '<b>First</b> drive', 'Positions used']) await shown(page, text).waitFor();
+});
+
+test('check 06: refused location is explained, with the Settings link and the manual option', async () => {
+  const { page, gps } = await atHome('denied');
+  await tap(page, 'Start trip');
+  await shown(page, 'Location is not allowed').waitFor();
+  await tap(page, 'Start');
+  await tap(page, 'Open Settings');
+  await shown(page, /allow Location for this site/).waitFor();
+  expect(await gps.isWatched()).toBe(false);
+  await tap(page, 'Add trip manually');
+  await page.waitForURL('**/manual-trip');
+});
+
+test('the first Start gives a reason, and location withdrawn mid-trip is explained', async () => {
+  const { page, gps } = await atHome('prompt');
+  await tap(page, 'Start trip');
+  await tap(page, 'Start');
+  await shown(page, 'Your location measures the trip').waitFor();
+  await tap(page, 'Continue');
+  await gps.drive(fiveKm.slice(0, 161));
+  await shown(page, /^Without background location/).waitFor();
+
+  await gps.setPermission('denied');
+  await shown(page, 'Location is no longer allowed').waitFor();
+  await gps.setPermission('granted');
+  await shown(page, 'Location is no longer allowed').waitFor({ state: 'hidden' });
+  await gps.drive(fiveKm.slice(161));
+  await expectText(page, 'live-km', '5.0 km');
+});
+
+test('a reload in the middle of a trip, and another on its summary, lose nothing', async () => {
+  const { page, gps } = await driving();
+  await gps.drive(fiveKm.slice(0, 241));
+  await expectText(page, 'live-km', '3.0 km');
+  await page.reload();
+  await expectText(page, 'live-km', '3.0 km');
+  await tap(page, 'Back');
+  await shown(page, 'Trip running: 3.0 km').waitFor();
+  await tap(page, 'Back to your trip');
+  await gps.drive(fiveKm.slice(241));
+  await expectText(page, 'live-km', '5.0 km');
+
+  await tap(page, 'Stop');
+  await page.getByLabel('Note').fill('Typed before the crash');
+  await tap(page, 'Forgot to stop?');
+  await tap(page, '1 min earlier');
+  await expectText(page, 'summary-km', /^4\.\d km$/);
+  const shortened = await textOf(page, 'summary-km');
+  await page.reload();
+  await expectText(page, 'summary-km', shortened);
+  expect(await page.getByLabel('Note').inputValue()).toBe('Typed before the crash');
+  await tap(page, 'Save');
+  await expectText(page, 'total-km', shortened);
+});
+
+async function crashedFor(ms: number) {
+  const { page, gps } = await driving();
+  await gps.drive(fiveKm.slice(0, 241));
+  await expectText(page, 'live-km', '3.0 km');
+  await page.goto('/health');
+  await gps.pass(ms);
+  await page.goto('/app');
+  return { page, gps };
+}
+
+test('after a crash the trip is offered, and continuing bridges the gap with a dashed line', async () => {
+  const { page, gps } = await crashedFor(70_000);
+  await shown(page, /^3.0 km are safe/).waitFor();
+  await tap(page, 'Continue trip');
+  await gps.drive(fiveKm.slice(320));
+  await expectText(page, 'live-km', '5.0 km');
+  await tap(page, 'Stop');
+  await tap(page, 'Save');
+  await rows(page).click();
+  await page.getByTestId('map-gaps').waitFor();
+  expect(await shown(page, 'Gaps bridged (dashed)').locator('..').innerText()).toMatch(/\s1$/);
+});
+
+test('after a night with a flat battery the trip can still be saved', async () => {
+  const { page } = await crashedFor(9 * HOUR);
+  await tap(page, 'Save trip');
+  await shown(page, /· 4 min$/).waitFor();
+  await tap(page, 'Save');
+  await expectText(page, 'total-km', '3.0 km');
+});
+
+test('Stop can be undone, a short trip asks, and Discard needs a confirmation', async () => {
+  const { page, gps } = await driving();
+  await gps.drive(fiveKm.slice(0, 9));
+  await tap(page, 'Stop');
+  await tap(page, 'Keep driving');
+  await tap(page, 'Stop');
+  await tap(page, 'Discard');
+  await tap(page, 'Cancel');
+  await tap(page, 'Save');
+  await shown(page, 'Save anyway?').waitFor();
+  await tap(page, 'Save anyway');
+  await expectText(page, 'total-km', '0.1 km');
+
+  await tap(page, 'Start trip');
+  await tap(page, 'Start');
+  await tap(page, 'Stop');
+  await tap(page, 'Discard');
+  await tap(page, 'Discard trip');
+  await shown(page, 'Start trip').waitFor();
+  expect(await rows(page).count()).toBe(1);
+});
+
+test('silence is shown, then the standstill prompt, and then the trip saves itself and says so', async () => {
+  const { page, gps } = await driving();
+  await gps.drive(fiveKm);
+  await expectText(page, 'live-km', '5.0 km');
+  await gps.pass(MINUTE);
+  await shown(page, /turn off battery saving/).waitFor();
+  await gps.pass(9 * MINUTE);
+  await tap(page, 'Keep going');
+  await shown(page, 'Have you arrived?').waitFor({ state: 'hidden' });
+  await gps.pass(31 * MINUTE);
+  await shown(page, 'Have you arrived?').waitFor();
+  await gps.pass(MINUTE);
+  await shown(page, 'Trip saved: 5.0 km').waitFor();
+  await page.goto('/app');
+  await expectText(page, 'total-km', '5.0 km');
+  await tap(page, 'OK');
+  await shown(page, 'Trip saved: 5.0 km').waitFor({ state: 'hidden' });
+});
+
+test('a second tab says that the logbook is open elsewhere, and opens it once the first has closed', async () => {
+  const { page } = await atHome();
+  const second = await page.context().newPage();
+  await second.goto('/app');
+  await shown(second, /open in another tab/).waitFor();
+  await page.close();
+  await tap(second, 'Try again');
+  await expectText(second, 'total-km', '0.0 km');
+});

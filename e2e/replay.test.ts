@@ -1,0 +1,68 @@
+import { simulateDrive } from '@logbook/core/test/drives';
+import type { Page } from 'playwright-core';
+import { expect, test } from 'vitest';
+import { signUp } from './support/account';
+import { runProduct, shown, tap, textOf } from './support/product';
+
+const product = runProduct();
+
+async function atReplay(): Promise<Page> {
+  const page = await product.newPhone();
+  await signUp(page);
+  await tap(page, 'Replay a drive');
+  await page.getByRole('radio', { name: '300×' }).click();
+  return page;
+}
+
+async function chooseFile(page: Page, file: string | { name: string; text: string }) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Choose a CSV or GPX file')]);
+  await chooser.setFiles(typeof file === 'string' ? file : { name: file.name, mimeType: 'text/csv', buffer: Buffer.from(file.text) });
+}
+
+/** Replays and saves, and returns the km on Live Trip, Home, History and Trip Detail, then on the last three after a reload. */
+async function kmOnEveryScreen(page: Page): Promise<string[]> {
+  await tap(page, 'Start replay');
+  await shown(page, /^The replay has finished/).waitFor({ timeout: 90_000 });
+  const seen = [await textOf(page, 'live-km')];
+  await tap(page, 'Stop');
+  await tap(page, 'Save');
+  for (const reloading of [false, true]) {
+    if (reloading) await page.goto('/app');
+    const row = page.getByTestId('trip-row').filter({ visible: true, hasText: 'Simulated' });
+    await row.waitFor();
+    seen.push(await textOf(page, 'total-km'));
+    await tap(page, 'History');
+    await shown(page, 'on one trip').waitFor();
+    seen.push(await textOf(page, 'total-km'));
+    await row.click();
+    seen.push(await textOf(page, 'trip-km'));
+    await shown(page, 'Tracked · Simulated').waitFor();
+  }
+  return seen;
+}
+
+test('the bundled drive shows 5.0 km everywhere, marked as simulated', async () => {
+  expect(await kmOnEveryScreen(await atReplay())).toEqual(Array(7).fill('5.0 km'));
+});
+
+test('an unreadable file is named with its cause, and a spreadsheet’s CSV replays', async () => {
+  const page = await atReplay();
+  await chooseFile(page, { name: 'broken.csv', text: 't,lat,lon\n1778313600000,north,15.6\n' });
+  await shown(page, /^broken.csv cannot be read. Row 2: “north”/).waitFor();
+
+  const lines = simulateDrive([[240, 15]]).fixes.map(({ t, lat, lon }) => [lon, lat, t].join(';').replaceAll('.', ','));
+  await chooseFile(page, { name: 'drive.csv', text: ['\uFEFFLon;Lat;T', ...lines].join('\r\n') });
+  await shown(page, 'drive.csv').waitFor();
+  expect(await kmOnEveryScreen(page)).toEqual(Array(7).fill('3.6 km'));
+});
+
+const { REAL_TRACE_FILE, REAL_TRACE_KM } = process.env;
+
+test.runIf(REAL_TRACE_FILE)('a real recording shows its surveyed length everywhere', async () => {
+  const page = await atReplay();
+  await chooseFile(page, REAL_TRACE_FILE!);
+  await shown(page, /\.(csv|gpx)$/).waitFor();
+  const seen = await kmOnEveryScreen(page);
+  expect(new Set(seen).size).toBe(1);
+  expect(Math.abs(Math.round(parseFloat(seen[0]!) * 10) - Math.round(Number(REAL_TRACE_KM) * 10))).toBeLessThanOrEqual(1);
+});
