@@ -40,6 +40,6 @@ export async function syncAccount(accountId: string): Promise<boolean> {
 
 /** Also offers what the server refused, in case the cause was on its side. */
 export async function syncEverything(accountId: string): Promise<boolean> {
-  await offerRefusedAgain(await appDatabase(), accountId);
+  await appDatabase().then((database) => offerRefusedAgain(database, accountId)).catch(reportFault);
   return syncAccount(accountId);
 }

@@ -1,0 +1,112 @@
+import { companionListSchema } from '@logbook/core/api/resources';
+import { userSchema } from '@logbook/core/api/signIn';
+import { sampleTrip } from '@logbook/core/test/samples';
+import { expect, test } from 'vitest';
+import { openPhone } from '../src/test/phone';
+import { startWith, type Seed } from './support/account';
+import { runProduct, shown, tap } from './support/product';
+
+const product = runProduct();
+
+async function inSettings(seed?: Seed) {
+  const page = await product.newPhone();
+  const other = await openPhone(product.url, await startWith(product, page, seed));
+  await tap(page, 'Settings');
+  const choose = (name: string) => page.getByRole('radio', { name, exact: true }).click();
+  return { page, other, choose, userOnServer: () => other.api.get('/me', userSchema) };
+}
+
+test('dates and region are checked, saved offline and sent later', async () => {
+  const { page, userOnServer } = await inSettings();
+  await page.getByLabel('Region').fill('sankt poelten');
+  await page.getByRole('button', { name: /Pölten/ }).first().click();
+  await page.context().setOffline(true);
+  await page.getByLabel('Date of birth').fill('2011-01-01');
+  await tap(page, 'Save');
+  await shown(page, 'You must be at least 15 years and 6 months old on the course date.').waitFor();
+  await tap(page, 'Back');
+  await tap(page, 'Stay');
+
+  await page.getByLabel('Course date').fill('2026-07-01');
+  await tap(page, 'Save');
+  await shown(page, 'Some changes are only on this phone so far.').waitFor();
+  await page.context().setOffline(false);
+  await shown(page, 'Everything is saved on the server.').waitFor();
+  expect(await userOnServer()).toMatchObject({ birthDate: '2011-01-01', courseDate: '2026-07-01', regionLat: expect.closeTo(48.2, 1) });
+  await tap(page, 'Back');
+  await shown(page, 'Next deadline').waitFor();
+});
+
+test('a change from another phone reaches the form and leaves what is being typed alone', async () => {
+  const { page, other, userOnServer } = await inSettings();
+  await page.getByLabel('Your name').fill('Typed Here');
+  await other.sync();
+  await other.logbook.save('profile', { ...(await other.logbook.profile())!, birthDate: '2010-01-02' });
+  await other.sync();
+  await page.evaluate("window.dispatchEvent(new Event('online'))");
+  await expect.poll(() => page.getByLabel('Date of birth').inputValue()).toBe('2010-01-02');
+  await tap(page, 'Save');
+  await expect.poll(userOnServer).toMatchObject({ displayName: 'Typed Here', birthDate: '2010-01-02' });
+});
+
+test('companions are added, edited and deactivated, and the last active one stays', async () => {
+  const { page, other } = await inSettings();
+  await tap(page, 'Add companion');
+  await page.getByLabel('Companion’s name').fill('<b>Second</b>');
+  await tap(page, 'Save companion');
+  await shown(page, 'Fill in this field.').waitFor();
+  await page.getByLabel('Relation').fill('Uncle');
+  await tap(page, 'Save companion');
+
+  await tap(page, 'Edit Test Companion');
+  await tap(page, 'Stop offering for new trips');
+  await shown(page, 'Offer for new trips again').waitFor();
+  await page.getByLabel('Relation').fill('Father');
+  await tap(page, 'Save companion');
+  await shown(page, 'Father · not offered for new trips').waitFor();
+
+  await tap(page, 'Edit <b>Second</b>');
+  await shown(page, 'Save companion').waitFor();
+  expect(await shown(page, 'Stop offering for new trips').count()).toBe(0);
+  const onServer = async () => (await other.api.get('/companions', companionListSchema)).map(({ relation, active }) => `${relation} ${active}`);
+  await expect.poll(async () => (await onServer()).sort()).toEqual(['Father false', 'Uncle true']);
+});
+
+test('reminders, theme and language outlast a reload, and the language also a sign-out', async () => {
+  const { page, choose, userOnServer } = await inSettings();
+  await choose('Off');
+  await choose('Dark');
+  await choose('Deutsch');
+  await expect.poll(userOnServer).toMatchObject({ notificationsOn: false, language: 'de' });
+  await page.reload();
+  for (const name of ['Aus', 'Deutsch', 'Dunkel']) await page.getByRole('radio', { name, exact: true, checked: true }).waitFor();
+  await tap(page, 'Abmelden');
+  await shown(page, 'Abmelden?').waitFor();
+  await tap(page, 'Abmelden');
+  await shown(page, 'Jeder Kilometer zählt').waitFor();
+});
+
+test('the licences cover the app, the website, the server and the place names', async () => {
+  const { page } = await inSettings();
+  const [licences] = await Promise.all([page.context().waitForEvent('page'), tap(page, 'Third-party licences')]);
+  await licences.waitForURL('**/third-party-licenses.txt');
+  const text = await licences.locator('body').textContent();
+  expect([' - expo-router@', ' - recharts@', ' - hono@', 'GeoNames'].filter((entry) => !text?.includes(entry))).toEqual([]);
+});
+
+test('deleting the account needs a confirmation and a connection', async () => {
+  const { page, userOnServer } = await inSettings({ trips: [sampleTrip()] });
+  await tap(page, 'Delete account');
+  await tap(page, 'Cancel');
+  await page.context().setOffline(true);
+  await tap(page, 'Delete account');
+  await tap(page, 'Delete everything');
+  await shown(page, 'The deletion could not be completed. Check your connection and try again.').waitFor();
+  expect(await userOnServer()).toMatchObject({ hasProfile: true });
+
+  await page.context().setOffline(false);
+  await tap(page, 'Delete account');
+  await tap(page, 'Delete everything');
+  await shown(page, 'Every kilometre counts').waitFor();
+  await expect(userOnServer()).rejects.toMatchObject({ status: 401 });
+});
