@@ -16,7 +16,11 @@ export function deadlineFormSchema({ id, kind, calculatedDueAt }: CurrentDeadlin
   const custom = kind === 'custom';
   const date = z.string().refine((text) => text === '' || isFormDate(text), problem('notADate'));
   return z
-    .object({ title: custom ? requiredText(TEXT_LIMITS.name) : z.string(), dueAt: custom ? date.min(1, problem('required')) : date, done: z.boolean() })
+    .object({
+      title: custom ? requiredText(TEXT_LIMITS.name) : z.string(),
+      dueAt: custom ? date.min(1, problem('required')) : date,
+      done: z.boolean(),
+    })
     .transform(({ title, dueAt, done }): DeadlineDraft => {
       const shown = dueAt || calculatedDueAt;
       const remindAt = shown && !done ? reminderTimes(shown).map(({ at }) => at) : [];

@@ -13,7 +13,8 @@ import { COLUMNS, type Column } from './sheet';
 import { wrap } from './wrap';
 
 /** Half past midnight in Austria, when it is still the day before in UTC. */
-const tripOn = (dayOfMay: number, distanceKm: number) => sampleTrip({ distanceKm, startAt: Date.UTC(2026, 4, 0, 22, 30) + (dayOfMay - 1) * DAY });
+const tripOn = (dayOfMay: number, distanceKm: number) =>
+  sampleTrip({ distanceKm, startAt: Date.UTC(2026, 4, 0, 22, 30) + (dayOfMay - 1) * DAY });
 
 describe.each(TIME_ZONES)('on a phone in %s', (zone) => {
   inTimeZone(zone);
@@ -21,7 +22,10 @@ describe.each(TIME_ZONES)('on a phone in %s', (zone) => {
   it('takes both ends of a range, and carries forward what came before', () => {
     const trips = [tripOn(4, 8), tripOn(3, 0.2), tripOn(2, 0.1), tripOn(1, 100)];
     const { entries, ...sums } = protocolEntries(trips, { from: '2026-05-02', to: '2026-05-03' });
-    expect(entries.map(({ number, date, runningKm }) => [number, date, runningKm])).toEqual([[2, '2026-05-02', 100.1], [3, '2026-05-03', 100.3]]);
+    expect(entries.map(({ number, date, runningKm }) => [number, date, runningKm])).toEqual([
+      [2, '2026-05-02', 100.1],
+      [3, '2026-05-03', 100.3],
+    ]);
     expect(sums).toEqual({ carriedKm: 100, totalKm: 100.3, simulatedKm: 0 });
   });
 });

@@ -70,7 +70,10 @@ export const timesFormSchema = (rules: TimeRules) =>
     missing.forEach((field) => refuse(context, 'required', field));
     if (missing.length > 0 || !isFormDate(typed.date)) return z.NEVER;
 
-    const start = momentOf({ date: typed.date, time: typed.startTime }, original && { at: original.startAt, utcOffset: original.startUtcOffset });
+    const start = momentOf(
+      { date: typed.date, time: typed.startTime },
+      original && { at: original.startAt, utcOffset: original.startUtcOffset },
+    );
     const end = momentOf(
       { date: endDateOf(typed, original), time: typed.endTime },
       original && { at: original.endAt, utcOffset: original.endUtcOffset },

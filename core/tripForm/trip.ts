@@ -10,7 +10,9 @@ import { timesFormSchema, type TimeRules } from './times';
 
 export type TripDraft = Omit<Trip, 'updatedAt'>;
 
-const TYPED_BY_HAND = { source: 'manual', status: 'saved', examRouteId: null, faults: [], simulated: false, pointCount: 0 } satisfies Partial<Trip>;
+const TYPED_BY_HAND = {
+  source: 'manual', status: 'saved', examRouteId: null, faults: [], simulated: false, pointCount: 0,
+} satisfies Partial<Trip>;
 
 /** Turns the form of a new manual trip, or of an edit of `original`, into the trip with that id. */
 export function tripFormSchema(id: string, rules: TimeRules & { original?: Trip }) {

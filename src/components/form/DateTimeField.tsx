@@ -14,7 +14,8 @@ import type { DateTimeFieldProps } from './dateTimeFieldProps';
 const PICKER_LOCALES = { de: 'de-AT', en: 'en-GB' } as const;
 
 /** The picker works on instants. Noon, and a day without a clock change, exist in every time zone. */
-const toInstant = (mode: DateTimeFieldProps['mode'], value: string) => dayjs(mode === 'date' ? `${value}T12:00` : `2001-01-15T${value}`).toDate();
+const toInstant = (mode: DateTimeFieldProps['mode'], value: string) =>
+  dayjs(mode === 'date' ? `${value}T12:00` : `2001-01-15T${value}`).toDate();
 
 export function DateTimeField({ mode, value, onChange, opensAt, ...field }: DateTimeFieldProps) {
   const { t, language } = useTexts();

@@ -1,5 +1,5 @@
 import { TEXT_LIMITS, type Coordinate } from '@logbook/core/model/fields';
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useTexts } from '@/contexts/TextsContext';
 import { usePlaceSearch } from '@/hooks/usePlaceSearch';
@@ -9,7 +9,7 @@ import type { FieldProps } from '../ui/Field';
 
 export interface PlaceValue {
   name: string;
-  /** Null for a name that was typed and not chosen from the list. */
+  /** Null for a name that the search does not know, or that was typed offline. */
   coordinate: Coordinate | null;
 }
 
@@ -25,6 +25,13 @@ export function PlaceField({ value, onChange, label, hint, error }: PlaceFieldPr
   const { t } = useTexts();
   const [query, setQuery] = useState('');
   const { places, problem } = usePlaceSearch(query);
+
+  // A name typed in full gets its pin without a tap. A later effect could undo the next keystroke.
+  const typedInFull = value.coordinate ? undefined : places.find(({ name }) => name.toLowerCase() === value.name.trim().toLowerCase());
+  useLayoutEffect(() => {
+    if (typedInFull) onChange({ name: value.name, coordinate: { lat: typedInFull.lat, lon: typedInFull.lon } });
+  }, [typedInFull, onChange, value.name]);
+
   return (
     <View style={styles.field}>
       <TextField

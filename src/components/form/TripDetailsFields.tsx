@@ -39,7 +39,7 @@ export function TripDetailsFields() {
       {unfolded && (
         <>
           <FormText name="plate" label={t('tripForm.plate')} autoCapitalize="characters" autoCorrect={false} maxLength={TEXT_LIMITS.plate} />
-          <FormText name="odometerFrom" label={t('tripForm.odometerFrom')} inputMode="numeric" />
+          <FormText name="odometerFrom" affects={['odometerTo']} label={t('tripForm.odometerFrom')} inputMode="numeric" />
           <FormText name="odometerTo" label={t('tripForm.odometerTo')} hint={t('tripForm.odometerHint')} inputMode="numeric" />
           <FormText name="conditions" label={t('tripForm.conditions')} placeholder={t('tripForm.conditionsExample')} />
         </>

@@ -14,7 +14,13 @@ export function ExportForm(sources: ProtocolSources) {
   const rangeError = count === 0 ? t(backwards ? 'protocol.backwards' : 'protocol.noneInRange') : undefined;
 
   const create = (
-    <Button icon="document-text-outline" label={t('protocol.create')} disabled={count === 0} busy={creating.isPending} onPress={creating.mutate} />
+    <Button
+      icon="document-text-outline"
+      label={t('protocol.create')}
+      disabled={count === 0}
+      busy={creating.isPending}
+      onPress={creating.mutate}
+    />
   );
   return (
     <Screen title={t('protocol.title')} footer={create}>

@@ -27,7 +27,12 @@ export function TripFields({ companions, measured }: { companions: readonly Comp
           control={control}
           name={name}
           render={({ field }) => (
-            <PlaceField label={t(`tripForm.${name}Place`)} value={field.value} onChange={field.onChange} error={problemText(errors[name]?.name)} />
+            <PlaceField
+              label={t(`tripForm.${name}Place`)}
+              value={field.value}
+              onChange={field.onChange}
+              error={problemText(errors[name]?.name)}
+            />
           )}
         />
       ))}

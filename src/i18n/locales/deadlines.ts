@@ -13,7 +13,7 @@ export const deadlines = inBothLanguages(
     resetDate: 'Reset the date',
     state: { label: 'Status', open: 'Open', done: 'Done' },
     reminders: {
-      how: 'You are reminded a week and a day before each date, and 100 km before each training.',
+      how: 'You are reminded before each date, and before you reach a training’s kilometres.',
       refused: 'Notifications are not allowed yet; see Settings. Your next deadline still shows on Home.',
       off: 'Reminders are switched off in Settings.',
       kmAhead: 'Due in %{km} km. Book it with your driving school.',
@@ -32,7 +32,7 @@ export const deadlines = inBothLanguages(
     resetDate: 'Datum zurücksetzen',
     state: { label: 'Status', open: 'Offen', done: 'Erledigt' },
     reminders: {
-      how: 'Du wirst eine Woche und einen Tag vor jedem Datum erinnert, und 100 km vor jeder Schulung.',
+      how: 'Du wirst vor jedem Datum erinnert, und bevor du die Kilometer für eine Schulung erreichst.',
       refused: 'Mitteilungen sind noch nicht erlaubt, siehe Einstellungen. Deinen nächsten Termin siehst du trotzdem in der Übersicht.',
       off: 'Erinnerungen sind in den Einstellungen ausgeschaltet.',
       kmAhead: 'In %{km} km fällig. Mach mit deiner Fahrschule einen Termin aus.',

@@ -62,7 +62,9 @@ const FIRST_TRAINING = 'First training drive: Due in 95.0 km. Book it with your 
 /** Every part is a fake or SQLite in memory, so all work is over by the next turn of the event loop. */
 const settled = () => new Promise((resolve) => setImmediate(resolve));
 const waiting = () =>
-  [...phone.waiting.values()].map(({ content, trigger }) => `${new Date(trigger!.date!).toLocaleString('sv')} ${content.title}: ${content.body}`);
+  [...phone.waiting.values()].map(({ content: { title, body }, trigger }) =>
+    `${new Date(trigger!.date!).toLocaleString('sv')} ${title}: ${body}`,
+  );
 
 /** Loads the entry file's module afresh, with no screen and no session resumed. */
 async function startApp() {
@@ -178,7 +180,10 @@ describe('km reminders', () => {
 });
 
 describe('date reminders', () => {
-  const EXAM = ['2027-06-08 17:00:00 Earliest exam date: 15 Jun 2027, in 7 days', '2027-06-14 17:00:00 Earliest exam date: 15 Jun 2027, tomorrow'];
+  const EXAM = [
+    '2027-06-08 17:00:00 Earliest exam date: 15 Jun 2027, in 7 days',
+    '2027-06-14 17:00:00 Earliest exam date: 15 Jun 2027, tomorrow',
+  ];
 
   it('wait a week and a day before the exam, and are not doubled by a restart', async () => {
     expect(waiting()).toEqual(EXAM);
