@@ -64,7 +64,8 @@ it.each(['W', 'WWWWWWW ', 'Öß-', 'Mag.a Šimić-Müller ', 'щ'])('prints the 
   const longest = (limit: number) => unit.repeat(limit).slice(0, limit).trim();
   const [place, name] = [longest(TEXT_LIMITS.place), longest(TEXT_LIMITS.name)];
   const texts = { startPlace: place, endPlace: place, plate: longest(TEXT_LIMITS.plate), conditions: name, note: longest(TEXT_LIMITS.note) };
-  const trips = variedTrips(12).map((trip) => ({ ...trip, ...texts, roadTypes: [...ROAD_TYPES], odometerTo: MAX_ODOMETER_KM, distanceKm: 1500 }));
+  const figures = { odometerTo: MAX_ODOMETER_KM, distanceKm: 1500 };
+  const trips = variedTrips(12).map((trip) => ({ ...trip, ...texts, ...figures, roadTypes: [...ROAD_TYPES] }));
   const people = { profile: sampleProfile({ displayName: name }), companions: [sampleCompanion({ name })] };
   const range = protocolEntries(trips, { from: '2026-02-03', to: '' });
   const printed = (await print(sampleProtocolHtml(trips, 'de', { ...range, ...people }))).join('').replaceAll(' ', '');

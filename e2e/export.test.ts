@@ -1,0 +1,77 @@
+import { sampleTrip } from '@logbook/core/test/samples';
+import type { Page } from 'playwright-core';
+import { expect, it } from 'vitest';
+import { startWith, type Seed } from './support/account';
+import { pdfPages, printPdf } from './support/pdf';
+import { runProduct, shown, tap, textOf } from './support/product';
+import { enterTrip, fill } from './support/tripForm';
+
+const product = runProduct();
+
+const TRIPS = [42.5, 30.1, 47.4].map((distanceKm, index) =>
+  sampleTrip({ id: `trip-${index}`, distanceKm, startAt: Date.UTC(2026, 4, 9 + index, 8), roadTypes: ['town'] }),
+);
+
+/** A phone whose print dialog is replaced by "Save as PDF". `createPdf` gives the text of each page. */
+async function phoneWithPrinter(seed: Seed) {
+  const page: Page = await product.newPhone();
+  const printed: string[] = [];
+  await page.exposeFunction('sendToPrinter', (html: string) => printed.push(html));
+  await page.addInitScript('window.print = () => top.sendToPrinter(`<!DOCTYPE html>${document.documentElement.outerHTML}`)');
+  await startWith(product, page, seed);
+  async function createPdf(): Promise<string[]> {
+    await tap(page, 'Create PDF');
+    await expect.poll(() => printed).toHaveLength(1);
+    // The server's security policy also rules the frame, and must let its styles through.
+    expect(await page.frames().at(-1)!.evaluate('getComputedStyle(document.querySelector("table")).tableLayout')).toBe('fixed');
+    return pdfPages(await printPdf(await page.context().newPage(), printed.pop()!));
+  }
+  return { page, createPdf };
+}
+
+const rowsOf = (text: string) => text.match(/\d+ \d+ May 2026 \d\d:\d\d–.*?Companion/g);
+
+it('check 08: three trips of 120.0 km export as a PDF with three rows, the total and signature lines', async () => {
+  const { page, createPdf } = await phoneWithPrinter({ trips: TRIPS });
+  await tap(page, 'Export');
+  const [text, ...furtherPages] = await createPdf();
+  expect(furtherPages).toEqual([]);
+  expect(text).toContain('Learner: Test Learner Date of birth: 15 Jun 2010 · Course date: 1 Feb 2026');
+  expect(rowsOf(text!)).toEqual([
+    '1 9 May 2026 10:00–11:00 Krems an der Donau – Melk 42.5 42.5 Town Test Companion',
+    '2 10 May 2026 10:00–11:00 Krems an der Donau – Melk 30.1 72.6 Town Test Companion',
+    '3 11 May 2026 10:00–11:00 Krems an der Donau – Melk 47.4 120.0 Town Test Companion',
+  ]);
+  expect(text).toContain('Total km 120.0 Date and signature of the companion Date, stamp and signature of the driving school');
+  expect(await shown(page, 'Offline or not synced yet').count()).toBe(0);
+});
+
+it('exports a date range with the km carried forward, and refuses one without a trip', async () => {
+  const { page, createPdf } = await phoneWithPrinter({ trips: TRIPS });
+  await tap(page, 'Export');
+  await fill(page, { From: '2026-05-10', To: '2026-05-10' });
+  const [text] = await createPdf();
+  expect(text).toMatch(/Carried forward 42.5 2 10 May 2026 .* Total km 72.6/);
+  expect(rowsOf(text!)).toHaveLength(1);
+
+  await fill(page, { From: '2026-06-01', To: '2026-06-30' });
+  await shown(page, 'There is no trip between these dates.').waitFor();
+  expect(await page.getByRole('button', { name: 'Create PDF' }).isDisabled()).toBe(true);
+  await tap(page, 'All trips');
+  expect(await textOf(page, 'protocol-total')).toBe('120.0 km');
+});
+
+it('needs a trip, and says so when that is not synced but still makes the PDF', async () => {
+  const { page, createPdf } = await phoneWithPrinter({});
+  await page.context().setOffline(true);
+  await tap(page, 'Export');
+  await shown(page, 'The protocol needs at least one saved trip.').waitFor();
+  await tap(page, 'Back');
+  await enterTrip(page);
+  await tap(page, 'Save');
+  await page.getByTestId('trip-row').filter({ visible: true }).waitFor();
+  await tap(page, 'Back');
+  await tap(page, 'Export');
+  await shown(page, 'Offline or not synced yet').waitFor();
+  expect((await createPdf())[0]).toContain('Total km 42.5');
+});

@@ -1,0 +1,136 @@
+import { tripListSchema } from '@logbook/core/api/resources';
+import { sampleTrip } from '@logbook/core/test/samples';
+import type { Page } from 'playwright-core';
+import { expect, it } from 'vitest';
+import { signIn, startWith } from './support/account';
+import { runProduct, shown, tap, textOf } from './support/product';
+import { enterTrip, field, fill } from './support/tripForm';
+
+const product = runProduct();
+
+const rows = (page: Page) => page.getByTestId('trip-row').filter({ visible: true });
+const cloudOff = (page: Page) => page.getByRole('img', { name: 'Not synced yet' }).filter({ visible: true });
+const onHistory = (page: Page) => page.getByRole('heading', { name: 'History', level: 1 }).waitFor();
+
+async function tripsOnServer({ token }: { token: string }) {
+  const response = await fetch(`${product.url}/trips`, { headers: { Authorization: `Bearer ${token}` } });
+  return tripListSchema.parse(await response.json());
+}
+
+it('check 03: a manual trip of 42.5 km shows in History, and Home reads 42.5 km of 3,000', async () => {
+  const page = await product.newPhone();
+  await startWith(product, page);
+  await enterTrip(page);
+  await tap(page, 'Save');
+  await onHistory(page);
+  await expect.poll(() => rows(page).allInnerTexts()).toEqual([expect.stringContaining('42.5 km')]);
+  await tap(page, 'Back');
+  await shown(page, 'of 3,000 km').waitFor();
+  expect(await textOf(page, 'total-km')).toBe('42.5 km');
+});
+
+it('check 04: an end time before the start time blocks saving with an inline error', async () => {
+  const page = await product.newPhone();
+  await startWith(product, page);
+  await enterTrip(page, { 'End time': '13:00' });
+  await tap(page, 'Save');
+  const error = field(page, 'End time').locator('..').getByRole('alert');
+  expect(await error.innerText()).toContain('The end time must be after the start time');
+  expect(await field(page, 'Distance in km').inputValue()).toBe('42,5');
+
+  await fill(page, { 'Start time': '12:00' });
+  await error.waitFor({ state: 'detached' });
+  await tap(page, 'Back');
+  await tap(page, 'Leave');
+  await shown(page, 'of 3,000 km').waitFor();
+  expect(await textOf(page, 'total-km')).toBe('0.0 km');
+});
+
+it('check 07: a trip saved in flight mode syncs on reconnecting, and is there after a reinstall', async () => {
+  const page = await product.newPhone();
+  const account = await startWith(product, page);
+  await page.context().setOffline(true);
+  await enterTrip(page);
+  await shown(page, /The search needs a connection/).first().waitFor();
+  await tap(page, 'Save');
+  await onHistory(page);
+  await cloudOff(page).waitFor();
+  expect(await tripsOnServer(account)).toEqual([]);
+
+  await page.context().setOffline(false);
+  await cloudOff(page).waitFor({ state: 'detached' });
+  const reinstalled = await product.newPhone();
+  await signIn(reinstalled, account);
+  await expect.poll(() => textOf(reinstalled, 'total-km')).toBe('42.5 km');
+  expect(await rows(reinstalled).count()).toBe(1);
+});
+
+it('check 12: deleting a 15 km trip drops the total by 15 km', async () => {
+  const page = await product.newPhone();
+  const trips = [sampleTrip({ distanceKm: 990 }), sampleTrip({ id: 'short', distanceKm: 15, startAt: Date.UTC(2026, 4, 10) })];
+  const account = await startWith(product, page, { trips, profile: { birthDate: '2009-06-15' } });
+  await expect.poll(() => textOf(page, 'total-km')).toBe('1,005.0 km');
+  await expect.poll(() => textOf(page, 'next-deadline')).toContain('Due since 10 May 2026');
+  await rows(page).filter({ hasText: '15.0 km' }).click();
+  await tap(page, 'Delete');
+  await tap(page, 'Delete trip');
+  await expect.poll(() => textOf(page, 'total-km')).toBe('990.0 km');
+  await expect.poll(() => textOf(page, 'next-deadline')).toContain('10.0 km to go');
+  await expect.poll(() => tripsOnServer(account)).toMatchObject([{ distanceKm: 990 }]);
+});
+
+it('saves typed and chosen places with their pins and the optional fields, and offers the plate again', async () => {
+  const page = await product.newPhone();
+  const account = await startWith(product, page);
+  await enterTrip(page, { 'Start place': 'krems an der donau', 'End place': 'st. poelten' });
+  await shown(page, 'Krems an der Donau').waitFor();
+  await shown(page, 'Sankt Pölten').click();
+  await page.getByRole('checkbox', { name: 'Night' }).click();
+  await tap(page, 'Plate, odometer, weather');
+  await fill(page, { 'Number plate': 'kr 123 ab', 'Odometer from': '45.210', 'Odometer to': '45200' });
+  await tap(page, 'Plate, odometer, weather');
+  await tap(page, 'Save');
+  await shown(page, 'This cannot be less than the reading at the start.').waitFor();
+  await fill(page, { 'Odometer from': '45.150' });
+  await shown(page, 'This cannot be less than the reading at the start.').waitFor({ state: 'detached' });
+  await tap(page, 'Save');
+  await expect.poll(() => tripsOnServer(account)).toMatchObject([{
+    startAt: Date.UTC(2026, 4, 20, 12), startUtcOffset: 120, distanceKm: 42.5, night: true, plate: 'KR 123 AB', odometerFrom: 45_150,
+    startCoordinate: { lat: 48.409, lon: 15.614 }, endPlace: 'Sankt Pölten',
+  }]);
+
+  await tap(page, 'Back');
+  await tap(page, 'Add trip manually');
+  await tap(page, 'Plate, odometer, weather');
+  expect([await field(page, 'Number plate').inputValue(), await field(page, 'Odometer from').inputValue()]).toEqual(['KR 123 AB', '']);
+});
+
+it('asks before an overlapping trip counts twice, and before typed text is lost', async () => {
+  const page = await product.newPhone();
+  await startWith(product, page, { trips: [sampleTrip()] });
+  await enterTrip(page, { 'Date': '2026-05-09', 'Start time': '10:30' });
+  await tap(page, 'Save');
+  await shown(page, /You already have a trip of 42.5 km on 9 May 2026 from 10:00 to 11:00/).waitFor();
+  await tap(page, 'Cancel');
+  await tap(page, 'Back');
+  await tap(page, 'Stay');
+  await tap(page, 'Save');
+  await tap(page, 'Save anyway');
+  await onHistory(page);
+  await expect.poll(() => textOf(page, 'total-km')).toBe('85.0 km');
+});
+
+it('edits a tracked trip from another time zone without touching its km or times', async () => {
+  const page = await product.newPhone({ timezoneId: 'America/Los_Angeles' });
+  const trip = sampleTrip({ source: 'tracked', startAt: Date.UTC(2026, 4, 9, 21, 30, 17) });
+  const account = await startWith(product, page, { trips: [trip] });
+  await rows(page).click();
+  await tap(page, 'Edit');
+  expect(await field(page, 'Start time').inputValue()).toBe('23:30');
+  expect(await field(page, 'Distance in km').isEditable()).toBe(false);
+  await fill(page, { 'Note (optional)': 'Roundabouts' });
+  await tap(page, 'Save');
+  await page.getByTestId('trip-km').waitFor();
+  await shown(page, 'Roundabouts').waitFor();
+  await expect.poll(() => tripsOnServer(account)).toMatchObject([{ ...trip, note: 'Roundabouts', updatedAt: expect.any(Number) }]);
+});

@@ -1,0 +1,24 @@
+import type { Page } from 'playwright-core';
+import { tap } from './product';
+
+export const field = (page: Page, label: string) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+
+/** Fills in fields by their labels. */
+export async function fill(page: Page, entries: Record<string, string>): Promise<void> {
+  for (const [label, value] of Object.entries(entries)) await field(page, label).fill(value);
+}
+
+const MANUAL_TRIP = {
+  'Date': '2026-05-20',
+  'Start time': '14:00',
+  'End time': '15:10',
+  'Start place': 'Krems',
+  'End place': 'Melk',
+  'Distance in km': '42,5',
+};
+
+/** Opens Manual Trip from Home, in English, and fills it in without saving. */
+export async function enterTrip(page: Page, changes: Partial<typeof MANUAL_TRIP> = {}): Promise<void> {
+  await tap(page, 'Add trip manually');
+  await fill(page, { ...MANUAL_TRIP, ...changes });
+}
