@@ -28,7 +28,7 @@ export class FakeLocation {
   constructor(public platform: PhonePlatform) {}
 
   reset(platform: PhonePlatform): void {
-    const { location, taskManager, ...fresh } = new FakeLocation(platform);
+    const { location, taskManager, executors, ...fresh } = new FakeLocation(platform);
     Object.assign(this, fresh);
   }
 
