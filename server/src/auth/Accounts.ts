@@ -2,12 +2,12 @@ import { DAY, SECOND } from '@logbook/core/time/units';
 import { betterAuth } from 'better-auth';
 import { isAPIError } from 'better-auth/api';
 import { hashPassword } from 'better-auth/crypto';
-import { bearer } from 'better-auth/plugins/bearer';
 import { sql } from 'kysely';
 import type { Database } from '../database/openDatabase';
 import { hashSecret, newSecret } from './secrets';
 
-export const SESSION_SECONDS = (365 * DAY) / SECOND;
+const SESSION_MS = 365 * DAY;
+export const SESSION_SECONDS = SESSION_MS / SECOND;
 export const PASSWORD_LENGTH = { min: 8, max: 128 };
 
 export interface Credentials {
@@ -29,8 +29,7 @@ const createAuth = ({ db, engine }: Database, secret: string) =>
     database: { db, type: engine, transaction: true },
     emailAndPassword: { enabled: true, minPasswordLength: PASSWORD_LENGTH.min, maxPasswordLength: PASSWORD_LENGTH.max },
     user: { additionalFields: { recoveryHash: { type: 'string', required: true, returned: false } } },
-    session: { expiresIn: SESSION_SECONDS, updateAge: DAY / SECOND },
-    plugins: [bearer()],
+    session: { expiresIn: SESSION_SECONDS },
     telemetry: { enabled: false },
     // It would log e-mail addresses.
     logger: { disabled: true },
@@ -93,11 +92,23 @@ export class Accounts {
     return recovered ? this.signIn(credentials) : null;
   }
 
-  /** Also extends the session. */
+  /** Also extends the session, at most once a day. One query, since better-auth's own check costs more than most requests do. */
   async findSession(token: string): Promise<SignedIn | null> {
-    if (!/^\w{1,100}$/.test(token)) return null;
-    const found = await this.auth.api.getSession({ headers: new Headers({ Authorization: `Bearer ${token}` }) }).catch(nullOn(401));
-    return found && { token, account: { id: found.user.id, email: found.user.email, createdAt: found.user.createdAt.getTime() } };
+    if (!/^\w+$/.test(token)) return null;
+    const { db } = this.database;
+    const found = await db
+      .selectFrom('session')
+      .innerJoin('user', 'user.id', 'session.userId')
+      .select(['user.id', 'user.email', 'user.createdAt', 'session.expiresAt'])
+      .where('token', '=', token)
+      .executeTakeFirst();
+    if (!found) return null;
+    const timeLeft = new Date(found.expiresAt).getTime() - Date.now();
+    if (timeLeft <= 0) return null;
+    if (timeLeft < SESSION_MS - DAY) {
+      await db.updateTable('session').set({ expiresAt: new Date(Date.now() + SESSION_MS).toISOString() }).where('token', '=', token).execute();
+    }
+    return { token, account: { id: found.id, email: found.email, createdAt: new Date(found.createdAt).getTime() } };
   }
 
   async signOut(token: string): Promise<void> {

@@ -1,11 +1,14 @@
 import type { SyncKind } from '@logbook/core/api/records';
 import type { Kysely } from 'kysely';
 
+/** ISO text from SQLite, a Date from PostgreSQL. Both take the text. */
+type Moment = string | Date;
+
 /** Of better-auth's tables, only the columns that our own queries use. */
 interface AuthTables {
-  user: { id: string; email: string; recoveryHash: string };
+  user: { id: string; email: string; recoveryHash: string; createdAt: Moment };
   account: { id: string; userId: string; password: string };
-  session: { id: string; userId: string; token: string };
+  session: { id: string; userId: string; token: string; expiresAt: Moment };
 }
 
 export interface Tables extends AuthTables {

@@ -10,7 +10,8 @@ import { requireTrip } from './trips';
 
 export type ChunkKey = Omit<Tables['chunk'], 'body'>;
 
-const compress = promisify(gzip);
+/** Level 3 takes half the time of the default, for a few per cent more bytes. */
+const compress = (json: string) => promisify(gzip)(json, { level: 3 });
 export const decompress = promisify(gunzip);
 
 const findChunk = (db: Db, key: ChunkKey) =>
