@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { SyncRecord } from '@logbook/core/api/records';
 import { MAX_PUSH_RECORDS } from '@logbook/core/api/sync';
-import { deadlineSchema } from '@logbook/core/model/deadline';
+import { DEADLINE_KINDS, deadlineSchema } from '@logbook/core/model/deadline';
 import { companionSchema } from '@logbook/core/model/profile';
 import { Hono, type Context } from 'hono';
 import { z } from 'zod';
@@ -9,7 +9,7 @@ import { validate } from '../ApiFailure';
 import type { Guarded, Services } from '../http/context';
 import { readJson } from '../http/input';
 import { changeLogbook } from '../logbook/changeLogbook';
-import { applyEdit, fieldsSchema } from '../logbook/edit';
+import { applyEdit, fieldsSchema, type Fields } from '../logbook/edit';
 import { mergeAll } from '../logbook/mergeRecords';
 import { listBodies } from '../logbook/records';
 
@@ -18,7 +18,13 @@ const LISTS = {
   deadline: { schema: z.array(deadlineSchema), defaults: { kind: 'custom', title: '', dueAt: null, remindAt: [], done: false } },
 };
 
-const editsSchema = z.array(fieldsSchema).max(MAX_PUSH_RECORDS);
+/** A built-in deadline's id is its kind. */
+const withId = (given: Fields): Fields => ({
+  id: DEADLINE_KINDS.find((kind) => kind !== 'custom' && kind === given.kind) ?? randomUUID(),
+  ...given,
+});
+
+const editsSchema = z.array(fieldsSchema.transform(withId)).max(MAX_PUSH_RECORDS);
 
 /** Companions and deadlines. `PUT` adds to the list and changes its members, but removes none. */
 export function listRoutes({ db, limits }: Services, kind: keyof typeof LISTS): Hono<Guarded> {
@@ -33,7 +39,7 @@ export function listRoutes({ db, limits }: Services, kind: keyof typeof LISTS): 
     const edits = await readJson(c, editsSchema);
     await changeLogbook(db, c.var.userId, async (logbook) => {
       const held = await listBodies(logbook.trx, logbook.userId, kind);
-      const completed = edits.map((given) => applyEdit({ ...defaults, id: randomUUID() }, held.find(({ id }) => id === given.id), given));
+      const completed = edits.map((given) => applyEdit(defaults, held.find(({ id }) => id === given.id), given));
       const records = validate(schema, completed).map((body) => ({ kind, id: body.id, updatedAt: body.updatedAt, body }) as SyncRecord);
       await mergeAll(logbook, limits, records);
     });
