@@ -143,7 +143,8 @@ describe("the website's cookie", () => {
   async function visit(url: string) {
     const { response, next } = await sendForm(`${url}/auth/sign-up`, newCredentials());
     const [setCookie = ''] = response.headers.getSetCookie();
-    const call = (method: string, path: string, headers = {}) => fetch(url + path, { method, headers: { Cookie: setCookie.split(';')[0]!, ...headers } });
+    const Cookie = setCookie.split(';')[0]!;
+    const call = (method: string, path: string, headers = {}) => fetch(url + path, { method, headers: { Cookie, ...headers } });
     return { setCookie, next, call };
   }
 

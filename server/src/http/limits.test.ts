@@ -16,7 +16,8 @@ describe('bodies', () => {
 
   it('takes a full push of the largest trips', async () => {
     const faults = Array(MAX_FAULTS).fill({ type: 'signalling', at: Date.now() });
-    const trips = Array.from({ length: MAX_PUSH_RECORDS }, (_, n) => tripRecord({ id: `t${n}`, faults, note: '\u0001'.repeat(TEXT_LIMITS.note) }));
+    const note = '\u0001'.repeat(TEXT_LIMITS.note);
+    const trips = Array.from({ length: MAX_PUSH_RECORDS }, (_, n) => tripRecord({ id: `t${n}`, faults, note }));
     const results = await (await server.learner()).push(...trips);
     expect(results.map(({ outcome }) => outcome)).toEqual(trips.map(() => 'merged'));
   });

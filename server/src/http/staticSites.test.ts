@@ -35,7 +35,8 @@ describe('the static sites', () => {
   it('serves hashed files compressed, typed and for good', async () => {
     const { get } = await serveFiles();
     const script = await get('/app/_expo/static/js/entry-1a2b.js');
-    expect(Object.fromEntries(script.headers)).toMatchObject({ 'content-encoding': 'gzip', 'cache-control': expect.stringContaining('immutable') });
+    expect(script.headers.get('Content-Encoding')).toBe('gzip');
+    expect(script.headers.get('Cache-Control')).toContain('immutable');
     expect(await script.text()).toBe(FILES['app/_expo/static/js/entry-1a2b.js']);
     expect((await get('/app/assets/sqlite.3c4d.wasm')).headers.get('Content-Type')).toBe('application/wasm');
     expect((await get('/assets/index-5e6f.css')).headers.get('Cache-Control')).toContain('immutable');

@@ -14,10 +14,9 @@ export const examRouteRoutes = ({ db }: Services): Hono<Guarded> =>
     const { region, lat, lon } = validate(querySchema, c.req.query());
     const profile = await findBody(db, c.var.userId, 'profile', c.var.userId);
     const name = region || (profile?.regionName ?? '');
-    if (lat !== undefined || lon !== undefined) return c.json(await findExamRoutes(db, { name, centre: validate(coordinateSchema, { lat, lon }) }));
-
+    const given = lat === undefined && lon === undefined ? null : validate(coordinateSchema, { lat, lon });
     // The profile's coordinates say nothing about another region.
     const own = profile && regionKey(profile.regionName) === regionKey(name) ? profile : null;
-    const centre = coordinateSchema.safeParse({ lat: own?.regionLat, lon: own?.regionLon }).data ?? null;
+    const centre = given ?? coordinateSchema.safeParse({ lat: own?.regionLat, lon: own?.regionLon }).data ?? null;
     return c.json(await findExamRoutes(db, { name, centre }));
   });

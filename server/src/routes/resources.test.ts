@@ -38,7 +38,8 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
 
     it("holds a profile to the form's rules", async () => {
       const learner = await server.learner();
-      for (const [field, value] of [['birthDate', '2010-02-01'], ['birthDate', '2009-02-30'], ['courseDate', '2199-01-01'], ['displayName', ' ']]) {
+      const faults = [['birthDate', '2010-02-01'], ['birthDate', '2009-02-30'], ['courseDate', '2199-01-01'], ['displayName', ' ']];
+      for (const [field, value] of faults) {
         expect(await learner.call('PUT', '/me', { ...TYPED_PROFILE, [field!]: value })).toMatchObject(problem(400, field!));
       }
       expect(await learner.must('GET', '/me')).toMatchObject({ hasProfile: false });
@@ -96,7 +97,8 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
       const learner = await server.learner();
       await learner.push(tripRecord({ id: 'a' }));
       const statuses = [];
-      for (const [method, path] of [['DELETE', '/trips?id=a'], ['DELETE', '/trips/a'], ['GET', '/trips/a'], ['DELETE', '/trips/b'], ['DELETE', '/trips']]) {
+      for (const route of ['DELETE /trips?id=a', 'DELETE /trips/a', 'GET /trips/a', 'DELETE /trips/b', 'DELETE /trips']) {
+        const [method, path] = route.split(' ');
         statuses.push((await learner.call(method!, path!)).status);
       }
       expect(statuses).toEqual([204, 204, 410, 404, 400]);
@@ -130,6 +132,13 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
       ]);
       const deadlines = await learner.must('PUT', '/deadlines', [{ title: 'Theory exam', dueAt: '2026-09-01' }]);
       expect(deadlineListSchema.parse(deadlines)).toMatchObject([{ userId: learner.id, kind: 'custom', dueAt: '2026-09-01', done: false }]);
+    });
+
+    it('keeps one of each built-in deadline', async () => {
+      const learner = await server.learner();
+      await learner.must('PUT', '/deadlines', [{ kind: 'examEarliest', dueAt: '2027-06-15' }]);
+      const deadlines = await learner.must('PUT', '/deadlines', [{ kind: 'examEarliest', done: true }]);
+      expect(deadlines).toMatchObject([{ id: 'examEarliest', dueAt: '2027-06-15', done: true }]);
     });
 
     it('stores none of a list with a bad member', async () => {

@@ -71,10 +71,13 @@ describe.each(ENGINES)('sync on %s', (engine) => {
     it('ends with the best version, whatever the order, batches and repeats', async () => {
       const learner = await server.learner();
       const version = fc.record({ updatedAt: fc.nat(2), note: fc.option(fc.constantFrom('a', 'B', 'ä'), { freq: 8 }) });
+      const few = { minLength: 1, maxLength: 3 };
       let run = 0;
-      const property = fc.asyncProperty(fc.array(fc.array(version, { minLength: 1, maxLength: 3 }), { minLength: 1, maxLength: 3 }), async (plan) => {
+      const property = fc.asyncProperty(fc.array(fc.array(version, few), few), async (plan) => {
         const id = `t${run++}`;
-        const batches = plan.map((batch) => batch.map(({ updatedAt, note }) => (note ? tripRecord({ id, updatedAt, note }) : tombstone(id, updatedAt))));
+        const batches = plan.map((batch) =>
+          batch.map(({ updatedAt, note }) => (note ? tripRecord({ id, updatedAt, note }) : tombstone(id, updatedAt))),
+        );
         const { cursor } = await learner.pullAll();
         await Promise.all(batches.map((batch) => learner.push(...batch)));
         expect((await learner.pull(cursor)).records).toEqual([batches.flat().sort(compareVersions).at(-1)]);

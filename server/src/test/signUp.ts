@@ -45,7 +45,8 @@ export async function enter(url: string, form: 'sign-in' | 'sign-up' | 'recover'
   const { search, codeVerifier, redirectUri } = newAuthorization();
   const { response, next, recoveryCode } = await sendForm(`${url}/auth/${form}${search}`, fields);
   if (!next) throw new Error(`The ${form} form answered ${response.status}`);
-  const exchange = await fetch(`${url}/auth/session`, { method: 'POST', body: JSON.stringify({ code: codeIn(next), codeVerifier, redirectUri }) });
+  const body = JSON.stringify({ code: codeIn(next), codeVerifier, redirectUri });
+  const exchange = await fetch(`${url}/auth/session`, { method: 'POST', body });
   return { ...sessionSchema.parse(await exchange.json()), email: fields.email, password: fields.password, recoveryCode };
 }
 

@@ -34,7 +34,10 @@ input, .action {
 }
 input { background: var(--card); color: inherit; border-color: var(--field-edge); }
 input[aria-invalid='true'] { border-color: var(--danger); }
-.action { display: grid; place-items: center; text-align: center; color: var(--brand-ink); font-weight: 600; text-decoration: none; cursor: pointer; }
+.action {
+  display: grid; place-items: center; text-align: center; cursor: pointer;
+  color: var(--brand-ink); font-weight: 600; text-decoration: none;
+}
 .action:active { opacity: 0.7; }
 .primary { background: var(--brand-fill); color: var(--on-fill); }
 .secondary { background: var(--raised); border-color: var(--hairline); color: var(--ink); }
