@@ -12,13 +12,12 @@ interface RouteCardProps {
 
 export function RouteCard({ route, onPress }: RouteCardProps) {
   const { t, km } = useTexts();
-  const facts = `${km(route.lengthKm)} · ${t('examRoutes.reported', { count: route.reportedCount })}`;
   const card = (
     <Card>
       <View style={styles.head}>
         <View style={styles.texts}>
           <Label variant="strong">{route.name}</Label>
-          <Label variant="small" ink="quietInk">{facts}</Label>
+          <Label variant="small" ink="quietInk">{km(route.lengthKm)} · {t('examRoutes.reported', { count: route.reportedCount })}</Label>
         </View>
         {onPress && <Icon name="chevron-forward" />}
       </View>
@@ -27,7 +26,7 @@ export function RouteCard({ route, onPress }: RouteCardProps) {
   );
   if (!onPress) return card;
   return (
-    <Pressable role="button" aria-label={`${route.name}, ${facts}`} onPress={() => onPress()} style={({ pressed }) => pressed && styles.pressed}>
+    <Pressable role="button" onPress={() => onPress()} style={({ pressed }) => pressed && styles.pressed}>
       {card}
     </Pressable>
   );

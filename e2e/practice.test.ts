@@ -1,0 +1,151 @@
+import { driveAlong } from '@logbook/core/practice/driveAlong';
+import { sampleRoute, scattered, waypointsAt } from '@logbook/core/test/routes';
+import type { Page } from 'playwright-core';
+import { beforeEach, expect, it, vi } from 'vitest';
+import { removeExamRoute } from '../server/src/examRoutes/manage';
+import { upsertExamRoutes } from '../server/src/examRoutes/store';
+import { startServer } from '../server/src/startServer';
+import { startWith, type Seed } from './support/account';
+import { installGps } from './support/gps';
+import { runProduct, shown, tap, textOf } from './support/product';
+import { seriousViolations } from './support/seriousViolations';
+
+// Routes get in through the database alone. The spy only watches the real server being started, to reach that.
+vi.mock('../server/src/startServer', { spy: true });
+const product = runProduct();
+const database = async () => (await (vi.mocked(startServer).mock.results[0]!.value as ReturnType<typeof startServer>)).db;
+
+const LOOP = sampleRoute();
+const POPULAR = sampleRoute({ id: 'popular', name: 'Popular route', regionName: 'Next town', reportedCount: 9 });
+/** One a second at 10 m/s, so the index is a tenth of the metres driven. */
+const LAP = scattered(driveAlong(LOOP.waypoints), 2, 1);
+
+beforeEach(async () => upsertExamRoutes(await database(), [LOOP, POPULAR]));
+
+async function atExamRoutes(seed?: Seed) {
+  const page = await product.newPhone();
+  const gps = await installGps(page);
+  const account = await startWith(product, page, seed);
+  await tap(page, 'Exam routes');
+  return { page, gps, account };
+}
+
+async function practising() {
+  const phone = await atExamRoutes();
+  await tap(phone.page, /^Test loop/);
+  await tap(phone.page, 'Start');
+  return phone;
+}
+
+const expectText = (page: Page, testId: string, text: string) => expect.poll(() => textOf(page, testId)).toBe(text);
+
+it('check 11: cards advance along the route, and two faults are summarised and saved with the practice trip', async () => {
+  const { page, gps, account } = await practising();
+  await expectText(page, 'instruction', 'Drive off');
+  await gps.drive(LAP.slice(0, 51));
+  await expectText(page, 'instruction', 'First left');
+  await expectText(page, 'instruction-distance', '400 m');
+  for (const part of ['map-route', 'map-position']) await page.getByTestId(part).filter({ visible: true }).waitFor();
+  await tap(page, 'Speed');
+  expect(await seriousViolations(page)).toEqual([]);
+
+  await gps.drive(LAP.slice(51, 89));
+  await expectText(page, 'instruction', 'Second left');
+  await shown(page, 'Now: First left').waitFor();
+  await tap(page, 'Priority');
+  await expectText(page, 'fault-count', '2 faults, last: Priority');
+  await tap(page, 'Undo');
+  await tap(page, 'Signalling');
+  await gps.drive(LAP.slice(89, 150));
+  await expectText(page, 'instruction', 'Third left');
+  await gps.drive(LAP.slice(150, 240));
+  await expectText(page, 'instruction', 'Pull over');
+  await gps.drive(LAP.slice(240));
+  await expectText(page, 'instruction', 'Route complete');
+
+  await tap(page, 'End practice');
+  expect(await textOf(page, 'fault-summary')).toMatch(/^2 faults\s+Speed\s+1\s+Signalling\s+1$/);
+  await tap(page, 'Save');
+  await expectText(page, 'total-km', '3.0 km');
+  const onServer = async () => (await fetch(`${product.url}/trips`, { headers: { Authorization: `Bearer ${account.token}` } })).json();
+  await expect.poll(onServer).toMatchObject([
+    { source: 'practice', examRouteId: LOOP.id, distanceKm: 3, simulated: false, faults: [{ type: 'speed' }, { type: 'signalling' }] },
+  ]);
+});
+
+it("lists the region's routes, most reported first, and keeps them for when the server cannot be reached", async () => {
+  const { page } = await atExamRoutes();
+  const rows = page.getByRole('button', { name: /reported/ });
+  const listed = async () => (await rows.allInnerTexts()).map((text) => text.split('\n').slice(0, 2).join(', '));
+  const expected = ['Popular route, 3.0 km · reported 9 times', 'Test loop, 3.0 km · reported 4 times'];
+  await expect.poll(listed).toEqual(expected);
+  await expect.poll(() => rows.getByTestId('map-route').count()).toBe(2);
+  expect(await seriousViolations(page)).toEqual([]);
+
+  await page.route('/exam-routes?*', (route) => route.abort());
+  await page.reload();
+  await shown(page, /This is the list as it was last loaded/).waitFor();
+  expect(await listed()).toEqual(expected);
+  await tap(page, /^Test loop/);
+  await tap(page, 'Start');
+  await expectText(page, 'instruction', 'Drive off');
+});
+
+it('tells a region without routes from a list that could not be loaded', async () => {
+  const page = await product.newPhone();
+  await page.route('/exam-routes?*', (route) => route.abort());
+  await startWith(product, page, { profile: { regionName: 'Bregenz', regionLat: 47.5, regionLon: 9.75 } });
+  await tap(page, 'Exam routes');
+  await shown(page, 'The routes could not be loaded').waitFor();
+  await page.unroute('/exam-routes?*');
+  await tap(page, 'Try again');
+  await shown(page, 'No routes known for your region yet.').waitFor();
+});
+
+it('shows Off route on a detour, and goes on where the car rejoins', async () => {
+  const { page, gps } = await practising();
+  const detour = driveAlong(waypointsAt([0, 0], [450, 0], [450, 600], [200, 600]));
+  await gps.drive(detour.slice(0, 70));
+  await expectText(page, 'instruction', 'Off route');
+  await gps.drive(detour.slice(70));
+  await expectText(page, 'instruction', 'Third left');
+});
+
+it('keeps progress and faults through a crash, although the route has left the list', async () => {
+  const { page, gps } = await practising();
+  await gps.drive(LAP.slice(0, 161));
+  await tap(page, 'Lane');
+  await expectText(page, 'fault-count', '1 fault, last: Lane');
+
+  await removeExamRoute(await database(), LOOP.id);
+  await page.goto('/app/exam-routes');
+  await expect.poll(() => page.getByRole('button', { name: /reported/ }).count()).toBe(1);
+  await tap(page, /^Popular route/);
+  await shown(page, 'Another trip is still open').waitFor();
+  await page.goto('/app');
+  await tap(page, 'Back to your trip');
+  await expectText(page, 'instruction', 'Third left');
+  await expectText(page, 'fault-count', '1 fault, last: Lane');
+
+  await gps.drive(LAP.slice(161));
+  await expectText(page, 'instruction', 'Route complete');
+  await tap(page, 'End practice');
+  await tap(page, 'Save');
+  await expectText(page, 'total-km', '3.0 km');
+});
+
+it('replays a route as a simulated trip, and holds the screen awake only while it runs', async () => {
+  const { page } = await atExamRoutes();
+  await page.evaluate('window.locks = 0; navigator.wakeLock.request = async () => (locks++, { release: () => locks-- }); 0');
+  await tap(page, /^Test loop/);
+  await page.getByRole('checkbox', { name: 'Replay this route' }).click();
+  await tap(page, 'Start replay');
+  await shown(page, /The replay has finished/).waitFor();
+  await expectText(page, 'instruction', 'Route complete');
+  expect(await page.evaluate('locks')).toBe(1);
+  await tap(page, 'End practice');
+  await expectText(page, 'fault-summary', 'No faults');
+  expect(await page.evaluate('locks')).toBe(0);
+  await shown(page, /Simulated$/).waitFor();
+  await expectText(page, 'summary-km', '3.0 km');
+});

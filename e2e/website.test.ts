@@ -1,0 +1,162 @@
+import { simulateDrive } from '@logbook/core/test/drives';
+import { sampleCompanion, sampleTrip } from '@logbook/core/test/samples';
+import { DAY } from '@logbook/core/time/units';
+import type { BrowserContextOptions, Page } from 'playwright-core';
+import { expect, it } from 'vitest';
+import { signUp } from '../server/src/test/signUp';
+import { seedAccount, type Seed } from './support/account';
+import { runProduct, shown, tap, textOf } from './support/product';
+import { seriousViolations } from './support/seriousViolations';
+import { signInToWebsite } from './support/website';
+
+const product = runProduct();
+
+const MARKUP_NAME = '<img src=x onerror=alert(1)> & a very long name';
+const LOGBOOK: Seed = {
+  companions: [sampleCompanion(), sampleCompanion({ id: 'companion-2', name: MARKUP_NAME, active: false })],
+  trips: [
+    sampleTrip({ id: 'march', startAt: Date.UTC(2026, 2, 7, 8), distanceKm: 850.3, roadTypes: ['motorway', 'night'] }),
+    sampleTrip({ id: 'may', startAt: Date.UTC(2026, 4, 9, 8), distanceKm: 42.5, roadTypes: ['town', 'motorway'], companionId: 'companion-2' }),
+    sampleTrip({
+      id: 'practice',
+      startAt: Date.UTC(2026, 4, 10, 8),
+      distanceKm: 5.4,
+      source: 'practice',
+      examRouteId: 'test-loop',
+      simulated: true,
+      faults: [{ type: 'lane', at: 1 }, { type: 'speed', at: 2 }, { type: 'lane', at: 3 }],
+    }),
+  ],
+  tracks: { practice: simulateDrive([[540, 10]]).fixes },
+  // Far from the earliest exam date, so that the next deadline does not depend on the day of the test.
+  deadlines: [{ id: 'examEarliest', kind: 'examEarliest', title: '', dueAt: '2199-01-01', remindAt: [], done: false, updatedAt: 1 }],
+};
+
+async function visit(seed: Seed, options?: BrowserContextOptions): Promise<Page> {
+  const page = await product.newPhone(options);
+  await signInToWebsite(page, await seedAccount(product.url, seed));
+  return page;
+}
+
+async function tableOf(page: Page, title: string): Promise<string[]> {
+  const panel = page.getByRole('region', { name: title });
+  await panel.locator('.recharts-surface').waitFor();
+  await panel.getByText('Show as table').click();
+  await panel.getByRole('table').waitFor();
+  return panel.locator('tbody tr').allInnerTexts();
+}
+
+it('shows the total, the next deadline and each chart with its figures, and downloads no points', async () => {
+  const page = await visit(LOGBOOK);
+  const requested: string[] = [];
+  page.on('request', (request) => request.resourceType() === 'fetch' && requested.push(new URL(request.url()).pathname));
+  await page.reload();
+
+  expect(await textOf(page, 'total')).toBe('898.2 km');
+  await shown(page, 'Includes 5.4 km of simulated trips').waitFor();
+  expect(await page.getByRole('region', { name: 'Next deadline' }).innerText()).toMatch(/First training drive\s+101.8 km to go/);
+  expect(await tableOf(page, 'Kilometres over time')).toEqual(['7 Mar 2026\t850.3 km', '9 May 2026\t892.8 km', '10 May 2026\t898.2 km']);
+  expect(await page.locator('.recharts-reference-line').count()).toBe(3);
+  expect(await tableOf(page, 'Kilometres per month')).toEqual(['March 2026\t850.3 km', 'April 2026\t0.0 km', 'May 2026\t47.9 km']);
+  expect(await tableOf(page, 'Kilometres by companion')).toEqual(['Test Companion\t855.7 km', `${MARKUP_NAME}\t42.5 km`]);
+  expect(await tableOf(page, 'Kilometres by road type')).toEqual([
+    'Town\t42.5 km', 'Country road\t0.0 km', 'Motorway\t892.8 km', 'Night\t850.3 km',
+  ]);
+  expect(await tableOf(page, 'Practice faults')).toEqual(['Speed\t1', 'Priority\t0', 'Lane\t2', 'Signalling\t0', 'Other\t0']);
+
+  await page.getByRole('link', { name: 'Trips' }).click();
+  await shown(page, '3 trips').waitFor();
+  expect(await page.getByRole('listitem').allInnerTexts()).toEqual([
+    expect.stringMatching(/^10 May 2026, 10:00 Simulated.*5.4 km$/s),
+    expect.stringContaining(MARKUP_NAME),
+    expect.stringMatching(/^7 Mar 2026, 10:00\s+Krems an der Donau – Melk.*850.3 km$/s),
+  ]);
+  expect([...new Set(requested)].sort()).toEqual(['/companions', '/deadlines', '/me', '/trips']);
+});
+
+it('keeps the session from scripts, and shows nothing after signing out', async () => {
+  const page = await visit(LOGBOOK);
+  await page.getByTestId('total').waitFor();
+  expect(await page.context().cookies()).toMatchObject([{ httpOnly: true }]);
+  await tap(page, 'Sign out');
+  await page.getByRole('link', { name: 'Sign in' }).waitFor();
+  await page.goto('/history');
+  await page.getByRole('link', { name: 'Sign in' }).waitFor();
+  expect(await page.getByRole('listitem').count()).toBe(0);
+});
+
+it('links to the app and the licences, and knows a page that does not exist', async () => {
+  const page = await product.newPhone();
+  await page.goto('/nowhere');
+  await shown(page, 'Nothing here').waitFor();
+  const licences = await page.getByRole('link', { name: 'Third-party licences' }).getAttribute('href');
+  expect(await (await page.request.get(licences!)).text()).toContain('recharts');
+  await page.getByRole('link', { name: 'Open the app' }).click();
+  await page.getByRole('button', { name: 'Sign in' }).waitFor();
+});
+
+it('says what to do without a profile and without trips', async () => {
+  const newcomer = await product.newPhone();
+  await signInToWebsite(newcomer, await signUp(product.url));
+  await shown(newcomer, 'Set up your logbook first').waitFor();
+
+  const page = await visit({});
+  await shown(page, 'No trips yet').waitFor();
+  expect(await textOf(page, 'total')).toBe('0.0 km');
+  expect(await seriousViolations(page)).toEqual([]);
+});
+
+it('shows that it is loading, then a failure instead of a wrong total, and recovers', async () => {
+  const page = await visit(LOGBOOK);
+  await page.getByTestId('total').waitFor();
+  let fail = () => {};
+  const failing = new Promise<void>((resolve) => (fail = resolve));
+  await page.route('/trips', (route) => failing.then(() => route.fulfill({ status: 503 })));
+  await page.reload();
+  await shown(page, 'Loading your logbook').waitFor();
+  fail();
+  await shown(page, 'Your logbook could not be loaded').waitFor();
+  await page.unroute('/trips');
+  await tap(page, 'Try again');
+  expect(await textOf(page, 'total')).toBe('898.2 km');
+});
+
+it('remembers the chosen language and theme', async () => {
+  const page = await visit(LOGBOOK, { colorScheme: 'light' });
+  await page.getByLabel('Theme').selectOption('Dark');
+  await page.getByLabel('Language').selectOption('Deutsch');
+  await page.reload();
+  expect(await textOf(page, 'total')).toBe('898,2 km');
+  expect(await page.evaluate('[document.documentElement.lang, getComputedStyle(document.body).colorScheme]')).toEqual(['de', 'dark']);
+});
+
+it.each([
+  { locale: 'de-AT', colorScheme: 'dark', viewport: { width: 320, height: 640 } },
+  { locale: 'en-GB', colorScheme: 'light', viewport: { width: 1280, height: 800 } },
+] as const)('is accessible and fits the window in $locale, $colorScheme', async (options) => {
+  const page = await visit(LOGBOOK, options);
+  async function check() {
+    expect(await seriousViolations(page)).toEqual([]);
+    expect(await page.evaluate('document.documentElement.scrollWidth')).toBe(options.viewport.width);
+  }
+  await page.locator('summary').first().click();
+  await check();
+  await page.locator('nav a').last().click();
+  await page.getByRole('listitem').first().waitFor();
+  await check();
+  await page.locator('header button').click();
+  await page.locator('a[href^="/auth/sign-in"]').waitFor();
+  await check();
+});
+
+it('counts all of 1,500 trips and lists them a page at a time', async () => {
+  const startAt = Date.UTC(2025, 0, 1);
+  const trips = Array.from({ length: 1500 }, (_, index) => sampleTrip({ id: `trip-${index}`, distanceKm: 2.1, startAt: startAt + (index * DAY) / 3 }));
+  const page = await visit({ trips });
+  expect(await textOf(page, 'total')).toBe('3,150.0 km');
+  await shown(page, 'Target reached').waitFor();
+  await page.getByRole('link', { name: 'Trips' }).click();
+  await expect.poll(() => page.locator('li').count()).toBe(100);
+  await tap(page, 'Show older trips');
+  await expect.poll(() => page.locator('li').count()).toBe(200);
+});
