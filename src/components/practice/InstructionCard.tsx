@@ -17,6 +17,11 @@ export function InstructionCard({ guidance }: { guidance: Guidance }) {
   const distance = (metres: number) => (metres < 995 ? `${Math.round(metres / 10) * 10} m` : km(metres / 1000));
   return (
     <Card style={[styles.card, ground]}>
+      {current ? (
+        <View style={[styles.current, { borderColor: palette.fieldEdge }]}>
+          <Label variant="strong">{t('examRoutes.now', { instruction: current })}</Label>
+        </View>
+      ) : null}
       {guidance.state === 'guiding' && guidance.metresToNext !== null && (
         <Label testID="instruction-distance" variant="figure" ink="brandInk">{distance(guidance.metresToNext)}</Label>
       )}
@@ -24,16 +29,11 @@ export function InstructionCard({ guidance }: { guidance: Guidance }) {
         {guidance.state === 'guiding' ? guidance.next.instruction || t('examRoutes.toTheEnd') : t(`examRoutes.${guidance.state}.title`)}
       </Label>
       {guidance.state !== 'guiding' && <Label ink="quietInk">{t(`examRoutes.${guidance.state}.text`, { metres: OFF_ROUTE_M })}</Label>}
-      {current ? (
-        <View style={[styles.current, { borderColor: palette.fieldEdge }]}>
-          <Label>{t('examRoutes.now', { instruction: current })}</Label>
-        </View>
-      ) : null}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { minHeight: 3 * space.vast, justifyContent: 'center', gap: space.hair },
-  current: { marginTop: space.hair, paddingTop: space.tight, borderTopWidth: StyleSheet.hairlineWidth },
+  current: { paddingBottom: space.tight, borderBottomWidth: StyleSheet.hairlineWidth },
 });

@@ -1,6 +1,7 @@
 import { formatStopwatch } from '@logbook/core/format';
 import type { TripView } from '@logbook/core/recording/tripView';
 import { useKeepAwake } from 'expo-keep-awake';
+import { StyleSheet } from 'react-native';
 import { TripNotices } from '@/components/drive/TripNotices';
 import { TripMap } from '@/components/map/TripMap';
 import { ReplayControls } from '@/components/replay/ReplayControls';
@@ -20,17 +21,15 @@ export function PracticeScreen({ view }: { view: TripView }) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const figures = [km(view.km), formatStopwatch(view.endAt - startAt), simulated ? t('words.simulated') : t(`liveTrip.signal.${view.signal}`)];
-  const buttons = (
-    <>
-      <FaultButtons faults={faults} />
-      <Button variant="destructive" icon="stop" label={t('examRoutes.end')} onPress={() => void tell('stop')} />
-    </>
-  );
+  // In the top bar, where a thumb that aims at a fault cannot hit it.
+  const end = <Button variant="plainDestructive" label={t('examRoutes.end')} style={styles.end} onPress={() => void tell('stop')} />;
+  // A standing hint must not push the map out of sight.
+  const isUrgent = view.storageFailed || view.isInterrupted || view.isStandingStill || view.signal === 'weak' || view.signal === 'silent';
   return (
-    <Screen title={t('examRoutes.practice')} footer={buttons}>
+    <Screen title={t('examRoutes.practice')} actions={end} footer={<FaultButtons faults={faults} />}>
+      {isUrgent && <TripNotices view={view} />}
       {guidance && <InstructionCard guidance={guidance} />}
       {isLost && <Notice tone="caution" text={t('examRoutes.routeLost')} />}
-      <TripNotices view={view} />
       <TripMap
         grows
         height={140}
@@ -40,10 +39,16 @@ export function PracticeScreen({ view }: { view: TripView }) {
         track={view.line}
         position={view.position}
       />
-      <Label testID="practice-figures" variant="smallStrong" ink="quietInk" centred style={{ fontVariant: ['tabular-nums'] }}>
+      <Label testID="practice-figures" variant="smallStrong" ink="quietInk" centred style={styles.figures}>
         {figures.join(' · ')}
       </Label>
+      {!isUrgent && <TripNotices view={view} />}
       {simulated && <ReplayControls running />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  end: { maxWidth: '50%' },
+  figures: { fontVariant: ['tabular-nums'] },
+});

@@ -21,7 +21,7 @@ export function RouteCard({ route, onPress }: RouteCardProps) {
         </View>
         {onPress && <Icon name="chevron-forward" />}
       </View>
-      <TripMap label={t('examRoutes.map')} route={route.waypoints} start={route.waypoints[0]} height={160} />
+      <TripMap label={t('examRoutes.map')} route={route.waypoints} start={route.waypoints[0]} height={140} />
     </Card>
   );
   if (!onPress) return card;

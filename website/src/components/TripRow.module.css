@@ -1,7 +1,7 @@
 .row {
-  display: flex;
-  align-items: center;
-  gap: calc(var(--space-tight) + var(--space-hair));
+  display: grid;
+  grid-template-columns: auto 1fr auto;
+  column-gap: calc(var(--space-tight) + var(--space-hair));
   padding: var(--space-tight) calc(var(--space-tight) + var(--space-hair));
   border: 1px solid var(--hairline);
   border-radius: var(--corner-control);
@@ -14,17 +14,16 @@
 
 .tile {
   display: flex;
+  grid-row: span 2;
+  align-self: center;
   padding: var(--space-tight);
   border-radius: var(--corner-control);
   background: var(--brand-tint);
   color: var(--brand-ink);
 }
 
-.texts {
-  flex: 1;
-}
-
-.texts p {
+.details {
+  grid-column: span 2;
   color: var(--quiet-ink);
   font-size: var(--type-small);
 }

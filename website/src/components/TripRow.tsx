@@ -24,12 +24,12 @@ export function TripRow({ trip }: { trip: Trip }) {
       <span className={styles.tile} role="img" aria-label={t(`words.source.${trip.source}`)} title={t(`words.source.${trip.source}`)}>
         <Icon aria-hidden size={20} />
       </span>
-      <div className={styles.texts}>
+      <div>
         <strong>{formatDate(start.date, language)}, {start.time}</strong>{' '}
         {trip.simulated && <span className={styles.simulated}>{t('words.simulated')}</span>}
-        <p>{details.filter(Boolean).join(' · ')}</p>
       </div>
       <strong className={styles.km}>{km(trip.distanceKm)}</strong>
+      <p className={styles.details}>{details.filter(Boolean).join(' · ')}</p>
     </li>
   );
 }

@@ -13,17 +13,18 @@ const DATE_TICKS = 5;
 export function RunningTotalChart({ rows, format }: SeriesProps<Datum & { date: string }>) {
   const { language } = useTexts();
   const days = rows.map(({ date, value }) => ({ day: Date.parse(date) / DAY, value }));
-  // The line rises from zero on the day before the first trip, so that a single day has a shape too.
-  const [first, last] = [(days[0]?.day ?? 0) - 1, days.at(-1)?.day ?? 0];
+  // A day is added at each end, so that the first and the last step can be seen.
+  const [first, last] = [(days[0]?.day ?? 0) - 1, (days.at(-1)?.day ?? 0) + 1];
+  const steps = [{ day: first, value: 0 }, ...days, { day: last, value: days.at(-1)?.value }];
   const ticks = new Set(Array.from({ length: DATE_TICKS }, (_, step) => Math.round(first + ((last - first) * step) / (DATE_TICKS - 1))));
   const dateOf = (day: unknown) => formatDate(wallTime(Number(day) * DAY, 0).date, language);
   return (
-    <AreaChart {...FRAME} height={260} data={[{ day: first, value: 0 }, ...days]} margin={{ top: 12, right: 4 }}>
+    <AreaChart {...FRAME} height={260} data={steps} margin={{ top: 12, right: 4 }}>
       <XAxis {...AXIS} type="number" dataKey="day" domain={[first, last]} ticks={[...ticks]} interval="preserveStartEnd" tickFormatter={dateOf} />
       <YAxis {...AXIS} width="auto" domain={[0, L17.targetKm]} ticks={[0, ...MARKS_KM]} tickFormatter={(km: number) => formatWhole(km, language)} />
       {MARKS_KM.map((km) => <ReferenceLine key={km} y={km} stroke="var(--field-edge)" strokeDasharray="4 4" />)}
       <Tooltip {...TOOLTIP} labelFormatter={dateOf} formatter={(value) => [format(Number(value)), '']} />
-      <Area {...SHAPE} stroke="var(--brand)" strokeWidth={2} fillOpacity={0.15} />
+      <Area {...SHAPE} type="stepAfter" stroke="var(--brand)" strokeWidth={2} fillOpacity={0.15} />
     </AreaChart>
   );
 }
