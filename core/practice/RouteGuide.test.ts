@@ -6,21 +6,21 @@ import type { Coordinate } from '../model/fields';
 import { shifted } from '../test/drives';
 import { sampleRoute, scattered, waypointsAt, type Corner } from '../test/routes';
 import { driveAlong } from './driveAlong';
-import { RouteGuide } from './RouteGuide';
+import { RouteGuide, type Guidance } from './RouteGuide';
 import { RouteLine } from './RouteLine';
+import { TripGuide } from './TripGuide';
 
 const LOOP = sampleRoute().waypoints;
 const EIGHT = waypointsAt([0, 0, 'Go'], [500, 0, 'Cross'], [900, 0, 'A'], [900, 400, 'B'], [500, 400, 'C'], [500, 0, 'Cross again'], [500, -500, 'End']);
 const THERE_AND_BACK = waypointsAt([0, 0, 'Go'], [400, 0, 'Out'], [800, 0, 'Turn'], [800, 6], [400, 6, 'Back'], [0, 6, 'End']);
 const TWO_LAPS = [...LOOP, ...LOOP.slice(1).map((point) => ({ ...point, instruction: point.instruction && `${point.instruction} again` }))];
 
+const cardOf = (guidance: Guidance) => (guidance.state === 'guiding' ? guidance.next.instruction : guidance.state);
+
 /** What the card showed, from before the first position, with repeats left out. */
 function cardsShown(route: readonly Waypoint[], positions: readonly Coordinate[]): string[] {
   const guide = new RouteGuide(route);
-  const card = () => {
-    const guidance = guide.guidance();
-    return guidance.state === 'guiding' ? guidance.next.instruction : guidance.state;
-  };
+  const card = () => cardOf(guide.guidance());
   const cards = [card()];
   for (const position of positions) {
     guide.add(position);
@@ -50,7 +50,7 @@ function expectEveryCardOnce(route: readonly Waypoint[]) {
 describe('on the route', () => {
   it('advances within 40 m of a waypoint, and keeps its instruction at hand until the turn is done', () => {
     expect(guidanceAfter(LOOP, drive([0, 0], [859, 0]))).toMatchObject({
-      next: { instruction: 'First left', number: 2 },
+      next: { instruction: 'First left' },
       metresToNext: expect.closeTo(41, 0),
       current: null,
     });
@@ -154,6 +154,15 @@ describe.runIf(EXAM_ROUTES_FILE)('the routes in EXAM_ROUTES_FILE', () => {
   const routes = EXAM_ROUTES_FILE ? (JSON.parse(readFileSync(EXAM_ROUTES_FILE, 'utf8')) as ExamRoute[]) : [];
 
   it.each(routes)('$id shows every card once and in order', ({ waypoints }) => expectEveryCardOnce(waypoints));
+
+  it.each(routes)('$id does so too behind the distance rule, with jumps among the fixes', ({ waypoints }) => {
+    for (let seed = 0; seed < 20; seed++) {
+      const fixes = scattered(driveAlong(waypoints), seed / 2, seed).map((fix, at) => (at % 50 === 49 ? shifted(fix, 400, 0) : fix));
+      const guide = new TripGuide(waypoints);
+      const cards = Array.from({ length: fixes.length + 1 }, (_, count) => cardOf(guide.after(fixes, count)));
+      expect(cards.filter((card, at) => card !== cards[at - 1])).toEqual(everyCard(waypoints));
+    }
+  });
 
   it.each(routes)('$id is rejoined after a detour, wherever that begins and ends', ({ waypoints }) => {
     const line = new RouteLine(waypoints);

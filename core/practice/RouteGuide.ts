@@ -4,7 +4,7 @@ import type { Coordinate } from '../model/fields';
 import { RouteLine, type Spot } from './RouteLine';
 
 /** A waypoint is reached, and the car counts as on the line, within this distance. */
-export const REACHED_M = 40;
+const REACHED_M = 40;
 export const OFF_ROUTE_M = 150;
 
 /** To join elsewhere, the car has to keep this close to the line for this long in its direction. Crossing it is not enough. */
@@ -18,9 +18,7 @@ const MAX_LOOK_AHEAD_M = 2000;
 const JUMP_WEIGHT = 0.3;
 
 /** A waypoint that has an instruction, or the route's end, whose instruction may be empty. */
-export interface Cue extends Waypoint {
-  /** From 1. */
-  number: number;
+interface Cue extends Waypoint {
   along: number;
 }
 
@@ -47,7 +45,7 @@ interface Lead {
  * Progress is a distance along the line and only the stretch just ahead is searched, so a loop or a crossing cannot pull it forward.
  */
 export class RouteGuide {
-  readonly cues: readonly Cue[];
+  private readonly cues: readonly Cue[];
   private readonly line: RouteLine;
   private readonly isLoop: boolean;
   private position: Coordinate | null = null;
@@ -63,8 +61,7 @@ export class RouteGuide {
     this.isLoop = metresBetween(this.line.pointAt(0), this.line.pointAt(this.line.lengthM)) <= OFF_ROUTE_M;
     this.cues = waypoints
       .map((waypoint, index) => ({ ...waypoint, along: this.line.alongOfPoint(index) }))
-      .filter(({ instruction }, index) => instruction !== '' || index === waypoints.length - 1)
-      .map((cue, index) => ({ ...cue, number: index + 1 }));
+      .filter(({ instruction }, index) => instruction !== '' || index === waypoints.length - 1);
   }
 
   add(position: Coordinate): void {

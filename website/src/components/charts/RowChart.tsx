@@ -9,7 +9,7 @@ const LONGEST_LABEL = 16;
 const shortened = (label: string) => (label.length > LONGEST_LABEL ? `${label.slice(0, LONGEST_LABEL - 1)}…` : label);
 
 export function RowChart({ rows, format }: SeriesProps) {
-  const figureOf = (_: unknown, index: number) => format(rows[index]?.value ?? 0);
+  const figureOf = (_: unknown, index: number) => format(rows[index]?.value ?? 0).replace(' ', '\u00a0');
   return (
     <BarChart {...FRAME} layout="vertical" height={rows.length * ROW_HEIGHT} data={rows} margin={{}}>
       <XAxis hide type="number" domain={[0, 'dataMax']} />
