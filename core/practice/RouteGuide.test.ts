@@ -11,7 +11,9 @@ import { RouteLine } from './RouteLine';
 import { TripGuide } from './TripGuide';
 
 const LOOP = sampleRoute().waypoints;
-const EIGHT = waypointsAt([0, 0, 'Go'], [500, 0, 'Cross'], [900, 0, 'A'], [900, 400, 'B'], [500, 400, 'C'], [500, 0, 'Cross again'], [500, -500, 'End']);
+const EIGHT = waypointsAt(
+  [0, 0, 'Go'], [500, 0, 'Cross'], [900, 0, 'A'], [900, 400, 'B'], [500, 400, 'C'], [500, 0, 'Cross again'], [500, -500, 'End'],
+);
 const THERE_AND_BACK = waypointsAt([0, 0, 'Go'], [400, 0, 'Out'], [800, 0, 'Turn'], [800, 6], [400, 6, 'Back'], [0, 6, 'End']);
 const TWO_LAPS = [...LOOP, ...LOOP.slice(1).map((point) => ({ ...point, instruction: point.instruction && `${point.instruction} again` }))];
 

@@ -29,7 +29,11 @@ afterEach(async () => {
 
 /** Run from the scratch folder, so that no developer's .env points it at a real database. */
 const routes = (...args: string[]) =>
-  spawnSync(process.execPath, [TSX, COMMAND, ...args], { cwd: folder, env: { ...process.env, DATA_DIR: folder, DATABASE_URL: '' }, encoding: 'utf8' });
+  spawnSync(process.execPath, [TSX, COMMAND, ...args], {
+    cwd: folder,
+    env: { ...process.env, DATA_DIR: folder, DATABASE_URL: '' },
+    encoding: 'utf8',
+  });
 
 function fileWith(content: string | Buffer): string {
   writeFileSync(join(folder, 'routes'), content);

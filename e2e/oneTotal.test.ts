@@ -1,0 +1,50 @@
+import { sampleTrip } from '@logbook/core/test/samples';
+import { DAY } from '@logbook/core/time/units';
+import { expect, it } from 'vitest';
+import { startWith } from './support/account';
+import { pdfPages, printPdf } from './support/pdf';
+import { runProduct, tap, textOf } from './support/product';
+import { enterTrip } from './support/tripForm';
+import { signInToWebsite } from './support/website';
+
+const product = runProduct();
+
+/** Added as binary fractions, these come to 3.0000000000000013. */
+const TENTHS = Array.from({ length: 30 }, (_, day) => sampleTrip({ id: `trip-${day}`, distanceKm: 0.1, startAt: Date.UTC(2026, 2, 1, 8) + day * DAY }));
+const TYPED = ['0,1', '0.7', ' 1099,9 km '];
+const TOTAL = '1,103.7';
+
+it('finds one total on Home, in History, in the PDF and on the website', async () => {
+  const page = await product.newPhone();
+  let printed = '';
+  await page.exposeFunction('sendToPrinter', (html: string) => (printed = html));
+  await page.addInitScript('window.print = () => top.sendToPrinter(`<!DOCTYPE html>${document.documentElement.outerHTML}`)');
+  const account = await startWith(product, page, { trips: TENTHS });
+  await expect.poll(() => textOf(page, 'total-km')).toBe('3.0 km');
+
+  for (const [index, distance] of TYPED.entries()) {
+    await enterTrip(page, { 'Date': `2026-05-1${index}`, 'Start time': '06:00', 'End time': '21:00', 'Distance in km': distance });
+    await tap(page, 'Save');
+    await page.getByRole('heading', { name: 'History', level: 1 }).waitFor();
+    await tap(page, 'Back');
+  }
+  await expect.poll(() => textOf(page, 'total-km')).toBe(`${TOTAL} km`);
+
+  await tap(page, 'History');
+  await page.getByRole('heading', { name: 'History', level: 1 }).waitFor();
+  expect(await textOf(page, 'total-km')).toBe(`${TOTAL} km`);
+  await tap(page, 'Back');
+
+  await tap(page, 'Export');
+  await tap(page, 'Create PDF');
+  await expect.poll(() => printed).not.toBe('');
+  expect((await pdfPages(await printPdf(await product.newPhone(), printed))).at(-1)).toContain(`Total km ${TOTAL}`);
+
+  const website = await product.newPhone();
+  await signInToWebsite(website, account);
+  // The last upload may still be on its way.
+  await expect.poll(() => website.reload().then(() => textOf(website, 'total'))).toBe(`${TOTAL} km`);
+  await website.getByRole('link', { name: 'Trips' }).click();
+  await website.getByRole('heading', { name: '33 trips' }).waitFor();
+  expect(await textOf(website, 'total')).toBe(`${TOTAL} km`);
+});
