@@ -2,6 +2,7 @@ import type { Fix } from '../model/fix';
 import { SECOND } from '../time/units';
 import { metresBetween } from './haversine';
 import {
+  CAR_LENGTH_M,
   MAX_ACCELERATION_MS2,
   MAX_ACCURACY_M,
   MAX_BRIDGED_GAP_MS,
@@ -24,14 +25,20 @@ export type Join = 'driven' | 'bridged' | 'none';
 export type Observer<T> = (before: T | undefined, fix: Fix, join: Join) => T;
 
 /**
- * A standing car is taken to drive once it has rolled one leg's length. A single step supplies only a part of it,
- * and a smaller one without a measured speed, because noise can line up a few positions.
+ * A standing car is taken to drive once it has rolled so many car lengths, of which one step supplies one at most.
+ * Without a measured speed it takes more, because noise can line up a few positions.
  */
-const EVIDENCE_WITH_SPEED = 1 / 2;
-const EVIDENCE_WITHOUT_SPEED = 1 / 5;
+const LENGTHS_WITH_SPEED = 2;
+const LENGTHS_WITHOUT_SPEED = 5;
+
+/** Drift is never this fast and even at once. */
+const CRUISING_SPEED_MS = 4;
 
 /** A stray fix changes the pace. Looking for swerves only after such a change spares most fixes the geometry. */
 const JOLT_SQUARED = (MAX_ACCELERATION_MS2 / 2) ** 2;
+
+/** An accuracy holds for two fixes out of three; twice as much holds for nearly all. */
+const driftBetween = (a: Fix, b: Fix) => Math.max(MAX_DRIFT_M, 2 * ((a.accuracyM || 0) + (b.accuracyM || 0)));
 
 /** Sums the legs along fixes that belong together, leaving out standstill and jitter. */
 export class Path<T> {
@@ -45,12 +52,15 @@ export class Path<T> {
   anchor: Fix;
   lastMoved: Fix | null = null;
   observed: T | undefined;
-  /** The speed of the latest step if the car seemed to roll, else 0. Before the first step, any speed is believable. */
-  pace = TOP_SPEED_MS;
 
+  private driving = false;
+  /** The speed of the latest step if the car seemed to roll, else 0. Before the first step, any speed is believable. */
+  private pace = TOP_SPEED_MS;
   private beforeLast: Fix | null = null;
   /** From 0 for a standing car to 1 or more for a driving one. */
   private evidence = 0;
+  /** At least the distance from the anchor to the last fix. */
+  private openLeg = 0;
   private legsToCheck = 0;
   /** The latest leg can be taken back until the next one is known. */
   private legStart: Fix | null = null;
@@ -70,6 +80,10 @@ export class Path<T> {
     return this.used + this.standing + this.jitter;
   }
 
+  get isUnderWay(): boolean {
+    return this.driving || this.lastMoved === this.last;
+  }
+
   copy(): Path<T> {
     return Object.assign(new Path<T>(this.start, this.givenUp, undefined), this);
   }
@@ -79,37 +93,42 @@ export class Path<T> {
    * with the car's pace. With `acrossGap`, a possible speed is enough after a silence.
    */
   follow(fix: Fix, acrossGap: boolean): boolean {
-    const { last, anchor, pace: paceBefore } = this;
+    const last = this.last;
     const ms = fix.t - last.t;
     const step = metresBetween(last, fix);
     const pace = (step * SECOND) / ms;
-    if (ms < MIN_INTERVAL_MS || ms > MAX_BRIDGED_GAP_MS || pace > TOP_SPEED_MS) return false;
-    if (step > MAX_ACCURACY_M && (ms > MAX_INTERVAL_MS ? !acrossGap : step > MAX_ACCURACY_M + (paceBefore * ms) / SECOND)) return false;
+    // Written so that NaN fails.
+    if (!(ms >= MIN_INTERVAL_MS && pace <= TOP_SPEED_MS)) return false;
 
-    // Android reports an unknown speed as 0 and iOS as -1.
-    const speed = fix.speedMs ?? 0;
-    const rolling =
-      speed > 0
-        ? speed >= MIN_SPEED_MS && pace * 2 >= speed
-        : pace >= MIN_SPEED_MS && (this.beforeLast === null || holdsCourse(this.beforeLast, last, fix));
-    const jolt = pace - paceBefore;
-    if (jolt * jolt > JOLT_SQUARED) this.legsToCheck = 2;
-    this.pace = rolling ? pace : 0;
+    const jolt = pace - this.pace;
+    const isSmooth = jolt * jolt <= JOLT_SQUARED;
+    let shortest = MIN_LEG_M;
+    let bridged = false;
+    // Most steps are of a car that keeps its pace, and need no further look.
+    if (isSmooth && this.driving && pace >= CRUISING_SPEED_MS && ms <= MAX_INTERVAL_MS) this.pace = pace;
+    else {
+      if (!this.admits(step, ms, acrossGap)) return false;
+      if (!isSmooth) this.legsToCheck = 2;
+      if (!this.weigh(fix, step, ms)) shortest = driftBetween(this.anchor, fix);
+      bridged = ms > VISIBLE_GAP_MS;
+    }
     this.beforeLast = last;
     this.last = fix;
 
-    if (!rolling) this.evidence = 0;
-    const driving = rolling && (this.evidence >= 1 || this.gatherEvidence(step, speed > 0));
-    const leg = anchor === last ? step : metresBetween(anchor, fix);
-    if (leg > (driving ? MIN_LEG_M : MAX_DRIFT_M)) this.count(fix, leg, ms > VISIBLE_GAP_MS);
-    else if (driving) this.jitter++;
-    else this.standing++;
+    const leg = this.anchor === last ? step : this.legTo(fix, step, shortest);
+    if (leg > shortest) this.count(fix, leg, bridged);
+    else {
+      this.openLeg = leg;
+      if (this.driving) this.jitter++;
+      else this.standing++;
+    }
     return true;
   }
 
   /** A copy that reaches `fix` by a straight line. `silenceMs` is how long the car's position was unknown. */
   bridgedTo(fix: Fix, silenceMs: number): Path<T> {
     const path = this.resumedAt(fix);
+    path.driving = this.isUnderWay;
     path.count(fix, metresBetween(this.anchor, fix), silenceMs > VISIBLE_GAP_MS);
     return path;
   }
@@ -130,29 +149,61 @@ export class Path<T> {
     path.beforeLast = null;
     path.pace = TOP_SPEED_MS;
     path.evidence = 0;
+    path.driving = false;
     path.legsToCheck = 2;
     return path;
   }
 
-  private gatherEvidence(step: number, hasSpeed: boolean): boolean {
-    this.evidence += Math.min(1, (2 * step) / MIN_LEG_M) * (hasSpeed ? EVIDENCE_WITH_SPEED : EVIDENCE_WITHOUT_SPEED);
-    return this.evidence >= 1;
+  private admits(step: number, ms: number, acrossGap: boolean): boolean {
+    if (ms > MAX_INTERVAL_MS) return ms <= MAX_BRIDGED_GAP_MS && (acrossGap || step <= MAX_ACCURACY_M);
+    return step <= MAX_ACCURACY_M + (this.pace * ms) / SECOND;
+  }
+
+  /** Decides whether the car is driving or its position is only wandering. */
+  private weigh(fix: Fix, step: number, ms: number): boolean {
+    const pace = (step * SECOND) / ms;
+    // Android reports an unknown speed as 0 and iOS as -1.
+    const speed = fix.speedMs ?? 0;
+    let rolls = pace >= MIN_SPEED_MS;
+    // Over a long step a driving car may have turned or pulled up, so only its pace tells.
+    if (!this.driving || ms <= MAX_INTERVAL_MS) {
+      if (speed > 0) rolls = speed >= MIN_SPEED_MS && pace * 2 >= speed;
+      else if (rolls && this.beforeLast) rolls = holdsCourse(this.beforeLast, this.last, fix);
+    }
+    this.pace = rolls ? pace : 0;
+    if (!rolls) this.evidence = 0;
+    else if (!this.driving) this.evidence += Math.min(1, step / CAR_LENGTH_M) / (speed > 0 ? LENGTHS_WITH_SPEED : LENGTHS_WITHOUT_SPEED);
+    this.driving = rolls && (this.driving || this.evidence >= 1);
+    return this.driving;
+  }
+
+  /** The steps since the anchor are an upper bound, so a leg that is too short mostly needs no measuring. */
+  private legTo(fix: Fix, step: number, shortest: number): number {
+    const atMost = this.openLeg + step;
+    return atMost > shortest ? metresBetween(this.anchor, fix) : atMost;
   }
 
   private count(fix: Fix, leg: number, bridged: boolean): void {
-    const { legStart, anchor, observer } = this;
-    if (this.legsToCheck > 0 && legStart !== null && !bridged && swerves(legStart, anchor, fix)) {
-      this.metres = Math.max(0, this.metres - metresBetween(legStart, anchor)) + metresBetween(legStart, fix);
-      this.jitter++;
-    } else {
+    if (this.legsToCheck > 0 && !bridged && this.straightenTo(fix)) this.jitter++;
+    else {
       this.metres += leg;
       this.used++;
-      this.legStart = bridged ? null : anchor;
+      this.legStart = bridged ? null : this.anchor;
       this.observedBeforeLeg = this.observed;
       if (bridged) this.bridgedGaps++;
-      if (this.legsToCheck > 0) this.legsToCheck--;
     }
     this.anchor = this.lastMoved = fix;
-    if (observer) this.observed = observer(this.observedBeforeLeg, fix, bridged ? 'bridged' : 'driven');
+    if (this.observer) this.observed = this.observer(this.observedBeforeLeg, fix, bridged ? 'bridged' : 'driven');
+  }
+
+  /** If no car can have passed through the anchor, the latest leg is taken back and drawn straight to `fix`. */
+  private straightenTo(fix: Fix): boolean {
+    const { legStart, anchor } = this;
+    if (legStart === null || !swerves(legStart, anchor, fix)) {
+      this.legsToCheck--;
+      return false;
+    }
+    this.metres = Math.max(0, this.metres - metresBetween(legStart, anchor)) + metresBetween(legStart, fix);
+    return true;
   }
 }

@@ -5,6 +5,7 @@ import {
   MAX_ACCURACY_M,
   MAX_BRIDGED_GAP_MS,
   MAX_CACHED_BURST_MS,
+  MAX_INTERVAL_MS,
   MAX_REFLECTION_M,
   MAX_SPEED_MS,
   MIN_INTERVAL_MS,
@@ -58,9 +59,11 @@ function outdoing<T>(run: Run<T>): Proof {
  * trusted run begins a rival run, which either proves itself and takes over, or is forgotten.
  */
 export class Referee<T> {
-  /** All fixes taken, and those among them that came too soon to be looked at. */
-  taken = 0;
+  /** The fixes that came too soon to be looked at. */
   thinned = 0;
+  /** The trusted path if it holds the latest fix. A fix that it follows need not be added. */
+  uncontested: Path<T> | null = null;
+  private examined = 0;
   private trusted: Run<T> | null = null;
   private rival: Run<T> | null = null;
   /** While there is a rival: the fixes that went to rivals since the trusted run's latest. */
@@ -79,21 +82,22 @@ export class Referee<T> {
   }
 
   copy(): Referee<T> {
-    return Object.assign(new Referee(this.observer), this, { trusted: copyOf(this.trusted), rival: copyOf(this.rival) });
+    return Object.assign(new Referee(this.observer), this, { trusted: copyOf(this.trusted), rival: copyOf(this.rival), uncontested: null });
   }
 
-  add(fix: Fix): void {
+  /** `position` is the number of fixes before this one. */
+  add(fix: Fix, position: number): void {
     const { trusted, rival } = this;
-    this.taken++;
+    this.examined = position - this.thinned;
     if (trusted === null) this.trusted = this.startAt(fix, AT_ONCE);
-    else if (rival === null && trusted.path.follow(fix, false)) return;
     else if (fix.t - (rival ?? trusted).path.last.t < MIN_INTERVAL_MS) this.thinned++;
-    else if (rival === null) this.challenge(trusted, fix);
-    else this.decideBetween(trusted, rival, fix);
+    else if (rival) this.decideBetween(trusted, rival, fix);
+    else if (!trusted.path.follow(fix, false)) this.challenge(trusted, fix);
+    this.uncontested = this.trusted?.path.last === fix ? this.trusted.path : null;
   }
 
   private startAt(fix: Fix, proof: Proof): Run<T> {
-    return runOf(new Path(fix, this.taken - this.thinned - 1, this.observer), null, proof);
+    return runOf(new Path(fix, this.examined, this.observer), null, proof);
   }
 
   private contend(rival: Run<T>): void {
@@ -105,7 +109,9 @@ export class Referee<T> {
 
   private decideBetween(trusted: Run<T>, rival: Run<T>, fix: Fix): void {
     const { last } = trusted.path;
-    const returns = canReach(last, fix) && metresBetween(last, fix) <= metresBetween(rival.path.last, fix);
+    // Nearness says nothing after a silence, and a rival that has yet to drive off its jump gets no benefit of the doubt.
+    const isLapsed = rival.proof.metres > 0 && fix.t - rival.path.last.t > MAX_INTERVAL_MS;
+    const returns = canReach(last, fix) && (isLapsed || metresBetween(last, fix) <= metresBetween(rival.path.last, fix));
     const contender = this.keepingSlowStart(trusted, rival, fix);
     if (!returns && contender.path.follow(fix, true)) this.contend(contender);
     else if (trusted.path.follow(fix, false)) this.rival = null;
@@ -132,8 +138,8 @@ export class Referee<T> {
       const mayBeCached = !hasMoved && path.last.t - path.start.t < MAX_CACHED_BURST_MS;
       this.contend(mayBeCached ? this.startAt(fix, outdoing(trusted)) : this.afterGap(path, fix, step));
     } else {
-      // While driving, a little over the limit is noise in position or time, and the next fix will fit again.
-      const isNoise = hasMoved && path.pace > 0 && step <= (MAX_SPEED_MS * ms) / SECOND + MAX_ACCURACY_M;
+      // A little over the limit is noise in position or time, and the next fix will fit again.
+      const isNoise = step <= (MAX_SPEED_MS * ms) / SECOND + MAX_ACCURACY_M;
       if (!isNoise) this.contend(this.afterJump(trusted, fix, step));
     }
   }
@@ -142,10 +148,9 @@ export class Referee<T> {
   private afterGap(path: Path<T>, fix: Fix, step: number): Run<T> {
     const ms = fix.t - path.last.t;
     const pace = (step * SECOND) / ms;
-    const wasDriving = path.pace > 0 || path.lastMoved === path.last;
     const isDriving = (fix.speedMs ?? 0) >= Math.max(MIN_SPEED_MS, pace / 2);
     const isAmongStrays = this.rival !== null && this.strays > 1;
-    const expected = pace >= MIN_SPEED_MS && (wasDriving || isDriving) && !isAmongStrays;
+    const expected = pace >= MIN_SPEED_MS && (path.isUnderWay || isDriving) && !isAmongStrays;
     return runOf(path.bridgedTo(fix, ms), path, expected ? AT_ONCE : step > MAX_REFLECTION_M ? SECOND_FIX : DRIVING_ON);
   }
 
@@ -157,8 +162,15 @@ export class Referee<T> {
     const mayHaveFrozen = canReach(path.anchor, fix);
     const isUnproven = metresIn(trusted) === 0 || (metresIn(trusted) < proof.metres && !mayHaveFrozen);
 
-    if (isUnproven && base === null) return this.startAt(fix, outdoing(trusted));
-    if (isUnproven && base && canReach(base.last, fix)) return runOf(base.bridgedTo(fix, fix.t - base.last.t), base, outdoing(trusted));
+    if (base === null) {
+      if (isUnproven) return this.startAt(fix, outdoing(trusted));
+    } else if (canReach(base.last, fix)) {
+      const instead = base.bridgedTo(fix, fix.t - base.last.t);
+      if (isUnproven) return runOf(instead, base, outdoing(trusted));
+      // The run began with a jump too, and has only kept abreast of the straight way from there: it was shifted.
+      const wasShifted = trusted.metresAtFirstFix === base.metres && Math.abs(instead.metres - path.metres) < MAX_REFLECTION_M;
+      if (wasShifted) return runOf(instead, base, DRIVING_ON);
+    }
     return runOf(mayHaveFrozen ? path.bridgedTo(fix, fix.t - path.anchor.t) : path.brokenAt(fix), path, proof);
   }
 }

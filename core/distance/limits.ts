@@ -11,9 +11,10 @@ export const MAX_BRIDGED_GAP_MS = 30 * MINUTE;
 export const MIN_SPEED_MS = 1;
 /** Half of gravity: more than a car brakes or corners with in traffic. */
 export const MAX_ACCELERATION_MS2 = 5;
-/** Two car lengths. Shorter legs add more noise than shape. */
-export const MIN_LEG_M = 8;
-/** A standing receiver's position wanders, but not this far. */
+export const CAR_LENGTH_M = 4;
+/** Shorter legs add more noise than shape. */
+export const MIN_LEG_M = 2 * CAR_LENGTH_M;
+/** A standing receiver's position wanders, but not this far unless it owns up to a poor accuracy. */
 export const MAX_DRIFT_M = 50;
 /** Reflections off buildings displace a position, but not this far. */
 export const MAX_REFLECTION_M = 200;

@@ -36,7 +36,9 @@ function findHeader(text: string): { delimiter: string; header: string[]; index:
   throw new TraceError('missingColumn', { value: missing[0] });
 }
 
-export function readCsvFixes(text: string): Fix[] {
+export function readCsvFixes(file: string): Fix[] {
+  // Papa Parse takes one kind of line end for the whole file.
+  const text = file.replace(/\r\n?/g, '\n');
   const { delimiter, header, index } = findHeader(text);
   const { data, errors } = Papa.parse<string[]>(text, { delimiter });
   const [error] = errors;
@@ -50,7 +52,7 @@ export function readCsvFixes(text: string): Fix[] {
 
   return data.flatMap((cells, line) => {
     const filled = cells.findLastIndex((cell) => cell.trim() !== '') + 1;
-    if (line <= index || filled === 0) return [];
+    if (line <= index || filled === 0 || t(cells) === t(header)) return [];
     const row = line + 1;
     if (filled > header.length) throw new TraceError('badRow', { row });
     return {

@@ -1,5 +1,4 @@
-import type { Coordinate } from '../model/fields';
-import { instantSchema } from '../model/fields';
+import { calendarDateSchema, instantSchema, type Coordinate } from '../model/fields';
 import { SECOND } from '../time/units';
 import { TraceError } from './TraceError';
 
@@ -31,6 +30,7 @@ function toEpochMs(value: string, row: number): number {
     return number < LEAST_EPOCH_MS ? number * SECOND : number;
   }
   const [, date, time, fraction = '0', zone = 'Z'] = ISO_TIME.exec(value) ?? [];
+  if (!calendarDateSchema.safeParse(date).success) return NaN;
   return Date.parse(`${date}T${time}${zone.toUpperCase()}`) + Number(`0.${fraction}`) * SECOND;
 }
 
