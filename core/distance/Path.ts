@@ -13,7 +13,7 @@ import {
   MIN_SPEED_MS,
   VISIBLE_GAP_MS,
 } from './limits';
-import { holdsCourse, swerves, TOP_SPEED_MS } from './motion';
+import { holdsCourse, measuredSpeed, swerves, TOP_SPEED_MS } from './motion';
 
 /** How a counted fix hangs on the one before it. `none` adds no distance. */
 export type Join = 'driven' | 'bridged' | 'none';
@@ -162,8 +162,7 @@ export class Path<T> {
   /** Decides whether the car is driving or its position is only wandering. */
   private weigh(fix: Fix, step: number, ms: number): boolean {
     const pace = (step * SECOND) / ms;
-    // Android reports an unknown speed as 0 and iOS as -1.
-    const speed = fix.speedMs ?? 0;
+    const speed = measuredSpeed(fix);
     let rolls = pace >= MIN_SPEED_MS;
     // Over a long step a driving car may have turned or pulled up, so only its pace tells.
     if (!this.driving || ms <= MAX_INTERVAL_MS) {

@@ -12,7 +12,7 @@ import {
   MIN_SPEED_MS,
   PROVING_DRIVE_M,
 } from './limits';
-import { canReach } from './motion';
+import { canReach, measuredSpeed } from './motion';
 import { Path, type Observer } from './Path';
 
 /** A rival is believed once it has driven further than `metres` by itself, or holds this many fixes. */
@@ -131,12 +131,12 @@ export class Referee<T> {
     const ms = fix.t - path.last.t;
     const step = metresBetween(path.last, fix);
     const hasMoved = path.metres > 0;
+    const isBurst = path.last.t - path.start.t < MAX_CACHED_BURST_MS;
     if (ms > MAX_BRIDGED_GAP_MS) {
       // A second fix rules out a wrong timestamp.
-      this.contend(hasMoved ? runOf(path.brokenAt(fix), path, SECOND_FIX) : this.startAt(fix, SECOND_FIX));
+      this.contend(hasMoved && !isBurst ? runOf(path.brokenAt(fix), path, SECOND_FIX) : this.startAt(fix, SECOND_FIX));
     } else if (canReach(path.last, fix)) {
-      const mayBeCached = !hasMoved && path.last.t - path.start.t < MAX_CACHED_BURST_MS;
-      this.contend(mayBeCached ? this.startAt(fix, outdoing(trusted)) : this.afterGap(path, fix, step));
+      this.contend(isBurst && !hasMoved ? this.startAt(fix, outdoing(trusted)) : this.afterGap(path, fix, step));
     } else {
       // A little over the limit is noise in position or time, and the next fix will fit again.
       const isNoise = step <= (MAX_SPEED_MS * ms) / SECOND + MAX_ACCURACY_M;
@@ -148,9 +148,11 @@ export class Referee<T> {
   private afterGap(path: Path<T>, fix: Fix, step: number): Run<T> {
     const ms = fix.t - path.last.t;
     const pace = (step * SECOND) / ms;
-    const isDriving = (fix.speedMs ?? 0) >= Math.max(MIN_SPEED_MS, pace / 2);
+    // A phone that loses the satellites locates itself by Wi-Fi, at times far off, and then reports no speed.
+    const lostSpeed = measuredSpeed(path.last) > 0 && measuredSpeed(fix) === 0;
+    const isDriving = (path.isUnderWay && !lostSpeed) || measuredSpeed(fix) >= Math.max(MIN_SPEED_MS, pace / 2);
     const isAmongStrays = this.rival !== null && this.strays > 1;
-    const expected = pace >= MIN_SPEED_MS && (path.isUnderWay || isDriving) && !isAmongStrays;
+    const expected = pace >= MIN_SPEED_MS && isDriving && !isAmongStrays;
     return runOf(path.bridgedTo(fix, ms), path, expected ? AT_ONCE : step > MAX_REFLECTION_M ? SECOND_FIX : DRIVING_ON);
   }
 

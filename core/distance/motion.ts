@@ -6,6 +6,9 @@ import { MAX_ACCELERATION_MS2, MAX_BRIDGED_GAP_MS, MAX_SPEED_MS } from './limits
 /** With an allowance for rounding, so that exactly the top speed passes. */
 export const TOP_SPEED_MS = MAX_SPEED_MS + 0.001;
 
+/** 0 if it is unknown, which Android reports as 0 and iOS as -1. */
+export const measuredSpeed = ({ speedMs }: Fix): number => (speedMs !== null && speedMs > 0 ? speedMs : 0);
+
 /** Whether a car can have driven from one fix to the other in a time that may be bridged. */
 export function canReach(from: Fix, to: Fix): boolean {
   const ms = to.t - from.t;

@@ -135,6 +135,7 @@ export function faultyDrives(seed: number): Record<string, () => FaultyDrive> {
     'parked with stray speeds': drive(PARKED, 0, [each((fix) => (random() < 0.02 ? { ...fix, speedMs: between(1, 4) } : fix))], { noiseM: 3 }),
     'an errand with reflections': drive(ERRAND, 40, [withSpeed(null), reflections(120, 1600, 150)], { noiseM: 2 }),
     'an errand with a false position held for a minute': drive(ERRAND, 10, [during(600, 60, stuckAway(between(300, 3000)))]),
+    'a lone false fix in an underground garage': drive(ERRAND, 10, [without(100, 700), during(100, 1, stuckAway(1500)), without(101, 800)]),
     'an errand without fixes': drive(ERRAND, 10, [without(104, 1500)]),
     'an errand with a lone false fix': drive(ERRAND, 10, [without(110, 700), during(110, 1, stuckAway(1500)), without(111, 700)]),
   };
