@@ -218,9 +218,9 @@ describe('leaving', () => {
     await pull.reached;
     const deletion = app.deleteAccount(id);
     await expect.poll(() => app.session().stage, eventually).toBe('signedOut');
+    const answerStored = new Promise((resolve) => app.onLogbookChange(resolve));
     pull.release();
-    await deletion;
-    await app.syncAtRest(id);
+    await Promise.all([deletion, answerStored]);
 
     const bytes = phone.connection.sqlite.serialize();
     expect([id, account.email, 'A private note'].filter((text) => bytes.includes(text))).toEqual([]);

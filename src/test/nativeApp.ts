@@ -65,6 +65,7 @@ export function nativePhone(serverUrl: string) {
       ...(await import('../services/sync')),
       ...(await import('../services/account/leave')),
       ...(await import('../services/logbook/openLogbook')),
+      ...(await import('../services/logbook/changes')),
       rig,
       signIn,
       session: useSessionStore.getState,
