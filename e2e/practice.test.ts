@@ -1,26 +1,22 @@
 import { driveAlong } from '@logbook/core/practice/driveAlong';
 import { sampleRoute, scattered, waypointsAt } from '@logbook/core/test/routes';
 import type { Page } from 'playwright-core';
-import { beforeEach, expect, it, vi } from 'vitest';
+import { beforeEach, expect, it } from 'vitest';
 import { removeExamRoute } from '../server/src/examRoutes/manage';
 import { upsertExamRoutes } from '../server/src/examRoutes/store';
-import { startServer } from '../server/src/startServer';
 import { startWith, type Seed } from './support/account';
 import { installGps } from './support/gps';
 import { runProduct, shown, tap, textOf } from './support/product';
 import { seriousViolations } from './support/seriousViolations';
 
-// Routes get in through the database alone. The spy only watches the real server being started, to reach that.
-vi.mock('../server/src/startServer', { spy: true });
 const product = runProduct();
-const database = async () => (await (vi.mocked(startServer).mock.results[0]!.value as ReturnType<typeof startServer>)).db;
 
 const LOOP = sampleRoute();
 const POPULAR = sampleRoute({ id: 'popular', name: 'Popular route', regionName: 'Next town', reportedCount: 9 });
 /** One a second at 10 m/s, so the index is a tenth of the metres driven. */
 const LAP = scattered(driveAlong(LOOP.waypoints), 2, 1);
 
-beforeEach(async () => upsertExamRoutes(await database(), [LOOP, POPULAR]));
+beforeEach(async () => upsertExamRoutes(product.db, [LOOP, POPULAR]));
 
 async function atExamRoutes(seed?: Seed) {
   const page = await product.newPhone();
@@ -117,7 +113,7 @@ it('keeps progress and faults through a crash, although the route has left the l
   await tap(page, 'Lane');
   await expectText(page, 'fault-count', '1 fault, last: Lane');
 
-  await removeExamRoute(await database(), LOOP.id);
+  await removeExamRoute(product.db, LOOP.id);
   await page.goto('/app/exam-routes');
   await expect.poll(() => page.getByRole('button', { name: /reported/ }).count()).toBe(1);
   await tap(page, /^Popular route/);

@@ -44,8 +44,9 @@ export async function installGps(page: Page, permission: Permission = 'granted')
   await page.addInitScript(`if (location.protocol === 'http:') ${FAKE_GPS.replace('INITIAL_PERMISSION', JSON.stringify(permission))}`);
   let shiftMs: number | undefined;
   return {
-    /** The first fix ever given happens now, and all later ones keep their distance in time from it. */
-    async drive(fixes: readonly Fix[]): Promise<void> {
+    /** The first fix ever given, or given `anew`, happens now, and all later ones keep their distance in time from it. */
+    async drive(fixes: readonly Fix[], { anew = false } = {}): Promise<void> {
+      if (anew) shiftMs = undefined;
       await page.waitForFunction('fakeGps.isWatched()');
       const shift = (shiftMs ??= (await page.evaluate<number>('Date.now()')) - fixes[0]!.t);
       await page.evaluate(`fakeGps.report(${JSON.stringify(fixes.map((fix) => ({ ...fix, t: fix.t + shift })))})`);

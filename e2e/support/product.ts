@@ -2,12 +2,14 @@ import { join } from 'node:path';
 import type { Browser, BrowserContext, BrowserContextOptions, Page } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
 import { ROOT } from '../../scripts/run';
-import { startServer } from '../../server/src/startServer';
+import { startServer, type RunningServer } from '../../server/src/startServer';
 import { launchChrome } from './chrome';
 
 export interface Product {
   /** The server's origin. The website is at `/` and the app at `/app`. */
   readonly url: string;
+  /** The server's database, for what only its operator can put there. */
+  readonly db: RunningServer['db'];
   /** A clean browser profile at phone size, in English and Vienna's time zone, on a blank page. */
   newPhone(options?: BrowserContextOptions): Promise<Page>;
 }
@@ -17,7 +19,7 @@ const PHONE: BrowserContextOptions = { viewport: { width: 360, height: 740 }, lo
 /** Runs the real server and Chromium for one test file. A test fails if a page throws or contacts another host. */
 export function runProduct(): Product {
   let browser: Browser;
-  let server: Awaited<ReturnType<typeof startServer>>;
+  let server: RunningServer;
   const contexts: BrowserContext[] = [];
   const problems: string[] = [];
 
@@ -33,6 +35,9 @@ export function runProduct(): Product {
   return {
     get url() {
       return server.url;
+    },
+    get db() {
+      return server.db;
     },
     async newPhone(options) {
       const context = await browser.newContext({ ...PHONE, baseURL: server.url, ...options });

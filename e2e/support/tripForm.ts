@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core';
-import { tap } from './product';
+import { tap } from './page';
 
 export const field = (page: Page, label: string) => page.getByLabel(label, { exact: true }).filter({ visible: true });
 

@@ -20,7 +20,7 @@ export function Progress() {
   const share = (part: number) => `${(100 * Math.min(part, targetKm)) / targetKm}%` as const;
   return (
     <Card>
-      <Label testID="total-km" variant="hero" numberOfLines={1} adjustsFontSizeToFit>{km(total.data)}</Label>
+      <Label testID="total-km" variant="hero">{km(total.data)}</Label>
       <View style={styles.line}>
         <Label ink="quietInk">{t('home.ofTarget', { target })}</Label>
         {left > 0 && <Label ink="quietInk">{t('home.left', { km: km(left) })}</Label>}

@@ -14,6 +14,7 @@ export function TripDetail({ trip }: { trip: Stored<Trip> }) {
   const { t, km } = useTexts();
   const fixes = useTrack(trip);
   const track = useMemo(() => (fixes.data?.length ? trackOf(fixes.data) : undefined), [fixes.data]);
+  const hasPositions = trip.pointCount > 0 || trip.startCoordinate !== null || trip.endCoordinate !== null;
   return (
     <>
       <Card>
@@ -22,9 +23,9 @@ export function TripDetail({ trip }: { trip: Stored<Trip> }) {
           {[t(`words.source.${trip.source}`), trip.simulated && t('words.simulated')].filter(Boolean).join(' · ')}
         </Label>
         <TripMap
-          height={trip.startCoordinate ?? trip.endCoordinate ? undefined : 0}
+          height={hasPositions ? undefined : 0}
           label={t('history.detail.mapLabel')}
-          emptyText={t('history.detail.noMap')}
+          emptyText={hasPositions ? undefined : t('history.detail.noMap')}
           track={track?.line()}
           start={trip.startCoordinate}
           end={trip.endCoordinate}

@@ -33,7 +33,7 @@ export function Screen({ title, first, actions, footer, scrollsItself, children 
       <View role="banner" style={[styles.topBar, bar, { paddingTop: insets.top }]}>
         <View style={[styles.column, styles.topRow]}>
           {first ? <View style={styles.mark}><Mark /></View> : <IconAction icon="chevron-back" label={t('common.back')} onPress={goBack} />}
-          <Label role="heading" aria-level={1} variant="lead" maxFontSizeMultiplier={1.4} style={styles.fill}>{title}</Label>
+          <Label role="heading" aria-level={1} variant="lead" maxFontSizeMultiplier={1.4} style={styles.title}>{title}</Label>
           {actions}
         </View>
       </View>
@@ -53,6 +53,7 @@ export function Screen({ title, first, actions, footer, scrollsItself, children 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   content: { flexGrow: 1, padding: space.normal },
   stack: { gap: space.normal },

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, useToastStore } from '@/stores/toastStore';
 import { COLUMN_WIDTH, space, TOUCH_TARGET } from '@/theme';
@@ -7,19 +7,21 @@ import { Notice } from './Notice';
 
 const SHOWN_FOR_MS = 6000;
 
-/** Shows the latest `showToast` message under the top bar, clear of the keyboard and the main buttons. */
+/** Shows the latest `showToast` message above the main button, where it hides no figure. */
 export function Toast() {
   const toast = useToastStore((state) => state.toast);
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   useEffect(() => {
     if (!toast) return;
+    // The keyboard would cover a failure.
+    if (toast.tone === 'danger') Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(toast.text);
     const timer = setTimeout(hideToast, SHOWN_FOR_MS);
     return () => clearTimeout(timer);
   }, [toast]);
   if (!toast) return null;
   return (
-    <View style={[styles.toast, { top: top + TOUCH_TARGET + space.normal }]}>
+    <View style={[styles.toast, { bottom: bottom + 2 * TOUCH_TARGET }]}>
       <Notice tone={toast.tone} text={toast.text} />
     </View>
   );

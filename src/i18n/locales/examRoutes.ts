@@ -47,7 +47,7 @@ export const examRoutes = inBothLanguages(
     markFault: 'Fehler notieren',
     undo: 'Rückgängig',
     lastFault: '%{faults}, zuletzt: %{type}',
-    end: 'Übung beenden',
+    end: 'Beenden',
     noFaults: 'Keine Fehler',
     faults: { one: '1 Fehler', other: '%{count} Fehler' },
   },

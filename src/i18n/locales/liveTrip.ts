@@ -120,7 +120,7 @@ export const liveTrip = inBothLanguages(
     },
   },
   {
-    title: 'Laufende Fahrt',
+    title: 'Fahrt aufzeichnen',
     mapLabel: 'Karte der bisherigen Fahrt',
     mapEmpty: 'Die Linie erscheint mit der ersten Position.',
     noCompanion: 'Trag ein, wer mit dir fährt.',
@@ -194,7 +194,7 @@ export const liveTrip = inBothLanguages(
       later: '%{minutes} min später',
       discard: 'Verwerfen',
       discardTitle: 'Diese Fahrt verwerfen?',
-      discardText: 'Ihre %{km} und ihre Strecke werden endgültig gelöscht.',
+      discardText: 'Die %{km} und die Strecke werden endgültig gelöscht.',
       discardConfirm: 'Fahrt verwerfen',
       shortTitle: 'Trotzdem speichern?',
       shortText: 'Diese Fahrt ist kürzer als 0,2 km oder 2 Minuten.',
