@@ -32,7 +32,7 @@ const LENGTHS_WITH_SPEED = 2;
 const LENGTHS_WITHOUT_SPEED = 5;
 
 /** Drift is never this fast and even at once. */
-const CRUISING_SPEED_MS = 4;
+const STEADY_SPEED_MS = 4;
 
 /** A stray fix changes the pace. Looking for swerves only after such a change spares most fixes the geometry. */
 const JOLT_SQUARED = (MAX_ACCELERATION_MS2 / 2) ** 2;
@@ -54,12 +54,14 @@ export class Path<T> {
   observed: T | undefined;
 
   private driving = false;
+  /** Driving, with the last fix counted and no swerve to look for. */
+  private cruising = false;
   /** The speed of the latest step if the car seemed to roll, else 0. Before the first step, any speed is believable. */
   private pace = TOP_SPEED_MS;
   private beforeLast: Fix | null = null;
   /** From 0 for a standing car to 1 or more for a driving one. */
   private evidence = 0;
-  /** At least the distance from the anchor to the last fix. */
+  /** While the last fix is not the anchor: at least the distance between them. */
   private openLeg = 0;
   private legsToCheck = 0;
   /** The latest leg can be taken back until the next one is known. */
@@ -102,26 +104,15 @@ export class Path<T> {
 
     const jolt = pace - this.pace;
     const isSmooth = jolt * jolt <= JOLT_SQUARED;
-    let shortest = MIN_LEG_M;
-    let bridged = false;
-    // Most steps are of a car that keeps its pace, and need no further look.
-    if (isSmooth && this.driving && pace >= CRUISING_SPEED_MS && ms <= MAX_INTERVAL_MS) this.pace = pace;
-    else {
-      if (!this.admits(step, ms, acrossGap)) return false;
-      if (!isSmooth) this.legsToCheck = 2;
-      if (!this.weigh(fix, step, ms)) shortest = driftBetween(this.anchor, fix);
-      bridged = ms > VISIBLE_GAP_MS;
-    }
-    this.beforeLast = last;
-    this.last = fix;
+    if (!(isSmooth && this.cruising && step > MIN_LEG_M && ms <= MAX_INTERVAL_MS)) return this.examine(fix, step, isSmooth, acrossGap);
 
-    const leg = this.anchor === last ? step : this.legTo(fix, step, shortest);
-    if (leg > shortest) this.count(fix, leg, bridged);
-    else {
-      this.openLeg = leg;
-      if (this.driving) this.jitter++;
-      else this.standing++;
-    }
+    // Most steps are of a car that keeps its pace. Each is a leg, and needs no further look.
+    this.pace = pace;
+    this.metres += step;
+    this.used++;
+    this.legStart = this.beforeLast = last;
+    this.last = this.anchor = this.lastMoved = fix;
+    if (this.observer) this.observed = this.observer((this.observedBeforeLeg = this.observed), fix, 'driven');
     return true;
   }
 
@@ -149,9 +140,30 @@ export class Path<T> {
     path.beforeLast = null;
     path.pace = TOP_SPEED_MS;
     path.evidence = 0;
-    path.driving = false;
+    path.driving = path.cruising = false;
     path.legsToCheck = 2;
     return path;
+  }
+
+  private examine(fix: Fix, step: number, isSmooth: boolean, acrossGap: boolean): boolean {
+    const { last } = this;
+    const ms = fix.t - last.t;
+    const pace = (step * SECOND) / ms;
+    if (isSmooth && this.driving && pace >= STEADY_SPEED_MS && ms <= MAX_INTERVAL_MS) this.pace = pace;
+    else if (this.admits(step, ms, acrossGap)) this.weigh(fix, step, ms);
+    else return false;
+    if (!isSmooth) this.legsToCheck = 2;
+    this.beforeLast = last;
+    this.last = fix;
+
+    const shortest = this.driving ? MIN_LEG_M : driftBetween(this.anchor, fix);
+    const leg = this.anchor === last ? step : this.legTo(fix, step, shortest);
+    if (leg > shortest) this.count(fix, leg, ms > VISIBLE_GAP_MS);
+    else if (this.driving) this.jitter++;
+    else this.standing++;
+    this.openLeg = leg;
+    this.cruising = this.driving && this.anchor === fix && this.legsToCheck === 0;
+    return true;
   }
 
   private admits(step: number, ms: number, acrossGap: boolean): boolean {
@@ -160,7 +172,7 @@ export class Path<T> {
   }
 
   /** Decides whether the car is driving or its position is only wandering. */
-  private weigh(fix: Fix, step: number, ms: number): boolean {
+  private weigh(fix: Fix, step: number, ms: number): void {
     const pace = (step * SECOND) / ms;
     const speed = measuredSpeed(fix);
     let rolls = pace >= MIN_SPEED_MS;
@@ -171,9 +183,8 @@ export class Path<T> {
     }
     this.pace = rolls ? pace : 0;
     if (!rolls) this.evidence = 0;
-    else if (!this.driving) this.evidence += Math.min(1, step / CAR_LENGTH_M) / (speed > 0 ? LENGTHS_WITH_SPEED : LENGTHS_WITHOUT_SPEED);
+    else this.evidence += Math.min(1, step / CAR_LENGTH_M) / (speed > 0 ? LENGTHS_WITH_SPEED : LENGTHS_WITHOUT_SPEED);
     this.driving = rolls && (this.driving || this.evidence >= 1);
-    return this.driving;
   }
 
   /** The steps since the anchor are an upper bound, so a leg that is too short mostly needs no measuring. */

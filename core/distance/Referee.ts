@@ -63,7 +63,8 @@ export class Referee<T> {
   thinned = 0;
   /** The trusted path if it holds the latest fix. A fix that it follows need not be added. */
   uncontested: Path<T> | null = null;
-  private examined = 0;
+  /** What a start at the present fix would give up. */
+  private fixesSoFar = 0;
   private trusted: Run<T> | null = null;
   private rival: Run<T> | null = null;
   /** While there is a rival: the fixes that went to rivals since the trusted run's latest. */
@@ -88,7 +89,7 @@ export class Referee<T> {
   /** `position` is the number of fixes before this one. */
   add(fix: Fix, position: number): void {
     const { trusted, rival } = this;
-    this.examined = position - this.thinned;
+    this.fixesSoFar = position - this.thinned;
     if (trusted === null) this.trusted = this.startAt(fix, AT_ONCE);
     else if (fix.t - (rival ?? trusted).path.last.t < MIN_INTERVAL_MS) this.thinned++;
     else if (rival) this.decideBetween(trusted, rival, fix);
@@ -97,7 +98,7 @@ export class Referee<T> {
   }
 
   private startAt(fix: Fix, proof: Proof): Run<T> {
-    return runOf(new Path(fix, this.examined, this.observer), null, proof);
+    return runOf(new Path(fix, this.fixesSoFar, this.observer), null, proof);
   }
 
   private contend(rival: Run<T>): void {

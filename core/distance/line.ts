@@ -53,17 +53,27 @@ interface Ranked extends Vertex {
 
 /** Douglas-Peucker without a tolerance: it weighs every vertex between two that stay. */
 function weighBetween(vertices: Ranked[], first: number, last: number, ceiling: number): void {
-  const [from, to] = [vertices[first], vertices[last]];
-  if (!from || !to) return;
-  const [dx, dy] = [to.x - from.x, to.y - from.y];
+  const from = vertices[first];
+  const to = vertices[last];
+  if (!from || !to || last - first < 2) return;
+  const { x: originX, y: originY } = from;
+  const dx = to.x - originX;
+  const dy = to.y - originY;
   const lengthSquared = dx * dx + dy * dy || 1;
   let farthest = first;
   let mostSquared = INVISIBLE_M ** 2;
   for (let index = first + 1; index < last; index++) {
-    const { x, y } = vertices[index] ?? from;
-    const along = Math.max(0, Math.min(1, ((x - from.x) * dx + (y - from.y) * dy) / lengthSquared));
-    const squared = (x - from.x - along * dx) ** 2 + (y - from.y - along * dy) ** 2;
-    if (squared > mostSquared) [farthest, mostSquared] = [index, squared];
+    const vertex = vertices[index] ?? from;
+    const x = vertex.x - originX;
+    const y = vertex.y - originY;
+    const share = (x * dx + y * dy) / lengthSquared;
+    const along = share < 0 ? 0 : share > 1 ? 1 : share;
+    const offX = x - along * dx;
+    const offY = y - along * dy;
+    const squared = offX * offX + offY * offY;
+    if (squared <= mostSquared) continue;
+    farthest = index;
+    mostSquared = squared;
   }
   const corner = vertices[farthest];
   if (!corner || corner === from) return;

@@ -29,7 +29,10 @@ test.each([
   ['a title', `Drive to Melk, 9 May\n\n${CSV}`],
   ['spaces', CSV.replaceAll(',', ' , ')],
   ['a header repeated by joining files', CSV.replace('25\n', `25\n${HEADER}`)],
-  ['other headers in another order', 'Speed,LONGITUDE,Latitude,Note,Accuracy (m),Time\n12.25,15.6036,48.4102,a,4.5,1778313600\nNaN,15.6038,48.4103,b,n/a,1778313601.5'],
+  [
+    'other headers in another order',
+    'Speed,LONGITUDE,Latitude,Note,Accuracy (m),Time\n12.25,15.6036,48.4102,a,4.5,1778313600\nNaN,15.6038,48.4103,b,n/a,1778313601.5',
+  ],
   ['ISO times', CSV.replace('1778313600000', '2026-05-09 08:00:00').replace('1778313601500', '2026-05-09T10:00:01.500+0200')],
   ['GPX', GPX],
   ['GPX with a BOM', `\uFEFF${GPX}`],
@@ -66,6 +69,7 @@ test.each([
   ['other XML', '<kml></kml>', { code: 'badGpx' }],
   ['GPX without times', GPX.replace(/<time>.*?<\/time>/, ''), { code: 'badTime', row: 1, value: '' }],
   ['GPX nested without end', gpx('<a>'.repeat(5000) + '</a>'.repeat(5000)), { code: 'badGpx' }],
+  ['GPX that refers to another file', '<!DOCTYPE gpx [<!ENTITY a SYSTEM "other.xml">]><gpx>&a;</gpx>', { code: 'badGpx' }],
   ['a planned route', gpx('<rte><rtept lat="48" lon="15"/></rte>'), { code: 'empty' }],
   ['too much', ' '.repeat(MAX_TRACE_CHARACTERS + 1), { code: 'tooLarge' }],
 ].map(([name, text, problem]) => ({ name, text: text as string, problem: problem as object })))('refuses $name', ({ text, problem }) => {
@@ -81,7 +85,11 @@ describe('readGpx', () => {
         <rtept lat="48.42" lon="15.61"><desc>Ringstra&#223;e</desc></rtept></rte>`),
     );
     expect(routes).toMatchObject([
-      { name: '007', desc: 'Stein & Und', points: [{ lat: 48.41, name: '1', desc: 'Links <hier>' }, { lon: 15.61, name: '', desc: 'Ringstraße' }] },
+      {
+        name: '007',
+        desc: 'Stein & Und',
+        points: [{ lat: 48.41, name: '1', desc: 'Links <hier>' }, { lon: 15.61, name: '', desc: 'Ringstraße' }],
+      },
     ]);
   });
 });
