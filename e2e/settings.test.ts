@@ -96,6 +96,8 @@ test('the licences cover the app, the website, the server and the place names', 
 
 test('deleting the account needs a confirmation and a connection', async () => {
   const { page, userOnServer } = await inSettings({ trips: [sampleTrip()] });
+  // Unsaved text must not hold the screen open once the session has ended.
+  await page.getByLabel('Your name').fill('Unsaved');
   await tap(page, 'Delete account');
   await tap(page, 'Cancel');
   await page.context().setOffline(true);

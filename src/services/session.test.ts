@@ -21,7 +21,8 @@ const online = (_: string, send: () => Promise<Response>) => send();
 
 const otherPhone = (account: TestAccount) => openPhone(server.url, account, { fetch: realFetch });
 
-const tripsOnServer = async (account: TestAccount) => (await (await otherPhone(account)).api.get('/trips', tripListSchema)).map(({ id }) => id).sort();
+const tripsOnServer = async (account: TestAccount) =>
+  (await (await otherPhone(account)).api.get('/trips', tripListSchema)).map(({ id }) => id).sort();
 
 async function signedInPhone() {
   const account = await signUp(server.url);

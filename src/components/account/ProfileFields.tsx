@@ -22,7 +22,13 @@ export function ProfileFields() {
   const dateProblem = (error?: FieldError) => error && t(`account.problems.${error.message as ProfileProblem}`);
   return (
     <>
-      <FormText name="displayName" label={t('account.profile.name')} hint={t('account.profile.nameHint')} autoCapitalize="words" autoComplete="name" />
+      <FormText
+        name="displayName"
+        label={t('account.profile.name')}
+        hint={t('account.profile.nameHint')}
+        autoCapitalize="words"
+        autoComplete="name"
+      />
       <DateTimeField
         mode="date"
         label={t('account.profile.birthDate')}

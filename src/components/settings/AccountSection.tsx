@@ -24,7 +24,9 @@ export function AccountSection() {
   return (
     <Section title={t('settings.account')}>
       <ListRow icon={status === 'done' ? 'cloud-done-outline' : 'cloud-offline-outline'} title={email ?? ''} detail={t(`settings.sync.${status}`)} />
-      {status !== 'done' && <Button variant="raised" icon="sync" label={t('settings.sync.now')} busy={sync.syncing} onPress={() => void sync.syncNow()} />}
+      {status !== 'done' && (
+        <Button variant="raised" icon="sync" label={t('settings.sync.now')} busy={sync.syncing} onPress={() => void sync.syncNow()} />
+      )}
       <SignOutButton variant="raised" />
       <Button variant="plain" label={t('settings.licences')} onPress={() => void openBrowserAsync(`${serverUrl}/third-party-licenses.txt`)} />
       <Button variant="plainDestructive" label={t('settings.deleteAccount.action')} onPress={() => setAsking(true)} />

@@ -12,7 +12,8 @@ function apiOver(fetch: typeof globalThis.fetch) {
 
 test('typed text stays text in a query, and a missing value is left out', async () => {
   const api = apiOver(async (address) => Response.json([...new URL(String(address)).searchParams]));
-  expect(await api.get('/places', z.unknown(), { q: 'St. Pölten & co=#1+', lat: 0, lon: null })).toEqual([['q', 'St. Pölten & co=#1+'], ['lat', '0']]);
+  const q = 'St. Pölten & co=#1+';
+  expect(await api.get('/places', z.unknown(), { q, lat: 0, lon: null })).toEqual([['q', q], ['lat', '0']]);
 });
 
 test('an answer that stalls halfway is given up', async () => {

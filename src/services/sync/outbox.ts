@@ -38,7 +38,10 @@ export async function markRefused(sql: Sql, accountId: string, { kind, id, updat
 }
 
 export async function offerRefusedAgain(sql: Sql, accountId: string): Promise<void> {
-  await sql.run('UPDATE records INDEXED BY pending_records SET refusal = NULL WHERE account_id = ? AND pending = 1 AND refusal IS NOT NULL', accountId);
+  await sql.run(
+    'UPDATE records INDEXED BY pending_records SET refusal = NULL WHERE account_id = ? AND pending = 1 AND refusal IS NOT NULL',
+    accountId,
+  );
 }
 
 /** For a server that was restored from a backup and may have lost what it once acknowledged. */
