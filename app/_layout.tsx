@@ -1,16 +1,19 @@
 import type { ErrorBoundaryProps } from 'expo-router';
+import { useEffect } from 'react';
 import { AppStack } from '@/components/shell/AppStack';
 import { Chrome } from '@/components/shell/Chrome';
 import { FailureScreen } from '@/components/shell/FailureScreen';
 import { Providers } from '@/components/shell/Providers';
 import { RecorderPulse } from '@/components/shell/RecorderPulse';
 import { useLaunch } from '@/hooks/useLaunch';
+import { reportFault } from '@/services/crashReports';
 import { OpenElsewhereError } from '@/services/database/appDatabase';
 import { NewerDatabaseError } from '@/services/database/migrations';
 
 export const unstable_settings = { initialRouteName: 'index' };
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
+  useEffect(() => reportFault(error), [error]);
   return (
     <Providers>
       <FailureScreen title="common.crashed.title" text="common.crashed.body" action="common.retry" onAction={() => void retry()} />

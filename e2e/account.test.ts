@@ -4,7 +4,8 @@ import { sampleTrip } from '@logbook/core/test/samples';
 import { expect, test } from 'vitest';
 import { ROOT } from '../scripts/run';
 import { openSignInPage, passSignInPage, seedAccount, signUp, signUpToOnboarding, startWith, submitOnboarding, waitForHome } from './support/account';
-import { runProduct, shown, tap, textOf } from './support/product';
+import { shown, tap, textOf } from './support/page';
+import { expectText, runProduct } from './support/product';
 
 const product = runProduct();
 
@@ -88,6 +89,6 @@ test('a returning learner on a clean phone waits for the logbook and is never of
   await failure.waitFor();
 
   await page.unrouteAll();
-  await expect.poll(() => textOf(page, 'total-km')).toBe('42,5 km');
+  await expectText(page, 'total-km', '42,5 km');
   expect(visited.filter((url) => url.includes('onboarding'))).toEqual([]);
 });

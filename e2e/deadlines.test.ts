@@ -2,7 +2,8 @@ import { sampleTrip } from '@logbook/core/test/samples';
 import type { Page } from 'playwright-core';
 import { expect, it } from 'vitest';
 import { startWith, type Seed } from './support/account';
-import { runProduct, shown, tap, textOf } from './support/product';
+import { shown, tap, textOf } from './support/page';
+import { runProduct } from './support/product';
 import { enterTrip, fill } from './support/tripForm';
 
 const product = runProduct();

@@ -2,8 +2,9 @@ import { sampleTrip } from '@logbook/core/test/samples';
 import type { Page } from 'playwright-core';
 import { expect, it } from 'vitest';
 import { startWith, type Seed } from './support/account';
-import { pdfPages, printPdf } from './support/pdf';
-import { runProduct, shown, tap, textOf } from './support/product';
+import { catchPrinting, pdfPages, printPdf } from './support/pdf';
+import { shown, tap, textOf, tripRows } from './support/page';
+import { runProduct } from './support/product';
 import { enterTrip, fill } from './support/tripForm';
 
 const product = runProduct();
@@ -15,9 +16,7 @@ const TRIPS = [42.5, 30.1, 47.4].map((distanceKm, index) =>
 /** A phone whose print dialog is replaced by "Save as PDF". `createPdf` gives the text of each page. */
 async function phoneWithPrinter(seed: Seed) {
   const page: Page = await product.newPhone();
-  const printed: string[] = [];
-  await page.exposeFunction('sendToPrinter', (html: string) => printed.push(html));
-  await page.addInitScript('window.print = () => top.sendToPrinter(`<!DOCTYPE html>${document.documentElement.outerHTML}`)');
+  const printed = await catchPrinting(page);
   await startWith(product, page, seed);
   async function createPdf(): Promise<string[]> {
     await tap(page, 'Create PDF');
@@ -69,7 +68,7 @@ it('needs a trip, and says so when that is not synced but still makes the PDF', 
   await tap(page, 'Back');
   await enterTrip(page);
   await tap(page, 'Save');
-  await page.getByTestId('trip-row').filter({ visible: true }).waitFor();
+  await tripRows(page).waitFor();
   await tap(page, 'Back');
   await tap(page, 'Export');
   await shown(page, 'Offline or not synced yet').waitFor();

@@ -3,12 +3,12 @@ import { sampleTrip } from '@logbook/core/test/samples';
 import type { Page } from 'playwright-core';
 import { expect, it } from 'vitest';
 import { signIn, startWith } from './support/account';
-import { runProduct, shown, tap, textOf } from './support/product';
+import { shown, tap, textOf, tripRows } from './support/page';
+import { expectText, runProduct } from './support/product';
 import { enterTrip, field, fill } from './support/tripForm';
 
 const product = runProduct();
 
-const rows = (page: Page) => page.getByTestId('trip-row').filter({ visible: true });
 const cloudOff = (page: Page) => page.getByRole('img', { name: 'Not synced yet' }).filter({ visible: true });
 const onHistory = (page: Page) => page.getByRole('heading', { name: 'History', level: 1 }).waitFor();
 
@@ -23,7 +23,7 @@ it('check 03: a manual trip of 42.5 km shows in History, and Home reads 42.5 km 
   await enterTrip(page);
   await tap(page, 'Save');
   await onHistory(page);
-  await expect.poll(() => rows(page).allInnerTexts()).toEqual([expect.stringContaining('42.5 km')]);
+  await expect.poll(() => tripRows(page).allInnerTexts()).toEqual([expect.stringContaining('42.5 km')]);
   await tap(page, 'Back');
   await shown(page, 'of 3,000 km').waitFor();
   expect(await textOf(page, 'total-km')).toBe('42.5 km');
@@ -61,7 +61,7 @@ it('check 07: a trip saved in flight mode syncs on reconnecting, and is there af
   await cloudOff(page).waitFor({ state: 'detached' });
   const reinstalled = await product.newPhone();
   await signIn(reinstalled, account);
-  await expect.poll(() => textOf(reinstalled, 'total-km')).toBe('42.5 km');
+  await expectText(reinstalled, 'total-km', '42.5 km');
   expect(await rows(reinstalled).count()).toBe(1);
 });
 
@@ -69,12 +69,12 @@ it('check 12: deleting a 15 km trip drops the total by 15 km', async () => {
   const page = await product.newPhone();
   const trips = [sampleTrip({ distanceKm: 990 }), sampleTrip({ id: 'short', distanceKm: 15, startAt: Date.UTC(2026, 4, 10) })];
   const account = await startWith(product, page, { trips, profile: { birthDate: '2009-06-15' } });
-  await expect.poll(() => textOf(page, 'total-km')).toBe('1,005.0 km');
+  await expectText(page, 'total-km', '1,005.0 km');
   await expect.poll(() => textOf(page, 'next-deadline')).toContain('Due since 10 May 2026');
-  await rows(page).filter({ hasText: '15.0 km' }).click();
+  await tripRows(page).filter({ hasText: '15.0 km' }).click();
   await tap(page, 'Delete');
   await tap(page, 'Delete trip');
-  await expect.poll(() => textOf(page, 'total-km')).toBe('990.0 km');
+  await expectText(page, 'total-km', '990.0 km');
   await expect.poll(() => textOf(page, 'next-deadline')).toContain('10.0 km to go');
   await expect.poll(() => tripsOnServer(account)).toMatchObject([{ distanceKm: 990 }]);
 });
@@ -117,14 +117,14 @@ it('asks before an overlapping trip counts twice, and before typed text is lost'
   await tap(page, 'Save');
   await tap(page, 'Save anyway');
   await onHistory(page);
-  await expect.poll(() => textOf(page, 'total-km')).toBe('85.0 km');
+  await expectText(page, 'total-km', '85.0 km');
 });
 
 it('edits a tracked trip from another time zone without touching its km or times', async () => {
   const page = await product.newPhone({ timezoneId: 'America/Los_Angeles' });
   const trip = sampleTrip({ source: 'tracked', startAt: Date.UTC(2026, 4, 9, 21, 30, 17) });
   const account = await startWith(product, page, { trips: [trip] });
-  await rows(page).click();
+  await tripRows(page).click();
   await tap(page, 'Edit');
   expect(await field(page, 'Start time').inputValue()).toBe('23:30');
   expect(await field(page, 'Distance in km').isEditable()).toBe(false);

@@ -2,8 +2,9 @@ import { sampleTrip } from '@logbook/core/test/samples';
 import { DAY } from '@logbook/core/time/units';
 import { expect, it } from 'vitest';
 import { startWith } from './support/account';
-import { pdfPages, printPdf } from './support/pdf';
-import { runProduct, tap, textOf } from './support/product';
+import { catchPrinting, pdfPages, printPdf } from './support/pdf';
+import { tap, textOf } from './support/page';
+import { expectText, runProduct } from './support/product';
 import { enterTrip } from './support/tripForm';
 import { signInToWebsite } from './support/website';
 
@@ -16,11 +17,9 @@ const TOTAL = '1,103.7';
 
 it('finds one total on Home, in History, in the PDF and on the website', async () => {
   const page = await product.newPhone();
-  let printed = '';
-  await page.exposeFunction('sendToPrinter', (html: string) => (printed = html));
-  await page.addInitScript('window.print = () => top.sendToPrinter(`<!DOCTYPE html>${document.documentElement.outerHTML}`)');
+  const printed = await catchPrinting(page);
   const account = await startWith(product, page, { trips: TENTHS });
-  await expect.poll(() => textOf(page, 'total-km')).toBe('3.0 km');
+  await expectText(page, 'total-km', '3.0 km');
 
   for (const [index, distance] of TYPED.entries()) {
     await enterTrip(page, { 'Date': `2026-05-1${index}`, 'Start time': '06:00', 'End time': '21:00', 'Distance in km': distance });
@@ -28,7 +27,7 @@ it('finds one total on Home, in History, in the PDF and on the website', async (
     await page.getByRole('heading', { name: 'History', level: 1 }).waitFor();
     await tap(page, 'Back');
   }
-  await expect.poll(() => textOf(page, 'total-km')).toBe(`${TOTAL} km`);
+  await expectText(page, 'total-km', `${TOTAL} km`);
 
   await tap(page, 'History');
   await page.getByRole('heading', { name: 'History', level: 1 }).waitFor();
@@ -37,8 +36,8 @@ it('finds one total on Home, in History, in the PDF and on the website', async (
 
   await tap(page, 'Export');
   await tap(page, 'Create PDF');
-  await expect.poll(() => printed).not.toBe('');
-  expect((await pdfPages(await printPdf(await product.newPhone(), printed))).at(-1)).toContain(`Total km ${TOTAL}`);
+  await expect.poll(() => printed).toHaveLength(1);
+  expect((await pdfPages(await printPdf(await product.newPhone(), printed[0]!))).at(-1)).toContain(`Total km ${TOTAL}`);
 
   const website = await product.newPhone();
   await signInToWebsite(website, account);

@@ -1,12 +1,12 @@
 import { driveAlong } from '@logbook/core/practice/driveAlong';
 import { sampleRoute, scattered, waypointsAt } from '@logbook/core/test/routes';
-import type { Page } from 'playwright-core';
 import { beforeEach, expect, it } from 'vitest';
 import { removeExamRoute } from '../server/src/examRoutes/manage';
 import { upsertExamRoutes } from '../server/src/examRoutes/store';
 import { startWith, type Seed } from './support/account';
 import { installGps } from './support/gps';
-import { runProduct, shown, tap, textOf } from './support/product';
+import { shown, tap, textOf } from './support/page';
+import { expectText, runProduct } from './support/product';
 import { seriousViolations } from './support/seriousViolations';
 
 const product = runProduct();
@@ -32,8 +32,6 @@ async function practising() {
   await tap(phone.page, 'Start');
   return phone;
 }
-
-const expectText = (page: Page, testId: string, text: string) => expect.poll(() => textOf(page, testId)).toBe(text);
 
 it('check 11: cards advance along the route, and two faults are summarised and saved with the practice trip', async () => {
   const { page, gps, account } = await practising();

@@ -1,10 +1,10 @@
 import { simulateDrive } from '@logbook/core/test/drives';
 import { HOUR, MINUTE } from '@logbook/core/time/units';
-import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { signUp } from './support/account';
 import { installGps } from './support/gps';
-import { runProduct, shown, tap, textOf } from './support/product';
+import { shown, tap, textOf, tripRows } from './support/page';
+import { expectText, runProduct } from './support/product';
 
 const product = runProduct();
 const fiveKm = simulateDrive([[150, 12.5], [10, 12.5, 9], [140, 12.5, -0.5], [100, 12.5]]).fixes;
@@ -22,10 +22,6 @@ async function driving() {
   await tap(page, 'Start');
   return { page, gps };
 }
-
-const expectText = (page: Page, testId: string, text: string | RegExp) =>
-  expect.poll(() => textOf(page, testId)).toMatch(typeof text === 'string' ? new RegExp(`^${text}$`) : text);
-const rows = (page: Page) => page.getByTestId('trip-row').filter({ visible: true });
 
 test('check 02: a fresh profile has no trips and 0.0 km', async () => {
   const { page } = await atHome();
@@ -47,8 +43,8 @@ test('check 05: a tracked 5.0 km route is saved with its distance and its line',
   await page.getByRole('button', { name: 'Save', exact: true }).dblclick();
 
   await expectText(page, 'total-km', '5.0 km');
-  expect([await rows(page).count(), await gps.isWatched()]).toEqual([1, false]);
-  await rows(page).click();
+  expect([await tripRows(page).count(), await gps.isWatched()]).toEqual([1, false]);
+  await tripRows(page).click();
   await expectText(page, 'trip-km', '5.0 km');
   const line = await page.getByTestId('map-track').boundingBox();
   expect(Math.max(line!.width, line!.height)).toBeGreaterThan(150);
@@ -127,7 +123,7 @@ test('after a crash the trip is offered, and continuing bridges the gap with a d
   await expectText(page, 'live-km', '5.0 km');
   await tap(page, 'Stop');
   await tap(page, 'Save');
-  await rows(page).click();
+  await tripRows(page).click();
   await page.getByTestId('map-gaps').waitFor();
   expect(await shown(page, 'Gaps bridged (dashed)').locator('..').innerText()).toMatch(/\s1$/);
 });
@@ -159,7 +155,7 @@ test('Stop can be undone, a short trip asks, and Discard needs a confirmation', 
   await tap(page, 'Discard');
   await tap(page, 'Discard trip');
   await shown(page, 'Start trip').waitFor();
-  expect(await rows(page).count()).toBe(1);
+  expect(await tripRows(page).count()).toBe(1);
 });
 
 test('silence is shown, then the standstill prompt, and then the trip saves itself and says so', async () => {

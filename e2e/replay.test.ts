@@ -2,7 +2,8 @@ import { simulateDrive } from '@logbook/core/test/drives';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { signUp } from './support/account';
-import { runProduct, shown, tap, textOf } from './support/product';
+import { shown, tap, textOf } from './support/page';
+import { runProduct } from './support/product';
 
 const product = runProduct();
 

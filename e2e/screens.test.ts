@@ -11,7 +11,8 @@ import { translators, type AppTextKey } from '../src/i18n';
 import { seedAccount, signIn, signUpToOnboarding } from './support/account';
 import { installGps } from './support/gps';
 import { enlargeText, layoutFaults, restoreText } from './support/layout';
-import { runProduct, shown, tap } from './support/product';
+import { shown, tap, tripRows } from './support/page';
+import { runProduct } from './support/product';
 import { seriousViolations } from './support/seriousViolations';
 
 const product = runProduct();
@@ -99,9 +100,9 @@ test.each(LOOKS)('every screen in %s and %s is whole, translated and accessible'
   await press('common.save');
 
   await press('home.allTrips');
-  await page.getByTestId('trip-row').filter({ visible: true }).nth(4).waitFor();
+  await tripRows(page).nth(4).waitFor();
   await look('history', 'history.title');
-  await page.getByTestId('trip-row').filter({ visible: true }).first().click();
+  await tripRows(page).first().click();
   await look('trip', 'history.detail.used');
   await visit('edit-trip', 'history.detail.edit', 'tripForm.distanceMeasured');
 

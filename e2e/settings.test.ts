@@ -4,7 +4,8 @@ import { sampleTrip } from '@logbook/core/test/samples';
 import { expect, test } from 'vitest';
 import { openPhone } from '../src/test/phone';
 import { startWith, type Seed } from './support/account';
-import { runProduct, shown, tap } from './support/product';
+import { shown, tap } from './support/page';
+import { runProduct } from './support/product';
 
 const product = runProduct();
 

@@ -5,7 +5,8 @@ import type { AxeResults } from 'axe-core';
 import type { Page } from 'playwright-core';
 import { expect, it } from 'vitest';
 import { newAuthorization, newCredentials, signUp } from '../server/src/test/signUp';
-import { runProduct, tap, textOf } from './support/product';
+import { tap, textOf } from './support/page';
+import { runProduct } from './support/product';
 
 const product = runProduct();
 const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core'), 'utf8');

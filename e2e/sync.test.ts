@@ -4,13 +4,14 @@ import { expect, test } from 'vitest';
 import { enter } from '../server/src/test/signUp';
 import { seedAccount, signIn, startWith } from './support/account';
 import { installGps } from './support/gps';
-import { runProduct, shown, tap, textOf } from './support/product';
+import { shown, tap, textOf, tripRows } from './support/page';
+import { expectText, runProduct } from './support/product';
 
 const product = runProduct();
 const fiveKm = simulateDrive([[150, 12.5], [10, 12.5, 9], [240, 12.5]]).fixes;
 
 const cloudOff = (page: Page) => page.getByRole('img', { name: 'Not synced yet' }).filter({ visible: true });
-const openTrip = (page: Page) => page.getByTestId('trip-row').filter({ visible: true }).click();
+const openTrip = (page: Page) => tripRows(page).click();
 const drawnLine = (page: Page) => page.getByTestId('map-track').filter({ visible: true }).getAttribute('d');
 
 async function driving() {
@@ -25,7 +26,7 @@ async function driving() {
 async function stopAndSave(page: Page) {
   await tap(page, 'Stop');
   await tap(page, 'Save');
-  await expect.poll(() => textOf(page, 'total-km')).toBe('5.0 km');
+  await expectText(page, 'total-km', '5.0 km');
 }
 
 test('a trip recorded offline is there, with its track, after reconnecting and signing in from a clean profile', async () => {

@@ -5,7 +5,8 @@ import type { BrowserContextOptions, Page } from 'playwright-core';
 import { expect, it } from 'vitest';
 import { signUp } from '../server/src/test/signUp';
 import { seedAccount, type Seed } from './support/account';
-import { runProduct, shown, tap, textOf } from './support/product';
+import { shown, tap, textOf } from './support/page';
+import { runProduct } from './support/product';
 import { seriousViolations } from './support/seriousViolations';
 import { signInToWebsite } from './support/website';
 

@@ -9,12 +9,11 @@ import type { Credentials } from '../../server/src/auth/Accounts';
 import { newCredentials, signUp as createAccount, type TestAccount } from '../../server/src/test/signUp';
 import { translators } from '../../src/i18n';
 import { openPhone, saveTracked } from '../../src/test/phone';
+import { tap } from './page';
 
 // Nothing here imports Vitest, so that benchmarks can use it too.
 
 const languageOf = async (page: Page): Promise<Language> => ((await page.evaluate('navigator.language') as string).startsWith('de') ? 'de' : 'en');
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).filter({ visible: true });
 
 export const waitForHome = (page: Page) => page.getByTestId('total-km').filter({ visible: true }).waitFor();
 
@@ -78,7 +77,7 @@ export async function submitOnboarding(page: Page, entries: OnboardingEntries = 
   await page.getByRole('button', { name: region }).first().click();
   await fill('account.companion.name', companion);
   await fill('account.companion.relation', relation);
-  await button(page, t('common.save')).click();
+  await tap(page, t('common.save'));
 }
 
 /** The whole way of a new learner, in the page's language: popup, Onboarding, Home. */

@@ -4,6 +4,7 @@ import { afterAll, afterEach, beforeAll, expect } from 'vitest';
 import { ROOT } from '../../scripts/run';
 import { startServer, type RunningServer } from '../../server/src/startServer';
 import { launchChrome } from './chrome';
+import { PHONE, textOf } from './page';
 
 export interface Product {
   /** The server's origin. The website is at `/` and the app at `/app`. */
@@ -13,8 +14,6 @@ export interface Product {
   /** A clean browser profile at phone size, in English and Vienna's time zone, on a blank page. */
   newPhone(options?: BrowserContextOptions): Promise<Page>;
 }
-
-const PHONE: BrowserContextOptions = { viewport: { width: 360, height: 740 }, locale: 'en-GB', timezoneId: 'Europe/Vienna' };
 
 /** Runs the real server and Chromium for one test file. A test fails if a page throws or contacts another host. */
 export function runProduct(): Product {
@@ -53,9 +52,7 @@ export function runProduct(): Product {
   };
 }
 
-/** Screens further down the stack stay in the page, hidden, so a search has to keep to what is visible. */
-export const shown = (page: Page, text: string | RegExp) => page.getByText(text, { exact: true }).filter({ visible: true });
-
-export const textOf = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true }).innerText();
-
-export const tap = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).filter({ visible: true }).last().click();
+export const expectText = (page: Page, testId: string, text: string | RegExp) => {
+  const read = expect.poll(() => textOf(page, testId));
+  return typeof text === 'string' ? read.toBe(text) : read.toMatch(text);
+};

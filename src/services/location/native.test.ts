@@ -143,6 +143,18 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     expect([await (await logbook()).totalKm(), phone.registered]).toEqual([5, null]);
   });
 
+  test('the delivery that ends a trip stays open until the upload is done', async () => {
+    await started();
+    const { queryClient } = await import('../queryClient');
+    const { onLogbookChange } = await import('../logbook/changes');
+    let uploaded = false;
+    const upload = () => new Promise((resolve) => setTimeout(() => resolve((uploaded = true)), 50));
+    onLogbookChange(() => void queryClient.prefetchQuery({ queryKey: ['sync', ACCOUNT], queryFn: upload }));
+    await drive(fiveKm, 50);
+    await drive([{ ...fiveKm.at(-1)!, t: DRIVE_START + 60 * MINUTE }]);
+    expect(uploaded).toBe(true);
+  });
+
   test('a task left over with no trip to record stores nothing and ends itself', async () => {
     await started();
     disk = connect();

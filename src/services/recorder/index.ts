@@ -1,16 +1,29 @@
+import type { Fix } from '@logbook/core/model/fix';
 import { Recorder } from '@logbook/core/recording/Recorder';
+import { SECOND } from '@logbook/core/time/units';
 import { deviceUtcOffset } from '@logbook/core/time/wallTime';
 import { randomUUID } from 'expo-crypto';
 import { useOpenTripStore } from '@/stores/openTripStore';
 import { appDatabase } from '../database/appDatabase';
 import { gpsSource } from '../location/gpsSource';
+import { roundsEnded } from '../sync/rounds';
 import { alerter } from './alerter';
 import { recordingStore } from './recordingStore';
+
+/** Android cuts a task off after 15 seconds. */
+const UPLOAD_WAIT_MS = 10 * SECOND;
+
+async function deliver(fixes: Fix[]): Promise<void> {
+  await recorder.receive(fixes);
+  const isRunning = Object.values(useOpenTripStore.getState().views).some((view) => !view.recording.end);
+  // A trip that has just saved itself is being uploaded, and the phone may suspend the app once the task returns.
+  if (!isRunning) await roundsEnded(UPLOAD_WAIT_MS);
+}
 
 /** The app's one recorder. It lives outside React: screens watch it through `useOpenTripStore`. */
 export const recorder: Recorder = new Recorder({
   phone: {
-    source: gpsSource((fixes) => recorder.receive(fixes)),
+    source: gpsSource(deliver),
     clock: { now: () => Date.now(), steady: () => performance.now(), utcOffset: deviceUtcOffset },
   },
   store: recordingStore(appDatabase),

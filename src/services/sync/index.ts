@@ -5,12 +5,13 @@ import { appDatabase } from '../database/appDatabase';
 import { openLogbook } from '../logbook/openLogbook';
 import { queryClient } from '../queryClient';
 import { offerRefusedAgain } from './outbox';
+import { SYNC_KEY } from './rounds';
 import { syncLogbook } from './syncLogbook';
 
 /** A round of sync as a query, which keeps rounds from overlapping and lets screens watch. Its data is the time it ended. */
 export const syncQuery = (accountId: string) =>
   queryOptions({
-    queryKey: ['sync', accountId],
+    queryKey: [SYNC_KEY, accountId],
     queryFn: async () => {
       try {
         await syncLogbook(await openLogbook(accountId), apiFor(accountId));
