@@ -67,8 +67,11 @@ export class Accounts {
     const recoveryHash = hashSecret(recoveryCode);
     const created = await this.auth.api.signUpEmail({ body: { name: '', email, password, recoveryHash } }).catch(nullOn(422));
     if (created) return created.token;
+    const { db } = this.database;
+    // A failed insert is a 422 too. Without an account behind it, the fault is ours and not the e-mail's.
+    await db.selectFrom('user').select('id').where('email', '=', email).executeTakeFirstOrThrow();
     const token = await this.signIn({ email, password });
-    if (token) await this.database.db.updateTable('user').set({ recoveryHash }).where('email', '=', email).execute();
+    if (token) await db.updateTable('user').set({ recoveryHash }).where('email', '=', email).execute();
     return token;
   }
 

@@ -6,8 +6,7 @@ import { ApiFailure } from '../ApiFailure';
 /** Where it happened, without the message: a database or parser quotes its input there, and that may be a location. */
 function describe(error: Error): string {
   const code = 'code' in error ? ` ${String(error.code)}` : '';
-  const frames = error.stack?.split(error.message).at(-1) ?? '';
-  return `${error.name}${code}${error.message ? frames : ''}`;
+  return [error.name + code, ...(error.stack?.match(/^ {4}at .*/gm) ?? [])].join('\n');
 }
 
 export const answerError: ErrorHandler = (error, c) => {

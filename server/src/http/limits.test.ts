@@ -3,7 +3,7 @@ import { TEXT_LIMITS } from '@logbook/core/model/fields';
 import { MAX_FAULTS } from '@logbook/core/model/trip';
 import { HOUR } from '@logbook/core/time/units';
 import { sql } from 'kysely';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { beforeEach, describe, expect, it, vi, type MockInstance } from 'vitest';
 import { MAX_JSON_BYTES } from '../limits';
 import { tripRecord } from '../test/Client';
 import { newLearner, runServer, serverForTest } from '../test/runServer';
@@ -85,9 +85,19 @@ describe('rates', () => {
 });
 
 describe('a failing database', () => {
+  let log: MockInstance;
+  beforeEach(() => {
+    log = vi.spyOn(console, 'error').mockImplementation(() => {});
+    return () => log.mockRestore();
+  });
+
+  it('is not reported as an e-mail that is taken', async () => {
+    const { url, db } = await serverForTest();
+    await sql`CREATE TRIGGER full BEFORE INSERT ON user BEGIN SELECT RAISE(FAIL, 'disk full'); END`.execute(db);
+    await expect(signUp(url)).rejects.toThrow('500');
+  });
+
   it('answers 500 and not 401, so that nobody is signed out', async () => {
-    const log = vi.spyOn(console, 'error').mockImplementation(() => {});
-    onTestFinished(() => log.mockRestore());
     const { url, db } = await serverForTest();
     const learner = await newLearner(url);
     await sql`ALTER TABLE session RENAME TO elsewhere`.execute(db);
@@ -95,8 +105,6 @@ describe('a failing database', () => {
   });
 
   it('is logged without the data that its message quotes', async () => {
-    const log = vi.spyOn(console, 'error').mockImplementation(() => {});
-    onTestFinished(() => log.mockRestore());
     const { url, db } = await serverForTest();
     const learner = await newLearner(url);
     await learner.push(tripRecord());
