@@ -37,7 +37,8 @@ async function assemble(folder: string, { name, version, engines }: Manifest): P
 
   const scripts = Object.fromEntries(Object.keys(PROGRAMS).map((program) => [program, `node server/lib/${program}.js`]));
   const dependencies = Object.fromEntries(INSTALLED.map((module) => [module, readManifest(`node_modules/${module}`).version]));
-  const manifest = { name, version, private: true, type: 'module', engines, scripts, dependencies };
+  const allowScripts = { 'better-sqlite3': true };
+  const manifest = { name, version, private: true, type: 'module', engines, scripts, dependencies, allowScripts };
   writeFileSync(join(folder, 'package.json'), `${JSON.stringify(manifest, null, 2)}\n`);
 }
 

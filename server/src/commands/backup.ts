@@ -4,8 +4,11 @@ import { describeContents } from '../backup/copyTables';
 import { readSettings } from '../settings';
 import { runCommand } from './runCommand';
 
+const USAGE = 'Usage: backup FILE\nWrites the database to a new file. The server may keep running.';
+
 await runCommand(async () => {
-  const [file, ...rest] = parseArgs({ allowPositionals: true }).positionals;
-  if (!file || rest.length > 0) throw new Error('Usage: backup FILE');
+  const { values, positionals: [file, ...rest] } = parseArgs({ allowPositionals: true, options: { help: { type: 'boolean' } } });
+  if (values.help) return console.log(USAGE);
+  if (!file || rest.length > 0) throw new Error(USAGE);
   console.log(`Wrote ${file} (${describeContents(await backUp(readSettings(), file))}).`);
 });

@@ -4,9 +4,12 @@ import { restore } from '../backup/restore';
 import { readSettings } from '../settings';
 import { runCommand } from './runCommand';
 
+const USAGE = 'Usage: restore FILE [--replace]\nFills an empty database from a backup, or with --replace any. Stop the server first.';
+
 await runCommand(async () => {
-  const { positionals, values } = parseArgs({ allowPositionals: true, options: { replace: { type: 'boolean' } } });
-  const [file, ...rest] = positionals;
-  if (!file || rest.length > 0) throw new Error('Usage: restore FILE [--replace]');
+  const flag = { type: 'boolean' } as const;
+  const { values, positionals: [file, ...rest] } = parseArgs({ allowPositionals: true, options: { replace: flag, help: flag } });
+  if (values.help) return console.log(USAGE);
+  if (!file || rest.length > 0) throw new Error(USAGE);
   console.log(`Restored ${file} (${describeContents(await restore(readSettings(), file, values))}).`);
 });
