@@ -1,6 +1,5 @@
 import { parseArgs } from 'node:util';
-import { openDatabase } from '../database/openDatabase';
-import type { Db } from '../database/tables';
+import { withDatabase } from '../database/openDatabase';
 import { allExamRoutes, describeRoute, readRouteFile, removeExamRoute } from '../examRoutes/manage';
 import { upsertExamRoutes } from '../examRoutes/store';
 import { readSettings } from '../settings';
@@ -13,15 +12,10 @@ const USAGE = `Usage:
 
 FILE is JSON or GPX. The options fill in what its routes lack, so a GPX file needs --region.`;
 
-async function withDatabase<Result>(work: (db: Db) => Promise<Result>): Promise<Result> {
-  const { db } = await openDatabase(readSettings());
-  return work(db).finally(() => db.destroy());
-}
-
 async function importFile(path: string, { region, name, reported }: Partial<Record<'region' | 'name' | 'reported', string>>): Promise<void> {
   if (reported !== undefined && !/^\d+$/.test(reported)) throw new Error('--reported takes a whole number.');
   const routes = await readRouteFile(path, { regionName: region, name, reportedCount: Number(reported ?? 0) });
-  await withDatabase((db) => upsertExamRoutes(db, routes));
+  await withDatabase(readSettings(), ({ db }) => upsertExamRoutes(db, routes));
   console.log([...routes.map(describeRoute), `Imported ${routes.length} ${routes.length === 1 ? 'route' : 'routes'}.`].join('\n'));
 }
 
@@ -30,10 +24,13 @@ await runCommand(async () => {
   const options = { region: text, name: text, reported: text, help: { type: 'boolean', short: 'h' } } as const;
   const { values, positionals: [action, target, ...extra] } = parseArgs({ options, allowPositionals: true });
   if (values.help) return console.log(USAGE);
-  if (action === 'list' && !target) return console.log((await withDatabase(allExamRoutes)).map(describeRoute).join('\n') || 'No routes.');
+  if (action === 'list' && !target) {
+    const routes = await withDatabase(readSettings(), ({ db }) => allExamRoutes(db));
+    return console.log(routes.map(describeRoute).join('\n') || 'No routes.');
+  }
   if (!target || extra.length > 0) throw new Error(USAGE);
   if (action === 'import') return importFile(target, values);
   if (action !== 'remove') throw new Error(USAGE);
-  await withDatabase((db) => removeExamRoute(db, target));
+  await withDatabase(readSettings(), ({ db }) => removeExamRoute(db, target));
   console.log(`Removed ${target}.`);
 });
