@@ -43,6 +43,3 @@ export const examRouteListSchema = z.array(examRouteSchema);
 
 /** `GET /places?q=`: best match first. It needs no session. */
 export const placeListSchema = z.array(placeSchema);
-
-/** `GET /health`: 200 while the database answers. It needs no session. */
-export const healthSchema = z.object({ status: z.literal('ok') });

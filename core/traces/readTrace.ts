@@ -4,7 +4,7 @@ import { looksLikeXml, readGpx } from './gpx';
 import { MAX_TRACE_CHARACTERS, TraceError } from './TraceError';
 import { readInstant, readMeasurement } from './values';
 
-export { TraceError, type TraceErrorCode } from './TraceError';
+export { TraceError } from './TraceError';
 
 const readGpxFixes = (text: string): Fix[] =>
   readGpx(text)

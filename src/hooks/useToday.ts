@@ -3,7 +3,7 @@ import { deviceWallTime } from '@logbook/core/time/wallTime';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-export const today = (): string => deviceWallTime(Date.now()).date;
+const today = (): string => deviceWallTime(Date.now()).date;
 
 function watchClock(check: () => void): () => void {
   const timer = setInterval(check, MINUTE);
