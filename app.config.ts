@@ -14,7 +14,7 @@ const IOS_TEXTS = {
     NSLocationAlwaysAndWhenInUseUsageDescription: 'This keeps a trip recording while your phone is locked. Outside a trip, no location is read.',
   },
   de: {
-    CFBundleDisplayName: 'L17 Fahrtenbuch',
+    CFBundleDisplayName: 'L17-Fahrtenbuch',
     NSLocationWhenInUseUsageDescription: 'Dein Standort misst die Kilometer einer Fahrt. Er wird nur zwischen Start und Stopp gelesen.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
       'So läuft die Aufzeichnung bei gesperrtem Handy weiter. Außerhalb einer Fahrt wird kein Standort gelesen.',

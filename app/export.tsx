@@ -3,11 +3,13 @@ import { ExportForm } from '@/components/protocol/ExportForm';
 import { Button, EmptyState, Screen, Waiting } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useCompanions, useProfile, useTrips } from '@/hooks/useLogbook';
+import { useSyncOnOpen } from '@/hooks/useSyncState';
 
 export default function Export() {
   const { t } = useTexts();
   const router = useRouter();
   const [trips, profile, companions] = [useTrips(), useProfile(), useCompanions()];
+  useSyncOnOpen();
   const title = t('protocol.title');
   if (!trips.data || !profile.data || !companions.data) return <Screen title={title}><Waiting on={[trips, profile, companions]} /></Screen>;
   if (trips.data.length > 0) return <ExportForm trips={trips.data} profile={profile.data} companions={companions.data} />;

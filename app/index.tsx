@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
 import { NextDeadline } from '@/components/deadlines/NextDeadline';
 import { AutomaticSaveNotice } from '@/components/drive/AutomaticSaveNotice';
+import { OpenTripBanner } from '@/components/drive/OpenTripBanner';
 import { StartTripButton } from '@/components/drive/StartTripButton';
-import { OpenTripBanner } from '@/components/home/OpenTripBanner';
 import { Progress } from '@/components/home/Progress';
 import { RecentTrips } from '@/components/home/RecentTrips';
 import { Shortcuts } from '@/components/home/Shortcuts';

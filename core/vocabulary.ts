@@ -26,7 +26,7 @@ export const vocabulary: Record<Language, Vocabulary> = {
   de: {
     roadType: { town: 'Ortsgebiet', countryRoad: 'Freilandstraße', motorway: 'Autobahn', night: 'Nacht' },
     fault: { speed: 'Tempo', priority: 'Vorrang', lane: 'Fahrstreifen', signalling: 'Blinken', other: 'Sonstiges' },
-    source: { tracked: 'Aufgezeichnet', manual: 'Händisch', practice: 'Übungsfahrt' },
+    source: { tracked: 'Aufgezeichnet', manual: 'Händisch', practice: 'Streckenübung' },
     deadline: {
       trainingDrive1000: 'Erste begleitende Schulung',
       trainingDrive2000: 'Zweite begleitende Schulung',

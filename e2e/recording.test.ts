@@ -1,9 +1,10 @@
 import { simulateDrive } from '@logbook/core/test/drives';
+import { sampleCompanion, sampleTrip } from '@logbook/core/test/samples';
 import { HOUR, MINUTE } from '@logbook/core/time/units';
 import { expect, test } from 'vitest';
-import { signUp } from './support/account';
+import { signUp, startWith } from './support/account';
 import { installGps } from './support/gps';
-import { shown, tap, textOf, tripRows } from './support/page';
+import { button, shown, tap, textOf, tripRows } from './support/page';
 import { expectText, runProduct } from './support/product';
 
 const product = runProduct();
@@ -130,7 +131,7 @@ test('after a crash the trip is offered, and continuing bridges the gap with a d
 
 test('after a night with a flat battery the trip can still be saved', async () => {
   const { page } = await crashedFor(9 * HOUR);
-  await tap(page, 'Save trip');
+  await tap(page, 'Review and save');
   await shown(page, /· 4 min$/).waitFor();
   await tap(page, 'Save');
   await expectText(page, 'total-km', '3.0 km');
@@ -156,6 +157,51 @@ test('Stop can be undone, a short trip asks, and Discard needs a confirmation', 
   await tap(page, 'Discard trip');
   await shown(page, 'Start trip').waitFor();
   expect(await tripRows(page).count()).toBe(1);
+});
+
+test('the second half of a double tap does not reach the next screen’s button', async () => {
+  const { page, gps } = await atHome();
+  async function doubleTap(name: string) {
+    await button(page, name).click({ trial: true });
+    const { x, y, width, height } = (await button(page, name).boundingBox())!;
+    // In the page, since a busy test runner could not keep two taps close together.
+    await page.evaluate(
+      async ([atX, atY, label]) => {
+        const underFinger = () => document.elementFromPoint(atX, atY) as HTMLElement;
+        underFinger().click();
+        while (underFinger().closest('[role=button]')?.ariaLabel === label) await new Promise(requestAnimationFrame);
+        underFinger().click();
+      },
+      [x + width / 2, y + height / 2, name] as const,
+    );
+    await page.waitForTimeout(1000);
+    return gps.isWatched();
+  }
+  const recordingAfterEach = [await doubleTap('Start trip'), await doubleTap('Start'), await doubleTap('Stop'), await doubleTap('Keep driving')];
+  expect(recordingAfterEach).toEqual([false, true, false, true]);
+});
+
+test('the summary asks before a drive counts twice and can name another companion, and an unsaved trip shows elsewhere', async () => {
+  const page = await product.newPhone();
+  const gps = await installGps(page);
+  const companions = [sampleCompanion(), sampleCompanion({ id: 'second', name: 'Second Companion' })];
+  await startWith(product, page, { companions, trips: [sampleTrip({ startAt: Date.now() - 10 * MINUTE })] });
+  await tap(page, 'Start trip');
+  await tap(page, 'Start');
+  await gps.drive(fiveKm);
+  await tap(page, 'Stop');
+  await page.getByRole('radio', { name: 'Second Companion' }).click();
+  await tap(page, 'Back');
+  await tap(page, 'Settings');
+  await shown(page, 'Some changes are only on this phone so far.').waitFor();
+  await tap(page, 'Back');
+  await tap(page, 'Export');
+  await tap(page, /^Trip not saved yet: 5.0 km/);
+  await tap(page, 'Save');
+  await shown(page, /^You already have a trip of 42.5 km/).waitFor();
+  await tap(page, 'Save anyway');
+  await expectText(page, 'total-km', '47.5 km');
+  expect(await tripRows(page).first().innerText()).toContain('Second Companion');
 });
 
 test('silence is shown, then the standstill prompt, and then the trip saves itself and says so', async () => {

@@ -1,11 +1,12 @@
 import { companionListSchema } from '@logbook/core/api/resources';
 import { userSchema } from '@logbook/core/api/signIn';
+import type { Trip } from '@logbook/core/model/trip';
 import { sampleTrip } from '@logbook/core/test/samples';
 import { expect, test } from 'vitest';
 import { openPhone } from '../src/test/phone';
 import { startWith, type Seed } from './support/account';
 import { shown, tap } from './support/page';
-import { runProduct } from './support/product';
+import { expectText, runProduct } from './support/product';
 
 const product = runProduct();
 
@@ -48,6 +49,26 @@ test('a change from another phone reaches the form and leaves what is being type
   await expect.poll(() => page.getByLabel('Date of birth').inputValue()).toBe('2010-01-02');
   await tap(page, 'Save');
   await expect.poll(userOnServer).toMatchObject({ displayName: 'Typed Here', birthDate: '2010-01-02' });
+});
+
+test('an open edit form and Export take in what another phone changed', async () => {
+  const { page, other } = await inSettings({ trips: [sampleTrip()] });
+  async function changeElsewhere(changes: Partial<Trip>) {
+    await other.sync();
+    await other.logbook.save('trip', sampleTrip(changes));
+    await other.sync();
+  }
+  await page.goto('/app/edit-trip/trip-1');
+  await page.getByLabel('Note').fill('Typed here');
+  await changeElsewhere({ distanceKm: 100 });
+  await page.evaluate("window.dispatchEvent(new Event('online'))");
+  await expect.poll(() => page.getByLabel('Distance in km').inputValue()).toBe('100.0');
+  await tap(page, 'Save');
+  await expect.poll(() => other.sync().then(() => other.logbook.trips())).toMatchObject([{ distanceKm: 100, note: 'Typed here' }]);
+
+  await changeElsewhere({ id: 'trip-2', distanceKm: 15 });
+  await tap(page, 'Export');
+  await expectText(page, 'protocol-total', '115.0 km');
 });
 
 test('companions are added, edited and deactivated, and the last active one stays', async () => {

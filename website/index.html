@@ -3,7 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <title>L17 Fahrtenbuch</title>
+    <title>L17-Fahrtenbuch</title>
   </head>
   <body>
     <div id="root"></div>

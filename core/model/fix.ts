@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { coordinateSchema, instantSchema, type Coordinate } from './fields';
 
-/** One GPS reading: the spec's TrackPoint. `null` means that the phone did not say. */
+/** One GPS reading, which the API calls a point. `null` means that the phone did not say. */
 export interface Fix extends Coordinate {
   t: number;
   accuracyM: number | null;

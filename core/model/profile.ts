@@ -3,7 +3,7 @@ import { calendarDateSchema, coordinateSchema, idSchema, instantSchema, LANGUAGE
 
 const nameSchema = z.string().trim().min(1).max(TEXT_LIMITS.name);
 
-/** The part of the spec's User that the learner edits. `id` is the account's. */
+/** The part of a user that the learner edits. `id` is the account's. */
 export const profileSchema = z.object({
   id: idSchema,
   displayName: nameSchema,

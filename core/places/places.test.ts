@@ -82,3 +82,7 @@ describe('nearestPlace', () => {
     );
   });
 });
+
+it.each([['Wr. Neustadt', 'Wiener Neustadt'], ['3500 Krems', 'Krems an der Donau'], ['A-6300 Wörgl', 'Wörgl']])('reads "%s" as people write it', (typed, name) => {
+  expect(searchPlaces(typed)[0]?.name).toBe(name);
+});

@@ -3,6 +3,8 @@ import { gazetteer } from './gazetteer';
 
 export const MAX_PLACE_RESULTS = 8;
 
+const POSTCODE = /^\s*(A-)?\d{4,5}\s+/i;
+
 /** One spelling for "St. Pölten", "sankt poelten" and "Sankt Polten", with a space on both sides of every word. */
 function searchKey(text: string): string {
   const words = text
@@ -12,7 +14,8 @@ function searchKey(text: string): string {
     .replace(/ß/g, 'ss')
     .replace(/([aou])e/g, '$1')
     .replace(/[^a-z0-9]+/g, ' ')
-    .replace(/\bst /g, 'sankt ');
+    .replace(/\bst /g, 'sankt ')
+    .replace(/\bwr /g, 'wiener ');
   return ` ${words.trim()} `;
 }
 
@@ -25,7 +28,7 @@ const searchIndex = () =>
 
 /** The places in which every typed word begins a word: the best match first and, among equal matches, the more important place. */
 export function searchPlaces(query: string): Place[] {
-  const typed = searchKey(query);
+  const typed = searchKey(query.replace(POSTCODE, ''));
   if (typed.trim() === '') return [];
   const wordStarts = typed.trim().split(' ').map((word) => ` ${word}`);
   const looseness = (key: string) => [key === typed, key.startsWith(typed), key.startsWith(typed.trimEnd()), true].indexOf(true);

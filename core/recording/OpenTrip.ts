@@ -142,6 +142,10 @@ export class OpenTrip {
     this.change({ details });
   }
 
+  nameCompanion(companionId: string): void {
+    this.change({ companionId });
+  }
+
   markFault(type: FaultType): void {
     const { faults } = this.recording;
     if (this.isRunning && faults.length < MAX_FAULTS) this.change({ faults: [...faults, { type, at: this.now() }] });

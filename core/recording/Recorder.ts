@@ -99,6 +99,10 @@ export class Recorder {
     return this.change(accountId, (trip) => trip.describe(details));
   }
 
+  nameCompanion(accountId: string, companionId: string): Promise<void> {
+    return this.change(accountId, (trip) => trip.nameCompanion(companionId));
+  }
+
   markFault(accountId: string, type: FaultType): Promise<void> {
     return this.change(accountId, (trip) => trip.markFault(type));
   }

@@ -13,7 +13,7 @@ export function useOpenTrip<Picked>(pick: (view: TripView | undefined) => Picked
 
 export const wholeView = (view: TripView | undefined) => view;
 
-type Command = 'start' | 'stop' | 'goOn' | 'moveEnd' | 'describe' | 'markFault' | 'undoFault' | 'save' | 'discard';
+type Command = 'start' | 'stop' | 'goOn' | 'moveEnd' | 'describe' | 'nameCompanion' | 'markFault' | 'undoFault' | 'save' | 'discard';
 type ArgumentsOf<Name extends Command> = Parameters<(typeof recorder)[Name]> extends [string, ...infer Rest] ? Rest : never;
 const commands: { [Name in Command]: (accountId: string, ...values: ArgumentsOf<Name>) => Promise<void> } = recorder;
 

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { syncEverything, syncQuery } from '@/services/sync';
+import { useEffect } from 'react';
+import { syncAccount, syncEverything, syncQuery } from '@/services/sync';
 import { countUnsynced } from '@/services/sync/outbox';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useLogbookQuery } from './useLogbook';
@@ -22,4 +23,12 @@ export function useSyncState() {
     /** Resolves to whether the round succeeded. */
     syncNow: async (): Promise<boolean> => accountId !== null && syncEverything(accountId),
   };
+}
+
+/** For a screen that must not lack what another phone has added, or must say that it may. */
+export function useSyncOnOpen(): void {
+  const accountId = useSessionStore((session) => session.accountId);
+  useEffect(() => {
+    if (accountId !== null) void syncAccount(accountId);
+  }, [accountId]);
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Trip } from '@logbook/core/model/trip';
-import { overlappingTrip, sameTimes } from '@logbook/core/tripForm/times';
+import { doubtsAbout, type Doubt } from '@logbook/core/tripForm/doubts';
 import { tripFormSchema, type TripDraft, type TripText } from '@logbook/core/tripForm/trip';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
@@ -15,20 +15,27 @@ export interface TripFormOptions {
   original?: Trip;
 }
 
-/** A trip's form and its saving. A trip that overlaps another is held back as `overlap` until the learner decides. */
+/** A trip's form and its saving. A doubtful trip is `held` until the learner decides. */
 export function useTripForm({ initial, courseDate, original }: TripFormOptions) {
   // One id for the life of the form, so that a second tap on Save cannot make a second trip.
   const [id] = useState(() => original?.id ?? randomUUID());
-  const [overlap, setOverlap] = useState<{ draft: TripDraft; other: Trip } | null>(null);
+  const [held, setHeld] = useState<{ draft: TripDraft; doubts: Doubt[] } | null>(null);
   const today = useToday();
-  const form = useForm({ defaultValues: initial, resolver: zodResolver(tripFormSchema(id, { courseDate, today, original })) });
-
-  const saving = useLogbookEdit(async (logbook, { draft, anyway }: { draft: TripDraft; anyway?: boolean }) => {
-    const other = anyway || sameTimes(draft, original) ? undefined : overlappingTrip(draft, await logbook.trips());
-    setOverlap(other ? { draft, other } : null);
-    if (!other) await logbook.save('trip', draft);
-    return { saved: !other };
+  const form = useForm({
+    defaultValues: initial,
+    // A change from another phone updates the fields that have not been touched here, so that saving does not undo it.
+    values: original && initial,
+    resetOptions: { keepDirtyValues: true },
+    resolver: zodResolver(tripFormSchema(id, { courseDate, today, original })),
   });
 
-  return { form, saving, overlap, dismissOverlap: () => setOverlap(null) };
+  const saving = useLogbookEdit(async (logbook, { draft, anyway }: { draft: TripDraft; anyway?: boolean }) => {
+    const doubts = anyway ? [] : doubtsAbout(draft, await logbook.trips(), original);
+    const saved = doubts.length === 0;
+    setHeld(saved ? null : { draft, doubts });
+    if (saved) await logbook.save('trip', draft);
+    return { saved };
+  });
+
+  return { form, saving, held, release: () => setHeld(null) };
 }

@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { useTexts } from '@/contexts/TextsContext';
 import { useSignOut } from '@/hooks/useAccountActions';
+import { useOpenTrip } from '@/hooks/useOpenTrip';
 import { useSyncState } from '@/hooks/useSyncState';
 import { Button, Dialog } from '../ui';
 
 export function SignOutButton({ variant }: { variant: 'plain' | 'raised' }) {
   const { t } = useTexts();
-  const { unsynced, unsyncedTrips } = useSyncState();
+  const sync = useSyncState();
+  const unsyncedTrips = sync.unsyncedTrips + useOpenTrip((view) => (view ? 1 : 0));
+  const unsynced = sync.unsynced || unsyncedTrips > 0;
   const signOut = useSignOut();
   const [asking, setAsking] = useState(false);
   const warning = unsyncedTrips > 0 ? t('settings.signOut.unsyncedTrips', { count: unsyncedTrips }) : t('settings.signOut.unsyncedChanges');

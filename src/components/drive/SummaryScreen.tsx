@@ -3,12 +3,15 @@ import type { TripView } from '@logbook/core/recording/tripView';
 import { deviceWallTime, wallTime } from '@logbook/core/time/wallTime';
 import { useRouter } from 'expo-router';
 import { FormProvider } from 'react-hook-form';
+import { CompanionChips } from '@/components/form/CompanionChips';
 import { TripDetailsFields } from '@/components/form/TripDetailsFields';
 import { TripMap } from '@/components/map/TripMap';
 import { FaultSummary } from '@/components/practice/FaultSummary';
-import { Button, Card, Dialog, Label, Notice, Screen, Waiting } from '@/components/ui';
+import { DoubtDialog } from '@/components/tripForm/DoubtDialog';
+import { Button, Card, Label, Notice, Screen, Waiting } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useLastPlate } from '@/hooks/useLastPlate';
+import { useCompanions } from '@/hooks/useLogbook';
 import { useRecorder } from '@/hooks/useOpenTrip';
 import { useTripSummary } from '@/hooks/useTripSummary';
 import { DiscardButton } from './DiscardButton';
@@ -27,6 +30,7 @@ function Summary({ view, lastPlate }: { view: TripView; lastPlate: string }) {
   const { t, km } = useTexts();
   const tell = useRecorder();
   const router = useRouter();
+  const companions = useCompanions().data ?? [];
   const summary = useTripSummary(view, lastPlate, () => router.dismissTo('/'));
   const { recording, endAt, line } = view;
   const reason = recording.end?.reason;
@@ -58,18 +62,12 @@ function Summary({ view, lastPlate }: { view: TripView; lastPlate: string }) {
         <EndMover view={view} />
       </Card>
       {recording.examRouteId !== null && <FaultSummary faults={recording.faults} />}
+      <CompanionChips companions={companions} value={recording.companionId} onChange={(id) => void tell('nameCompanion', id)} />
       <FormProvider {...summary.form}>
         <TripDetailsFields />
       </FormProvider>
       <DiscardButton km={view.km} />
-      <Dialog
-        visible={summary.askingIfShort}
-        title={t('liveTrip.summary.shortTitle')}
-        text={t('liveTrip.summary.shortText')}
-        confirmLabel={t('liveTrip.summary.shortConfirm')}
-        onConfirm={summary.saveAnyway}
-        onCancel={summary.keepUnsaved}
-      />
+      <DoubtDialog doubts={summary.doubts} onSaveAnyway={summary.saveAnyway} onCancel={summary.keepUnsaved} />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTexts } from '@/contexts/TextsContext';
+import { useWarnOnClose } from '@/hooks/useWarnOnClose';
 import { Dialog } from '../ui';
 
 interface LeaveGuard {
@@ -18,6 +19,7 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
   const released = useRef(false);
   const [held, setHeld] = useState<NavigationAction | null>(null);
   usePreventRemove(unsaved, ({ data }) => (released.current ? navigation.dispatch(data.action) : setHeld(data.action)));
+  useWarnOnClose(unsaved);
   return {
     release: () => void (released.current = true),
     dialog: (

@@ -3,6 +3,7 @@ import { useTexts } from '@/contexts/TextsContext';
 import { useProtocolExport, type ProtocolSources } from '@/hooks/useProtocolExport';
 import { useSyncState } from '@/hooks/useSyncState';
 import { DateTimeField } from '../form/DateTimeField';
+import { OpenTripBanner } from '../drive/OpenTripBanner';
 import { Button, Card, Label, Notice, Screen } from '../ui';
 
 export function ExportForm(sources: ProtocolSources) {
@@ -24,6 +25,7 @@ export function ExportForm(sources: ProtocolSources) {
   );
   return (
     <Screen title={t('protocol.title')} footer={create}>
+      <OpenTripBanner />
       {(unsynced || failed) && <Notice tone="caution" title={t('protocol.offline.title')} text={t('protocol.offline.body')} />}
       <DateTimeField mode="date" label={t('protocol.from')} value={range.from} onChange={(from) => choose({ from })} />
       <DateTimeField mode="date" label={t('protocol.to')} value={range.to} onChange={(to) => choose({ to })} error={rangeError} />

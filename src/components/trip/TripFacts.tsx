@@ -20,11 +20,11 @@ export function TripFacts({ trip }: { trip: Trip }) {
         { label: t('history.detail.from'), value: trip.startPlace },
         { label: t('history.detail.to'), value: trip.endPlace },
         { label: t('tripForm.companion'), value: companionNames.get(trip.companionId) },
-        { label: t('tripForm.roadTypes'), value: trip.roadTypes.map((type) => t(`words.roadType.${type}`)).join(', ') },
+        { label: t('history.detail.roadTypes'), value: trip.roadTypes.map((type) => t(`words.roadType.${type}`)).join(', ') },
         { label: t('tripForm.plate'), value: trip.plate },
         { label: t('history.detail.odometer'), value: readings.some((reading) => reading !== null) ? odometer : undefined },
         { label: t('tripForm.conditions'), value: trip.conditions },
-        { label: t('tripForm.note'), value: trip.note },
+        { label: t('history.detail.note'), value: trip.note },
       ]}
     />
   );

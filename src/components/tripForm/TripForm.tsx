@@ -1,12 +1,11 @@
-import { formatDate } from '@logbook/core/format';
 import type { Companion } from '@logbook/core/model/profile';
-import { tripEnd, tripStart } from '@logbook/core/time/wallTime';
 import type { TripDraft } from '@logbook/core/tripForm/trip';
 import { FormProvider } from 'react-hook-form';
 import { useTexts } from '@/contexts/TextsContext';
 import { useTripForm, type TripFormOptions } from '@/hooks/useTripForm';
 import { useLeaveGuard } from '../form/useLeaveGuard';
-import { Button, Dialog, Label, Screen } from '../ui';
+import { Button, Label, Screen } from '../ui';
+import { DoubtDialog } from './DoubtDialog';
 import { TripFields } from './TripFields';
 
 interface TripFormProps extends TripFormOptions {
@@ -17,10 +16,10 @@ interface TripFormProps extends TripFormOptions {
 
 /** The screen of Manual Trip and of editing a trip. */
 export function TripForm({ title, companions, onSaved, ...options }: TripFormProps) {
-  const { t, km, language } = useTexts();
-  const { form, saving, overlap, dismissOverlap } = useTripForm(options);
-  const { isDirty, errors } = form.formState;
-  const guard = useLeaveGuard(isDirty);
+  const { t } = useTexts();
+  const { form, saving, held, release } = useTripForm(options);
+  const { dirtyFields, errors } = form.formState;
+  const guard = useLeaveGuard(Object.keys(dirtyFields).length > 0);
 
   const save = (draft: TripDraft, anyway?: boolean) =>
     saving.mutate({ draft, anyway }, {
@@ -43,21 +42,7 @@ export function TripForm({ title, companions, onSaved, ...options }: TripFormPro
         <TripFields companions={companions} measured={(options.original?.source ?? 'manual') !== 'manual'} />
       </FormProvider>
       {guard.dialog}
-      {overlap && (
-        <Dialog
-          visible
-          title={t('tripForm.overlap.title')}
-          text={t('tripForm.overlap.body', {
-            km: km(overlap.other.distanceKm),
-            date: formatDate(tripStart(overlap.other).date, language),
-            start: tripStart(overlap.other).time,
-            end: tripEnd(overlap.other).time,
-          })}
-          confirmLabel={t('tripForm.overlap.confirm')}
-          onConfirm={() => save(overlap.draft, true)}
-          onCancel={dismissOverlap}
-        />
-      )}
+      {held && <DoubtDialog doubts={held.doubts} onSaveAnyway={() => save(held.draft, true)} onCancel={release} />}
     </Screen>
   );
 }

@@ -25,7 +25,7 @@ export const common = inBothLanguages(
     leave: { title: 'Leave without saving?', body: 'What you typed will be lost.', confirm: 'Leave', cancel: 'Stay' },
   },
   {
-    appName: 'L17 Fahrtenbuch',
+    appName: 'L17-Fahrtenbuch',
     back: 'Zurück',
     save: 'Speichern',
     cancel: 'Abbrechen',

@@ -62,7 +62,7 @@ export const liveTrip = inBothLanguages(
       title: 'Your trip was interrupted',
       text: '%{km} are safe. If you continue, the gap is bridged in a straight line.',
       continue: 'Continue trip',
-      save: 'Save trip',
+      save: 'Review and save',
     },
     summary: {
       title: 'Trip summary',
@@ -78,9 +78,6 @@ export const liveTrip = inBothLanguages(
       discardTitle: 'Discard this trip?',
       discardText: 'Its %{km} and its track will be deleted for good.',
       discardConfirm: 'Discard trip',
-      shortTitle: 'Save anyway?',
-      shortText: 'This trip is shorter than 0.2 km or 2 minutes.',
-      shortConfirm: 'Save anyway',
     },
     ended: {
       title: 'Trip saved: %{km}',
@@ -180,7 +177,7 @@ export const liveTrip = inBothLanguages(
       title: 'Deine Fahrt wurde unterbrochen',
       text: '%{km} sind sicher. Wenn du fortsetzt, wird die Lücke geradlinig überbrückt.',
       continue: 'Fahrt fortsetzen',
-      save: 'Fahrt speichern',
+      save: 'Ansehen und speichern',
     },
     summary: {
       title: 'Zusammenfassung',
@@ -196,9 +193,6 @@ export const liveTrip = inBothLanguages(
       discardTitle: 'Diese Fahrt verwerfen?',
       discardText: 'Die %{km} und die Strecke werden endgültig gelöscht.',
       discardConfirm: 'Fahrt verwerfen',
-      shortTitle: 'Trotzdem speichern?',
-      shortText: 'Diese Fahrt ist kürzer als 0,2 km oder 2 Minuten.',
-      shortConfirm: 'Trotzdem speichern',
     },
     ended: {
       title: 'Fahrt gespeichert: %{km}',

@@ -66,7 +66,7 @@ export const settings = inBothLanguages(
       allow: 'Mitteilungen erlauben',
     },
     language: 'Sprache',
-    theme: { title: 'Design', system: 'System', light: 'Hell', dark: 'Dunkel' },
+    theme: { title: 'Darstellung', system: 'System', light: 'Hell', dark: 'Dunkel' },
     account: 'Konto',
     sync: {
       done: 'Alles ist am Server gespeichert.',

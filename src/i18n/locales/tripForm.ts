@@ -24,9 +24,11 @@ export const tripForm = inBothLanguages(
     conditionsExample: 'Wet, fog',
     checkFields: 'Not saved yet. Check the fields marked in red.',
     gone: { title: 'This trip no longer exists', body: 'It has been deleted, perhaps on another phone.' },
-    overlap: {
-      title: 'Another trip at the same time',
-      body: 'You already have a trip of %{km} on %{date} from %{start} to %{end}. If it is the same drive, its km would count twice.',
+    doubt: {
+      title: 'Save anyway?',
+      short: 'This trip is shorter than 0.2 km or 2 minutes.',
+      tooFast: 'That would be %{speed} km/h on average. Check the distance and the times.',
+      overlap: 'You already have a trip of %{km} on %{date} from %{start} to %{end}. If it is the same drive, its km would count twice.',
       confirm: 'Save anyway',
     },
     placeSearch: {
@@ -73,9 +75,11 @@ export const tripForm = inBothLanguages(
     conditionsExample: 'Nass, Nebel',
     checkFields: 'Noch nicht gespeichert. Prüfe die rot markierten Felder.',
     gone: { title: 'Diese Fahrt gibt es nicht mehr', body: 'Sie wurde gelöscht, vielleicht auf einem anderen Handy.' },
-    overlap: {
-      title: 'Eine andere Fahrt zur selben Zeit',
-      body: 'Du hast am %{date} von %{start} bis %{end} schon eine Fahrt mit %{km}. Ist es dieselbe, zählen ihre km doppelt.',
+    doubt: {
+      title: 'Trotzdem speichern?',
+      short: 'Diese Fahrt ist kürzer als 0,2 km oder 2 Minuten.',
+      tooFast: 'Das wären im Schnitt %{speed} km/h. Prüfe die Strecke und die Uhrzeiten.',
+      overlap: 'Du hast am %{date} von %{start} bis %{end} schon eine Fahrt mit %{km}. Ist es dieselbe, zählen ihre km doppelt.',
       confirm: 'Trotzdem speichern',
     },
     placeSearch: {

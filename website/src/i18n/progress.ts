@@ -41,6 +41,6 @@ export const progress = inBothLanguages(
       note: 'Eine Fahrt zählt für jede ihrer Straßenarten ganz.',
       none: 'Noch keine Fahrt hat eine Straßenart.',
     },
-    faults: { title: 'Fehler bei Übungsfahrten', column: 'Fehler', count: 'Anzahl', none: 'Bei Übungsfahrten wurden keine Fehler notiert.' },
+    faults: { title: 'Fehler bei Streckenübungen', column: 'Fehler', count: 'Anzahl', none: 'Bei Streckenübungen wurden keine Fehler notiert.' },
   },
 );

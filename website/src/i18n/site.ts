@@ -26,7 +26,7 @@ export const site = inBothLanguages(
     olderTrips: 'Show older trips',
   },
   {
-    name: 'L17 Fahrtenbuch',
+    name: 'L17-Fahrtenbuch',
     pages: 'Seiten',
     progress: 'Fortschritt',
     trips: 'Fahrten',

@@ -1,10 +1,10 @@
 import { formatStopwatch } from '@logbook/core/format';
 import { useRouter } from 'expo-router';
-import { tripHref } from '@/components/drive/tripHref';
-import { TripNotices } from '@/components/drive/TripNotices';
 import { Icon, ListRow } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useOpenTrip, wholeView } from '@/hooks/useOpenTrip';
+import { tripHref } from './tripHref';
+import { TripNotices } from './TripNotices';
 
 export function OpenTripBanner() {
   const { t, km } = useTexts();
