@@ -62,7 +62,7 @@ it('check 07: a trip saved in flight mode syncs on reconnecting, and is there af
   const reinstalled = await product.newPhone();
   await signIn(reinstalled, account);
   await expectText(reinstalled, 'total-km', '42.5 km');
-  expect(await rows(reinstalled).count()).toBe(1);
+  expect(await tripRows(reinstalled).count()).toBe(1);
 });
 
 it('check 12: deleting a 15 km trip drops the total by 15 km', async () => {

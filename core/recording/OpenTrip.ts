@@ -7,6 +7,7 @@ import { MINUTE, SECOND } from '../time/units';
 import { RECORDING_RULES as RULES, type EndReason, type Recording } from './recording';
 import { storableFix } from './storableFix';
 import { TripClock, type Clock } from './TripClock';
+import { walkAtEnd } from './walkAtEnd';
 
 /** Longer than a red light. */
 const UNDER_WAY_MS = 3 * MINUTE;
@@ -28,13 +29,17 @@ export class OpenTrip {
   private cutTrack: { at: number; fixCount: number; track: Track } | null = null;
   private endDueSince: number | null = null;
   private deliveredAt: number;
+  /** How far an earlier process got. Android may start a new one for every delivery. */
+  private readonly recoveredUntil: number;
 
   constructor(recording: Recording, storedFixes: Fix[], clock: Clock) {
     this.recording = recording;
     this.fixes = storedFixes;
     this.wholeTrack = trackOf(storedFixes);
     this.clock = new TripClock(clock, recording.clockShiftMs, this.lastUsableAt);
-    this.deliveredAt = Math.min(storedFixes.at(-1)?.t ?? 0, this.now());
+    this.deliveredAt = this.recoveredUntil = Math.min(storedFixes.at(-1)?.t ?? 0, this.now());
+    const endDueAt = this.stillSince + RULES.endAfterStillMs;
+    if (this.recoveredUntil >= endDueAt) this.endDueSince = storedFixes.find((fix) => fix.t >= endDueAt)?.t ?? null;
   }
 
   /** A trip as an earlier process left it. */
@@ -86,7 +91,12 @@ export class OpenTrip {
     return this.isRunning && this.now() - this.stillSince >= RULES.promptAfterStillMs;
   }
 
-  /** Whether an ended trip can run again, which it can while the pause is short enough to be bridged. */
+  /** Whether an earlier process has already announced the present standstill. */
+  get wasPromptedBefore(): boolean {
+    return this.recoveredUntil - this.stillSince >= RULES.promptAfterStillMs;
+  }
+
+  /** A trip can go on while the pause is short enough to be bridged. */
   get canGoOn(): boolean {
     const { end, simulated } = this.recording;
     if (end?.reason === 'limit' || (simulated && end?.reason === 'interrupted')) return false;
@@ -103,6 +113,7 @@ export class OpenTrip {
     const [first] = delivery;
     if (!first) return;
     this.clock.noteDelivery((elapsedMs) => this.onlyStampJumped(first, elapsedMs));
+    this.setClockBy(delivery.at(-1) ?? first);
     const now = this.now();
     this.deliveredAt = now;
     for (const delivered of delivery) {
@@ -125,7 +136,7 @@ export class OpenTrip {
 
   /** The answer to the standstill prompt and to the recovery offer, and the undoing of Stop. */
   goOn(): void {
-    if (!this.isRunning && !this.canGoOn) return;
+    if (!this.canGoOn) return this.isRunning ? this.endByItself('gap') : undefined;
     this.interruptedAt = null;
     this.endDueSince = null;
     this.change({ end: null, cutAt: null, confirmedAt: this.now() });
@@ -192,9 +203,11 @@ export class OpenTrip {
     if (at - this.endDueSince >= RULES.endGraceMs) this.endByItself(at - this.lastUsableAt > MAX_BRIDGED_GAP_MS ? 'gap' : 'standstill');
   }
 
-  /** A trip that a crash cut short is offered to the learner instead of being saved unasked. */
+  /** Saved km are final, so a trip that a crash cut short, or that ends on foot, is offered to the learner first. */
   private endByItself(reason: 'gap' | 'standstill'): void {
-    this.end(this.interruptedAt === null ? reason : 'interrupted', this.lastMovedAt);
+    const cutAt = walkAtEnd(this.fixes);
+    this.end(cutAt !== null ? 'walked' : this.interruptedAt !== null ? 'interrupted' : reason, this.lastMovedAt);
+    this.change({ cutAt });
   }
 
   private end(reason: EndReason, at: number): void {
@@ -209,6 +222,12 @@ export class OpenTrip {
     const latest = this.fixes.at(-1) ?? position;
     const withinReach = metresBetween(latest, fix) <= (MAX_SPEED_MS * elapsedMs) / SECOND + MAX_ACCURACY_M;
     return withinReach && this.clock.place(fix.t) - latest.t > UNDER_WAY_MS;
+  }
+
+  private setClockBy(fix: Fix): void {
+    const byMs = this.isRunning && storableFix(fix) ? this.clock.setBy(fix.t, this.wholeTrack.reading().metres > 0) : 0;
+    const { startAt, confirmedAt } = this.recording;
+    if (byMs !== 0) this.change({ startAt: startAt + byMs, confirmedAt: confirmedAt + byMs });
   }
 
   private keepClockShift(): void {

@@ -20,7 +20,8 @@ export const RECORDING_RULES = {
 export const AUTOMATIC_ENDS = ['standstill', 'gap', 'limit'] as const;
 export type AutomaticEnd = (typeof AUTOMATIC_ENDS)[number];
 
-const END_REASONS = ['stopped', 'interrupted', ...AUTOMATIC_ENDS] as const;
+/** `walked` is an automatic end after a stretch at walking pace, which the learner has to judge. */
+const END_REASONS = ['stopped', 'interrupted', 'walked', ...AUTOMATIC_ENDS] as const;
 export type EndReason = (typeof END_REASONS)[number];
 
 /** All that is stored of a trip between Start and Save, apart from its fixes. Times are on the trip's own clock. */

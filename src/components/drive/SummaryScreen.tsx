@@ -1,4 +1,5 @@
 import { formatDuration } from '@logbook/core/format';
+import { AUTOMATIC_ENDS } from '@logbook/core/recording/recording';
 import type { TripView } from '@logbook/core/recording/tripView';
 import { deviceWallTime, wallTime } from '@logbook/core/time/wallTime';
 import { useRouter } from 'expo-router';
@@ -52,7 +53,8 @@ function Summary({ view, lastPlate }: { view: TripView; lastPlate: string }) {
           )}
         </Notice>
       )}
-      {reason !== 'interrupted' && reason !== 'stopped' && view.isShort && <Notice tone="caution" text={t('liveTrip.summary.endedShort')} />}
+      {reason === 'walked' && <Notice tone="caution" text={t('liveTrip.summary.walked')} />}
+      {AUTOMATIC_ENDS.some((end) => end === reason) && view.isShort && <Notice tone="caution" text={t('liveTrip.summary.endedShort')} />}
       <Card>
         <Label testID="summary-km" variant="figure" centred>{km(view.km)}</Label>
         <Label ink="quietInk" centred>

@@ -1,16 +1,20 @@
+import { METRES_PER_DEGREE } from '@logbook/core/distance/haversine';
 import type { Coordinate } from '@logbook/core/model/fields';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import type { MapDrawingProps } from './mapContent';
 
 const MARGIN = 1.3;
-const DASHES = [8, 8];
+const DASH_POINTS = 8;
+const DASHES_ACROSS = 50;
 
 const latLng = ({ lat, lon }: Coordinate) => ({ latitude: lat, longitude: lon });
 
 export function GoogleMap({ extent, track = [], route, start, end, position }: MapDrawingProps) {
   const { palette, scheme } = useAppearance();
+  // Google's map for iOS measures dashes in metres on the ground.
+  const dash = Platform.OS === 'ios' ? (Math.max(extent.latSpan, extent.lonSpan) * METRES_PER_DEGREE) / DASHES_ACROSS : DASH_POINTS;
   return (
     <MapView
       provider={PROVIDER_GOOGLE}
@@ -26,7 +30,7 @@ export function GoogleMap({ extent, track = [], route, start, end, position }: M
           coordinates={points.map(latLng)}
           strokeColor={palette.brand}
           strokeWidth={4}
-          lineDashPattern={bridged ? DASHES : undefined}
+          lineDashPattern={bridged ? [dash, dash] : undefined}
         />
       ))}
       {start && <Marker coordinate={latLng(start)} pinColor={palette.good} />}

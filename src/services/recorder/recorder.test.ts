@@ -188,6 +188,12 @@ describe('recovery', () => {
     expect([await rig.logbook.trips(), rig.gps.running, rig.alerts.at(-1)]).toEqual([[], false, { kind: 'waiting' }]);
   });
 
+  test('"Continue" on the next day does not add that day’s drive to the old trip', async () => {
+    const rig = await relaunchedAfter(14 * HOUR);
+    await rig.recorder.goOn(ACCOUNT);
+    expect(rig.view).toMatchObject({ km: 3, canGoOn: false, recording: { end: { reason: 'interrupted' } } });
+  });
+
   test('dying on the summary keeps the moved end, the details and the faults', async () => {
     const dying = await startedRig();
     await dying.drive(fiveKm, 50);

@@ -81,6 +81,37 @@ describe('standstill', () => {
     expect(await rig.logbook.trips()).toEqual([]);
   });
 
+  test('a trip ends, after one prompt, although every delivery meets a new process', async () => {
+    const { rig, between } = await startedRig([FIVE_KM, standing(60), FIVE_KM]);
+    await rig.drive(between(0, 401), 50);
+    const alerts = [];
+    for (const fix of between(401).filter((_, second) => second % 20 === 0)) {
+      const headless = new RecorderRig(rig.database, fix.t);
+      await headless.drive([fix]);
+      alerts.push(...headless.alerts.map((alert) => alert?.kind));
+    }
+    expect(alerts.filter((kind) => kind && kind !== 'silence')).toEqual(['standstill', 'saved']);
+    expect(await rig.logbook.totalKm()).toBe(5);
+  });
+
+  test('a walk after a forgotten Stop is left out, and the learner has the last word', async () => {
+    const { rig, between } = await startedRig([FIVE_KM, standing(2), [1200, 1.4], standing(32)]);
+    await rig.drive(between(0), 10);
+    expect(rig.view).toMatchObject({ km: 5, recording: { end: { reason: 'walked' } } });
+    expect([await rig.logbook.trips(), rig.gps.running, rig.alerts.at(-1)]).toEqual([[], false, { kind: 'waiting' }]);
+    await rig.recorder.moveEnd(ACCOUNT, HOUR);
+    expect(rig.view.km).toBe(6.7);
+  });
+
+  test.each<[string, Leg[], number]>([
+    ['slow parking', [FIVE_KM, [25, 1.5]], 5],
+    ['an hour’s practice in a car park', [[3600, 2]], 7.2],
+  ])('%s is saved whole', async (_, legs, km) => {
+    const { rig, between } = await startedRig([...legs, standing(32)]);
+    await rig.drive(between(0), 10);
+    expect(await rig.logbook.totalKm()).toBe(km);
+  });
+
   test('an alert waits with the system for the case that the app is stopped, always later than the prompt', async () => {
     const { rig, between } = await startedRig([[1200, 20]]);
     await rig.drive(between(0));
@@ -185,6 +216,36 @@ describe('clocks', () => {
     const trip = await onlyTrip(rig);
     expect(trip.distanceKm).toBe(10);
     expectAbout(trip.endAt, 800);
+  });
+
+  test.each([-HOUR, -2 * MINUTE, -20_000, 20_000, 12 * MINUTE, HOUR])('a clock that is %d ms off at Start gives way to the satellites', async (offMs) => {
+    const rig = new RecorderRig(await testDatabase());
+    rig.clockErrorMs = offMs;
+    await rig.start();
+    for (const fix of simulateDrive([[10, 0], [800, 12.5]]).fixes.slice(1)) {
+      await rig.wait(SECOND);
+      await rig.recorder.receive([fix]);
+    }
+    expect(rig.view).toMatchObject({ km: 10, signal: 'good', isStandingStill: false });
+    await rig.recorder.save(ACCOUNT);
+    expect(await onlyTrip(rig)).toMatchObject({ distanceKm: 10, startAt: DRIVE_START, endAt: DRIVE_START + 810 * SECOND });
+  });
+
+  test('a cached fix that keeps being delivered does not set the clock', async () => {
+    const { rig, between } = await startedRig([FIVE_KM]);
+    for (let second = 0; second < 30; second++) {
+      await rig.wait(SECOND);
+      await rig.recorder.receive([{ ...between(0)[0]!, t: DRIVE_START - HOUR }]);
+    }
+    expect(rig.view).toMatchObject({ fixCount: 0, recording: { startAt: DRIVE_START, clockShiftMs: 0 } });
+  });
+
+  test('a break that the phone sleeps through in a garage keeps its length', async () => {
+    const { rig, between } = await startedRig([FIVE_KM, standing(20), FIVE_KM]);
+    await rig.drive(between(0, 420));
+    rig.sleep(19 * MINUTE);
+    await rig.drive(between(420 + 19 * 60 + 5));
+    expect([rig.view.km, rig.view.endAt]).toEqual([10, DRIVE_START + 2000 * SECOND]);
   });
 
   test('a drive across midnight is one trip on the day it began', async () => {
