@@ -21,7 +21,7 @@ async function start(seed?: Seed): Promise<Page> {
 it('check 09: changing the birth date moves the earliest exam deadline to the new 17th birthday', async () => {
   const page = await start({ profile: { birthDate: '2010-06-15' } });
   await open(page, 'next-deadline');
-  expect(await textOf(page, 'deadline-examEarliest')).toContain('15 Jun 2027');
+  await expect.poll(() => textOf(page, 'deadline-examEarliest')).toContain('15 Jun 2027');
 
   async function changeBirthDate(date: string): Promise<void> {
     await tap(page, 'Back');
@@ -71,5 +71,5 @@ it('adds a custom deadline, reminds of it in the app, and moves on once it is do
   await tap(page, 'Save');
   await expect.poll(() => textOf(page, 'deadline-custom')).toContain('Done');
   await tap(page, 'Back');
-  expect(await textOf(page, 'next-deadline')).toContain('First training drive');
+  await expect.poll(() => textOf(page, 'next-deadline')).toContain('First training drive');
 });

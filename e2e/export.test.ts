@@ -3,8 +3,8 @@ import type { Page } from 'playwright-core';
 import { expect, it } from 'vitest';
 import { startWith, type Seed } from './support/account';
 import { catchPrinting, pdfPages, printPdf } from './support/pdf';
-import { shown, tap, textOf, tripRows } from './support/page';
-import { runProduct } from './support/product';
+import { shown, tap, tripRows } from './support/page';
+import { expectText, runProduct } from './support/product';
 import { enterTrip, fill } from './support/tripForm';
 
 const product = runProduct();
@@ -57,7 +57,7 @@ it('exports a date range with the km carried forward, and refuses one without a 
   await shown(page, 'There is no trip between these dates.').waitFor();
   expect(await page.getByRole('button', { name: 'Create PDF' }).isDisabled()).toBe(true);
   await tap(page, 'All trips');
-  expect(await textOf(page, 'protocol-total')).toBe('120.0 km');
+  await expectText(page, 'protocol-total', '120.0 km');
 });
 
 it('needs a trip, and says so when that is not synced but still makes the PDF', async () => {

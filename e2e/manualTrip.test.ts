@@ -26,7 +26,7 @@ it('check 03: a manual trip of 42.5 km shows in History, and Home reads 42.5 km 
   await expect.poll(() => tripRows(page).allInnerTexts()).toEqual([expect.stringContaining('42.5 km')]);
   await tap(page, 'Back');
   await shown(page, 'of 3,000 km').waitFor();
-  expect(await textOf(page, 'total-km')).toBe('42.5 km');
+  await expectText(page, 'total-km', '42.5 km');
 });
 
 it('check 04: an end time before the start time blocks saving with an inline error', async () => {
@@ -43,7 +43,7 @@ it('check 04: an end time before the start time blocks saving with an inline err
   await tap(page, 'Back');
   await tap(page, 'Leave');
   await shown(page, 'of 3,000 km').waitFor();
-  expect(await textOf(page, 'total-km')).toBe('0.0 km');
+  await expectText(page, 'total-km', '0.0 km');
 });
 
 it('check 07: a trip saved in flight mode syncs on reconnecting, and is there after a reinstall', async () => {
@@ -62,7 +62,7 @@ it('check 07: a trip saved in flight mode syncs on reconnecting, and is there af
   const reinstalled = await product.newPhone();
   await signIn(reinstalled, account);
   await expectText(reinstalled, 'total-km', '42.5 km');
-  expect(await tripRows(reinstalled).count()).toBe(1);
+  await expect.poll(() => tripRows(reinstalled).count()).toBe(1);
 });
 
 it('check 12: deleting a 15 km trip drops the total by 15 km', async () => {

@@ -58,7 +58,7 @@ it('check 11: cards advance along the route, and two faults are summarised and s
   await expectText(page, 'instruction', 'Route complete');
 
   await tap(page, 'End practice');
-  expect(await textOf(page, 'fault-summary')).toMatch(/^2 faults\s+Speed\s+1\s+Signalling\s+1$/);
+  await expect.poll(() => textOf(page, 'fault-summary')).toMatch(/^2 faults\s+Speed\s+1\s+Signalling\s+1$/);
   await tap(page, 'Save');
   await expectText(page, 'total-km', '3.0 km');
   const onServer = async () => (await fetch(`${product.url}/trips`, { headers: { Authorization: `Bearer ${account.token}` } })).json();
@@ -136,10 +136,10 @@ it('replays a route as a simulated trip, and holds the screen awake only while i
   await tap(page, 'Start replay');
   await shown(page, /The replay has finished/).waitFor();
   await expectText(page, 'instruction', 'Route complete');
-  expect(await page.evaluate('locks')).toBe(1);
+  await expect.poll(() => page.evaluate('locks')).toBe(1);
   await tap(page, 'End practice');
   await expectText(page, 'fault-summary', 'No faults');
-  expect(await page.evaluate('locks')).toBe(0);
+  await expect.poll(() => page.evaluate('locks')).toBe(0);
   await shown(page, /Simulated$/).waitFor();
   await expectText(page, 'summary-km', '3.0 km');
 });

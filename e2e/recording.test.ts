@@ -44,7 +44,8 @@ test('check 05: a tracked 5.0 km route is saved with its distance and its line',
   await page.getByRole('button', { name: 'Save', exact: true }).dblclick();
 
   await expectText(page, 'total-km', '5.0 km');
-  expect([await tripRows(page).count(), await gps.isWatched()]).toEqual([1, false]);
+  await expect.poll(() => tripRows(page).count()).toBe(1);
+  expect(await gps.isWatched()).toBe(false);
   await tripRows(page).click();
   await expectText(page, 'trip-km', '5.0 km');
   const line = await page.getByTestId('map-track').boundingBox();
@@ -156,7 +157,7 @@ test('Stop can be undone, a short trip asks, and Discard needs a confirmation', 
   await tap(page, 'Discard');
   await tap(page, 'Discard trip');
   await shown(page, 'Start trip').waitFor();
-  expect(await tripRows(page).count()).toBe(1);
+  await expect.poll(() => tripRows(page).count()).toBe(1);
 });
 
 test('the second half of a double tap does not reach the next screen’s button', async () => {
@@ -201,7 +202,7 @@ test('the summary asks before a drive counts twice and can name another companio
   await shown(page, /^You already have a trip of 42.5 km/).waitFor();
   await tap(page, 'Save anyway');
   await expectText(page, 'total-km', '47.5 km');
-  expect(await tripRows(page).first().innerText()).toContain('Second Companion');
+  await expect.poll(() => tripRows(page).first().innerText()).toContain('Second Companion');
 });
 
 test('silence is shown, then the standstill prompt, and then the trip saves itself and says so', async () => {

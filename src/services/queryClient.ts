@@ -5,4 +5,13 @@ export const queryClient = new QueryClient();
 
 export const logbookKey = (accountId: string) => ['logbook', accountId] as const;
 
-onLogbookChange(({ accountId }) => void queryClient.invalidateQueries({ queryKey: logbookKey(accountId) }));
+async function readAgain(accountId: string): Promise<void> {
+  const queryKey = logbookKey(accountId);
+  // A screen that opens next would otherwise show the old total until its read has answered.
+  queryClient.removeQueries({ queryKey, type: 'inactive' });
+  // Invalidating leaves a first read running, which may have begun before the change.
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+onLogbookChange(({ accountId }) => void readAgain(accountId));
