@@ -1,3 +1,5 @@
+import { instantSchema } from '../model/fields';
+
 /** A null body is a tombstone. A body holds the model's fields only, without `pendingSync` and the like. */
 export interface Version {
   updatedAt: number;
@@ -22,4 +24,13 @@ export function compareVersions(a: Version, b: Version): number {
     order(a.updatedAt, b.updatedAt) ||
     order(JSON.stringify(a.body, withSortedKeys), JSON.stringify(b.body, withSortedKeys))
   );
+}
+
+/**
+ * The stamp of a change, on phone and server: later than the version it replaces, even if the clock is behind.
+ * Where no valid stamp is left, a deletion keeps the old one, since it wins anyway. An edit then fails its schema, and is not lost in a tie.
+ */
+export function nextStamp(change: 'edit' | 'deletion', now: number, replaced = 0): number {
+  const stamp = Math.max(now, replaced + 1);
+  return change === 'deletion' && !instantSchema.safeParse(stamp).success ? replaced : stamp;
 }

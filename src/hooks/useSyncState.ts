@@ -19,7 +19,7 @@ export function useSyncState() {
     restoring: stage === 'restoring',
     syncing: round.isFetching,
     /** The latest round failed, so the server may hold something newer. */
-    failed: round.errorUpdatedAt > round.dataUpdatedAt,
+    failed: round.data === false,
     /** Resolves to whether the round succeeded. */
     syncNow: async (): Promise<boolean> => accountId !== null && syncEverything(accountId),
   };

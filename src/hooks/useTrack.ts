@@ -5,7 +5,10 @@ import { openLogbook } from '@/services/logbook/openLogbook';
 import { loadTrack } from '@/services/sync/tracks';
 import { useSessionStore } from '@/stores/sessionStore';
 
-/** A saved trip's points. A restored trip fetches them when it is first opened, and is in the error state if that fails. */
+/**
+ * A saved trip's points. A restored trip fetches them when it is first opened, and is in the error state if that fails.
+ * They are fewer than `pointCount` while the server lacks some.
+ */
 export function useTrack(trip: Pick<Trip, 'id' | 'pointCount'>) {
   const accountId = useSessionStore((session) => session.accountId);
   return useQuery({

@@ -1,6 +1,6 @@
 import { tripListSchema } from '@logbook/core/api/resources';
 import { sampleProfile, sampleTrip } from '@logbook/core/test/samples';
-import { MINUTE } from '@logbook/core/time/units';
+import { DAY, MINUTE } from '@logbook/core/time/units';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { startServer, type RunningServer } from '../../server/src/startServer';
 import { enter, signUp, type TestAccount } from '../../server/src/test/signUp';
@@ -122,6 +122,19 @@ describe('when sync runs', () => {
     await last;
     expect(await tripsOnServer(account)).toEqual(['a', 'b', 'c', 'd']);
     expect(requests).toEqual(['GET /sync', 'GET /sync', 'POST /sync', 'GET /sync']);
+  });
+
+  test('rounds go on, and tell how they ended, after the clock is set back', async () => {
+    const { phone, app, account, id, logbook } = await signedInPhone();
+    await app.syncAtRest(id);
+    vi.useFakeTimers({ toFake: ['Date'], now: Date.now() - DAY });
+    phone.network = offline;
+    expect(await app.syncAccount(id)).toBe(false);
+    phone.network = online;
+    await logbook.save('trip', sampleTrip());
+    expect(await app.syncAccount(id)).toBe(true);
+    expect(await tripsOnServer(account)).toEqual(['trip-1']);
+    await app.syncAtRest(id);
   });
 
   test.each([

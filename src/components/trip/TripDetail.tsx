@@ -14,6 +14,7 @@ export function TripDetail({ trip }: { trip: Stored<Trip> }) {
   const { t, km } = useTexts();
   const fixes = useTrack(trip);
   const track = useMemo(() => (fixes.data?.length ? trackOf(fixes.data) : undefined), [fixes.data]);
+  const incomplete = fixes.data !== undefined && fixes.data.length < trip.pointCount;
   const hasPositions = trip.pointCount > 0 || trip.startCoordinate !== null || trip.endCoordinate !== null;
   return (
     <>
@@ -31,8 +32,8 @@ export function TripDetail({ trip }: { trip: Stored<Trip> }) {
           end={trip.endCoordinate}
         />
       </Card>
-      {fixes.isError && (
-        <Notice tone="caution" text={t('history.detail.trackFailed')}>
+      {(fixes.isError || incomplete) && (
+        <Notice tone="caution" text={t(incomplete ? 'history.detail.trackIncomplete' : 'history.detail.trackFailed')}>
           <Button variant="raised" label={t('common.retry')} busy={fixes.isFetching} onPress={() => void fixes.refetch()} />
         </Notice>
       )}
@@ -43,7 +44,7 @@ export function TripDetail({ trip }: { trip: Stored<Trip> }) {
       )}
       <TripFacts trip={trip} />
       {trip.source === 'practice' && <FaultSummary faults={trip.faults} />}
-      {track && <RecordingFacts reading={track.reading()} />}
+      {track && !incomplete && <RecordingFacts reading={track.reading()} />}
     </>
   );
 }

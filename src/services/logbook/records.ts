@@ -1,3 +1,4 @@
+import { nextStamp } from '@logbook/core/api/merge';
 import { deadlineSchema, type Deadline } from '@logbook/core/model/deadline';
 import { companionSchema, profileSchema, type Companion, type Profile } from '@logbook/core/model/profile';
 import { tripSchema, type Trip } from '@logbook/core/model/trip';
@@ -31,10 +32,7 @@ export const fromRow = <Kind extends RecordKind>(row: RecordRow): Stored<RecordT
 
 export class RecordDeletedError extends Error {}
 
-/**
- * Writes the learner's edit, or a tombstone for a null draft, as pending. Run it in a transaction.
- * The stamp is later than the version it replaces, even on a phone whose clock is behind.
- */
+/** Writes the learner's edit, or a tombstone for a null draft, as pending. Run it in a transaction. */
 export async function writeEdit<Kind extends RecordKind>(
   sql: Sql,
   key: { accountId: string; kind: Kind; id: string },
@@ -47,7 +45,7 @@ export async function writeEdit<Kind extends RecordKind>(
     accountId, kind, id,
   );
   if (previous?.deleted && draft) throw new RecordDeletedError(`This ${kind} has been deleted`);
-  const updatedAt = Math.max(now, (previous?.updated_at ?? 0) + 1);
+  const updatedAt = nextStamp(draft ? 'edit' : 'deletion', now, previous?.updated_at);
   const body = draft && JSON.stringify(SCHEMAS[kind].parse({ ...draft, updatedAt }));
   await sql.run(
     `INSERT INTO records (account_id, kind, id, updated_at, pending, body) VALUES (?, ?, ?, ?, 1, ?)

@@ -8,21 +8,22 @@ import { offerRefusedAgain } from './outbox';
 import { SYNC_KEY } from './rounds';
 import { syncLogbook } from './syncLogbook';
 
-/** A round of sync as a query, which keeps rounds from overlapping and lets screens watch. Its data is the time it ended. */
+/** A round of sync as a query, which keeps rounds from overlapping and lets screens watch. Its data is whether it succeeded. */
 export const syncQuery = (accountId: string) =>
   queryOptions({
     queryKey: [SYNC_KEY, accountId],
     queryFn: async () => {
       try {
         await syncLogbook(await openLogbook(accountId), apiFor(accountId));
-        return Date.now();
+        return true;
       } catch (error) {
         if (!(error instanceof RequestError)) reportFault(error);
-        throw error;
+        return false;
       }
     },
     networkMode: 'always',
-    retry: false,
+    // With 0, the last round would count as fresh for as long as the clock has been set back.
+    staleTime: -Infinity,
     gcTime: Infinity,
   });
 
@@ -36,7 +37,7 @@ export async function syncAtRest(accountId: string): Promise<void> {
 export async function syncAccount(accountId: string): Promise<boolean> {
   // A round under way may have read the outbox already. All who wait for it share the next one.
   await syncAtRest(accountId);
-  return queryClient.fetchQuery(syncQuery(accountId)).then(() => true, () => false);
+  return queryClient.fetchQuery(syncQuery(accountId)).catch(() => false);
 }
 
 /** Also offers what the server refused, in case the cause was on its side. */

@@ -1,6 +1,7 @@
 import type { ApiError, ErrorCode } from '@logbook/core/api/errors';
 import type { SyncRecord } from '@logbook/core/api/records';
 import { MAX_PUSH_RECORDS, pushSchema, type PushRequest, type PushResult } from '@logbook/core/api/sync';
+import { z } from 'zod';
 import { RequestError, type Api } from '../api/client';
 import type { Logbook } from '../logbook/Logbook';
 import { uploadChunks } from './tracks';
@@ -31,6 +32,12 @@ async function offer(api: Api, records: SyncRecord[]): Promise<PushResult[]> {
   }
 }
 
+/** Throws unless the failure may be one track's own. A small request tells that from a dead connection or server. */
+async function checkOthersMayPass(api: Api, failure: unknown): Promise<void> {
+  if (failure instanceof RequestError && (failure.status === 401 || failure.status === 429)) throw failure;
+  await api.get('/health', z.object({ status: z.literal('ok') }));
+}
+
 /** Sends the records and reports each one that is done with. Every trip's km are on the server before the first track is sent. */
 export async function push(logbook: Logbook, api: Api, outbox: readonly SyncRecord[], onReceipt: (receipt: Receipt) => void): Promise<void> {
   const lackingPoints = [];
@@ -44,8 +51,15 @@ export async function push(logbook: Logbook, api: Api, outbox: readonly SyncReco
       else if (result) onReceipt({ record: result.record });
     }
   }
+  const failures: unknown[] = [];
   for (const { record, missingChunks } of lackingPoints) {
-    // A trip that was deleted meanwhile is refused here, and the pull that follows brings its tombstone.
-    onReceipt({ record, refusal: await uploadChunks(logbook, api, record.id, missingChunks).then(() => undefined, refusalIn) });
+    try {
+      // A trip that was deleted meanwhile is refused here, and the pull that follows brings its tombstone.
+      onReceipt({ record, refusal: await uploadChunks(logbook, api, record.id, missingChunks).then(() => undefined, refusalIn) });
+    } catch (failure) {
+      failures.push(failure);
+      if (record !== lackingPoints.at(-1)?.record) await checkOthersMayPass(api, failure);
+    }
   }
+  if (failures.length > 0) throw failures[0];
 }

@@ -1,7 +1,7 @@
 import { mkdtempSync, cpSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { tripListSchema } from '@logbook/core/api/resources';
+import { ownedTripSchema, tripListSchema } from '@logbook/core/api/resources';
 import { sampleCompanion, sampleProfile, sampleTrip } from '@logbook/core/test/samples';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { startServer, type RunningServer } from '../../../server/src/startServer';
@@ -118,6 +118,64 @@ test('a trip stays pending until its last point is on the server, and only the m
   await sync();
   expect(line.requests).toEqual(['GET /sync', 'POST /sync', 'PUT /trips/trip-1/chunks/2', 'GET /sync']);
   expect(await logbook.find('trip', 'trip-1')).toMatchObject({ pendingSync: false });
+});
+
+const failing = (status: number, code: string) => async () => Response.json({ error: { code, message: code } }, { status });
+
+async function threeTracks() {
+  const phone = await setUp();
+  for (const id of ['a', 'b', 'c']) await saveTracked(phone.logbook, sampleTrip({ id }), straightTrack(2));
+  return phone;
+}
+
+test.each([
+  ['an error', failing(500, 'internal')],
+  ['no answer', offline],
+])('tracks that keep getting %s fail the round, but hold up no other', async (_, answer) => {
+  const { logbook, sync, line } = await threeTracks();
+  line.interfere = (request, send) => (/^PUT \/trips\/[ab]\//.test(request) ? answer() : send());
+  await expect(sync()).rejects.toThrow();
+  const pending = (await logbook.trips()).filter((trip) => trip.pendingSync && trip.refusal === null);
+  expect(pending.map(({ id }) => id).sort()).toEqual(['a', 'b']);
+});
+
+test.each([
+  ['a dead connection', offline, ['GET /health']],
+  ['a proxy without its server', async () => new Response('Gateway timeout', { status: 504 }), ['GET /health']],
+  ['a 401', failing(401, 'unauthorized'), []],
+  ['a 429', failing(429, 'rate_limited'), []],
+])('%s ends the round at the first track', async (_, answer, after) => {
+  const { sync, line } = await threeTracks();
+  line.interfere = (_request, send) => (line.requests.length > 2 ? answer() : send());
+  await expect(sync()).rejects.toThrow();
+  expect(line.requests).toEqual(['GET /sync', 'POST /sync', 'PUT /trips/a/chunks/0', ...after]);
+});
+
+test('a track whose end has not reached the server is given as far as it goes, and kept only once it is whole', async () => {
+  const { logbook, sync, line, newPhone } = await setUp();
+  await saveTracked(logbook, sampleTrip(), LONG_TRACK);
+  line.interfere = (request, send) => (request === 'PUT /trips/trip-1/chunks/2' ? offline() : send());
+  await expect(sync()).rejects.toThrow();
+  const clean = await newPhone();
+  await clean.sync();
+  const trip = { id: 'trip-1', pointCount: LONG_TRACK.length };
+  expect(await loadTrack(clean.logbook, clean.api, trip)).toEqual(LONG_TRACK.slice(0, 4000));
+  expect(await clean.logbook.track('trip-1')).toEqual([]);
+
+  line.interfere = undefined;
+  await sync();
+  await loadTrack(clean.logbook, clean.api, trip);
+  expect(await clean.logbook.track('trip-1')).toEqual(LONG_TRACK);
+});
+
+test('a trip with the last possible stamp can be deleted, and an edit that could not win fails openly', async () => {
+  const { logbook, api, sync } = await setUp();
+  await api.post('/trips', ownedTripSchema, sampleTrip({ updatedAt: Date.UTC(2200, 0, 1) }));
+  await sync();
+  await expect(logbook.save('trip', sampleTrip({ note: 'Rain' }))).rejects.toThrow('updatedAt');
+  await logbook.deleteTrip('trip-1');
+  await sync();
+  expect(await api.get('/trips', tripListSchema)).toEqual([]);
 });
 
 test('a refused trip is marked, blocks nothing, and is offered again only after an edit or on request', async () => {
