@@ -16,3 +16,6 @@ export const deadlineSchema = z.object({
   updatedAt: instantSchema,
 });
 export type Deadline = z.infer<typeof deadlineSchema>;
+
+/** The built-in kind with this name, which is also that deadline's id. */
+export const builtInKind = (name: unknown): DeadlineKind | undefined => DEADLINE_KINDS.find((kind) => kind !== 'custom' && kind === name);

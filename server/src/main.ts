@@ -1,7 +1,6 @@
-import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { runCommand } from './commands/runCommand';
-import { sqlitePath } from './database/openDatabase';
+import { describeDatabase } from './database/openDatabase';
 import { readSettings } from './settings';
 import { startServer } from './startServer';
 
@@ -15,6 +14,5 @@ await runCommand(async () => {
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
 
   const { origin } = new URL(settings.publicUrl ?? server.url);
-  const data = settings.databaseUrl ? 'PostgreSQL' : resolve(sqlitePath(settings.dataDir));
-  console.log(`Listening on ${server.url}\n  App      ${origin}/app\n  Website  ${origin}/\n  Data     ${data}`);
+  console.log(`Listening on ${server.url}\n  App      ${origin}/app\n  Website  ${origin}/\n  Data     ${describeDatabase(settings)}`);
 });

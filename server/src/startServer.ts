@@ -6,6 +6,7 @@ import { SECOND } from '@logbook/core/time/units';
 import { Accounts } from './auth/Accounts';
 import { openDatabase, type DatabaseSettings } from './database/openDatabase';
 import type { Db } from './database/tables';
+import { keepLogEmpty } from './database/writeAheadLog';
 import { createApp, type AppSettings } from './http/createApp';
 import { DEFAULT_LIMITS, type Limits } from './limits';
 
@@ -41,6 +42,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     throw error;
   }
 
+  const stopEmptyingLog = keepLogEmpty(database);
   return {
     url: `http://${isIPv6(host) ? `[${host}]` : host}:${(server.address() as AddressInfo).port}`,
     db,
@@ -49,6 +51,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       const sweep = setInterval(() => (Date.now() < deadline ? server.closeIdleConnections() : server.closeAllConnections()), 20);
       await new Promise((resolve) => server.close(resolve));
       clearInterval(sweep);
+      stopEmptyingLog();
       await db.destroy();
     },
   };

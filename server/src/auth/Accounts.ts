@@ -2,8 +2,9 @@ import { DAY, SECOND } from '@logbook/core/time/units';
 import { betterAuth } from 'better-auth';
 import { isAPIError } from 'better-auth/api';
 import { hashPassword } from 'better-auth/crypto';
-import { sql } from 'kysely';
 import type { Database } from '../database/openDatabase';
+import { tryEmptyingLog } from '../database/writeAheadLog';
+import { changeLogbook } from '../logbook/changeLogbook';
 import { hashSecret, newSecret } from './secrets';
 
 const SESSION_MS = 365 * DAY;
@@ -120,9 +121,8 @@ export class Accounts {
 
   /** Every other row of the account goes with it, by cascade. */
   async delete(userId: string): Promise<void> {
-    const { db, engine } = this.database;
-    await db.deleteFrom('user').where('id', '=', userId).execute();
-    // The write-ahead log still holds the old pages.
-    if (engine === 'sqlite') await sql`PRAGMA wal_checkpoint(TRUNCATE)`.execute(db);
+    // Locks in the order in which a write does, or PostgreSQL would find the two in a deadlock.
+    await changeLogbook(this.database.db, userId, ({ trx }) => trx.deleteFrom('user').where('id', '=', userId).execute());
+    await tryEmptyingLog(this.database);
   }
 }

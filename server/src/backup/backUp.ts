@@ -1,6 +1,6 @@
 import { existsSync, renameSync, rmSync } from 'node:fs';
 import { sql } from 'kysely';
-import { openSqlite, sqlitePath, withDatabase, type Database, type DatabaseSettings } from '../database/openDatabase';
+import { openSqlite, withDatabase, type Database, type DatabaseSettings } from '../database/openDatabase';
 import { copyTables, countContents, type Contents } from './copyTables';
 
 async function writeSnapshot({ db, engine }: Database, path: string): Promise<Contents> {
@@ -20,11 +20,9 @@ async function writeSnapshot({ db, engine }: Database, path: string): Promise<Co
 /** Writes one moment of the database, on either engine, to a SQLite file. The file gets its name only once it is whole. */
 export async function backUp(settings: DatabaseSettings, file: string): Promise<Contents> {
   if (existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
-  const source = sqlitePath(settings.dataDir);
-  if (!settings.databaseUrl && !existsSync(source)) throw new Error(`There is no database at ${source}. Check DATA_DIR.`);
   const partial = `${file}.${process.pid}.partial`;
   try {
-    const contents = await withDatabase(settings, (database) => writeSnapshot(database, partial));
+    const contents = await withDatabase({ ...settings, mustExist: true }, (database) => writeSnapshot(database, partial));
     renameSync(partial, file);
     return contents;
   } finally {

@@ -1,4 +1,4 @@
-import { copyFileSync, existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { copyFileSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { chunkPath } from '@logbook/core/api/sync';
 import { sampleProfile } from '@logbook/core/test/samples';
@@ -32,9 +32,11 @@ describe.each(ENGINES)('a backup from %s', (engine) => {
       await learner.push(...Array.from({ length: 100 }, (_, n) => tripRecord({ id: `${'aB'[n % 2]}_${batch}-${n}` })));
     }
     const target = await storageForTest(targetEngine);
-    const summary = { exitCode: 0, stderr: '', stdout: expect.stringContaining('accounts: 1, trips: 601') };
-    expect(await runCommandLine('backup', [file], storage)).toEqual(summary);
-    expect(await runCommandLine('restore', [file], target)).toEqual(summary);
+    for (const [command, settings] of [['backup', storage], ['restore', target]] as const) {
+      const result = await runCommandLine(command, [file], settings);
+      expect(result).toEqual({ exitCode: 0, stderr: '', stdout: expect.stringContaining('accounts: 1, trips: 601') });
+      expect(result.stdout).toContain(settings.databaseUrl ? new URL(settings.databaseUrl).pathname : sqlitePath(settings.dataDir));
+    }
     expect(readdirSync(join(file, '..'))).toEqual(['monday.sqlite']);
 
     const { url } = await serverForTest(target);
@@ -73,6 +75,14 @@ describe.each(ENGINES)('a backup from %s', (engine) => {
     const results = await learner.push(trackedRecord('drive', 2001), trackedRecord('later', 5));
     expect(results).toMatchObject([{ missingChunks: [] }, { missingChunks: [0] }]);
     expect(await learner.pull(page.cursor)).toMatchObject({ reset: false, records: [{ id: 'later' }] });
+  });
+
+  it('is not made of a database that no server has used, and no command that only reads creates one', async () => {
+    const storage = await storageForTest(engine);
+    const refusal = { exitCode: 1, stderr: expect.stringContaining('There is no logbook database') };
+    expect(await runCommandLine('routes', ['list'], storage)).toMatchObject(refusal);
+    expect(await runCommandLine('backup', [join(storage.dataDir, 'backup')], storage)).toMatchObject(refusal);
+    expect(readdirSync(storage.dataDir)).toEqual([]);
   });
 
   it('replaces nothing unasked, and nothing from a bad file', async () => {
@@ -120,11 +130,32 @@ describe('a SQLite file', () => {
     expect(await whileRunning((url) => new Client(url, token).pull(cursor))).toMatchObject({ reset: true, records: [{ id: 'other' }] });
   });
 
-  it('that does not exist is not backed up as an empty one', async () => {
-    const storage = await storageForTest('sqlite');
-    const file = join(storage.dataDir, 'backup');
-    expect(await runCommandLine('backup', [file], storage)).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('DATA_DIR') });
-    expect(existsSync(file)).toBe(false);
+  it.each([
+    ['its header', (bytes: Buffer) => bytes.fill(7, 0, 100)],
+    ['its tables', (bytes: Buffer) => bytes.fill(7, 5 * 4096)],
+    ['its second half', (bytes: Buffer) => bytes.subarray(0, bytes.length / 2)],
+  ])('that has lost %s is moved aside by a restore, but only with --replace and a good backup', async (_, damage) => {
+    const { storage, learner, file } = await serverWithLogbook('sqlite');
+    await backUp(storage, file);
+    const target = await storageForTest('sqlite');
+    await restore(target, file);
+    const path = sqlitePath(target.dataDir);
+    const damaged = damage(readFileSync(path));
+    writeFileSync(path, damaged);
+    writeFileSync(`${path}-wal`, 'the old log');
+
+    const newer = join(storage.dataDir, 'newer');
+    copyFileSync(file, newer);
+    new Sqlite(newer).exec('INSERT INTO schemaVersion VALUES (999)').close();
+    await expect(restore(target, newer, { replace: true })).rejects.toThrow('newer release');
+    await expect(restore(target, file)).rejects.toThrow('--replace');
+
+    const { exitCode, stdout } = await runCommandLine('restore', [file, '--replace'], target);
+    expect([exitCode, stdout]).toEqual([0, expect.stringContaining(`Database: ${path}\n`)]);
+    const aside = /Moved the damaged database to (.*)/.exec(stdout)?.[1] ?? '';
+    expect([readFileSync(aside).equals(damaged), readFileSync(`${aside}-wal`, 'utf8')]).toEqual([true, 'the old log']);
+    const restored = new Client((await serverForTest(target)).url, learner.token);
+    expect((await restored.pull()).records).toEqual((await learner.pull()).records);
   });
 
   it.skipIf(process.platform === 'win32')('and its backup can be read by their owner only', async () => {

@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { describeContents } from '../backup/copyTables';
 import { restore } from '../backup/restore';
-import { readSettings } from '../settings';
+import { announceDatabase } from './announceDatabase';
 import { runCommand } from './runCommand';
 
 const USAGE = 'Usage: restore FILE [--replace]\nFills an empty database from a backup, or with --replace any. Stop the server first.';
@@ -11,5 +11,7 @@ await runCommand(async () => {
   const { values, positionals: [file, ...rest] } = parseArgs({ allowPositionals: true, options: { replace: flag, help: flag } });
   if (values.help) return console.log(USAGE);
   if (!file || rest.length > 0) throw new Error(USAGE);
-  console.log(`Restored ${file} (${describeContents(await restore(readSettings(), file, values))}).`);
+  const onMovedAside = (path: string) => console.log(`Moved the damaged database to ${path}`);
+  const contents = await restore(announceDatabase(), file, { replace: values.replace, onMovedAside });
+  console.log(`Restored ${file} (${describeContents(contents)}).`);
 });

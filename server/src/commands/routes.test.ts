@@ -48,7 +48,7 @@ async function served(region = 'Krems an der Donau'): Promise<ExamRoute[]> {
 it("imports the manual's example into a running server, lists it and removes it", async () => {
   expect(routes('import', EXAMPLE)).toMatchObject({ status: 0, stdout: expect.stringContaining('2.0 km, instructions: 5') });
   expect(await served()).toMatchObject([{ id: 'example', lengthKm: 2 }]);
-  expect(routes('list').stdout).toMatch(/^example .*starts near Krems/);
+  expect(routes('list').stdout).toMatch(/^Database: .*logbook\.sqlite\nexample .*starts near Krems/);
   expect(routes('remove', 'example').status).toBe(0);
   expect(await served()).toEqual([]);
   expect(routes('remove', 'example')).toMatchObject({ status: 1, stderr: expect.stringContaining('No route has the id example') });

@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 import { withDatabase } from '../database/openDatabase';
 import { allExamRoutes, describeRoute, readRouteFile, removeExamRoute } from '../examRoutes/manage';
 import { upsertExamRoutes } from '../examRoutes/store';
-import { readSettings } from '../settings';
+import { announceDatabase } from './announceDatabase';
 import { runCommand } from './runCommand';
 
 const USAGE = `Usage:
@@ -15,7 +15,7 @@ FILE is JSON or GPX. The options fill in what its routes lack, so a GPX file nee
 async function importFile(path: string, { region, name, reported }: Partial<Record<'region' | 'name' | 'reported', string>>): Promise<void> {
   if (reported !== undefined && !/^\d+$/.test(reported)) throw new Error('--reported takes a whole number.');
   const routes = await readRouteFile(path, { regionName: region, name, reportedCount: Number(reported ?? 0) });
-  await withDatabase(readSettings(), ({ db }) => upsertExamRoutes(db, routes));
+  await withDatabase(announceDatabase(), ({ db }) => upsertExamRoutes(db, routes));
   console.log([...routes.map(describeRoute), `Imported ${routes.length} ${routes.length === 1 ? 'route' : 'routes'}.`].join('\n'));
 }
 
@@ -25,12 +25,12 @@ await runCommand(async () => {
   const { values, positionals: [action, target, ...extra] } = parseArgs({ options, allowPositionals: true });
   if (values.help) return console.log(USAGE);
   if (action === 'list' && !target) {
-    const routes = await withDatabase(readSettings(), ({ db }) => allExamRoutes(db));
+    const routes = await withDatabase({ ...announceDatabase(), mustExist: true }, ({ db }) => allExamRoutes(db));
     return console.log(routes.map(describeRoute).join('\n') || 'No routes.');
   }
   if (!target || extra.length > 0) throw new Error(USAGE);
   if (action === 'import') return importFile(target, values);
   if (action !== 'remove') throw new Error(USAGE);
-  await withDatabase(readSettings(), ({ db }) => removeExamRoute(db, target));
+  await withDatabase({ ...announceDatabase(), mustExist: true }, ({ db }) => removeExamRoute(db, target));
   console.log(`Removed ${target}.`);
 });

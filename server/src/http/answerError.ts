@@ -1,7 +1,7 @@
 import { ERROR_STATUS } from '@logbook/core/api/errors';
 import type { ErrorHandler } from 'hono';
 import { routePath } from 'hono/route';
-import { ApiFailure } from '../ApiFailure';
+import { ApiFailure, signedOut } from '../ApiFailure';
 
 /** Where it happened, without the message: a database or parser quotes its input there, and that may be a location. */
 function describe(error: Error): string {
@@ -9,9 +9,18 @@ function describe(error: Error): string {
   return [error.name + code, ...(error.stack?.match(/^ {4}at .*/gm) ?? [])].join('\n');
 }
 
+/** Every foreign key names an account or a session, so a violation means that one ended during the request. */
+const FOREIGN_KEY_VIOLATIONS: unknown[] = ['23503', 'SQLITE_CONSTRAINT_FOREIGNKEY'];
+
+function asFailure(error: Error): ApiFailure {
+  if (error instanceof ApiFailure) return error;
+  if ('code' in error && FOREIGN_KEY_VIOLATIONS.includes(error.code)) return signedOut();
+  return new ApiFailure('internal', 'The server failed. Try again later.');
+}
+
 export const answerError: ErrorHandler = (error, c) => {
-  const failure = error instanceof ApiFailure ? error : new ApiFailure('internal', 'The server failed. Try again later.');
-  if (failure !== error) console.error(`${c.req.method} ${routePath(c)} failed: ${describe(error)}`);
+  const failure = asFailure(error);
+  if (failure.code === 'internal') console.error(`${c.req.method} ${routePath(c)} failed: ${describe(error)}`);
   if (failure.code === 'unauthorized') c.header('WWW-Authenticate', 'Bearer');
   return c.json({ error: failure }, ERROR_STATUS[failure.code]);
 };

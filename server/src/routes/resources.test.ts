@@ -68,8 +68,8 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
 
     it('lists saved trips newest first, and takes a repeated POST once', async () => {
       const learner = await server.learner();
-      for (const [id, startAt] of [['a', 1], ['b', 3], ['c', 2], ['c', 2], ['d', 4]] as const) {
-        await learner.must('POST', '/trips', sampleTrip({ id, startAt }));
+      for (const [id, day] of [['a', 1], ['b', 3], ['c', 2], ['c', 2], ['d', 4]] as const) {
+        await learner.must('POST', '/trips', sampleTrip({ id, startAt: Date.UTC(2026, 4, day) }));
       }
       await learner.must('DELETE', '/trips/d');
       expect(tripListSchema.parse(await learner.must('GET', '/trips')).map(({ id }) => id)).toEqual(['b', 'c', 'a']);
@@ -106,6 +106,47 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
       expect((await learner.pull()).records).toEqual([tombstone('a', expect.any(Number))]);
     });
 
+    it('deletes a trip with the last possible stamp, and refuses an edit that could not win', async () => {
+      const learner = await server.learner();
+      const updatedAt = Date.UTC(2200, 0, 1);
+      await learner.must('POST', '/trips', { ...TYPED_TRIP, id: 'a', updatedAt });
+      expect(await learner.call('PUT', '/trips/a', { note: 'Rain' })).toMatchObject(problem(400, 'updatedAt'));
+      await learner.must('DELETE', '/trips/a');
+      expect((await learner.pull()).records).toEqual([tombstone('a', updatedAt)]);
+    });
+
+    it("holds a new manual trip and changed times to the form's rules", async () => {
+      const learner = await server.learner();
+      const inSeconds = { startAt: 1_778_313_600, endAt: 1_778_317_200 };
+      expect(await learner.call('POST', '/trips', { ...TYPED_TRIP, ...inSeconds })).toMatchObject(problem(400, 'startAt'));
+      await learner.must('PUT', '/me', TYPED_PROFILE);
+      await learner.must('PUT', '/trips/manual', TYPED_TRIP);
+      await learner.upload('tracked', 1);
+      const faults = [
+        ['startAt', inSeconds],
+        ['startAt', { startAt: '2099-05-09T10:00:00Z', endAt: '2099-05-09T11:00:00Z' }],
+        ['startAt', { startAt: '2025-01-31T23:59:00+01:00', endAt: '2025-02-01T01:00:00+01:00' }],
+        ['endAt', { endAt: '2099-05-09T11:00:00Z' }],
+        ['endAt', { endAt: TYPED_TRIP.startAt }],
+      ] as const;
+      for (const [field, times] of faults) {
+        for (const id of ['new', 'manual', 'tracked']) {
+          expect(await learner.call('PUT', `/trips/${id}`, { ...TYPED_TRIP, ...times }), id).toMatchObject(problem(400, field));
+        }
+      }
+      await learner.must('POST', '/trips', { ...TYPED_TRIP, startAt: '2025-02-01T00:00:00+01:00', endAt: '2025-02-01T01:00:00+01:00' });
+      await learner.must('POST', '/trips', { ...TYPED_TRIP, startAt: Date.now() - 1000, endAt: Date.now() });
+    });
+
+    it('keeps a trip editable after the course date has moved past it, and takes a recorded one as it was', async () => {
+      const learner = await server.learner();
+      await learner.must('PUT', '/trips/a', TYPED_TRIP);
+      await learner.must('PUT', '/me', { ...TYPED_PROFILE, courseDate: '2026-06-01' });
+      await learner.must('PUT', '/trips/a', { note: 'Rain', startAt: '2026-05-09T09:00:00+02:00' });
+      await learner.must('PUT', '/trips/b', { ...TYPED_TRIP, source: 'tracked', endAt: TYPED_TRIP.startAt });
+      expect(await learner.must('PUT', '/trips/b', { note: 'Stalled' })).toMatchObject({ note: 'Stalled' });
+    });
+
     it('names the field of bad input and stores nothing', async () => {
       const learner = await server.learner();
       const faults: [string, unknown][] = [
@@ -139,6 +180,14 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
       await learner.must('PUT', '/deadlines', [{ kind: 'examEarliest', dueAt: '2027-06-15' }]);
       const deadlines = await learner.must('PUT', '/deadlines', [{ kind: 'examEarliest', done: true }]);
       expect(deadlines).toMatchObject([{ id: 'examEarliest', dueAt: '2027-06-15', done: true }]);
+    });
+
+    it("takes a built-in deadline's kind from its id, and refuses the two if they disagree", async () => {
+      const learner = await server.learner();
+      for (const given of [{ id: 'mine', kind: 'examEarliest' }, { id: 'examEarliest', kind: 'custom' }]) {
+        expect(await learner.call('PUT', '/deadlines', [given])).toMatchObject(problem(400, '0.id'));
+      }
+      expect(await learner.must('PUT', '/deadlines', [{ id: 'examEarliest' }])).toMatchObject([{ id: 'examEarliest', kind: 'examEarliest' }]);
     });
 
     it('stores none of a list with a bad member', async () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { nextStamp } from '@logbook/core/api/merge';
 import type { OwnedTrip } from '@logbook/core/api/resources';
 import { idSchema } from '@logbook/core/model/fields';
 import type { Trip } from '@logbook/core/model/trip';
@@ -8,8 +9,9 @@ import { ApiFailure, validate } from '../ApiFailure';
 import type { Guarded, Services } from '../http/context';
 import { readJson } from '../http/input';
 import { changeLogbook } from '../logbook/changeLogbook';
+import { checkTimes } from '../logbook/checkTimes';
 import { completeTrip } from '../logbook/completeTrip';
-import { fieldsSchema, stampAfter } from '../logbook/edit';
+import { fieldsSchema } from '../logbook/edit';
 import { mergeAll } from '../logbook/mergeRecords';
 import { findBody, listBodies } from '../logbook/records';
 import { noSuchTrip, requireTrip } from '../logbook/trips';
@@ -30,7 +32,9 @@ export function tripRoutes(services: Services): Hono<Guarded> {
     return changeLogbook(db, c.var.userId, async (logbook) => {
       const { trx, userId } = logbook;
       const isNew = (await findBody(trx, userId, 'trip', id)) === undefined;
-      const body = completeTrip({ ...given, id }, isNew ? null : await requireTrip(trx, userId, id));
+      const held = isNew ? null : await requireTrip(trx, userId, id);
+      const body = completeTrip({ ...given, id }, held);
+      checkTimes(body, held, (await findBody(trx, userId, 'profile', userId))?.courseDate);
       await mergeAll(logbook, limits, [{ kind: 'trip', id, updatedAt: body.updatedAt, body }]);
       return c.json(owned(userId, await requireTrip(trx, userId, id)), isNew ? 201 : 200);
     });
@@ -49,7 +53,7 @@ export function tripRoutes(services: Services): Hono<Guarded> {
       await changeLogbook(db, c.var.userId, async (logbook) => {
         const held = await findBody(logbook.trx, logbook.userId, 'trip', id);
         if (held === undefined) throw noSuchTrip();
-        if (held) await mergeAll(logbook, limits, [{ kind: 'trip', id, updatedAt: stampAfter(held), body: null }]);
+        if (held) await mergeAll(logbook, limits, [{ kind: 'trip', id, updatedAt: nextStamp('deletion', Date.now(), held.updatedAt), body: null }]);
       });
       return c.body(null, 204);
     })
