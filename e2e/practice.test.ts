@@ -59,8 +59,7 @@ it('check 11: cards advance along the route, and two faults are summarised and s
 
   await tap(page, 'End practice');
   await expect.poll(() => textOf(page, 'fault-summary')).toMatch(/^2 faults\s+Speed\s+1\s+Signalling\s+1$/);
-  await tap(page, 'Save');
-  await expectText(page, 'total-km', '3.0 km');
+  await expectText(page, 'trip-km', '3.0 km');
   const onServer = async () => (await fetch(`${product.url}/trips`, { headers: { Authorization: `Bearer ${account.token}` } })).json();
   await expect.poll(onServer).toMatchObject([
     { source: 'practice', examRouteId: LOOP.id, distanceKm: 3, simulated: false, faults: [{ type: 'speed' }, { type: 'signalling' }] },
@@ -124,7 +123,8 @@ it('keeps progress and faults through a crash, although the route has left the l
   await gps.drive(LAP.slice(161));
   await expectText(page, 'instruction', 'Route complete');
   await tap(page, 'End practice');
-  await tap(page, 'Save');
+  await expectText(page, 'trip-km', '3.0 km');
+  await tap(page, 'Back');
   await expectText(page, 'total-km', '3.0 km');
 });
 
@@ -141,5 +141,5 @@ it('replays a route as a simulated trip, and holds the screen awake only while i
   await expectText(page, 'fault-summary', 'No faults');
   await expect.poll(() => page.evaluate('locks')).toBe(0);
   await shown(page, /Simulated$/).waitFor();
-  await expectText(page, 'summary-km', '3.0 km');
+  await expectText(page, 'trip-km', '3.0 km');
 });

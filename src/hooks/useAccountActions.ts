@@ -5,11 +5,11 @@ import { deleteAccount, signOut } from '@/services/account/leave';
 import { signIn } from '@/services/account/signIn';
 import { serverUrl } from '@/services/api/serverUrl';
 import { useSessionStore } from '@/stores/sessionStore';
-import { hideToast, showToast } from '@/stores/toastStore';
+import { hideToasts, showToast } from '@/stores/toastStore';
 
 function useAction(action: () => Promise<void>, failure: AppTextKey) {
   const { t } = useTexts();
-  return useMutation({ mutationFn: action, networkMode: 'always', onMutate: hideToast, onError: () => showToast(t(failure), 'danger') });
+  return useMutation({ mutationFn: action, networkMode: 'always', onMutate: hideToasts, onError: () => showToast(t(failure), 'danger') });
 }
 
 function onSignedInAccount(action: (accountId: string) => Promise<void>) {

@@ -1,9 +1,14 @@
 import type { ExamRoute } from '@logbook/core/model/examRoute';
+import { NO_DETAILS } from '@logbook/core/model/trip';
 import { TripGuide } from '@logbook/core/practice/TripGuide';
 import type { TripView } from '@logbook/core/recording/tripView';
+import { useRouter } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import { keepPractisedRoute, practisedRoute } from '@/services/examRoutes';
+import { useLastPlate } from './useLastPlate';
 import { useLogbookEdit, useLogbookQuery } from './useLogbook';
+import { useRecorder } from './useOpenTrip';
+import { useTripSaving } from './useTripSaving';
 
 /** Puts aside the route that is about to be started, for `useGuidance`. */
 export function useKeptForPractice(route: ExamRoute): void {
@@ -17,4 +22,16 @@ export function useGuidance({ recording, fixes, fixCount }: TripView) {
   const route = kept.data?.id === recording.examRouteId ? kept.data : undefined;
   const guide = useMemo(() => route && new TripGuide(route.waypoints), [route]);
   return { route, guidance: guide?.after(fixes, fixCount), isLost: !route && !kept.isPending };
+}
+
+/** Saves the practice and shows it with its faults. One that needs "Save anyway?" goes to the summary instead. */
+export function useEndPractice(view: TripView): () => Promise<void> {
+  const router = useRouter();
+  const tell = useRecorder();
+  const saving = useTripSaving(view);
+  const plate = useLastPlate().data ?? '';
+  return async () => {
+    if ((await saving.findDoubts()).length > 0) await tell('stop');
+    else if (await saving.save({ ...NO_DETAILS, plate })) router.replace(`/trip/${view.recording.tripId}`);
+  };
 }

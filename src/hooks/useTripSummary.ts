@@ -3,19 +3,15 @@ import { NO_DETAILS } from '@logbook/core/model/trip';
 import type { TripView } from '@logbook/core/recording/tripView';
 import { detailsAsText, tripDetailsFormSchema } from '@logbook/core/tripForm/details';
 import type { Doubt } from '@logbook/core/tripForm/doubts';
-import { overlappingTrip } from '@logbook/core/tripForm/times';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTexts } from '@/contexts/TextsContext';
-import { showToast } from '@/stores/toastStore';
-import { useTrips } from './useLogbook';
 import { useRecorder } from './useOpenTrip';
+import { useTripSaving } from './useTripSaving';
 
 /** The summary's form. What is typed goes to the recorder at once, so that a crash loses none of it. */
 export function useTripSummary(view: TripView, lastPlate: string, onSaved: () => void) {
-  const { t, km } = useTexts();
   const tell = useRecorder();
-  const trips = useTrips();
+  const saving = useTripSaving(view);
   const [doubts, setDoubts] = useState<Doubt[]>([]);
   const form = useForm({
     resolver: zodResolver(tripDetailsFormSchema),
@@ -33,18 +29,11 @@ export function useTripSummary(view: TripView, lastPlate: string, onSaved: () =>
   const saveThen = (next: () => void) =>
     form.handleSubmit(async (details) => {
       setDoubts([]);
-      if (!(await tell('save', details))) return;
-      showToast(t('liveTrip.ended.title', { km: km(view.km) }));
-      next();
+      if (await saving.save(details)) next();
     })();
 
   async function saveOrAsk() {
-    const { tripId: id, startAt, simulated } = view.recording;
-    // A replay is given made-up times, so an overlap says nothing.
-    const others = simulated ? [] : (trips.data ?? (await trips.refetch()).data ?? []);
-    const other = overlappingTrip({ id, startAt, endAt: view.endAt }, others);
-    const found: Doubt[] = other ? [{ kind: 'overlap', other }] : [];
-    if (view.isShort) found.push({ kind: 'short' });
+    const found = await saving.findDoubts();
     if (found.length === 0) await saveThen(onSaved);
     else setDoubts(found);
   }

@@ -7,22 +7,21 @@ import { TripMap } from '@/components/map/TripMap';
 import { ReplayControls } from '@/components/replay/ReplayControls';
 import { Button, Label, Notice, Screen } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
-import { useRecorder } from '@/hooks/useOpenTrip';
-import { useGuidance } from '@/hooks/usePractice';
+import { useEndPractice, useGuidance } from '@/hooks/usePractice';
 import { FaultButtons } from './FaultButtons';
 import { InstructionCard } from './InstructionCard';
 
 /** A running practice. Faults and the end work without the route too. */
 export function PracticeScreen({ view }: { view: TripView }) {
   const { t, km } = useTexts();
-  const tell = useRecorder();
+  const endPractice = useEndPractice(view);
   const { route, guidance, isLost } = useGuidance(view);
   const { faults, simulated, startAt } = view.recording;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const figures = [km(view.km), formatStopwatch(view.endAt - startAt), simulated ? t('words.simulated') : t(`liveTrip.signal.${view.signal}`)];
   // In the top bar, where a thumb that aims at a fault cannot hit it.
-  const end = <Button variant="plainDestructive" label={t('examRoutes.end')} style={styles.end} onPress={() => void tell('stop')} />;
+  const end = <Button variant="plainDestructive" label={t('examRoutes.end')} style={styles.end} onPress={() => void endPractice()} />;
   // A standing hint must not push the map out of sight.
   const isUrgent = view.storageFailed || view.isInterrupted || view.isStandingStill || view.signal === 'weak' || view.signal === 'silent';
   return (

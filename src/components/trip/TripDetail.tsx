@@ -18,6 +18,7 @@ export function TripDetail({ trip }: { trip: Stored<Trip> }) {
   const hasPositions = trip.pointCount > 0 || trip.startCoordinate !== null || trip.endCoordinate !== null;
   return (
     <>
+      {trip.source === 'practice' && <FaultSummary faults={trip.faults} />}
       <Card>
         <Label testID="trip-km" variant="figure" centred>{km(trip.distanceKm)}</Label>
         <Label ink="quietInk" centred>
@@ -43,7 +44,6 @@ export function TripDetail({ trip }: { trip: Stored<Trip> }) {
         trip.pendingSync && <Notice text={t('history.detail.unsyncedText')} />
       )}
       <TripFacts trip={trip} />
-      {trip.source === 'practice' && <FaultSummary faults={trip.faults} />}
       {track && !incomplete && <RecordingFacts reading={track.reading()} />}
     </>
   );
