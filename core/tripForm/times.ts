@@ -39,7 +39,7 @@ function momentOf(wall: WallTime, before?: Moment): Moment | null {
   return shows(moment, wall) ? moment : null;
 }
 
-function dateProblem(date: string, { courseDate, today, original }: TimeRules): FormProblem | null {
+export function dateProblem(date: string, { courseDate, today, original }: TimeRules): FormProblem | null {
   // A trip stays editable after the course date has been moved past it.
   if (original && date === tripStart(original).date) return null;
   if (date === '') return 'required';

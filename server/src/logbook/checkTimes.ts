@@ -1,6 +1,6 @@
 import type { Trip } from '@logbook/core/model/trip';
 import { tripEnd, tripStart, wallTime } from '@logbook/core/time/wallTime';
-import { sameTimes } from '@logbook/core/tripForm/times';
+import { dateProblem, sameTimes } from '@logbook/core/tripForm/times';
 import { ApiFailure } from '../ApiFailure';
 
 /** Stands in for the course date until there is a profile. Times that were sent in seconds fall before it. */
@@ -12,12 +12,9 @@ export function checkTimes(trip: Trip, held: Trip | null, courseDate = EARLIEST_
   const refuse = (field: keyof Trip, reason: string) => new ApiFailure('invalid', reason, field);
   const today = (utcOffset: number) => wallTime(Date.now(), utcOffset).date;
 
-  const { date } = tripStart(trip);
-  // A trip stays editable after the course date has been moved past it.
-  if (!held || date !== tripStart(held).date) {
-    if (date < courseDate) throw refuse('startAt', 'must not be before the course date (a number counts as milliseconds)');
-    if (date > today(trip.startUtcOffset)) throw refuse('startAt', 'must not be after today');
-  }
+  const problem = dateProblem(tripStart(trip).date, { courseDate, today: today(trip.startUtcOffset), original: held ?? undefined });
+  if (problem === 'inFuture') throw refuse('startAt', 'must not be after today');
+  if (problem) throw refuse('startAt', 'must not be before the course date (a number counts as milliseconds)');
   if (held && sameTimes(trip, held)) return;
   if (trip.endAt <= trip.startAt) throw refuse('endAt', 'must be after startAt');
   if (tripEnd(trip).date > today(trip.endUtcOffset)) throw refuse('endAt', 'must not be after today');
