@@ -15,7 +15,6 @@ export function SiteLayout() {
   const state = visit.data?.state ?? 'signedOut';
   return (
     <div className={styles.site}>
-      <link rel="icon" href={MARK_URL} />
       <header className={styles.bar}>
         <Link to="/" className={styles.brand}>
           <img src={MARK_URL} alt="" width={28} height={28} />
