@@ -82,6 +82,19 @@ test('the first Start gives a reason, and location withdrawn mid-trip is explain
   await expectText(page, 'live-km', '5.0 km');
 });
 
+test('a learner without a companion adds one on Live Trip', async () => {
+  const page = await product.newPhone();
+  await installGps(page);
+  await startWith(product, page, { companions: [] });
+  await tap(page, 'Start trip');
+  await page.getByLabel('Companion’s name').fill('New Companion');
+  await page.getByLabel('Relation').fill('Aunt');
+  await tap(page, 'Save companion');
+  await tap(page, 'Start');
+  await tap(page, 'Stop');
+  await expect.poll(() => page.getByRole('radio', { name: 'New Companion' }).isChecked()).toBe(true);
+});
+
 test('a reload in the middle of a trip, and another on its summary, lose nothing', async () => {
   const { page, gps } = await driving();
   await gps.drive(fiveKm.slice(0, 241));
