@@ -1,17 +1,11 @@
 import { compareVersions } from '@logbook/core/api/merge';
-import type { SyncRecord } from '@logbook/core/api/records';
+import { fromStored, pointCountOf, recordKey, tripOf, type SyncRecord } from '@logbook/core/api/records';
 import type { Trip } from '@logbook/core/model/trip';
 import { ApiFailure } from '../ApiFailure';
 import type { Tables } from '../database/tables';
 import type { Limits } from '../limits';
 import type { LockedLogbook } from './changeLogbook';
-import { fromRow, selectRecords } from './records';
-
-const keyOf = ({ kind, id }: Pick<SyncRecord, 'kind' | 'id'>) => `${kind} ${id}`;
-
-export const tripOf = (record: SyncRecord | undefined): Trip | null => (record?.kind === 'trip' ? record.body : null);
-
-const pointsOf = (record: SyncRecord | undefined) => tripOf(record)?.pointCount ?? 0;
+import { selectRecords } from './records';
 
 function tripObjection(offered: Trip, held: Trip | null): ApiFailure | undefined {
   if (offered.status !== 'saved') return new ApiFailure('invalid', 'only saved trips are taken', 'status');
@@ -26,7 +20,7 @@ function objection({ userId, counters }: LockedLogbook, limits: Limits, offered:
   if (!held && counters.recordCount >= limits.recordsPerAccount) {
     return new ApiFailure('logbook_full', `An account holds at most ${limits.recordsPerAccount} records`);
   }
-  if (!held && counters.pointCount + pointsOf(offered) > limits.pointsPerAccount) {
+  if (!held && counters.pointCount + pointCountOf(offered) > limits.pointsPerAccount) {
     return new ApiFailure('logbook_full', `an account holds at most ${limits.pointsPerAccount} points`, 'pointCount');
   }
   const trip = tripOf(offered);
@@ -39,7 +33,7 @@ async function readHeld({ trx, userId }: LockedLogbook, offers: readonly SyncRec
     .where('kind', 'in', [...new Set(offers.map(({ kind }) => kind))])
     .where('id', 'in', offers.map(({ id }) => id))
     .execute();
-  return new Map(rows.map((row) => [keyOf(row), fromRow(row)]));
+  return new Map(rows.map((row) => [recordKey(row), fromStored(row)]));
 }
 
 async function store({ trx, userId }: LockedLogbook, rows: Tables['record'][]): Promise<void> {
@@ -70,7 +64,7 @@ export async function mergeRecords(logbook: LockedLogbook, limits: Limits, offer
 
   const verdicts = offers.map((offered) => {
     if (offered instanceof ApiFailure) return offered;
-    const key = keyOf(offered);
+    const key = recordKey(offered);
     const held = current.get(key);
     if (held && compareVersions(offered, held) <= 0) return held;
     const refusal = objection(logbook, limits, offered, held);
@@ -78,7 +72,7 @@ export async function mergeRecords(logbook: LockedLogbook, limits: Limits, offer
 
     counters.revision += 1;
     counters.recordCount += held ? 0 : 1;
-    counters.pointCount += pointsOf(offered) - pointsOf(held);
+    counters.pointCount += pointCountOf(offered) - pointCountOf(held);
     current.set(key, offered);
     changed.set(key, { ...offered, userId, revision: counters.revision, body: offered.body && JSON.stringify(offered.body) });
     return offered;

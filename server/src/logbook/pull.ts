@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
+import { fromStored } from '@logbook/core/api/records';
 import { PULL_PAGE_RECORDS, type Pull } from '@logbook/core/api/sync';
 import { z } from 'zod';
 import type { Db } from '../database/tables';
-import { fromRow, selectRecords } from './records';
+import { selectRecords } from './records';
 
 interface Checkpoint {
   revision: number;
@@ -61,7 +62,7 @@ export async function pull(db: Db, userId: string, cursor: Cursor | null): Promi
     .execute();
   const next = rows[PULL_PAGE_RECORDS];
   return {
-    records: rows.slice(0, PULL_PAGE_RECORDS).map(fromRow),
+    records: rows.slice(0, PULL_PAGE_RECORDS).map(fromStored),
     cursor: writeCursor({ ...latest, position: next ? next.revision - 1 : latest.revision }),
     more: next !== undefined,
     reset,

@@ -1,11 +1,11 @@
-import { syncRecordSchema } from '@logbook/core/api/records';
+import { syncRecordSchema, tripOf } from '@logbook/core/api/records';
 import type { Push } from '@logbook/core/api/sync';
 import { ApiFailure, invalidInput } from '../ApiFailure';
 import type { Db } from '../database/tables';
 import type { Limits } from '../limits';
 import { changeLogbook } from './changeLogbook';
 import { readMissingChunks } from './chunks';
-import { mergeRecords, tripOf, type Verdict } from './mergeRecords';
+import { mergeRecords, type Verdict } from './mergeRecords';
 
 function check(input: unknown): Verdict {
   const { data, error } = syncRecordSchema.safeParse(input);

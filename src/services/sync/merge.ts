@@ -1,30 +1,17 @@
 import { compareVersions } from '@logbook/core/api/merge';
-import type { SyncRecord } from '@logbook/core/api/records';
+import { fromStored, pointCountOf, recordKey, type StoredRecord, type SyncRecord } from '@logbook/core/api/records';
 import type { Sql } from '../database/Database';
 import { deleteTrack } from '../logbook/tracks';
 
-export interface VersionRow {
-  kind: string;
-  id: string;
-  updated_at: number;
-  pending: number;
-  body: string | null;
-}
+type HeldRow = StoredRecord & { pending: number };
 
-export const toRecord = ({ kind, id, updated_at, body }: VersionRow) =>
-  ({ kind, id, updatedAt: updated_at, body: body === null ? null : (JSON.parse(body) as unknown) }) as SyncRecord;
-
-const pointCountOf = (record: SyncRecord): number => (record.kind === 'trip' ? (record.body?.pointCount ?? 0) : 0);
-
-const keyOf = ({ kind, id }: { kind: string; id: string }) => `${kind} ${id}`;
-
-async function readHeld(sql: Sql, accountId: string, records: readonly SyncRecord[]): Promise<Map<string, VersionRow>> {
-  const rows = await sql.all<VersionRow>(
-    `SELECT kind, records.id, updated_at, pending, body FROM json_each(?) AS wanted
+async function readHeld(sql: Sql, accountId: string, records: readonly SyncRecord[]): Promise<Map<string, HeldRow>> {
+  const rows = await sql.all<HeldRow>(
+    `SELECT kind, records.id, updated_at AS updatedAt, pending, body FROM json_each(?) AS wanted
      CROSS JOIN records ON account_id = ? AND kind = wanted.value ->> 0 AND records.id = wanted.value ->> 1`,
     JSON.stringify(records.map(({ kind, id }) => [kind, id])), accountId,
   );
-  return new Map(rows.map((row) => [keyOf(row), row]));
+  return new Map(rows.map((row) => [recordKey(row), row]));
 }
 
 /**
@@ -42,8 +29,8 @@ export async function mergeRecords(
   const heldRows = await readHeld(sql, accountId, records);
   const writes = [];
   for (const record of records) {
-    const held = heldRows.get(keyOf(record));
-    const order = held ? compareVersions(record, toRecord(held)) : 1;
+    const held = heldRows.get(recordKey(record));
+    const order = held ? compareVersions(record, fromStored(held)) : 1;
     const pending = held?.pending === 1 && pointCountOf(record) > 0 && !tracksSettled ? 1 : 0;
     if (order < 0 || (order === 0 && pending === held?.pending)) continue;
     writes.push([record.kind, record.id, record.updatedAt, pending, record.body && JSON.stringify(record.body)]);

@@ -1,16 +1,15 @@
 import type { ApiError } from '@logbook/core/api/errors';
-import type { SyncRecord } from '@logbook/core/api/records';
+import { fromStored, type StoredRecord, type SyncRecord } from '@logbook/core/api/records';
 import type { Sql } from '../database/Database';
-import { toRecord, type VersionRow } from './merge';
 
 /** What is pending and has not been refused, with trips last because they name companions. */
 export async function readOutbox(sql: Sql, accountId: string): Promise<SyncRecord[]> {
-  const rows = await sql.all<VersionRow>(
-    `SELECT kind, id, updated_at, pending, body FROM records INDEXED BY pending_records
+  const rows = await sql.all<StoredRecord>(
+    `SELECT kind, id, updated_at AS updatedAt, body FROM records INDEXED BY pending_records
      WHERE account_id = ? AND pending = 1 AND refusal IS NULL ORDER BY kind = 'trip', rowid`,
     accountId,
   );
-  return rows.map(toRecord);
+  return rows.map(fromStored);
 }
 
 export interface Unsynced {
