@@ -1,7 +1,7 @@
 import { totalKm } from '@logbook/core/distance/total';
 import { formatMonth } from '@logbook/core/format';
 import type { Trip } from '@logbook/core/model/trip';
-import { byMonth } from '@logbook/core/tripsByMonth';
+import { byMonth } from '@logbook/core/groupTrips';
 import { useMemo } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { TripRow } from '@/components/trip/TripRow';

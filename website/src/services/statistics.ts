@@ -1,31 +1,21 @@
 import { totalKm } from '@logbook/core/distance/total';
+import { groupTrips, monthOf } from '@logbook/core/groupTrips';
 import { ROAD_TYPES, type Trip } from '@logbook/core/model/trip';
 import { countFaults } from '@logbook/core/practice/faults';
 import { dayjs } from '@logbook/core/time/dayjs';
 import { tripStart } from '@logbook/core/time/wallTime';
 
-function groupBy(trips: readonly Trip[], keyOf: (trip: Trip) => string): Map<string, Trip[]> {
-  const groups = new Map<string, Trip[]>();
-  for (const trip of trips) {
-    const key = keyOf(trip);
-    const group = groups.get(key) ?? [];
-    group.push(trip);
-    groups.set(key, group);
-  }
-  return groups;
-}
-
 /** The total at the end of each day that has a trip, oldest first. */
 export function runningTotals(trips: readonly Trip[]): { date: string; km: number }[] {
   let km = 0;
-  return [...groupBy(trips, (trip) => tripStart(trip).date)]
+  return [...groupTrips(trips, (trip) => tripStart(trip).date)]
     .sort(([a], [b]) => (a < b ? -1 : 1))
     .map(([date, ofDay]) => ({ date, km: (km = totalKm(ofDay, km)) }));
 }
 
 /** Every month from the first trip to the last, also those without one. */
 export function kmByMonth(trips: readonly Trip[]): { month: string; km: number }[] {
-  const groups = groupBy(trips, (trip) => tripStart(trip).date.slice(0, 7));
+  const groups = groupTrips(trips, monthOf);
   const months = [...groups.keys()].sort();
   if (months.length === 0) return [];
   const first = dayjs.utc(months[0]);
@@ -37,7 +27,7 @@ export function kmByMonth(trips: readonly Trip[]): { month: string; km: number }
 
 /** Most km first. */
 export const kmByCompanion = (trips: readonly Trip[]) =>
-  [...groupBy(trips, (trip) => trip.companionId)]
+  [...groupTrips(trips, (trip) => trip.companionId)]
     .map(([companionId, together]) => ({ companionId, km: totalKm(together) }))
     .sort((a, b) => b.km - a.km);
 
