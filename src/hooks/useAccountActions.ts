@@ -9,7 +9,7 @@ import { hideToasts, showToast } from '@/stores/toastStore';
 
 function useAction(action: () => Promise<void>, failure: AppTextKey) {
   const { t } = useTexts();
-  return useMutation({ mutationFn: action, networkMode: 'always', onMutate: hideToasts, onError: () => showToast(t(failure), 'danger') });
+  return useMutation({ mutationFn: action, onMutate: hideToasts, onError: () => showToast(t(failure), 'danger') });
 }
 
 function onSignedInAccount(action: (accountId: string) => Promise<void>) {

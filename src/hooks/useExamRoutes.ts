@@ -12,7 +12,6 @@ export function useExamRoutes() {
   const download = useQuery({
     queryKey: ['examRoutes', profile?.id, region],
     queryFn: profile ? async () => downloadRoutes(await openLogbook(profile.id), profile) : skipToken,
-    networkMode: 'always',
     refetchOnReconnect: true,
     retry: false,
   });

@@ -12,7 +12,6 @@ export function useLogbookQuery<Result>(key: readonly (string | number)[], read:
   return useQuery({
     queryKey: [...logbookKey(accountId ?? ''), ...key],
     queryFn: accountId === null ? skipToken : async () => read(await openLogbook(accountId)),
-    networkMode: 'always',
     staleTime: Infinity,
     retry: 1,
   });
@@ -27,7 +26,6 @@ export function useLogbookEdit<Input = void, Result = void>(write: (logbook: Log
       if (accountId === null) throw new Error('Nobody is signed in');
       return write(await openLogbook(accountId), input);
     },
-    networkMode: 'always',
     onError: () => showToast(t('common.saveFailed'), 'danger'),
   });
 }

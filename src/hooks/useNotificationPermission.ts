@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { askToNotify, mayNotify } from '@/services/notifications';
 
 export function useNotificationPermission() {
-  const { data: granted, refetch } = useQuery({ queryKey: ['mayNotify'], queryFn: mayNotify, networkMode: 'always' });
+  const { data: granted, refetch } = useQuery({ queryKey: ['mayNotify'], queryFn: mayNotify });
   useEffect(() => {
     // The learner may come back from the system's settings.
     const returning = AppState.addEventListener('change', () => void refetch());

@@ -26,8 +26,6 @@ export function usePlaceSearch(typed: string): PlaceSearch {
     queryFn: () => (q === '' ? null : api.get('/places', placeListSchema, { q })),
     placeholderData: keepPreviousData,
     staleTime: Infinity,
-    // Offline it should fail and say so, not wait.
-    networkMode: 'always',
     retry: false,
   });
   if (wanted === '') return { places: [] };

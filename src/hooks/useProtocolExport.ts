@@ -22,7 +22,6 @@ export function useProtocolExport({ trips, profile, companions }: ProtocolSource
 
   const creating = useMutation({
     mutationFn: () => shareProtocol(protocolHtml({ ...content, profile, companions, language })),
-    networkMode: 'always',
     onError: (error) => {
       reportFault(error);
       showToast(t('protocol.failed'), 'danger');

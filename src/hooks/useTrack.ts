@@ -15,7 +15,6 @@ export function useTrack(trip: Pick<Trip, 'id' | 'pointCount'>) {
     // Not under the logbook's key: a saved track never changes, so an edit need not read it again.
     queryKey: ['track', accountId, trip.id],
     queryFn: accountId === null ? skipToken : async () => loadTrack(await openLogbook(accountId), apiFor(accountId), trip),
-    networkMode: 'always',
     staleTime: Infinity,
     gcTime: 0,
     retry: false,

@@ -28,7 +28,6 @@ export function useTripStart() {
     new Promise<boolean>((answer) => setQuestion({ reason, answer })).finally(() => setQuestion(null));
 
   const starting = useMutation({
-    networkMode: 'always',
     mutationFn: async ({ plan, replay }: { plan: TripPlan; replay?: readonly Fix[] }) => {
       if (replay) return tell('start', plan, replaySensors(replay, (fixes) => recorder.receive(fixes)));
       const access = await obtainAccess(explain);

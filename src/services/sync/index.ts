@@ -21,7 +21,6 @@ export const syncQuery = (accountId: string) =>
         return false;
       }
     },
-    networkMode: 'always',
     // With 0, the last round would count as fresh for as long as the clock has been set back.
     staleTime: -Infinity,
     gcTime: Infinity,
