@@ -35,3 +35,6 @@ export const vocabulary: Record<Language, Vocabulary> = {
     simulated: 'Simuliert',
   },
 };
+
+/** Each in its own language, so that it can be found from the other. */
+export const LANGUAGE_NAMES: Record<Language, string> = { de: 'Deutsch', en: 'English' };

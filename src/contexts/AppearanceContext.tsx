@@ -1,7 +1,8 @@
+import type { ThemeChoice } from '@logbook/core/theme/choices';
 import { palettes, type Palette, type Scheme } from '@logbook/core/theme/tokens';
 import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { themePreference, type ThemeChoice } from '@/services/preferences';
+import { themePreference } from '@/services/preferences';
 
 interface Appearance {
   palette: Palette;

@@ -1,11 +1,9 @@
 import { LANGUAGES, type Language } from '@logbook/core/model/fields';
+import { THEME_CHOICES, type ThemeChoice } from '@logbook/core/theme/choices';
 import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 import { appDatabase } from './database/appDatabase';
 import { localValue, THIS_DEVICE } from './database/localValues';
-
-export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
-export type ThemeChoice = (typeof THEME_CHOICES)[number];
 
 export const deviceLanguage = (): Language => (getLocales()[0].languageCode === 'de' ? 'de' : 'en');
 

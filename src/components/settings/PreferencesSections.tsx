@@ -1,16 +1,14 @@
 import { LANGUAGES } from '@logbook/core/model/fields';
 import type { Profile } from '@logbook/core/model/profile';
+import { THEME_CHOICES } from '@logbook/core/theme/choices';
+import { LANGUAGE_NAMES } from '@logbook/core/vocabulary';
 import { Linking } from 'react-native';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { useTexts } from '@/contexts/TextsContext';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useProfileEdit } from '@/hooks/useProfileEdit';
-import { THEME_CHOICES } from '@/services/preferences';
 import { showToast } from '@/stores/toastStore';
 import { Button, Chips, Notice, Section } from '../ui';
-
-/** Each in its own language, so that it can be found from the other. */
-const LANGUAGE_NAMES = { de: 'Deutsch', en: 'English' };
 
 interface ChoiceProps<Value> {
   title: string;

@@ -1,10 +1,11 @@
 import type { Language } from '@logbook/core/model/fields';
+import type { ThemeChoice } from '@logbook/core/theme/choices';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AppearanceProvider } from '@/contexts/AppearanceContext';
 import { TextsProvider } from '@/contexts/TextsContext';
-import { deviceLanguage, type ThemeChoice } from '@/services/preferences';
+import { deviceLanguage } from '@/services/preferences';
 import { queryClient } from '@/services/queryClient';
 
 interface ProvidersProps {

@@ -1,16 +1,15 @@
 import { LANGUAGES } from '@logbook/core/model/fields';
+import { THEME_CHOICES } from '@logbook/core/theme/choices';
+import { LANGUAGE_NAMES } from '@logbook/core/vocabulary';
 import { useLayoutEffect } from 'react';
 import { useTexts } from '../contexts/TextsContext';
 import { useChoice } from '../hooks/useChoice';
 import styles from './SiteFooter.module.css';
 import { Action, Picker } from './ui';
 
-const THEMES = ['system', 'light', 'dark'] as const;
-const LANGUAGE_NAMES = { de: 'Deutsch', en: 'English' };
-
 export function SiteFooter() {
   const { t, language, chooseLanguage } = useTexts();
-  const [theme = 'system', chooseTheme] = useChoice('theme', THEMES);
+  const [theme = 'system', chooseTheme] = useChoice('theme', THEME_CHOICES);
   useLayoutEffect(() => document.documentElement.setAttribute('data-scheme', theme), [theme]);
   return (
     <footer className={styles.footer}>
@@ -19,7 +18,7 @@ export function SiteFooter() {
         <Action variant="plain" href="/third-party-licenses.txt">{t('site.licences')}</Action>
       </div>
       <Picker label={t('site.language')} options={LANGUAGES} nameOf={(id) => LANGUAGE_NAMES[id]} value={language} onChange={chooseLanguage} />
-      <Picker label={t('site.theme.label')} options={THEMES} nameOf={(id) => t(`site.theme.${id}`)} value={theme} onChange={chooseTheme} />
+      <Picker label={t('site.theme.label')} options={THEME_CHOICES} nameOf={(id) => t(`site.theme.${id}`)} value={theme} onChange={chooseTheme} />
     </footer>
   );
 }
