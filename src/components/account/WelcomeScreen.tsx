@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '@/contexts/TextsContext';
 import { useSignIn } from '@/hooks/useAccountActions';
-import { useOpenTripStore } from '@/stores/openTripStore';
+import { anyTripRunning, useOpenTripStore } from '@/stores/openTripStore';
 import { space } from '@/theme';
 import { Button, Label, Mark, Notice, Screen } from '../ui';
 
 export function WelcomeScreen() {
   const { t } = useTexts();
   const signIn = useSignIn();
-  const recording = useOpenTripStore(({ views }) => Object.values(views).some((view) => !view.recording.end));
+  const recording = useOpenTripStore(anyTripRunning);
   const footer = (
     <>
       <Button size="large" label={t('account.signIn.action')} busy={signIn.isPending} onPress={() => signIn.mutate()} />

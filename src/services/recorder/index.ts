@@ -3,7 +3,7 @@ import { Recorder } from '@logbook/core/recording/Recorder';
 import { SECOND } from '@logbook/core/time/units';
 import { deviceUtcOffset } from '@logbook/core/time/wallTime';
 import { randomUUID } from 'expo-crypto';
-import { useOpenTripStore } from '@/stores/openTripStore';
+import { anyTripRunning, useOpenTripStore } from '@/stores/openTripStore';
 import { appDatabase } from '../database/appDatabase';
 import { gpsSource } from '../location/gpsSource';
 import { roundsEnded } from '../sync/rounds';
@@ -15,9 +15,8 @@ const UPLOAD_WAIT_MS = 10 * SECOND;
 
 async function deliver(fixes: Fix[]): Promise<void> {
   await recorder.receive(fixes);
-  const isRunning = Object.values(useOpenTripStore.getState().views).some((view) => !view.recording.end);
   // A trip that has just saved itself is being uploaded, and the phone may suspend the app once the task returns.
-  if (!isRunning) await roundsEnded(UPLOAD_WAIT_MS);
+  if (!anyTripRunning(useOpenTripStore.getState())) await roundsEnded(UPLOAD_WAIT_MS);
 }
 
 /** The app's one recorder. It lives outside React: screens watch it through `useOpenTripStore`. */
