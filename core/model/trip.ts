@@ -65,3 +65,8 @@ export const tripSchema = tripDetailsSchema
   .refine((trip) => trip.night === withNight(trip).night, { path: ['night'], message: 'must follow the road type "night"' });
 export type Trip = z.infer<typeof tripSchema>;
 export type TripSource = Trip['source'];
+
+/** What every new manual trip starts with, from the app's form or through the server's routes. */
+export const TYPED_BY_HAND = {
+  source: 'manual', status: 'saved', examRouteId: null, faults: [], simulated: false, pointCount: 0,
+} satisfies Partial<Trip>;

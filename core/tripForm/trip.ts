@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { formatKm } from '../format';
 import { coordinateSchema, TEXT_LIMITS, type Language } from '../model/fields';
-import { NO_DETAILS, withNight, type Trip } from '../model/trip';
+import { NO_DETAILS, TYPED_BY_HAND, withNight, type Trip } from '../model/trip';
 import { tripEnd, tripStart } from '../time/wallTime';
 import { detailsAsText, tripDetailsFormSchema } from './details';
 import { distanceField } from './distance';
@@ -9,10 +9,6 @@ import { problem, requiredText, textField } from './fields';
 import { timesFormSchema, type TimeRules } from './times';
 
 export type TripDraft = Omit<Trip, 'updatedAt'>;
-
-const TYPED_BY_HAND = {
-  source: 'manual', status: 'saved', examRouteId: null, faults: [], simulated: false, pointCount: 0,
-} satisfies Partial<Trip>;
 
 /** Turns the form of a new manual trip, or of an edit of `original`, into the trip with that id. */
 export function tripFormSchema(id: string, rules: TimeRules & { original?: Trip }) {

@@ -1,5 +1,5 @@
 import { instantSchema } from '@logbook/core/model/fields';
-import { NO_DETAILS, tripDetailsSchema, tripSchema, withNight, type Trip } from '@logbook/core/model/trip';
+import { NO_DETAILS, tripDetailsSchema, tripSchema, TYPED_BY_HAND, withNight, type Trip } from '@logbook/core/model/trip';
 import { dayjs } from '@logbook/core/time/dayjs';
 import { MANUAL_KM } from '@logbook/core/tripForm/distance';
 import timezone from 'dayjs/plugin/timezone.js';
@@ -11,16 +11,11 @@ dayjs.extend(timezone);
 
 const DEFAULTS = {
   ...NO_DETAILS,
-  source: 'manual',
-  status: 'saved',
+  ...TYPED_BY_HAND,
   startPlace: '',
   endPlace: '',
   startCoordinate: null,
   endCoordinate: null,
-  examRouteId: null,
-  faults: [],
-  simulated: false,
-  pointCount: 0,
 } satisfies Partial<Trip>;
 
 const timeSchema = z.union([instantSchema, z.iso.datetime({ offset: true }).transform((text) => Date.parse(text))], {
