@@ -4,7 +4,8 @@ import { DRIVE_START, KREMS, repeated, shifted, simulateDrive } from '../test/dr
 import { faultyDrives } from '../test/faults';
 import { HOUR, MINUTE, SECOND } from '../time/units';
 import { metresBetween } from './haversine';
-import { MAX_BRIDGED_GAP_MS, Odometer, type Reading } from './Odometer';
+import { MAX_BRIDGED_GAP_MS } from './limits';
+import { Odometer, type Reading } from './Odometer';
 
 function readingsOf(fixes: Fix[]): Reading[] {
   const odometer = new Odometer();

@@ -5,8 +5,6 @@ import { MAX_ACCURACY_M, MAX_BRIDGED_GAP_MS, MAX_INTERVAL_MS } from './limits';
 import type { Observer } from './Path';
 import { Referee } from './Referee';
 
-export { MAX_BRIDGED_GAP_MS };
-
 export const SKIP_REASONS = ['invalid', 'inaccurate', 'repeated', 'outOfOrder', 'badStart', 'jump', 'standing', 'jitter'] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];
 
