@@ -10,12 +10,15 @@ const MAPS_KEYS = { ios: env.GOOGLE_MAPS_IOS_KEY, android: env.GOOGLE_MAPS_ANDRO
 const IOS_TEXTS = {
   en: {
     CFBundleDisplayName: 'L17 Logbook',
-    NSLocationWhenInUseUsageDescription: 'Your location measures the kilometres of a trip. It is read only between Start and Stop.',
-    NSLocationAlwaysAndWhenInUseUsageDescription: 'This keeps a trip recording while your phone is locked. Outside a trip, no location is read.',
+    NSLocationWhenInUseUsageDescription:
+      'Your location measures the kilometres of a trip. It is read only between Start and Stop.',
+    NSLocationAlwaysAndWhenInUseUsageDescription:
+      'This keeps a trip recording while your phone is locked. Outside a trip, no location is read.',
   },
   de: {
     CFBundleDisplayName: 'L17-Fahrtenbuch',
-    NSLocationWhenInUseUsageDescription: 'Dein Standort misst die Kilometer einer Fahrt. Er wird nur zwischen Start und Stopp gelesen.',
+    NSLocationWhenInUseUsageDescription:
+      'Dein Standort misst die Kilometer einer Fahrt. Er wird nur zwischen Start und Stopp gelesen.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
       'So läuft die Aufzeichnung bei gesperrtem Handy weiter. Außerhalb einer Fahrt wird kein Standort gelesen.',
   },
@@ -30,7 +33,10 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   locales: Object.fromEntries(
-    Object.entries(IOS_TEXTS).map(([language, ios]) => [language, { ios, android: { app_name: ios.CFBundleDisplayName } }]),
+    Object.entries(IOS_TEXTS).map(([language, ios]) => [
+      language,
+      { ios, android: { app_name: ios.CFBundleDisplayName } },
+    ]),
   ),
   ios: { bundleIdentifier: APP_ID, infoPlist: { CFBundleAllowMixedLocalizations: true } },
   android: {
@@ -40,9 +46,12 @@ const config: ExpoConfig = {
     allowBackup: false,
     // Android delivers fixes as persisted jobs, which it refuses without this.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW', 'ACCESS_WIFI_STATE'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'ACCESS_WIFI_STATE',
+    ].map((name) => `android.permission.${name}`),
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
@@ -52,7 +61,8 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission: IOS_TEXTS.en.NSLocationWhenInUseUsageDescription,
-        locationAlwaysAndWhenInUsePermission: IOS_TEXTS.en.NSLocationAlwaysAndWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission:
+          IOS_TEXTS.en.NSLocationAlwaysAndWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
@@ -63,11 +73,18 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    ['react-native-maps', { iosGoogleMapsApiKey: MAPS_KEYS.ios, androidGoogleMapsApiKey: MAPS_KEYS.android }],
+    [
+      'react-native-maps',
+      { iosGoogleMapsApiKey: MAPS_KEYS.ios, androidGoogleMapsApiKey: MAPS_KEYS.android },
+    ],
     // The plugin only uploads source maps, and without a token that step fails the native build.
     ...(env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
   ],
-  extra: { googleMapsPlatforms: Object.entries(MAPS_KEYS).flatMap(([platform, key]) => (key ? [platform] : [])) },
+  extra: {
+    googleMapsPlatforms: Object.entries(MAPS_KEYS).flatMap(([platform, key]) =>
+      key ? [platform] : [],
+    ),
+  },
   // A base path would also move a phone build's assets, so only the browser build sets one.
   experiments: { typedRoutes: true, baseUrl: env.WEB_BASE_PATH },
 };

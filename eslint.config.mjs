@@ -10,11 +10,16 @@ export default defineConfig(
   { ignores: ['dist', 'data', 'coverage', '.expo', 'android', 'ios', 'expo-env.d.ts'] },
   typescript.configs.recommendedTypeChecked,
   {
-    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
     rules: {
       eqeqeq: 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
-      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
+      ],
     },
   },
   {
@@ -29,7 +34,10 @@ export default defineConfig(
     rules: {
       'no-restricted-syntax': [
         'error',
-        { selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]', message: 'Take colours from the theme.' },
+        {
+          selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+          message: 'Take colours from the theme.',
+        },
       ],
     },
   },
@@ -43,13 +51,23 @@ export default defineConfig(
           paths: builtinModules,
           patterns: [
             {
-              regex: '^(node:|react|expo|@expo|@react|@/|@logbook/(server|website)|hono|kysely|pg$|better-)|\\.\\./(app|src|server|website)/',
+              regex:
+                '^(node:|react|expo|@expo|@react|@/|@logbook/(server|website)|hono|kysely|pg$|better-)|\\.\\./(app|src|server|website)/',
               message: 'core/ holds no React and no I/O, and imports no other part.',
             },
           ],
         },
       ],
-      'no-restricted-globals': ['error', 'fetch', 'console', 'process', 'window', 'document', 'setTimeout', 'setInterval'],
+      'no-restricted-globals': [
+        'error',
+        'fetch',
+        'console',
+        'process',
+        'window',
+        'document',
+        'setTimeout',
+        'setInterval',
+      ],
     },
   },
   {

@@ -8,7 +8,9 @@ const project = (platform) => ({
   testMatch: ['**/*.native.test.tsx'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   resolver: 'react-native-worklets/jest/resolver.js',
-  transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(@hookform|make-plural|')),
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(@hookform|make-plural|'),
+  ),
 });
 
 module.exports = { projects: [project('ios'), project('android')], testTimeout: 180_000 };

@@ -5,7 +5,11 @@ const alias = { '@': fileURLToPath(new URL('src', import.meta.url)) };
 
 export default defineConfig({
   test: {
-    coverage: { provider: 'v8', include: ['{core,src,server/src,website/src}/**/*.{ts,tsx}'], exclude: ['**/test/**'] },
+    coverage: {
+      provider: 'v8',
+      include: ['{core,src,server/src,website/src}/**/*.{ts,tsx}'],
+      exclude: ['**/test/**'],
+    },
     projects: [
       {
         resolve: { alias },

@@ -3,5 +3,12 @@ import { FailureScreen } from '@/components/shell/FailureScreen';
 
 export default function NotFound() {
   const router = useRouter();
-  return <FailureScreen title="common.notFound.title" text="common.notFound.body" action="common.toHome" onAction={() => router.dismissTo('/')} />;
+  return (
+    <FailureScreen
+      title="common.notFound.title"
+      text="common.notFound.body"
+      action="common.toHome"
+      onAction={() => router.dismissTo('/')}
+    />
+  );
 }

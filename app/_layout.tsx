@@ -16,7 +16,12 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   useEffect(() => reportFault(error), [error]);
   return (
     <Providers>
-      <FailureScreen title="common.crashed.title" text="common.crashed.body" action="common.retry" onAction={() => void retry()} />
+      <FailureScreen
+        title="common.crashed.title"
+        text="common.crashed.body"
+        action="common.retry"
+        onAction={() => void retry()}
+      />
     </Providers>
   );
 }

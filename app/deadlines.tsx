@@ -12,7 +12,17 @@ export default function Deadlines() {
   const { t } = useTexts();
   const editedId = idSchema.safeParse(useLocalSearchParams().edit).data;
   const { deadlines, query } = useDeadlines();
-  if (!deadlines) return <Screen title={t('deadlines.title')}><Waiting on={[query]} /></Screen>;
+  if (!deadlines)
+    return (
+      <Screen title={t('deadlines.title')}>
+        <Waiting on={[query]} />
+      </Screen>
+    );
   if (editedId === undefined) return <DeadlineList deadlines={deadlines} />;
-  return <DeadlineForm key={editedId} deadline={deadlines.find(({ id }) => id === editedId) ?? newDeadline(editedId)} />;
+  return (
+    <DeadlineForm
+      key={editedId}
+      deadline={deadlines.find(({ id }) => id === editedId) ?? newDeadline(editedId)}
+    />
+  );
 }

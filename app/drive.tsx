@@ -8,7 +8,8 @@ import { useOpenTrip, wholeView } from '@/hooks/useOpenTrip';
 export default function LiveTrip() {
   const { t } = useTexts();
   const view = useOpenTrip(wholeView);
-  if (view) return view.recording.end ? <SummaryScreen view={view} /> : <RunningScreen view={view} />;
+  if (view)
+    return view.recording.end ? <SummaryScreen view={view} /> : <RunningScreen view={view} />;
   return (
     <StartScreen title={t('liveTrip.title')}>
       <Label ink="quietInk">{t('liveTrip.howTo')}</Label>

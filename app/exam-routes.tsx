@@ -12,7 +12,13 @@ export default function ExamRoutesScreen() {
   const router = useRouter();
   const list = useExamRoutes();
   const { routes, regionName = '', downloadFailed } = list;
-  const none = <EmptyState icon="map-outline" title={t('examRoutes.none.title')} text={t('examRoutes.none.text')} />;
+  const none = (
+    <EmptyState
+      icon="map-outline"
+      title={t('examRoutes.none.title')}
+      text={t('examRoutes.none.text')}
+    />
+  );
   return (
     <Screen title={t('examRoutes.title')} scrollsItself>
       <FlatList
@@ -22,10 +28,14 @@ export default function ExamRoutesScreen() {
         initialNumToRender={4}
         windowSize={3}
         ListHeaderComponent={
-          <Section title={regionName}>{routes && downloadFailed && <Notice text={t('examRoutes.fromPhone')} />}</Section>
+          <Section title={regionName}>
+            {routes && downloadFailed && <Notice text={t('examRoutes.fromPhone')} />}
+          </Section>
         }
         ListEmptyComponent={routes ? none : <RoutesNotLoaded list={list} />}
-        renderItem={({ item }) => <RouteCard route={item} onPress={() => router.push(`/practice/${item.id}`)} />}
+        renderItem={({ item }) => (
+          <RouteCard route={item} onPress={() => router.push(`/practice/${item.id}`)} />
+        )}
       />
     </Screen>
   );

@@ -11,11 +11,21 @@ export default function Export() {
   const [trips, profile, companions] = [useTrips(), useProfile(), useCompanions()];
   useSyncOnOpen();
   const title = t('protocol.title');
-  if (!trips.data || !profile.data || !companions.data) return <Screen title={title}><Waiting on={[trips, profile, companions]} /></Screen>;
-  if (trips.data.length > 0) return <ExportForm trips={trips.data} profile={profile.data} companions={companions.data} />;
+  if (!trips.data || !profile.data || !companions.data)
+    return (
+      <Screen title={title}>
+        <Waiting on={[trips, profile, companions]} />
+      </Screen>
+    );
+  if (trips.data.length > 0)
+    return <ExportForm trips={trips.data} profile={profile.data} companions={companions.data} />;
   return (
     <Screen title={title}>
-      <EmptyState icon="document-text-outline" title={t('protocol.empty.title')} text={t('protocol.empty.body')}>
+      <EmptyState
+        icon="document-text-outline"
+        title={t('protocol.empty.title')}
+        text={t('protocol.empty.body')}
+      >
         <Button label={t('tripForm.addTitle')} onPress={() => router.push('/manual-trip')} />
       </EmptyState>
     </Screen>

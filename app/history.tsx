@@ -7,7 +7,12 @@ import { useTrips } from '@/hooks/useLogbook';
 export default function History() {
   const { t } = useTexts();
   const trips = useTrips();
-  if (trips.data?.length) return <Screen scrollsItself title={t('history.title')}><TripList trips={trips.data} /></Screen>;
+  if (trips.data?.length)
+    return (
+      <Screen scrollsItself title={t('history.title')}>
+        <TripList trips={trips.data} />
+      </Screen>
+    );
   return (
     <Screen title={t('history.title')}>
       {trips.data ? (

@@ -16,7 +16,13 @@ export default function Home() {
     <Screen
       first
       title={t('common.appName')}
-      actions={<IconAction icon="settings-outline" label={t('home.settings')} onPress={() => router.navigate('/settings')} />}
+      actions={
+        <IconAction
+          icon="settings-outline"
+          label={t('home.settings')}
+          onPress={() => router.navigate('/settings')}
+        />
+      }
       footer={<StartTripButton />}
     >
       <OpenTripBanner />

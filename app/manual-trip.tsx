@@ -14,13 +14,21 @@ export default function ManualTrip() {
   const [profile, companions, plate] = [useProfile(), useCompanions(), useLastPlate()];
   const title = t('tripForm.addTitle');
   if (!profile.data || !companions.data || plate.data === undefined) {
-    return <Screen title={title}><Waiting on={[profile, companions, plate]} /></Screen>;
+    return (
+      <Screen title={title}>
+        <Waiting on={[profile, companions, plate]} />
+      </Screen>
+    );
   }
   const [first, second] = companions.data.filter(({ active }) => active);
   return (
     <TripForm
       title={title}
-      initial={emptyTripText({ date: today, companionId: first && !second ? first.id : '', plate: plate.data })}
+      initial={emptyTripText({
+        date: today,
+        companionId: first && !second ? first.id : '',
+        plate: plate.data,
+      })}
       courseDate={profile.data.courseDate}
       companions={companions.data}
       onSaved={() => router.dismissTo('/history')}

@@ -11,13 +11,24 @@ import { useToday } from '@/hooks/useToday';
 
 export default function Onboarding() {
   const { t } = useTexts();
-  const form = useForm({ resolver: zodResolver(onboardingSchema(useToday())), defaultValues: EMPTY_ONBOARDING });
+  const form = useForm({
+    resolver: zodResolver(onboardingSchema(useToday())),
+    defaultValues: EMPTY_ONBOARDING,
+  });
   const save = useOnboarding();
   const submit = form.handleSubmit((values) => save.mutate(values));
   const footer = (
     <>
-      {Object.keys(form.formState.errors).length > 0 && <Label variant="small" ink="danger" centred>{t('tripForm.checkFields')}</Label>}
-      <Button label={t('common.save')} busy={save.isPending || save.isSuccess} onPress={() => void submit()} />
+      {Object.keys(form.formState.errors).length > 0 && (
+        <Label variant="small" ink="danger" centred>
+          {t('tripForm.checkFields')}
+        </Label>
+      )}
+      <Button
+        label={t('common.save')}
+        busy={save.isPending || save.isSuccess}
+        onPress={() => void submit()}
+      />
     </>
   );
   return (
@@ -27,7 +38,9 @@ export default function Onboarding() {
         <ProfileFields />
         <Section title={t('account.onboarding.companion')} />
         <CompanionFields />
-        <Label variant="small" ink="quietInk">{t('account.onboarding.more')}</Label>
+        <Label variant="small" ink="quietInk">
+          {t('account.onboarding.more')}
+        </Label>
         <SignOutButton variant="plain" />
       </Screen>
     </FormProvider>

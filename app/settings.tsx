@@ -19,7 +19,9 @@ export default function Settings() {
           <PreferencesSections profile={profile.data} />
           <AccountSection />
         </>
-      ) : <Waiting on={[profile, companions]} />}
+      ) : (
+        <Waiting on={[profile, companions]} />
+      )}
     </Screen>
   );
 }

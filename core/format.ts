@@ -13,7 +13,8 @@ function numberFormatter(decimals: number): (value: number, language: Language) 
   // Building an Intl formatter costs far more than using one.
   const formats: Partial<Record<Language, Intl.NumberFormat>> = {};
   const digits = { minimumFractionDigits: decimals, maximumFractionDigits: decimals };
-  return (value, language) => (formats[language] ??= new Intl.NumberFormat(NUMBER_LOCALES[language], digits)).format(value);
+  return (value, language) =>
+    (formats[language] ??= new Intl.NumberFormat(NUMBER_LOCALES[language], digits)).format(value);
 }
 
 /** `1.234,5` or `1,234.5`, without the unit. */
@@ -22,18 +23,23 @@ export const formatKm = numberFormatter(1);
 /** `3.000` or `3,000`. */
 export const formatWhole = numberFormatter(0);
 
-const calendarDay = (date: string, language: Language) => dayjs.utc(date).locale(DATE_STYLES[language].locale);
+const calendarDay = (date: string, language: Language) =>
+  dayjs.utc(date).locale(DATE_STYLES[language].locale);
 
 /** `06.01.2027` or `6 Jan 2027`, from `YYYY-MM-DD`. */
-export const formatDate = (date: string, language: Language): string => calendarDay(date, language).format(DATE_STYLES[language].date);
+export const formatDate = (date: string, language: Language): string =>
+  calendarDay(date, language).format(DATE_STYLES[language].date);
 
 /** `Jänner 2027` or `January 2027`, from `YYYY-MM` or `YYYY-MM-DD`. */
-export const formatMonth = (date: string, language: Language): string => calendarDay(date, language).format('MMMM YYYY');
+export const formatMonth = (date: string, language: Language): string =>
+  calendarDay(date, language).format('MMMM YYYY');
 
 /** `42 min` or `1 h 05 min`. */
 export function formatDuration(ms: number): string {
   const minutes = Math.round(ms / MINUTE);
-  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${twoDigits(minutes % 60)} min`;
+  return minutes < 60
+    ? `${minutes} min`
+    : `${Math.floor(minutes / 60)} h ${twoDigits(minutes % 60)} min`;
 }
 
 /** `1:05:09`. */

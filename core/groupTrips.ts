@@ -3,7 +3,10 @@ import type { Trip } from './model/trip';
 import { tripStart } from './time/wallTime';
 
 /** The groups come in the order in which their keys first appear. */
-export function groupTrips<T extends Trip>(trips: readonly T[], keyOf: (trip: T) => string): Map<string, T[]> {
+export function groupTrips<T extends Trip>(
+  trips: readonly T[],
+  keyOf: (trip: T) => string,
+): Map<string, T[]> {
   const groups = new Map<string, T[]>();
   for (const trip of trips) {
     const key = keyOf(trip);
@@ -17,5 +20,11 @@ export function groupTrips<T extends Trip>(trips: readonly T[], keyOf: (trip: T)
 /** The month (`YYYY-MM`) in which the trip began. */
 export const monthOf = (trip: Trip): string => tripStart(trip).date.slice(0, 7);
 
-export const byMonth = <T extends Trip>(trips: readonly T[]): { month: string; km: number; trips: T[] }[] =>
-  [...groupTrips(trips, monthOf)].map(([month, ofMonth]) => ({ month, km: totalKm(ofMonth), trips: ofMonth }));
+export const byMonth = <T extends Trip>(
+  trips: readonly T[],
+): { month: string; km: number; trips: T[] }[] =>
+  [...groupTrips(trips, monthOf)].map(([month, ofMonth]) => ({
+    month,
+    km: totalKm(ofMonth),
+    trips: ofMonth,
+  }));

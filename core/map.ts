@@ -31,9 +31,17 @@ export function extentOf(points: readonly Coordinate[]): Extent | null {
 }
 
 /** Fits an extent into a drawing, north up, at one scale in both directions. */
-export function fitExtent({ centre, latSpan, lonSpan }: Extent, width: number, height: number, margin: number) {
+export function fitExtent(
+  { centre, latSpan, lonSpan }: Extent,
+  width: number,
+  height: number,
+  margin: number,
+) {
   const east = metresPerDegreeEast(centre.lat);
-  const metresPerPoint = Math.max((lonSpan * east) / (width - 2 * margin), (latSpan * METRES_PER_DEGREE) / (height - 2 * margin));
+  const metresPerPoint = Math.max(
+    (lonSpan * east) / (width - 2 * margin),
+    (latSpan * METRES_PER_DEGREE) / (height - 2 * margin),
+  );
   const project = ({ lat, lon }: Coordinate) => ({
     x: width / 2 + ((lon - centre.lon) * east) / metresPerPoint,
     y: height / 2 - ((lat - centre.lat) * METRES_PER_DEGREE) / metresPerPoint,

@@ -14,7 +14,13 @@ interface Vocabulary {
 export const vocabulary: Record<Language, Vocabulary> = {
   en: {
     roadType: { town: 'Town', countryRoad: 'Country road', motorway: 'Motorway', night: 'Night' },
-    fault: { speed: 'Speed', priority: 'Priority', lane: 'Lane', signalling: 'Signalling', other: 'Other' },
+    fault: {
+      speed: 'Speed',
+      priority: 'Priority',
+      lane: 'Lane',
+      signalling: 'Signalling',
+      other: 'Other',
+    },
     source: { tracked: 'Tracked', manual: 'Manual', practice: 'Route practice' },
     deadline: {
       trainingDrive1000: 'First training drive',
@@ -24,8 +30,19 @@ export const vocabulary: Record<Language, Vocabulary> = {
     simulated: 'Simulated',
   },
   de: {
-    roadType: { town: 'Ortsgebiet', countryRoad: 'Freilandstraße', motorway: 'Autobahn', night: 'Nacht' },
-    fault: { speed: 'Tempo', priority: 'Vorrang', lane: 'Fahrstreifen', signalling: 'Blinken', other: 'Sonstiges' },
+    roadType: {
+      town: 'Ortsgebiet',
+      countryRoad: 'Freilandstraße',
+      motorway: 'Autobahn',
+      night: 'Nacht',
+    },
+    fault: {
+      speed: 'Tempo',
+      priority: 'Vorrang',
+      lane: 'Fahrstreifen',
+      signalling: 'Blinken',
+      other: 'Sonstiges',
+    },
     source: { tracked: 'Aufgezeichnet', manual: 'Händisch', practice: 'Streckenübung' },
     deadline: {
       trainingDrive1000: 'Erste begleitende Schulung',

@@ -3,7 +3,16 @@ import { join } from 'node:path';
 import { sampleTrip } from '@logbook/core/test/samples';
 import { expect, test } from 'vitest';
 import { ROOT } from '../scripts/run';
-import { openSignInPage, passSignInPage, seedAccount, signUp, signUpToOnboarding, startWith, submitOnboarding, waitForHome } from './support/account';
+import {
+  openSignInPage,
+  passSignInPage,
+  seedAccount,
+  signUp,
+  signUpToOnboarding,
+  startWith,
+  submitOnboarding,
+  waitForHome,
+} from './support/account';
 import { shown, tap, textOf } from './support/page';
 import { expectText, runProduct } from './support/product';
 
@@ -38,7 +47,9 @@ test('a new learner signs up in German, and stays signed in while the server can
 });
 
 test('signed out, every screen leads to Sign-in', async () => {
-  const files = readdirSync(join(ROOT, 'app'), { recursive: true, encoding: 'utf8' }).filter((file) => /^[a-z].*\.tsx$/.test(file));
+  const files = readdirSync(join(ROOT, 'app'), { recursive: true, encoding: 'utf8' }).filter(
+    (file) => /^[a-z].*\.tsx$/.test(file),
+  );
   expect(files).toContain('settings.tsx');
   const page = await product.newPhone();
   for (const file of files) {
@@ -61,7 +72,11 @@ test('a sign-in that is given up or fails shows the toast and stays on Sign-in',
 test('the popup hands over its code without starting a second app', async () => {
   const page = await product.newPhone();
   const lockRequests: string[] = [];
-  await page.context().exposeBinding('noteLock', ({ page: asker }) => lockRequests.push(asker === page ? 'app' : 'popup'));
+  await page
+    .context()
+    .exposeBinding('noteLock', ({ page: asker }) =>
+      lockRequests.push(asker === page ? 'app' : 'popup'),
+    );
   await page.context().addInitScript(`{
     const request = navigator.locks.request.bind(navigator.locks);
     navigator.locks.request = (name, ...rest) => (name === 'logbook-database' && noteLock(), request(name, ...rest));
@@ -77,13 +92,19 @@ test('the popup hands over its code without starting a second app', async () => 
 });
 
 test('a returning learner on a clean phone waits for the logbook and is never offered Onboarding', async () => {
-  const account = await seedAccount(product.url, { profile: { language: 'de' }, trips: [sampleTrip()] });
+  const account = await seedAccount(product.url, {
+    profile: { language: 'de' },
+    trips: [sampleTrip()],
+  });
   const page = await product.newPhone();
   const visited: string[] = [];
   page.on('framenavigated', (frame) => visited.push(frame.url()));
   await page.route('**/sync*', (route) => route.abort());
   await passSignInPage(page, account);
-  const failure = shown(page, 'Your logbook could not be fetched. Check your connection and try again.');
+  const failure = shown(
+    page,
+    'Your logbook could not be fetched. Check your connection and try again.',
+  );
   await failure.waitFor();
   await page.reload();
   await failure.waitFor();

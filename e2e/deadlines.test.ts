@@ -8,7 +8,8 @@ import { enterTrip, fill } from './support/tripForm';
 
 const product = runProduct();
 
-const open = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true }).click();
+const open = (page: Page, testId: string) =>
+  page.getByTestId(testId).filter({ visible: true }).click();
 
 /** Home on 1 October 2026, with the clock running. */
 async function start(seed?: Seed): Promise<Page> {
@@ -49,7 +50,10 @@ it('check 10: adding 15 km to 890 km brings a reminder about the first training 
   const page = await start({ trips: [sampleTrip({ distanceKm: 890 })] });
   await expect.poll(() => textOf(page, 'next-deadline')).toContain('110.0 km to go');
   await enterTrip(page, { 'Distance in km': '15' });
-  await Promise.all([shown(page, /^First training drive: Due in 95.0 km/).waitFor(), tap(page, 'Save')]);
+  await Promise.all([
+    shown(page, /^First training drive: Due in 95.0 km/).waitFor(),
+    tap(page, 'Save'),
+  ]);
 });
 
 it('adds a custom deadline, reminds of it in the app, and moves on once it is done', async () => {
@@ -62,8 +66,13 @@ it('adds a custom deadline, reminds of it in the app, and moves on once it is do
   await tap(page, 'Save');
   await page.getByTestId('deadline-custom').waitFor();
   await tap(page, 'Back');
-  await expect.poll(() => textOf(page, 'next-deadline')).toMatch(/First aid course\s+8 Oct 2026, in 7 days/);
-  await Promise.all([shown(page, 'First aid course: 8 Oct 2026, in 7 days').waitFor(), page.clock.fastForward('07:00:00')]);
+  await expect
+    .poll(() => textOf(page, 'next-deadline'))
+    .toMatch(/First aid course\s+8 Oct 2026, in 7 days/);
+  await Promise.all([
+    shown(page, 'First aid course: 8 Oct 2026, in 7 days').waitFor(),
+    page.clock.fastForward('07:00:00'),
+  ]);
 
   await open(page, 'next-deadline');
   await open(page, 'deadline-custom');

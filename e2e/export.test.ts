@@ -10,7 +10,12 @@ import { enterTrip, fill } from './support/tripForm';
 const product = runProduct();
 
 const TRIPS = [42.5, 30.1, 47.4].map((distanceKm, index) =>
-  sampleTrip({ id: `trip-${index}`, distanceKm, startAt: Date.UTC(2026, 4, 9 + index, 8), roadTypes: ['town'] }),
+  sampleTrip({
+    id: `trip-${index}`,
+    distanceKm,
+    startAt: Date.UTC(2026, 4, 9 + index, 8),
+    roadTypes: ['town'],
+  }),
 );
 
 /** A phone whose print dialog is replaced by "Save as PDF". `createPdf` gives the text of each page. */
@@ -22,7 +27,12 @@ async function phoneWithPrinter(seed: Seed) {
     await tap(page, 'Create PDF');
     await expect.poll(() => printed).toHaveLength(1);
     // The server's security policy also rules the frame, and must let its styles through.
-    expect(await page.frames().at(-1)!.evaluate('getComputedStyle(document.querySelector("table")).tableLayout')).toBe('fixed');
+    expect(
+      await page
+        .frames()
+        .at(-1)!
+        .evaluate('getComputedStyle(document.querySelector("table")).tableLayout'),
+    ).toBe('fixed');
     return pdfPages(await printPdf(await page.context().newPage(), printed.pop()!));
   }
   return { page, createPdf };
@@ -35,13 +45,17 @@ it('check 08: three trips of 120.0 km export as a PDF with three rows, the total
   await tap(page, 'Export');
   const [text, ...furtherPages] = await createPdf();
   expect(furtherPages).toEqual([]);
-  expect(text).toContain('Learner: Test Learner Date of birth: 15 Jun 2010 · Course date: 1 Feb 2026');
+  expect(text).toContain(
+    'Learner: Test Learner Date of birth: 15 Jun 2010 · Course date: 1 Feb 2026',
+  );
   expect(rowsOf(text!)).toEqual([
     '1 9 May 2026 10:00–11:00 Krems an der Donau – Melk 42.5 42.5 Town Test Companion',
     '2 10 May 2026 10:00–11:00 Krems an der Donau – Melk 30.1 72.6 Town Test Companion',
     '3 11 May 2026 10:00–11:00 Krems an der Donau – Melk 47.4 120.0 Town Test Companion',
   ]);
-  expect(text).toContain('Total km 120.0 Date and signature of the companion Date, stamp and signature of the driving school');
+  expect(text).toContain(
+    'Total km 120.0 Date and signature of the companion Date, stamp and signature of the driving school',
+  );
   expect(await shown(page, 'Offline or not synced yet').count()).toBe(0);
 });
 

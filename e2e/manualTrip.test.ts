@@ -9,11 +9,15 @@ import { enterTrip, field, fill } from './support/tripForm';
 
 const product = runProduct();
 
-const cloudOff = (page: Page) => page.getByRole('img', { name: 'Not synced yet' }).filter({ visible: true });
-const onHistory = (page: Page) => page.getByRole('heading', { name: 'History', level: 1 }).waitFor();
+const cloudOff = (page: Page) =>
+  page.getByRole('img', { name: 'Not synced yet' }).filter({ visible: true });
+const onHistory = (page: Page) =>
+  page.getByRole('heading', { name: 'History', level: 1 }).waitFor();
 
 async function tripsOnServer({ token }: { token: string }) {
-  const response = await fetch(`${product.url}/trips`, { headers: { Authorization: `Bearer ${token}` } });
+  const response = await fetch(`${product.url}/trips`, {
+    headers: { Authorization: `Bearer ${token}` },
+  });
   return tripListSchema.parse(await response.json());
 }
 
@@ -23,7 +27,9 @@ it('check 03: a manual trip of 42.5 km shows in History, and Home reads 42.5 km 
   await enterTrip(page);
   await tap(page, 'Save');
   await onHistory(page);
-  await expect.poll(() => tripRows(page).allInnerTexts()).toEqual([expect.stringContaining('42.5 km')]);
+  await expect
+    .poll(() => tripRows(page).allInnerTexts())
+    .toEqual([expect.stringContaining('42.5 km')]);
   await tap(page, 'Back');
   await shown(page, 'of 3,000 km').waitFor();
   await expectText(page, 'total-km', '42.5 km');
@@ -51,7 +57,9 @@ it('check 07: a trip saved in flight mode syncs on reconnecting, and is there af
   const account = await startWith(product, page);
   await page.context().setOffline(true);
   await enterTrip(page);
-  await shown(page, /The search needs a connection/).first().waitFor();
+  await shown(page, /The search needs a connection/)
+    .first()
+    .waitFor();
   await tap(page, 'Save');
   await onHistory(page);
   await cloudOff(page).waitFor();
@@ -67,7 +75,10 @@ it('check 07: a trip saved in flight mode syncs on reconnecting, and is there af
 
 it('check 12: deleting a 15 km trip drops the total by 15 km', async () => {
   const page = await product.newPhone();
-  const trips = [sampleTrip({ distanceKm: 990 }), sampleTrip({ id: 'short', distanceKm: 15, startAt: Date.UTC(2026, 4, 10) })];
+  const trips = [
+    sampleTrip({ distanceKm: 990 }),
+    sampleTrip({ id: 'short', distanceKm: 15, startAt: Date.UTC(2026, 4, 10) }),
+  ];
   const account = await startWith(product, page, { trips, profile: { birthDate: '2009-06-15' } });
   await expectText(page, 'total-km', '1,005.0 km');
   await expect.poll(() => textOf(page, 'next-deadline')).toContain('Due since 10 May 2026');
@@ -87,30 +98,52 @@ it('saves typed and chosen places with their pins and the optional fields, and o
   await shown(page, 'Sankt Pölten').click();
   await page.getByRole('checkbox', { name: 'Night' }).click();
   await tap(page, 'Plate, odometer, weather');
-  await fill(page, { 'Number plate': 'kr 123 ab', 'Odometer from': '45.210', 'Odometer to': '45200' });
+  await fill(page, {
+    'Number plate': 'kr 123 ab',
+    'Odometer from': '45.210',
+    'Odometer to': '45200',
+  });
   await tap(page, 'Plate, odometer, weather');
   await tap(page, 'Save');
   await shown(page, 'This cannot be less than the reading at the start.').waitFor();
   await fill(page, { 'Odometer from': '45.150' });
-  await shown(page, 'This cannot be less than the reading at the start.').waitFor({ state: 'detached' });
+  await shown(page, 'This cannot be less than the reading at the start.').waitFor({
+    state: 'detached',
+  });
   await tap(page, 'Save');
-  await expect.poll(() => tripsOnServer(account)).toMatchObject([{
-    startAt: Date.UTC(2026, 4, 20, 12), startUtcOffset: 120, distanceKm: 42.5, night: true, plate: 'KR 123 AB', odometerFrom: 45_150,
-    startCoordinate: { lat: 48.409, lon: 15.614 }, endPlace: 'Sankt Pölten',
-  }]);
+  await expect
+    .poll(() => tripsOnServer(account))
+    .toMatchObject([
+      {
+        startAt: Date.UTC(2026, 4, 20, 12),
+        startUtcOffset: 120,
+        distanceKm: 42.5,
+        night: true,
+        plate: 'KR 123 AB',
+        odometerFrom: 45_150,
+        startCoordinate: { lat: 48.409, lon: 15.614 },
+        endPlace: 'Sankt Pölten',
+      },
+    ]);
 
   await tap(page, 'Back');
   await tap(page, 'Add trip manually');
   await tap(page, 'Plate, odometer, weather');
-  expect([await field(page, 'Number plate').inputValue(), await field(page, 'Odometer from').inputValue()]).toEqual(['KR 123 AB', '']);
+  expect([
+    await field(page, 'Number plate').inputValue(),
+    await field(page, 'Odometer from').inputValue(),
+  ]).toEqual(['KR 123 AB', '']);
 });
 
 it('asks before an overlapping trip counts twice, and before typed text is lost', async () => {
   const page = await product.newPhone();
   await startWith(product, page, { trips: [sampleTrip()] });
-  await enterTrip(page, { 'Date': '2026-05-09', 'Start time': '10:30' });
+  await enterTrip(page, { Date: '2026-05-09', 'Start time': '10:30' });
   await tap(page, 'Save');
-  await shown(page, /You already have a trip of 42.5 km on 9 May 2026 from 10:00 to 11:00/).waitFor();
+  await shown(
+    page,
+    /You already have a trip of 42.5 km on 9 May 2026 from 10:00 to 11:00/,
+  ).waitFor();
   await tap(page, 'Cancel');
   await tap(page, 'Back');
   await tap(page, 'Stay');
@@ -132,5 +165,7 @@ it('edits a tracked trip from another time zone without touching its km or times
   await tap(page, 'Save');
   await page.getByTestId('trip-km').waitFor();
   await shown(page, 'Roundabouts').waitFor();
-  await expect.poll(() => tripsOnServer(account)).toMatchObject([{ ...trip, note: 'Roundabouts', updatedAt: expect.any(Number) }]);
+  await expect
+    .poll(() => tripsOnServer(account))
+    .toMatchObject([{ ...trip, note: 'Roundabouts', updatedAt: expect.any(Number) }]);
 });

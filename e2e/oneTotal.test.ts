@@ -11,7 +11,9 @@ import { signInToWebsite } from './support/website';
 const product = runProduct();
 
 /** Added as binary fractions, these come to 3.0000000000000013. */
-const TENTHS = Array.from({ length: 30 }, (_, day) => sampleTrip({ id: `trip-${day}`, distanceKm: 0.1, startAt: Date.UTC(2026, 2, 1, 8) + day * DAY }));
+const TENTHS = Array.from({ length: 30 }, (_, day) =>
+  sampleTrip({ id: `trip-${day}`, distanceKm: 0.1, startAt: Date.UTC(2026, 2, 1, 8) + day * DAY }),
+);
 const TYPED = ['0,1', '0.7', ' 1099,9 km '];
 const TOTAL = '1,103.7';
 
@@ -22,7 +24,12 @@ it('finds one total on Home, in History, in the PDF and on the website', async (
   await expectText(page, 'total-km', '3.0 km');
 
   for (const [index, distance] of TYPED.entries()) {
-    await enterTrip(page, { 'Date': `2026-05-1${index}`, 'Start time': '06:00', 'End time': '21:00', 'Distance in km': distance });
+    await enterTrip(page, {
+      Date: `2026-05-1${index}`,
+      'Start time': '06:00',
+      'End time': '21:00',
+      'Distance in km': distance,
+    });
     await tap(page, 'Save');
     await page.getByRole('heading', { name: 'History', level: 1 }).waitFor();
     await tap(page, 'Back');
@@ -37,12 +44,16 @@ it('finds one total on Home, in History, in the PDF and on the website', async (
   await tap(page, 'Export');
   await tap(page, 'Create PDF');
   await expect.poll(() => printed).toHaveLength(1);
-  expect((await pdfPages(await printPdf(await product.newPhone(), printed[0]!))).at(-1)).toContain(`Total km ${TOTAL}`);
+  expect((await pdfPages(await printPdf(await product.newPhone(), printed[0]!))).at(-1)).toContain(
+    `Total km ${TOTAL}`,
+  );
 
   const website = await product.newPhone();
   await signInToWebsite(website, account);
   // The last upload may still be on its way.
-  await expect.poll(() => website.reload().then(() => textOf(website, 'total'))).toBe(`${TOTAL} km`);
+  await expect
+    .poll(() => website.reload().then(() => textOf(website, 'total')))
+    .toBe(`${TOTAL} km`);
   await website.getByRole('link', { name: 'Trips' }).click();
   await website.getByRole('heading', { name: '33 trips' }).waitFor();
   expect(await textOf(website, 'total')).toBe(`${TOTAL} km`);

@@ -20,17 +20,24 @@ it('packs an archive whose server and commands run outside the checkout', async 
   }
   const options = { cwd: folder, env: { PORT: '0' } };
   const programOf = (script: string): string => scripts[script].replace('node ', '');
-  const run = (script: string, ...args: string[]) => String(execFileSync(process.execPath, [programOf(script), ...args], options));
+  const run = (script: string, ...args: string[]) =>
+    String(execFileSync(process.execPath, [programOf(script), ...args], options));
 
   const server = await awaitListening(spawn(process.execPath, [programOf('start')], options));
   onTestFinished(async () => void (await server.stop('SIGKILL')));
   await (await newLearner(server.url)).upload('drive', 10);
   for (const path of ['/', '/app']) {
-    const script = /<script[^>]* src="(.*?)"/.exec(await (await fetch(server.url + path)).text())?.[1];
-    expect((await fetch(server.url + script)).headers.get('Content-Type'), path).toContain('javascript');
+    const script = /<script[^>]* src="(.*?)"/.exec(
+      await (await fetch(server.url + path)).text(),
+    )?.[1];
+    expect((await fetch(server.url + script)).headers.get('Content-Type'), path).toContain(
+      'javascript',
+    );
   }
   expect(run('routes', 'import', 'docs/examples/exam-route.json')).toContain('Imported 1');
   expect(run('backup', 'backup.sqlite')).toContain('accounts: 1, trips: 1, exam routes: 1');
   expect(await server.stop('SIGTERM')).toBe(0);
-  expect(run('restore', 'backup.sqlite', '--replace')).toContain('accounts: 1, trips: 1, exam routes: 1');
+  expect(run('restore', 'backup.sqlite', '--replace')).toContain(
+    'accounts: 1, trips: 1, exam routes: 1',
+  );
 });

@@ -11,7 +11,8 @@ const POINTS = 3000;
 test('a restored trip whose last chunk is missing shows what is there and says so, until the rest arrives', async () => {
   const account = await seedAccount(product.url);
   const recordingPhone = new Client(product.url, account.token);
-  const upload = (index: number) => recordingPhone.must('PUT', chunkPath('drive', index), { points: sampleChunk(POINTS, index) });
+  const upload = (index: number) =>
+    recordingPhone.must('PUT', chunkPath('drive', index), { points: sampleChunk(POINTS, index) });
   await recordingPhone.push(trackedRecord('drive', POINTS));
   await upload(0);
 

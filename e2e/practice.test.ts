@@ -12,7 +12,12 @@ import { seriousViolations } from './support/seriousViolations';
 const product = runProduct();
 
 const LOOP = sampleRoute();
-const POPULAR = sampleRoute({ id: 'popular', name: 'Popular route', regionName: 'Next town', reportedCount: 9 });
+const POPULAR = sampleRoute({
+  id: 'popular',
+  name: 'Popular route',
+  regionName: 'Next town',
+  reportedCount: 9,
+});
 /** One a second at 10 m/s, so the index is a tenth of the metres driven. */
 const LAP = scattered(driveAlong(LOOP.waypoints), 2, 1);
 
@@ -39,7 +44,8 @@ it('check 11: cards advance along the route, and two faults are summarised and s
   await gps.drive(LAP.slice(0, 51));
   await expectText(page, 'instruction', 'First left');
   await expectText(page, 'instruction-distance', '400 m');
-  for (const part of ['map-route', 'map-position']) await page.getByTestId(part).filter({ visible: true }).waitFor();
+  for (const part of ['map-route', 'map-position'])
+    await page.getByTestId(part).filter({ visible: true }).waitFor();
   await tap(page, 'Speed');
   expect(await seriousViolations(page)).toEqual([]);
 
@@ -58,19 +64,34 @@ it('check 11: cards advance along the route, and two faults are summarised and s
   await expectText(page, 'instruction', 'Route complete');
 
   await tap(page, 'End practice');
-  await expect.poll(() => textOf(page, 'fault-summary')).toMatch(/^2 faults\s+Speed\s+1\s+Signalling\s+1$/);
+  await expect
+    .poll(() => textOf(page, 'fault-summary'))
+    .toMatch(/^2 faults\s+Speed\s+1\s+Signalling\s+1$/);
   await expectText(page, 'trip-km', '3.0 km');
-  const onServer = async () => (await fetch(`${product.url}/trips`, { headers: { Authorization: `Bearer ${account.token}` } })).json();
+  const onServer = async () =>
+    (
+      await fetch(`${product.url}/trips`, { headers: { Authorization: `Bearer ${account.token}` } })
+    ).json();
   await expect.poll(onServer).toMatchObject([
-    { source: 'practice', examRouteId: LOOP.id, distanceKm: 3, simulated: false, faults: [{ type: 'speed' }, { type: 'signalling' }] },
+    {
+      source: 'practice',
+      examRouteId: LOOP.id,
+      distanceKm: 3,
+      simulated: false,
+      faults: [{ type: 'speed' }, { type: 'signalling' }],
+    },
   ]);
 });
 
 it("lists the region's routes, most reported first, and keeps them for when the server cannot be reached", async () => {
   const { page } = await atExamRoutes();
   const rows = page.getByRole('button', { name: /reported/ });
-  const listed = async () => (await rows.allInnerTexts()).map((text) => text.split('\n').slice(0, 2).join(', '));
-  const expected = ['Popular route, 3.0 km · reported 9 times', 'Test loop, 3.0 km · reported 4 times'];
+  const listed = async () =>
+    (await rows.allInnerTexts()).map((text) => text.split('\n').slice(0, 2).join(', '));
+  const expected = [
+    'Popular route, 3.0 km · reported 9 times',
+    'Test loop, 3.0 km · reported 4 times',
+  ];
   await expect.poll(listed).toEqual(expected);
   await expect.poll(() => rows.getByTestId('map-route').count()).toBe(2);
   expect(await seriousViolations(page)).toEqual([]);
@@ -87,7 +108,9 @@ it("lists the region's routes, most reported first, and keeps them for when the 
 it('tells a region without routes from a list that could not be loaded', async () => {
   const page = await product.newPhone();
   await page.route('/exam-routes?*', (route) => route.abort());
-  await startWith(product, page, { profile: { regionName: 'Bregenz', regionLat: 47.5, regionLon: 9.75 } });
+  await startWith(product, page, {
+    profile: { regionName: 'Bregenz', regionLat: 47.5, regionLon: 9.75 },
+  });
   await tap(page, 'Exam routes');
   await shown(page, 'The routes could not be loaded').waitFor();
   await page.unroute('/exam-routes?*');
@@ -130,7 +153,9 @@ it('keeps progress and faults through a crash, although the route has left the l
 
 it('replays a route as a simulated trip, and holds the screen awake only while it runs', async () => {
   const { page } = await atExamRoutes();
-  await page.evaluate('window.locks = 0; navigator.wakeLock.request = async () => (locks++, { release: () => locks-- }); 0');
+  await page.evaluate(
+    'window.locks = 0; navigator.wakeLock.request = async () => (locks++, { release: () => locks-- }); 0',
+  );
   await tap(page, /^Test loop/);
   await page.getByRole('checkbox', { name: 'Replay this route' }).click();
   await tap(page, 'Start replay');

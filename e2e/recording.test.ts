@@ -8,7 +8,12 @@ import { button, shown, tap, textOf, tripRows } from './support/page';
 import { expectText, runProduct } from './support/product';
 
 const product = runProduct();
-const fiveKm = simulateDrive([[150, 12.5], [10, 12.5, 9], [140, 12.5, -0.5], [100, 12.5]]).fixes;
+const fiveKm = simulateDrive([
+  [150, 12.5],
+  [10, 12.5, 9],
+  [140, 12.5, -0.5],
+  [100, 12.5],
+]).fixes;
 
 async function atHome(permission?: 'granted' | 'denied' | 'prompt') {
   const page = await product.newPhone();
@@ -50,7 +55,8 @@ test('check 05: a tracked 5.0 km route is saved with its distance and its line',
   await expectText(page, 'trip-km', '5.0 km');
   const line = await page.getByTestId('map-track').boundingBox();
   expect(Math.max(line!.width, line!.height)).toBeGreaterThan(150);
-  for (const text of ['Country road', '<b>First</b> drive', 'Positions used']) await shown(page, text).waitFor();
+  for (const text of ['Country road', '<b>First</b> drive', 'Positions used'])
+    await shown(page, text).waitFor();
 });
 
 test('check 06: refused location is explained, with the Settings link and the manual option', async () => {
@@ -92,7 +98,9 @@ test('a learner without a companion adds one on Live Trip', async () => {
   await tap(page, 'Save companion');
   await tap(page, 'Start');
   await tap(page, 'Stop');
-  await expect.poll(() => page.getByRole('radio', { name: 'New Companion' }).isChecked()).toBe(true);
+  await expect
+    .poll(() => page.getByRole('radio', { name: 'New Companion' }).isChecked())
+    .toBe(true);
 });
 
 test('a reload in the middle of a trip, and another on its summary, lose nothing', async () => {
@@ -183,7 +191,8 @@ test('the second half of a double tap does not reach the next screen’s button'
       async ([atX, atY, label]) => {
         const underFinger = () => document.elementFromPoint(atX, atY) as HTMLElement;
         underFinger().click();
-        while (underFinger().closest('[role=button]')?.ariaLabel === label) await new Promise(requestAnimationFrame);
+        while (underFinger().closest('[role=button]')?.ariaLabel === label)
+          await new Promise(requestAnimationFrame);
         underFinger().click();
       },
       [x + width / 2, y + height / 2, name] as const,
@@ -191,15 +200,26 @@ test('the second half of a double tap does not reach the next screen’s button'
     await page.waitForTimeout(1000);
     return gps.isWatched();
   }
-  const recordingAfterEach = [await doubleTap('Start trip'), await doubleTap('Start'), await doubleTap('Stop'), await doubleTap('Keep driving')];
+  const recordingAfterEach = [
+    await doubleTap('Start trip'),
+    await doubleTap('Start'),
+    await doubleTap('Stop'),
+    await doubleTap('Keep driving'),
+  ];
   expect(recordingAfterEach).toEqual([false, true, false, true]);
 });
 
 test('the summary asks before a drive counts twice and can name another companion, and an unsaved trip shows elsewhere', async () => {
   const page = await product.newPhone();
   const gps = await installGps(page);
-  const companions = [sampleCompanion(), sampleCompanion({ id: 'second', name: 'Second Companion' })];
-  await startWith(product, page, { companions, trips: [sampleTrip({ startAt: Date.now() - 10 * MINUTE })] });
+  const companions = [
+    sampleCompanion(),
+    sampleCompanion({ id: 'second', name: 'Second Companion' }),
+  ];
+  await startWith(product, page, {
+    companions,
+    trips: [sampleTrip({ startAt: Date.now() - 10 * MINUTE })],
+  });
   await tap(page, 'Start trip');
   await tap(page, 'Start');
   await gps.drive(fiveKm);

@@ -16,8 +16,15 @@ async function atReplay(): Promise<Page> {
 }
 
 async function chooseFile(page: Page, file: string | { name: string; text: string }) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Choose a CSV or GPX file')]);
-  await chooser.setFiles(typeof file === 'string' ? file : { name: file.name, mimeType: 'text/csv', buffer: Buffer.from(file.text) });
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tap(page, 'Choose a CSV or GPX file'),
+  ]);
+  await chooser.setFiles(
+    typeof file === 'string'
+      ? file
+      : { name: file.name, mimeType: 'text/csv', buffer: Buffer.from(file.text) },
+  );
 }
 
 /** Replays and saves, and returns the km on Live Trip, Home, History and Trip Detail, then on the last three after a reload. */
@@ -51,7 +58,9 @@ test('an unreadable file is named with its cause, and a spreadsheet’s CSV repl
   await chooseFile(page, { name: 'broken.csv', text: 't,lat,lon\n1778313600000,north,15.6\n' });
   await shown(page, /^broken.csv cannot be read. Row 2: “north”/).waitFor();
 
-  const lines = simulateDrive([[240, 15]]).fixes.map(({ t, lat, lon }) => [lon, lat, t].join(';').replaceAll('.', ','));
+  const lines = simulateDrive([[240, 15]]).fixes.map(({ t, lat, lon }) =>
+    [lon, lat, t].join(';').replaceAll('.', ','),
+  );
   await chooseFile(page, { name: 'drive.csv', text: ['\uFEFFLon;Lat;T', ...lines].join('\r\n') });
   await shown(page, 'drive.csv').waitFor();
   expect(await kmOnEveryScreen(page)).toEqual(Array(7).fill('3.6 km'));
@@ -65,5 +74,7 @@ test.runIf(REAL_TRACE_FILE)('a real recording shows its surveyed length everywhe
   await shown(page, /\.(csv|gpx)$/).waitFor();
   const seen = await kmOnEveryScreen(page);
   expect(new Set(seen).size).toBe(1);
-  expect(Math.abs(Math.round(parseFloat(seen[0]!) * 10) - Math.round(Number(REAL_TRACE_KM) * 10))).toBeLessThanOrEqual(1);
+  expect(
+    Math.abs(Math.round(parseFloat(seen[0]!) * 10) - Math.round(Number(REAL_TRACE_KM) * 10)),
+  ).toBeLessThanOrEqual(1);
 });

@@ -18,17 +18,40 @@ import { seriousViolations } from './support/seriousViolations';
 const product = runProduct();
 const LARGE_TEXT = 1.6;
 const ROUTE = sampleRoute();
-const WINDING = simulateDrive([[90, 13], [10, 6, 9], [120, 20, -0.8], [100, 22, 1.2], [90, 22], [120, 18, -1]]).fixes;
+const WINDING = simulateDrive([
+  [90, 13],
+  [10, 6, 9],
+  [120, 20, -0.8],
+  [100, 22, 1.2],
+  [90, 22],
+  [120, 18, -1],
+]).fixes;
 
-const companions = [sampleCompanion({ name: 'Mama' }), sampleCompanion({ id: 'long', name: 'Companion With-A-Very-Long-Double-Name' })];
+const companions = [
+  sampleCompanion({ name: 'Mama' }),
+  sampleCompanion({ id: 'long', name: 'Companion With-A-Very-Long-Double-Name' }),
+];
 const trips = [1200, 42.5, 8.3, 117.9].map((distanceKm, index) =>
-  sampleTrip({ id: `trip-${index}`, distanceKm, startAt: Date.UTC(2026, 3, 20, 8) + 6 * index * DAY, companionId: companions[index % 2]!.id }),
+  sampleTrip({
+    id: `trip-${index}`,
+    distanceKm,
+    startAt: Date.UTC(2026, 3, 20, 8) + 6 * index * DAY,
+    companionId: companions[index % 2]!.id,
+  }),
 );
 
-const LOOKS = [['de', 'dark'], ['de', 'light'], ['en', 'dark'], ['en', 'light']] as const;
+const LOOKS = [
+  ['de', 'dark'],
+  ['de', 'light'],
+  ['en', 'dark'],
+  ['en', 'light'],
+] as const;
 
 async function phoneWith(language: Language, colorScheme: 'dark' | 'light') {
-  const page = await product.newPhone({ locale: language === 'de' ? 'de-AT' : 'en-GB', colorScheme });
+  const page = await product.newPhone({
+    locale: language === 'de' ? 'de-AT' : 'en-GB',
+    colorScheme,
+  });
   const t = translators[language];
   const faults: string[] = [];
   let seen = 0;
@@ -40,7 +63,13 @@ async function phoneWith(language: Language, colorScheme: 'dark' | 'light') {
     await page.waitForTimeout(400);
     const picture = (size: string) =>
       process.env.SCREENSHOTS &&
-      page.screenshot({ path: join(process.env.SCREENSHOTS, `${language}-${colorScheme}-${size}`, `${String(seen).padStart(2, '0')}-${name}.png`) });
+      page.screenshot({
+        path: join(
+          process.env.SCREENSHOTS,
+          `${language}-${colorScheme}-${size}`,
+          `${String(seen).padStart(2, '0')}-${name}.png`,
+        ),
+      });
     seen++;
     const found = [...(await seriousViolations(page)), ...(await layoutFaults(page))];
     await picture('normal');
@@ -55,74 +84,78 @@ async function phoneWith(language: Language, colorScheme: 'dark' | 'light') {
   return { page, faults, look, press, t };
 }
 
-test.each(LOOKS)('every screen in %s and %s is whole, translated and accessible', { timeout: 400_000 }, async (language, colorScheme) => {
-  const { page, faults, look, press, t } = await phoneWith(language, colorScheme);
-  const gps = await installGps(page, 'denied');
-  await upsertExamRoutes(product.db, [ROUTE]);
-  const account = await seedAccount(product.url, { profile: { language }, companions, trips });
-  const visit = async (name: string, open: AppTextKey, text: AppTextKey) => {
-    await press(open);
-    await look(name, text);
+test.each(LOOKS)(
+  'every screen in %s and %s is whole, translated and accessible',
+  { timeout: 400_000 },
+  async (language, colorScheme) => {
+    const { page, faults, look, press, t } = await phoneWith(language, colorScheme);
+    const gps = await installGps(page, 'denied');
+    await upsertExamRoutes(product.db, [ROUTE]);
+    const account = await seedAccount(product.url, { profile: { language }, companions, trips });
+    const visit = async (name: string, open: AppTextKey, text: AppTextKey) => {
+      await press(open);
+      await look(name, text);
+      await press('common.back');
+    };
+
+    await page.goto('/app');
+    await look('sign-in', 'account.signIn.headline');
+    await signIn(page, account);
+    await page.getByTestId('trip-row').first().waitFor();
+    await look('home', 'home.startTrip');
+    await visit('manual-trip', 'liveTrip.addManually', 'tripForm.startTime');
+    await visit('export', 'home.export', 'protocol.create');
+    await visit('settings', 'home.settings', 'settings.licences');
+    await visit('replay', 'liveTrip.replay.title', 'liveTrip.replay.intro');
+    await page.getByTestId('next-deadline').click();
+    await look('deadlines', 'deadlines.add');
     await press('common.back');
-  };
 
-  await page.goto('/app');
-  await look('sign-in', 'account.signIn.headline');
-  await signIn(page, account);
-  await page.getByTestId('trip-row').first().waitFor();
-  await look('home', 'home.startTrip');
-  await visit('manual-trip', 'liveTrip.addManually', 'tripForm.startTime');
-  await visit('export', 'home.export', 'protocol.create');
-  await visit('settings', 'home.settings', 'settings.licences');
-  await visit('replay', 'liveTrip.replay.title', 'liveTrip.replay.intro');
-  await page.getByTestId('next-deadline').click();
-  await look('deadlines', 'deadlines.add');
-  await press('common.back');
+    await press('home.startTrip');
+    await look('refused', 'liveTrip.access.refused.title');
+    await gps.setPermission('granted');
+    await look('start', 'liveTrip.access.foregroundOnly');
+    await press('liveTrip.start');
+    await gps.drive([...WINDING.slice(0, 330), ...WINDING.slice(400)]);
+    await look('live', 'liveTrip.stop');
+    await gps.pass(11 * MINUTE);
+    await look('standstill', 'liveTrip.standstill.title');
+    await press('common.back');
+    await look('home-running', 'home.backToTrip');
+    await press('liveTrip.standstill.end');
+    await look('summary', 'liveTrip.summary.title');
+    await press('liveTrip.summary.end');
+    await press('liveTrip.summary.discard');
+    await look('dialog', 'liveTrip.summary.discardTitle');
+    await press('common.cancel');
+    await look('move-end', 'liveTrip.summary.endHint');
+    await press('common.save');
 
-  await press('home.startTrip');
-  await look('refused', 'liveTrip.access.refused.title');
-  await gps.setPermission('granted');
-  await look('start', 'liveTrip.access.foregroundOnly');
-  await press('liveTrip.start');
-  await gps.drive([...WINDING.slice(0, 330), ...WINDING.slice(400)]);
-  await look('live', 'liveTrip.stop');
-  await gps.pass(11 * MINUTE);
-  await look('standstill', 'liveTrip.standstill.title');
-  await press('common.back');
-  await look('home-running', 'home.backToTrip');
-  await press('liveTrip.standstill.end');
-  await look('summary', 'liveTrip.summary.title');
-  await press('liveTrip.summary.end');
-  await press('liveTrip.summary.discard');
-  await look('dialog', 'liveTrip.summary.discardTitle');
-  await press('common.cancel');
-  await look('move-end', 'liveTrip.summary.endHint');
-  await press('common.save');
+    await press('home.allTrips');
+    await tripRows(page).nth(4).waitFor();
+    await look('history', 'history.title');
+    await tripRows(page).first().click();
+    await look('trip', 'history.detail.used');
+    await visit('edit-trip', 'history.detail.edit', 'tripForm.distanceMeasured');
 
-  await press('home.allTrips');
-  await tripRows(page).nth(4).waitFor();
-  await look('history', 'history.title');
-  await tripRows(page).first().click();
-  await look('trip', 'history.detail.used');
-  await visit('edit-trip', 'history.detail.edit', 'tripForm.distanceMeasured');
+    await page.goto('/app/exam-routes');
+    await shown(page, ROUTE.name).waitFor();
+    await look('exam-routes', 'examRoutes.title');
+    await tap(page, new RegExp(`^${ROUTE.name}`));
+    await look('practice-start', 'examRoutes.howTo');
+    await press('liveTrip.start');
+    await gps.drive(driveAlong(ROUTE.waypoints).slice(0, 60), { anew: true });
+    await tap(page, t('words.fault.priority'));
+    await look('practice', 'examRoutes.end');
+    await press('examRoutes.end');
+    await look('practice-summary', 'liveTrip.summary.title');
+    await page.goto('/app/nowhere');
+    await look('not-found', 'common.notFound.title');
 
-  await page.goto('/app/exam-routes');
-  await shown(page, ROUTE.name).waitFor();
-  await look('exam-routes', 'examRoutes.title');
-  await tap(page, new RegExp(`^${ROUTE.name}`));
-  await look('practice-start', 'examRoutes.howTo');
-  await press('liveTrip.start');
-  await gps.drive(driveAlong(ROUTE.waypoints).slice(0, 60), { anew: true });
-  await tap(page, t('words.fault.priority'));
-  await look('practice', 'examRoutes.end');
-  await press('examRoutes.end');
-  await look('practice-summary', 'liveTrip.summary.title');
-  await page.goto('/app/nowhere');
-  await look('not-found', 'common.notFound.title');
-
-  const newcomer = await phoneWith(language, colorScheme);
-  await signUpToOnboarding(newcomer.page);
-  await newcomer.press('common.save');
-  await newcomer.look('onboarding', 'account.onboarding.title');
-  expect([...faults, ...newcomer.faults]).toEqual([]);
-});
+    const newcomer = await phoneWith(language, colorScheme);
+    await signUpToOnboarding(newcomer.page);
+    await newcomer.press('common.save');
+    await newcomer.look('onboarding', 'account.onboarding.title');
+    expect([...faults, ...newcomer.faults]).toEqual([]);
+  },
+);

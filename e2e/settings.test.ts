@@ -21,7 +21,10 @@ async function inSettings(seed?: Seed) {
 test('dates and region are checked, saved offline and sent later', async () => {
   const { page, userOnServer } = await inSettings();
   await page.getByLabel('Region').fill('sankt poelten');
-  await page.getByRole('button', { name: /Pölten/ }).first().click();
+  await page
+    .getByRole('button', { name: /Pölten/ })
+    .first()
+    .click();
   await page.context().setOffline(true);
   await page.getByLabel('Date of birth').fill('2011-01-01');
   await tap(page, 'Save');
@@ -34,7 +37,11 @@ test('dates and region are checked, saved offline and sent later', async () => {
   await shown(page, 'Some changes are only on this phone so far.').waitFor();
   await page.context().setOffline(false);
   await shown(page, 'Everything is saved on the server.').waitFor();
-  expect(await userOnServer()).toMatchObject({ birthDate: '2011-01-01', courseDate: '2026-07-01', regionLat: expect.closeTo(48.2, 1) });
+  expect(await userOnServer()).toMatchObject({
+    birthDate: '2011-01-01',
+    courseDate: '2026-07-01',
+    regionLat: expect.closeTo(48.2, 1),
+  });
   await tap(page, 'Back');
   await shown(page, 'Next deadline').waitFor();
 });
@@ -43,12 +50,17 @@ test('a change from another phone reaches the form and leaves what is being type
   const { page, other, userOnServer } = await inSettings();
   await page.getByLabel('Your name').fill('Typed Here');
   await other.sync();
-  await other.logbook.save('profile', { ...(await other.logbook.profile())!, birthDate: '2010-01-02' });
+  await other.logbook.save('profile', {
+    ...(await other.logbook.profile())!,
+    birthDate: '2010-01-02',
+  });
   await other.sync();
   await page.evaluate("window.dispatchEvent(new Event('online'))");
   await expect.poll(() => page.getByLabel('Date of birth').inputValue()).toBe('2010-01-02');
   await tap(page, 'Save');
-  await expect.poll(userOnServer).toMatchObject({ displayName: 'Typed Here', birthDate: '2010-01-02' });
+  await expect
+    .poll(userOnServer)
+    .toMatchObject({ displayName: 'Typed Here', birthDate: '2010-01-02' });
 });
 
 test('an open edit form and Export take in what another phone changed', async () => {
@@ -64,7 +76,9 @@ test('an open edit form and Export take in what another phone changed', async ()
   await page.evaluate("window.dispatchEvent(new Event('online'))");
   await expect.poll(() => page.getByLabel('Distance in km').inputValue()).toBe('100.0');
   await tap(page, 'Save');
-  await expect.poll(() => other.sync().then(() => other.logbook.trips())).toMatchObject([{ distanceKm: 100, note: 'Typed here' }]);
+  await expect
+    .poll(() => other.sync().then(() => other.logbook.trips()))
+    .toMatchObject([{ distanceKm: 100, note: 'Typed here' }]);
 
   await changeElsewhere({ id: 'trip-2', distanceKm: 15 });
   await tap(page, 'Export');
@@ -90,7 +104,10 @@ test('companions are added, edited and deactivated, and the last active one stay
   await tap(page, 'Edit <b>Second</b>');
   await shown(page, 'Save companion').waitFor();
   expect(await shown(page, 'Stop offering for new trips').count()).toBe(0);
-  const onServer = async () => (await other.api.get('/companions', companionListSchema)).map(({ relation, active }) => `${relation} ${active}`);
+  const onServer = async () =>
+    (await other.api.get('/companions', companionListSchema)).map(
+      ({ relation, active }) => `${relation} ${active}`,
+    );
   await expect.poll(async () => (await onServer()).sort()).toEqual(['Father false', 'Uncle true']);
 });
 
@@ -101,7 +118,8 @@ test('reminders, theme and language outlast a reload, and the language also a si
   await choose('Deutsch');
   await expect.poll(userOnServer).toMatchObject({ notificationsOn: false, language: 'de' });
   await page.reload();
-  for (const name of ['Aus', 'Deutsch', 'Dunkel']) await page.getByRole('radio', { name, exact: true, checked: true }).waitFor();
+  for (const name of ['Aus', 'Deutsch', 'Dunkel'])
+    await page.getByRole('radio', { name, exact: true, checked: true }).waitFor();
   await tap(page, 'Abmelden');
   await shown(page, 'Abmelden?').waitFor();
   await tap(page, 'Abmelden');
@@ -110,10 +128,17 @@ test('reminders, theme and language outlast a reload, and the language also a si
 
 test('the licences cover the app, the website, the server and the place names', async () => {
   const { page } = await inSettings();
-  const [licences] = await Promise.all([page.context().waitForEvent('page'), tap(page, 'Third-party licences')]);
+  const [licences] = await Promise.all([
+    page.context().waitForEvent('page'),
+    tap(page, 'Third-party licences'),
+  ]);
   await licences.waitForURL('**/third-party-licenses.txt');
   const text = await licences.locator('body').textContent();
-  expect([' - expo-router@', ' - recharts@', ' - hono@', 'GeoNames'].filter((entry) => !text?.includes(entry))).toEqual([]);
+  expect(
+    [' - expo-router@', ' - recharts@', ' - hono@', 'GeoNames'].filter(
+      (entry) => !text?.includes(entry),
+    ),
+  ).toEqual([]);
 });
 
 test('deleting the account needs a confirmation and a connection', async () => {
@@ -125,7 +150,10 @@ test('deleting the account needs a confirmation and a connection', async () => {
   await page.context().setOffline(true);
   await tap(page, 'Delete account');
   await tap(page, 'Delete everything');
-  await shown(page, 'The deletion could not be completed. Check your connection and try again.').waitFor();
+  await shown(
+    page,
+    'The deletion could not be completed. Check your connection and try again.',
+  ).waitFor();
   expect(await userOnServer()).toMatchObject({ hasProfile: true });
 
   await page.context().setOffline(false);

@@ -14,30 +14,39 @@ const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core'), 'ut
 async function expectSound(page: Page): Promise<void> {
   await page.waitForLoadState();
   await page.evaluate(AXE);
-  expect(((await page.evaluate('axe.run()')) as AxeResults).violations.map(({ id }) => id)).toEqual([]);
+  expect(((await page.evaluate('axe.run()')) as AxeResults).violations.map(({ id }) => id)).toEqual(
+    [],
+  );
   expect(await page.evaluate('document.documentElement.scrollWidth')).toBe(360);
 }
 
 async function fill(page: Page, fields: Record<string, string>): Promise<void> {
-  for (const [label, value] of Object.entries(fields)) await page.getByLabel(label, { exact: true }).fill(value);
+  for (const [label, value] of Object.entries(fields))
+    await page.getByLabel(label, { exact: true }).fill(value);
 }
 
-it.each([['de', 'dark'], ['en', 'light']] as const)('every page is accessible and fits a phone in %s, %s', async (language, colorScheme) => {
-  const page = await product.newPhone({ colorScheme });
-  for (const form of ['sign-in', 'recover', 'sign-up']) {
-    await page.goto(`/auth/${form}?lang=${language}`);
-    expect(await page.locator('html').getAttribute('lang')).toBe(language);
-    await page.getByRole('button').click();
-    await page.getByRole('alert').first().waitFor();
+it.each([
+  ['de', 'dark'],
+  ['en', 'light'],
+] as const)(
+  'every page is accessible and fits a phone in %s, %s',
+  async (language, colorScheme) => {
+    const page = await product.newPhone({ colorScheme });
+    for (const form of ['sign-in', 'recover', 'sign-up']) {
+      await page.goto(`/auth/${form}?lang=${language}`);
+      expect(await page.locator('html').getAttribute('lang')).toBe(language);
+      await page.getByRole('button').click();
+      await page.getByRole('alert').first().waitFor();
+      await expectSound(page);
+    }
+    const { email, password } = newCredentials();
+    await page.locator('#email').fill(email);
+    await page.locator('#password').fill(password);
+    await page.keyboard.press('Enter');
+    await page.getByTestId('recovery-code').waitFor();
     await expectSound(page);
-  }
-  const { email, password } = newCredentials();
-  await page.locator('#email').fill(email);
-  await page.locator('#password').fill(password);
-  await page.keyboard.press('Enter');
-  await page.getByTestId('recovery-code').waitFor();
-  await expectSound(page);
-});
+  },
+);
 
 it('resets a forgotten password with the code from sign-up, which a reload does not change', async () => {
   const { email, password } = newCredentials();
@@ -55,7 +64,11 @@ it('resets a forgotten password with the code from sign-up, which a reload does 
   await second.goto(websiteSignInPath('en'));
   await second.getByRole('link', { name: 'Forgot password?' }).click();
   await second.getByRole('heading', { name: 'Reset password' }).waitFor();
-  await fill(second, { Email: email, 'Recovery code': code, 'New password': 'mirror, signal, shoulder' });
+  await fill(second, {
+    Email: email,
+    'Recovery code': code,
+    'New password': 'mirror, signal, shoulder',
+  });
   await tap(second, 'Reset password');
   await second.getByRole('link', { name: 'Continue' }).click();
   await second.waitForURL('/');
@@ -70,11 +83,17 @@ it("lets the browser follow the form's answer to the phone app", async () => {
   const { search, state } = newAuthorization();
   const page = await product.newPhone();
   const blocked: string[] = [];
-  page.on('console', (message) => void (message.text().includes('Content Security Policy') && blocked.push(message.text())));
+  page.on(
+    'console',
+    (message) =>
+      void (message.text().includes('Content Security Policy') && blocked.push(message.text())),
+  );
   await page.goto(SIGN_IN.authorizePath + search);
   await fill(page, { Email: email, Password: password });
   const [handOver] = await Promise.all([
-    page.waitForEvent('requestfailed', (request) => request.url().startsWith(SIGN_IN.nativeRedirectUri)),
+    page.waitForEvent('requestfailed', (request) =>
+      request.url().startsWith(SIGN_IN.nativeRedirectUri),
+    ),
     page.getByRole('button').click({ noWaitAfter: true }),
   ]);
   // No app answers to the scheme here, so the request fails in the end.

@@ -8,11 +8,17 @@ import { shown, tap, textOf, tripRows } from './support/page';
 import { expectText, runProduct } from './support/product';
 
 const product = runProduct();
-const fiveKm = simulateDrive([[150, 12.5], [10, 12.5, 9], [240, 12.5]]).fixes;
+const fiveKm = simulateDrive([
+  [150, 12.5],
+  [10, 12.5, 9],
+  [240, 12.5],
+]).fixes;
 
-const cloudOff = (page: Page) => page.getByRole('img', { name: 'Not synced yet' }).filter({ visible: true });
+const cloudOff = (page: Page) =>
+  page.getByRole('img', { name: 'Not synced yet' }).filter({ visible: true });
 const openTrip = (page: Page) => tripRows(page).click();
-const drawnLine = (page: Page) => page.getByTestId('map-track').filter({ visible: true }).getAttribute('d');
+const drawnLine = (page: Page) =>
+  page.getByTestId('map-track').filter({ visible: true }).getAttribute('d');
 
 async function driving() {
   const page = await product.newPhone();

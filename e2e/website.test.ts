@@ -14,10 +14,24 @@ const product = runProduct();
 
 const MARKUP_NAME = '<img src=x onerror=alert(1)> & a very long name';
 const LOGBOOK: Seed = {
-  companions: [sampleCompanion(), sampleCompanion({ id: 'companion-2', name: MARKUP_NAME, active: false })],
+  companions: [
+    sampleCompanion(),
+    sampleCompanion({ id: 'companion-2', name: MARKUP_NAME, active: false }),
+  ],
   trips: [
-    sampleTrip({ id: 'march', startAt: Date.UTC(2026, 2, 7, 8), distanceKm: 850.3, roadTypes: ['motorway', 'night'] }),
-    sampleTrip({ id: 'may', startAt: Date.UTC(2026, 4, 9, 8), distanceKm: 42.5, roadTypes: ['town', 'motorway'], companionId: 'companion-2' }),
+    sampleTrip({
+      id: 'march',
+      startAt: Date.UTC(2026, 2, 7, 8),
+      distanceKm: 850.3,
+      roadTypes: ['motorway', 'night'],
+    }),
+    sampleTrip({
+      id: 'may',
+      startAt: Date.UTC(2026, 4, 9, 8),
+      distanceKm: 42.5,
+      roadTypes: ['town', 'motorway'],
+      companionId: 'companion-2',
+    }),
     sampleTrip({
       id: 'practice',
       startAt: Date.UTC(2026, 4, 10, 8),
@@ -25,12 +39,26 @@ const LOGBOOK: Seed = {
       source: 'practice',
       examRouteId: 'test-loop',
       simulated: true,
-      faults: [{ type: 'lane', at: 1 }, { type: 'speed', at: 2 }, { type: 'lane', at: 3 }],
+      faults: [
+        { type: 'lane', at: 1 },
+        { type: 'speed', at: 2 },
+        { type: 'lane', at: 3 },
+      ],
     }),
   ],
   tracks: { practice: simulateDrive([[540, 10]]).fixes },
   // Far from the earliest exam date, so that the next deadline does not depend on the day of the test.
-  deadlines: [{ id: 'examEarliest', kind: 'examEarliest', title: '', dueAt: '2199-01-01', remindAt: [], done: false, updatedAt: 1 }],
+  deadlines: [
+    {
+      id: 'examEarliest',
+      kind: 'examEarliest',
+      title: '',
+      dueAt: '2199-01-01',
+      remindAt: [],
+      done: false,
+      updatedAt: 1,
+    },
+  ],
 };
 
 async function visit(seed: Seed, options?: BrowserContextOptions): Promise<Page> {
@@ -50,27 +78,55 @@ async function tableOf(page: Page, title: string): Promise<string[]> {
 it('shows the total, the next deadline and each chart with its figures, and downloads no points', async () => {
   const page = await visit(LOGBOOK);
   const requested: string[] = [];
-  page.on('request', (request) => request.resourceType() === 'fetch' && requested.push(new URL(request.url()).pathname));
+  page.on(
+    'request',
+    (request) =>
+      request.resourceType() === 'fetch' && requested.push(new URL(request.url()).pathname),
+  );
   await page.reload();
 
   expect(await textOf(page, 'total')).toBe('898.2 km');
   await shown(page, 'Includes 5.4 km of simulated trips').waitFor();
-  expect(await page.getByRole('region', { name: 'Next deadline' }).innerText()).toMatch(/First training drive\s+101.8 km to go/);
-  expect(await tableOf(page, 'Kilometres over time')).toEqual(['7 Mar 2026\t850.3 km', '9 May 2026\t892.8 km', '10 May 2026\t898.2 km']);
-  expect(await page.locator('.recharts-reference-line').count()).toBe(3);
-  expect(await tableOf(page, 'Kilometres per month')).toEqual(['March 2026\t850.3 km', 'April 2026\t0.0 km', 'May 2026\t47.9 km']);
-  expect(await tableOf(page, 'Kilometres by companion')).toEqual(['Test Companion\t855.7 km', `${MARKUP_NAME}\t42.5 km`]);
-  expect(await tableOf(page, 'Kilometres by road type')).toEqual([
-    'Town\t42.5 km', 'Country road\t0.0 km', 'Motorway\t892.8 km', 'Night\t850.3 km',
+  expect(await page.getByRole('region', { name: 'Next deadline' }).innerText()).toMatch(
+    /First training drive\s+101.8 km to go/,
+  );
+  expect(await tableOf(page, 'Kilometres over time')).toEqual([
+    '7 Mar 2026\t850.3 km',
+    '9 May 2026\t892.8 km',
+    '10 May 2026\t898.2 km',
   ]);
-  expect(await tableOf(page, 'Practice faults')).toEqual(['Speed\t1', 'Priority\t0', 'Lane\t2', 'Signalling\t0', 'Other\t0']);
+  expect(await page.locator('.recharts-reference-line').count()).toBe(3);
+  expect(await tableOf(page, 'Kilometres per month')).toEqual([
+    'March 2026\t850.3 km',
+    'April 2026\t0.0 km',
+    'May 2026\t47.9 km',
+  ]);
+  expect(await tableOf(page, 'Kilometres by companion')).toEqual([
+    'Test Companion\t855.7 km',
+    `${MARKUP_NAME}\t42.5 km`,
+  ]);
+  expect(await tableOf(page, 'Kilometres by road type')).toEqual([
+    'Town\t42.5 km',
+    'Country road\t0.0 km',
+    'Motorway\t892.8 km',
+    'Night\t850.3 km',
+  ]);
+  expect(await tableOf(page, 'Practice faults')).toEqual([
+    'Speed\t1',
+    'Priority\t0',
+    'Lane\t2',
+    'Signalling\t0',
+    'Other\t0',
+  ]);
 
   await page.getByRole('link', { name: 'Trips' }).click();
   await shown(page, '3 trips').waitFor();
   expect(await page.getByRole('listitem').allInnerTexts()).toEqual([
     expect.stringMatching(/^10 May 2026, 10:00 Simulated\s+5.4 km/),
     expect.stringContaining(MARKUP_NAME),
-    expect.stringMatching(/^7 Mar 2026, 10:00\s+850.3 km\s+Krems an der Donau – Melk · 1 h 00 min · Test Companion · Motorway, Night$/),
+    expect.stringMatching(
+      /^7 Mar 2026, 10:00\s+850.3 km\s+Krems an der Donau – Melk · 1 h 00 min · Test Companion · Motorway, Night$/,
+    ),
   ]);
   expect([...new Set(requested)].sort()).toEqual(['/companions', '/deadlines', '/me', '/trips']);
 });
@@ -90,7 +146,9 @@ it('links to the app and the licences, and knows a page that does not exist', as
   const page = await product.newPhone();
   await page.goto('/nowhere');
   await shown(page, 'Nothing here').waitFor();
-  const licences = await page.getByRole('link', { name: 'Third-party licences' }).getAttribute('href');
+  const licences = await page
+    .getByRole('link', { name: 'Third-party licences' })
+    .getAttribute('href');
   expect(await (await page.request.get(licences!)).text()).toContain('recharts');
   await page.getByRole('link', { name: 'Open the app' }).click();
   await page.getByRole('button', { name: 'Sign in' }).waitFor();
@@ -128,7 +186,11 @@ it('remembers the chosen language and theme', async () => {
   await page.getByLabel('Language').selectOption('Deutsch');
   await page.reload();
   expect(await textOf(page, 'total')).toBe('898,2 km');
-  expect(await page.evaluate('[document.documentElement.lang, getComputedStyle(document.body).colorScheme]')).toEqual(['de', 'dark']);
+  expect(
+    await page.evaluate(
+      '[document.documentElement.lang, getComputedStyle(document.body).colorScheme]',
+    ),
+  ).toEqual(['de', 'dark']);
 });
 
 it.each([
@@ -138,7 +200,9 @@ it.each([
   const page = await visit(LOGBOOK, options);
   async function check() {
     expect(await seriousViolations(page)).toEqual([]);
-    expect(await page.evaluate('document.documentElement.scrollWidth')).toBe(options.viewport.width);
+    expect(await page.evaluate('document.documentElement.scrollWidth')).toBe(
+      options.viewport.width,
+    );
   }
   await page.locator('summary').first().click();
   await check();

@@ -16,19 +16,40 @@ function saved(name: string, text: string): string {
 }
 
 const distance = (...files: string[]) =>
-  spawnSync(process.execPath, ['--import', 'tsx', 'scripts/distance.ts', ...files], { cwd: ROOT, encoding: 'utf8' });
+  spawnSync(process.execPath, ['--import', 'tsx', 'scripts/distance.ts', ...files], {
+    cwd: ROOT,
+    encoding: 'utf8',
+  });
 
-const drive = saved('drive.csv', ['t,lat,lon,accuracyM,speedMs', ...simulateDrive([[400, 12.5]]).fixes.map(packFix)].join('\n'));
+const drive = saved(
+  'drive.csv',
+  ['t,lat,lon,accuracyM,speedMs', ...simulateDrive([[400, 12.5]]).fixes.map(packFix)].join('\n'),
+);
 
 test('prints a line of JSON for each file', () => {
   const { stdout, status } = distance(drive, drive);
-  const line = { file: drive, metres: expect.closeTo(5000, -1), km: 5, used: 400, skipped: { standing: 1, jump: 0 } };
-  expect(stdout.trim().split('\n').map((json) => JSON.parse(json))).toMatchObject([line, line]);
+  const line = {
+    file: drive,
+    metres: expect.closeTo(5000, -1),
+    km: 5,
+    used: 400,
+    skipped: { standing: 1, jump: 0 },
+  };
+  expect(
+    stdout
+      .trim()
+      .split('\n')
+      .map((json) => JSON.parse(json)),
+  ).toMatchObject([line, line]);
   expect(status).toBe(0);
 });
 
 test('names each file that it cannot read and the cause, measures the others, and fails', () => {
-  const { stdout, stderr, status } = distance(saved('bad.csv', 't,lat,lon\n1778313600000,north,15'), join(folder, 'absent.csv'), drive);
+  const { stdout, stderr, status } = distance(
+    saved('bad.csv', 't,lat,lon\n1778313600000,north,15'),
+    join(folder, 'absent.csv'),
+    drive,
+  );
   expect(stderr).toMatch(/bad\.csv: Row 2: "north"/);
   expect(stderr).toMatch(/absent\.csv: .*no such file/);
   expect(JSON.parse(stdout)).toMatchObject({ file: drive, km: 5 });

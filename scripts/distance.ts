@@ -12,7 +12,9 @@ function measure(file: string) {
 
 const files = process.argv.slice(2);
 if (files.length === 0) {
-  console.error('Usage: bun run --silent distance FILE...\nPrints the length of each CSV or GPX recording as a line of JSON.');
+  console.error(
+    'Usage: bun run --silent distance FILE...\nPrints the length of each CSV or GPX recording as a line of JSON.',
+  );
   process.exitCode = 2;
 }
 for (const file of files) {

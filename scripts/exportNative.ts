@@ -4,19 +4,35 @@ import { ROOT, runExpo } from './run';
 
 const OUTPUT = 'dist/native';
 /** Our browser twins, and the libraries that only they use. */
-const BROWSER_ONLY = /^\/(app|src|core)\/.*\.web\.tsx?$|node_modules\/(react-native-web|react-dom|papaparse|fast-xml-parser)\//;
+const BROWSER_ONLY =
+  /^\/(app|src|core)\/.*\.web\.tsx?$|node_modules\/(react-native-web|react-dom|papaparse|fast-xml-parser)\//;
 const MUST_HOLD = ['/src/services/location/gpsSource.ts', '/src/components/map/GoogleMap.tsx'];
 
 // Hermes's compiler does not run on every machine, and a phone build compiles the bundle itself.
-await runExpo(['export', '--platform', 'ios', '--platform', 'android', '--no-bytecode', '--source-maps', '--output-dir', OUTPUT]);
+await runExpo([
+  'export',
+  '--platform',
+  'ios',
+  '--platform',
+  'android',
+  '--no-bytecode',
+  '--source-maps',
+  '--output-dir',
+  OUTPUT,
+]);
 
 for (const platform of ['ios', 'android']) {
   const folder = join(ROOT, OUTPUT, '_expo/static/js', platform);
   const modules = readdirSync(folder)
     .filter((name) => name.endsWith('.map'))
-    .flatMap((name) => (JSON.parse(readFileSync(join(folder, name), 'utf8')) as { sources: string[] }).sources);
+    .flatMap(
+      (name) =>
+        (JSON.parse(readFileSync(join(folder, name), 'utf8')) as { sources: string[] }).sources,
+    );
   const faults = [
-    ...modules.filter((path) => BROWSER_ONLY.test(path)).map((path) => `holds browser-only ${path}`),
+    ...modules
+      .filter((path) => BROWSER_ONLY.test(path))
+      .map((path) => `holds browser-only ${path}`),
     ...MUST_HOLD.filter((needed) => !modules.includes(needed)).map((path) => `lacks ${path}`),
   ];
   for (const fault of faults) console.error(`The ${platform} bundle ${fault}`);

@@ -6,7 +6,12 @@ import { build } from 'esbuild';
 import { ROOT, runTool } from './run';
 
 /** The archive's npm scripts, with the source of each under server/src. */
-const PROGRAMS = { start: 'main', backup: 'commands/backup', restore: 'commands/restore', routes: 'commands/routes' };
+const PROGRAMS = {
+  start: 'main',
+  backup: 'commands/backup',
+  restore: 'commands/restore',
+  routes: 'commands/routes',
+};
 
 /** Native code, and a file that is read at run time. Everything else is bundled, in the versions that were tested. */
 const INSTALLED = ['better-sqlite3', '@fontsource-variable/inter'];
@@ -16,11 +21,15 @@ interface Manifest {
   version: string;
   engines?: object;
 }
-const readManifest = (folder: string) => JSON.parse(readFileSync(join(ROOT, folder, 'package.json'), 'utf8')) as Manifest;
+const readManifest = (folder: string) =>
+  JSON.parse(readFileSync(join(ROOT, folder, 'package.json'), 'utf8')) as Manifest;
 
 async function assemble(folder: string, { name, version, engines }: Manifest): Promise<void> {
   await build({
-    entryPoints: Object.entries(PROGRAMS).map(([out, source]) => ({ out, in: join(ROOT, 'server/src', `${source}.ts`) })),
+    entryPoints: Object.entries(PROGRAMS).map(([out, source]) => ({
+      out,
+      in: join(ROOT, 'server/src', `${source}.ts`),
+    })),
     // As deep as server/src, since the server finds dist/ from its own place.
     outdir: join(folder, 'server/lib'),
     bundle: true,
@@ -30,15 +39,34 @@ async function assemble(folder: string, { name, version, engines }: Manifest): P
     target: 'node20',
     external: INSTALLED,
     // Bundled CommonJS modules require Node's own.
-    banner: { js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);" },
+    banner: {
+      js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+    },
   });
-  for (const path of ['dist/app', 'dist/website', 'docs']) cpSync(join(ROOT, path), join(folder, path), { recursive: true });
-  writeFileSync(join(folder, 'README.md'), '# L17 Logbook\n\nRun `npm install`, then `npm start`. See [docs/server.md](docs/server.md).\n');
+  for (const path of ['dist/app', 'dist/website', 'docs'])
+    cpSync(join(ROOT, path), join(folder, path), { recursive: true });
+  writeFileSync(
+    join(folder, 'README.md'),
+    '# L17 Logbook\n\nRun `npm install`, then `npm start`. See [docs/server.md](docs/server.md).\n',
+  );
 
-  const scripts = Object.fromEntries(Object.keys(PROGRAMS).map((program) => [program, `node server/lib/${program}.js`]));
-  const dependencies = Object.fromEntries(INSTALLED.map((module) => [module, readManifest(`node_modules/${module}`).version]));
+  const scripts = Object.fromEntries(
+    Object.keys(PROGRAMS).map((program) => [program, `node server/lib/${program}.js`]),
+  );
+  const dependencies = Object.fromEntries(
+    INSTALLED.map((module) => [module, readManifest(`node_modules/${module}`).version]),
+  );
   const allowScripts = { 'better-sqlite3': true };
-  const manifest = { name, version, private: true, type: 'module', engines, scripts, dependencies, allowScripts };
+  const manifest = {
+    name,
+    version,
+    private: true,
+    type: 'module',
+    engines,
+    scripts,
+    dependencies,
+    allowScripts,
+  };
   writeFileSync(join(folder, 'package.json'), `${JSON.stringify(manifest, null, 2)}\n`);
 }
 
@@ -54,4 +82,6 @@ try {
 } finally {
   rmSync(scratch, { recursive: true });
 }
-console.log(`Wrote ${archive}\nUnpack it with \`tar -xzf\`, then run \`npm install\` and \`npm start\` in ${release}/.`);
+console.log(
+  `Wrote ${archive}\nUnpack it with \`tar -xzf\`, then run \`npm install\` and \`npm start\` in ${release}/.`,
+);

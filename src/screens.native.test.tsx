@@ -14,12 +14,19 @@ import type { FakeLocation } from './test/fakeLocation';
 
 jest.mock('expo-router/entry', () => ({}));
 jest.mock('expo-location', () => {
-  const { FakeLocation } = jest.requireActual<typeof import('./test/fakeLocation')>('./test/fakeLocation');
+  const { FakeLocation } =
+    jest.requireActual<typeof import('./test/fakeLocation')>('./test/fakeLocation');
   const phone = new FakeLocation(process.env.EXPO_OS as 'ios' | 'android');
   return { ...phone.location, phone };
 });
-jest.mock('expo-task-manager', () => jest.requireMock<{ phone: FakeLocation }>('expo-location').phone.taskManager);
-jest.mock('expo-sqlite', () => ({ openDatabaseAsync: async () => jest.requireActual<typeof import('./test/sqlite')>('./test/sqlite').connect() }));
+jest.mock(
+  'expo-task-manager',
+  () => jest.requireMock<{ phone: FakeLocation }>('expo-location').phone.taskManager,
+);
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: async () =>
+    jest.requireActual<typeof import('./test/sqlite')>('./test/sqlite').connect(),
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => undefined }));
 jest.mock('expo-secure-store', () => {
@@ -46,12 +53,27 @@ jest.mock('expo-notifications', () => ({
 jest.mock('expo-keep-awake', () => {
   const { useEffect } = jest.requireActual<typeof import('react')>('react');
   let holders = 0;
-  return { useKeepAwake: () => useEffect(() => (holders++, () => void holders--), []), isKeepingAwake: () => holders > 0 };
+  return {
+    useKeepAwake: () => useEffect(() => (holders++, () => void holders--), []),
+    isKeepingAwake: () => holders > 0,
+  };
 });
 // Android is built with a Maps key here and iOS without, so that both drawings are rendered.
-jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { scheme: 'l17logbook', extra: { googleMapsPlatforms: ['android'] } } } }));
-jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker' }));
-jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker', Polyline: 'Polyline', PROVIDER_GOOGLE: 'google' }));
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  default: { expoConfig: { scheme: 'l17logbook', extra: { googleMapsPlatforms: ['android'] } } },
+}));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+}));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Marker: 'Marker',
+  Polyline: 'Polyline',
+  PROVIDER_GOOGLE: 'google',
+}));
 
 const { phone } = jest.requireMock<{ phone: FakeLocation }>('expo-location');
 const { isKeepingAwake } = jest.requireMock<{ isKeepingAwake: () => boolean }>('expo-keep-awake');
@@ -67,14 +89,18 @@ async function tap(name: string) {
 
 function open(route: string, id = '') {
   opened.add(route);
-  return renderRouter('./app', { initialUrl: `/${route.replace('index', '').replace('[id]', id)}` });
+  return renderRouter('./app', {
+    initialUrl: `/${route.replace('index', '').replace('[id]', id)}`,
+  });
 }
 
 async function signInAnew() {
   const id = crypto.randomUUID();
   const logbook = await openLogbook(id);
   await pullCursor.write(logbook.database, id, '0');
-  await beginSession({ token: 'token', user: { id, email: 'learner@example.org' } } as Parameters<typeof beginSession>[0]);
+  await beginSession({ token: 'token', user: { id, email: 'learner@example.org' } } as Parameters<
+    typeof beginSession
+  >[0]);
   return logbook;
 }
 
@@ -152,7 +178,10 @@ test('a drive goes from the permissions through the background task to the logbo
   jest.setSystemTime(fixes.at(-1)!.t);
   await act(() => phone.deliver(fixes));
   await see('5.0 km');
-  if (Platform.OS === 'android') expect(screen.UNSAFE_getByType('Polyline' as never).props.coordinates.length).toBeGreaterThan(1);
+  if (Platform.OS === 'android')
+    expect(screen.UNSAFE_getByType('Polyline' as never).props.coordinates.length).toBeGreaterThan(
+      1,
+    );
   else expect(screen.UNSAFE_queryByType('MapView' as never)).toBeNull();
 
   Object.assign(phone, { precise: false });
@@ -164,7 +193,10 @@ test('a drive goes from the permissions through the background task to the logbo
 });
 
 test('a route can be practised', async () => {
-  globalThis.fetch = async (url) => (String(url).includes('/exam-routes') ? new Response(JSON.stringify([sampleRoute()])) : flightMode());
+  globalThis.fetch = async (url) =>
+    String(url).includes('/exam-routes')
+      ? new Response(JSON.stringify([sampleRoute()]))
+      : flightMode();
   open('practice/[id]', sampleRoute().id);
   await see('Test Companion');
   await tap('Start');
@@ -175,6 +207,10 @@ test('a route can be practised', async () => {
 });
 
 test('every screen has been rendered', () => {
-  const routes = readdirSync('app', { recursive: true, encoding: 'utf8' }).filter((file) => file.endsWith('.tsx') && !file.startsWith('_'));
-  expect([...opened].sort()).toEqual(routes.map((file) => file.replace('.tsx', '').replaceAll('\\', '/')).sort());
+  const routes = readdirSync('app', { recursive: true, encoding: 'utf8' }).filter(
+    (file) => file.endsWith('.tsx') && !file.startsWith('_'),
+  );
+  expect([...opened].sort()).toEqual(
+    routes.map((file) => file.replace('.tsx', '').replaceAll('\\', '/')).sort(),
+  );
 });

@@ -17,6 +17,12 @@ export default defineConfig({
     outDir: '../dist/website',
     emptyOutDir: true,
     // React changes less often than the pages, so browsers can keep it across releases.
-    rolldownOptions: { output: { codeSplitting: { groups: [{ name: 'react', test: /node_modules[\\/]react-(dom|router)[\\/]/ }] } } },
+    rolldownOptions: {
+      output: {
+        codeSplitting: {
+          groups: [{ name: 'react', test: /node_modules[\\/]react-(dom|router)[\\/]/ }],
+        },
+      },
+    },
   },
 });

@@ -13,9 +13,22 @@ export default function EditTrip() {
   const [trip, profile, companions] = [useTrip(id), useProfile(), useCompanions()];
   const title = t('tripForm.editTitle');
   if (trip.data === null) {
-    return <Screen title={title}><EmptyState icon="trash-outline" title={t('tripForm.gone.title')} text={t('tripForm.gone.body')} /></Screen>;
+    return (
+      <Screen title={title}>
+        <EmptyState
+          icon="trash-outline"
+          title={t('tripForm.gone.title')}
+          text={t('tripForm.gone.body')}
+        />
+      </Screen>
+    );
   }
-  if (!trip.data || !profile.data || !companions.data) return <Screen title={title}><Waiting on={[trip, profile, companions]} /></Screen>;
+  if (!trip.data || !profile.data || !companions.data)
+    return (
+      <Screen title={title}>
+        <Waiting on={[trip, profile, companions]} />
+      </Screen>
+    );
   return (
     <TripForm
       title={title}

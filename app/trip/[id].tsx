@@ -10,7 +10,13 @@ export default function TripDetailScreen() {
   const router = useRouter();
   const { id } = useLocalSearchParams<{ id: string }>();
   const trip = useTrip(id);
-  const editAction = <IconAction icon="create-outline" label={t('history.detail.edit')} onPress={() => router.navigate(`/edit-trip/${id}`)} />;
+  const editAction = (
+    <IconAction
+      icon="create-outline"
+      label={t('history.detail.edit')}
+      onPress={() => router.navigate(`/edit-trip/${id}`)}
+    />
+  );
   return (
     <Screen title={t('history.detail.title')} actions={trip.data && editAction}>
       {trip.data === undefined && <Waiting on={[trip]} />}

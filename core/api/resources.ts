@@ -30,7 +30,13 @@ export const companionListSchema = z.array(companionSchema.extend(owner));
 export const deadlineListSchema = z.array(deadlineSchema.extend(owner));
 
 /** `PUT /me/device`, which answers it with `userId`. The token is empty where there is none. One is kept for each platform. */
-export const deviceSchema = z.object({ pushToken: z.string().regex(/^[ -~]*$/).max(4096), platform: z.enum(['ios', 'android', 'web']) });
+export const deviceSchema = z.object({
+  pushToken: z
+    .string()
+    .regex(/^[ -~]*$/)
+    .max(4096),
+  platform: z.enum(['ios', 'android', 'web']),
+});
 export type Device = z.infer<typeof deviceSchema>;
 
 export const EXAM_REGION_RADIUS_KM = 30;

@@ -21,7 +21,8 @@ export const SIGN_IN = {
  * The website navigates here. The page sets an HttpOnly cookie and returns to `/`, and the cookie then stands in for
  * the bearer token on same-origin requests. A 401 from `GET /me` means signed out; `DELETE /auth/session` signs out.
  */
-export const websiteSignInPath = (language: Language): string => `/auth/sign-in?${SIGN_IN.languageParameter}=${language}`;
+export const websiteSignInPath = (language: Language): string =>
+  `/auth/sign-in?${SIGN_IN.languageParameter}=${language}`;
 
 const account = { id: idSchema, email: z.string(), createdAt: instantSchema };
 

@@ -56,7 +56,8 @@ export const pushSchema = z.object({ results: z.array(pushResultSchema) });
 export type Push = z.infer<typeof pushSchema>;
 
 /** Indexes run from 0 to `chunkCount(trip.pointCount) - 1`, and every chunk but the last is full. */
-export const chunkPath = (tripId: string, index: number): string => `/trips/${tripId}/chunks/${index}`;
+export const chunkPath = (tripId: string, index: number): string =>
+  `/trips/${tripId}/chunks/${index}`;
 
 /**
  * The body of `PUT chunkPath` and the answer of `GET chunkPath`. The trip is pushed first.

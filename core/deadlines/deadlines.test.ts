@@ -9,14 +9,31 @@ import { reminderTimes, trainingsToRemindOf } from './reminders';
 
 const TODAY = '2026-10-01';
 const derive = (changes: Partial<DeadlineSources> = {}) =>
-  deriveDeadlines({ profile: { birthDate: '2010-06-15' }, trips: [], stored: [], today: TODAY, ...changes });
+  deriveDeadlines({
+    profile: { birthDate: '2010-06-15' },
+    trips: [],
+    stored: [],
+    today: TODAY,
+    ...changes,
+  });
 const lines = (changes: Partial<DeadlineSources> = {}) =>
-  derive(changes).map((deadline) => `${deadlineTitle(deadline, 'en')}: ${deadlineStatus(deadline, changes.today ?? TODAY, 'en')}`);
+  derive(changes).map(
+    (deadline) =>
+      `${deadlineTitle(deadline, 'en')}: ${deadlineStatus(deadline, changes.today ?? TODAY, 'en')}`,
+  );
 const record = (kind: Deadline['kind'], changes: Partial<Deadline> = {}): Deadline => ({
-  id: kind, kind, title: '', dueAt: null, remindAt: [], done: false, updatedAt: 1, ...changes,
+  id: kind,
+  kind,
+  title: '',
+  dueAt: null,
+  remindAt: [],
+  done: false,
+  updatedAt: 1,
+  ...changes,
 });
 /** Half past midnight in Austria, when it is still the day before in UTC. */
-const tripOn = (dayOfMay: number, distanceKm: number) => sampleTrip({ distanceKm, startAt: Date.UTC(2026, 4, dayOfMay - 1, 22, 30) });
+const tripOn = (dayOfMay: number, distanceKm: number) =>
+  sampleTrip({ distanceKm, startAt: Date.UTC(2026, 4, dayOfMay - 1, 22, 30) });
 
 describe.each(TIME_ZONES)('on a phone in %s', (zone) => {
   inTimeZone(zone);
@@ -44,7 +61,9 @@ describe.each(TIME_ZONES)('on a phone in %s', (zone) => {
     ['2028-03-01', ['2028-02-23 17:00:00', '2028-02-29 17:00:00']],
     ['2027-03-30', ['2027-03-23 17:00:00', '2027-03-29 17:00:00']],
   ])('reminds of %s at 17:00, a week and a day before', (dueAt, times) => {
-    expect(reminderTimes(dueAt).map(({ at }) => new Date(at).toLocaleString('sv', { timeZone: zone }))).toEqual(times);
+    expect(
+      reminderTimes(dueAt).map(({ at }) => new Date(at).toLocaleString('sv', { timeZone: zone })),
+    ).toEqual(times);
   });
 });
 
@@ -57,7 +76,9 @@ describe('the next deadline', () => {
 
   it('is a date once that is near', () => {
     expect(lines({ today: '2027-06-14' })[0]).toBe('Earliest exam date: 15 Jun 2027, tomorrow');
-    expect(nextId({ stored: [record('custom', { title: 'First aid', dueAt: '2026-10-20' })] })).toBe('custom');
+    expect(
+      nextId({ stored: [record('custom', { title: 'First aid', dueAt: '2026-10-20' })] }),
+    ).toBe('custom');
   });
 
   it('stays the training after the 17th birthday', () => {
@@ -69,21 +90,30 @@ describe('the next deadline', () => {
   });
 
   it('skips what is done', () => {
-    const done = (['trainingDrive1000', 'trainingDrive2000', 'examEarliest'] as const).map((kind) => record(kind, { done: true }));
+    const done = (['trainingDrive1000', 'trainingDrive2000', 'examEarliest'] as const).map((kind) =>
+      record(kind, { done: true }),
+    );
     expect(nextId({ stored: done.slice(0, 1) })).toBe('trainingDrive2000');
     expect(nextId({ stored: done })).toBeUndefined();
   });
 
   it('shows a booked training with its date and its km', () => {
-    const [training] = derive({ trips: [tripOn(3, 905)], stored: [record('trainingDrive1000', { dueAt: '2026-10-08' })] });
+    const [training] = derive({
+      trips: [tripOn(3, 905)],
+      stored: [record('trainingDrive1000', { dueAt: '2026-10-08' })],
+    });
     expect(deadlineStatus(training!, TODAY, 'de')).toBe('08.10.2026, in 7 Tagen · Noch 95,0 km');
   });
 });
 
 describe('editing', () => {
-  const exam = (sources?: Partial<DeadlineSources>) => derive(sources).find(({ kind }) => kind === 'examEarliest')!;
+  const exam = (sources?: Partial<DeadlineSources>) =>
+    derive(sources).find(({ kind }) => kind === 'examEarliest')!;
   const saved = (changes: object) =>
-    deadlineSchema.parse({ ...deadlineFormSchema(exam()).parse({ ...deadlineAsText(exam()), ...changes }), updatedAt: 1 });
+    deadlineSchema.parse({
+      ...deadlineFormSchema(exam()).parse({ ...deadlineAsText(exam()), ...changes }),
+      updatedAt: 1,
+    });
   const profile = { birthDate: '2010-08-01' };
 
   it('leaves an unchanged deadline following the profile', () => {
@@ -101,7 +131,11 @@ describe('editing', () => {
 
   it('recalculates only open built-in deadlines', () => {
     const dueAt = '2027-07-01';
-    const stored = [record('examEarliest', { dueAt }), record('trainingDrive1000', { dueAt, done: true }), record('custom', { dueAt })];
+    const stored = [
+      record('examEarliest', { dueAt }),
+      record('trainingDrive1000', { dueAt, done: true }),
+      record('custom', { dueAt }),
+    ];
     expect(recalculated(stored)).toEqual([record('examEarliest')]);
   });
 

@@ -19,7 +19,10 @@ export interface DeadlineSources {
 }
 
 /** A deadline as it stands. `dueAt` is the learner's own date, or else `calculatedDueAt`. */
-export interface CurrentDeadline extends Pick<Deadline, 'id' | 'kind' | 'title' | 'dueAt' | 'done'> {
+export interface CurrentDeadline extends Pick<
+  Deadline,
+  'id' | 'kind' | 'title' | 'dueAt' | 'done'
+> {
   calculatedDueAt: string | null;
   /** Only a training has km left; 0 once it is reached. */
   kmLeft: number | null;
@@ -31,7 +34,11 @@ const SOON_DAYS = 30;
 /** Someone born on 29 February comes of age on 1 March, the reading that is never too early. */
 export function earliestExamDate(birthDate: string): string {
   const born = dayjs.utc(birthDate);
-  return born.startOf('month').add(L17.examAgeYears, 'year').add(born.date() - 1, 'day').format('YYYY-MM-DD');
+  return born
+    .startOf('month')
+    .add(L17.examAgeYears, 'year')
+    .add(born.date() - 1, 'day')
+    .format('YYYY-MM-DD');
 }
 
 function dateOfReaching(km: number, oldestFirst: readonly DatedDistance[]): string | null {
@@ -49,7 +56,12 @@ function urgency({ kind, done, dueAt }: CurrentDeadline, today: string): number 
 }
 
 /** Every deadline, the most pressing first and those done last. */
-export function deriveDeadlines({ profile, trips, stored, today }: DeadlineSources): CurrentDeadline[] {
+export function deriveDeadlines({
+  profile,
+  trips,
+  stored,
+  today,
+}: DeadlineSources): CurrentDeadline[] {
   const oldestFirst = [...trips].sort((a, b) => a.startAt - b.startAt);
   const total = totalKm(trips);
   const builtIn = [
@@ -58,16 +70,37 @@ export function deriveDeadlines({ profile, trips, stored, today }: DeadlineSourc
       calculatedDueAt: dateOfReaching(dueAtKm, oldestFirst),
       kmLeft: kmLeft(dueAtKm, total),
     })),
-    { kind: 'examEarliest' as const, calculatedDueAt: earliestExamDate(profile.birthDate), kmLeft: null },
+    {
+      kind: 'examEarliest' as const,
+      calculatedDueAt: earliestExamDate(profile.birthDate),
+      kmLeft: null,
+    },
   ].map((calculated): CurrentDeadline => {
     const { dueAt = null, done = false } = stored.find(({ id }) => id === calculated.kind) ?? {};
-    return { ...calculated, id: calculated.kind, title: '', done, dueAt: done ? dueAt : (dueAt ?? calculated.calculatedDueAt) };
+    return {
+      ...calculated,
+      id: calculated.kind,
+      title: '',
+      done,
+      dueAt: done ? dueAt : (dueAt ?? calculated.calculatedDueAt),
+    };
   });
   const custom = stored
     .filter(({ kind }) => kind === 'custom')
-    .map(({ id, kind, title, dueAt, done }) => ({ id, kind, title, dueAt, done, calculatedDueAt: null, kmLeft: null }));
-  return [...builtIn, ...custom].sort((a, b) => urgency(a, today) - urgency(b, today) || (a.dueAt ?? '').localeCompare(b.dueAt ?? ''));
+    .map(({ id, kind, title, dueAt, done }) => ({
+      id,
+      kind,
+      title,
+      dueAt,
+      done,
+      calculatedDueAt: null,
+      kmLeft: null,
+    }));
+  return [...builtIn, ...custom].sort(
+    (a, b) => urgency(a, today) - urgency(b, today) || (a.dueAt ?? '').localeCompare(b.dueAt ?? ''),
+  );
 }
 
 /** Takes the result of `deriveDeadlines`. Null once everything is done. */
-export const nextDeadline = (deadlines: readonly CurrentDeadline[]): CurrentDeadline | null => deadlines.find(({ done }) => !done) ?? null;
+export const nextDeadline = (deadlines: readonly CurrentDeadline[]): CurrentDeadline | null =>
+  deadlines.find(({ done }) => !done) ?? null;

@@ -8,7 +8,13 @@ import { reminderTimes } from './reminders';
 export type DeadlineDraft = Omit<Deadline, 'updatedAt'>;
 
 export const newDeadline = (id: string): CurrentDeadline => ({
-  id, kind: 'custom', title: '', dueAt: null, done: false, calculatedDueAt: null, kmLeft: null,
+  id,
+  kind: 'custom',
+  title: '',
+  dueAt: null,
+  done: false,
+  calculatedDueAt: null,
+  kmLeft: null,
 });
 
 /** Turns the form of `deadline` into its record. */
@@ -25,11 +31,22 @@ export function deadlineFormSchema({ id, kind, calculatedDueAt }: CurrentDeadlin
       const shown = dueAt || calculatedDueAt;
       const remindAt = shown && !done ? reminderTimes(shown).map(({ at }) => at) : [];
       // An open deadline without a date of its own follows profile and total. A done one keeps the date it showed.
-      return { id, kind, title, done, remindAt, dueAt: !done && shown === calculatedDueAt ? null : shown };
+      return {
+        id,
+        kind,
+        title,
+        done,
+        remindAt,
+        dueAt: !done && shown === calculatedDueAt ? null : shown,
+      };
     });
 }
 
-export const deadlineAsText = ({ title, dueAt, done }: CurrentDeadline) => ({ title, dueAt: dueAt ?? '', done });
+export const deadlineAsText = ({ title, dueAt, done }: CurrentDeadline) => ({
+  title,
+  dueAt: dueAt ?? '',
+  done,
+});
 
 /** The records to save after the birth date or course date has changed: each open built-in deadline loses the learner's own date. */
 export const recalculated = (stored: readonly Deadline[]): DeadlineDraft[] =>

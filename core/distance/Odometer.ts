@@ -5,7 +5,16 @@ import { MAX_ACCURACY_M, MAX_BRIDGED_GAP_MS, MAX_INTERVAL_MS } from './limits';
 import type { Observer } from './Path';
 import { Referee } from './Referee';
 
-export const SKIP_REASONS = ['invalid', 'inaccurate', 'repeated', 'outOfOrder', 'badStart', 'jump', 'standing', 'jitter'] as const;
+export const SKIP_REASONS = [
+  'invalid',
+  'inaccurate',
+  'repeated',
+  'outOfOrder',
+  'badStart',
+  'jump',
+  'standing',
+  'jitter',
+] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];
 
 /** The trip as it stands. A later fix can show that earlier ones were false, so any figure may step back. */
@@ -31,16 +40,28 @@ const LONGEST_DELAY_MS = 2 * MINUTE;
 
 /** 0,0 is what a receiver reports before it knows where it is. */
 const isValid = ({ t, lat, lon, accuracyM }: Fix) =>
-  Number.isFinite(t) && Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0) && !((accuracyM ?? 0) < 0);
+  Number.isFinite(t) &&
+  Math.abs(lat) <= 90 &&
+  Math.abs(lon) <= 180 &&
+  (lat !== 0 || lon !== 0) &&
+  !((accuracyM ?? 0) < 0);
 
 /** Whether fixes that were delivered before `fix` but are stamped after it have a wrong time, and are no batch that came early. */
-function areMisdated(later: Fix[], fix: Fix, previous: Fix | undefined, fixesBefore: number): boolean {
+function areMisdated(
+  later: Fix[],
+  fix: Fix,
+  previous: Fix | undefined,
+  fixesBefore: number,
+): boolean {
   const [first = fix, last = fix] = [later[0], later.at(-1)];
   const lead = first.t - fix.t;
   if (later.length < SMALLEST_BATCH) return lead > MAX_INTERVAL_MS;
   if (!previous || later.length > fixesBefore) return false;
   // A delayed fix goes on from the one stamped before it; after a wrong clock it goes on from the one delivered before it.
-  return lead > MAX_BRIDGED_GAP_MS || (lead > LONGEST_DELAY_MS && metresBetween(last, fix) < metresBetween(previous, fix));
+  return (
+    lead > MAX_BRIDGED_GAP_MS ||
+    (lead > LONGEST_DELAY_MS && metresBetween(last, fix) < metresBetween(previous, fix))
+  );
 }
 
 /** The distance rule. It takes fixes in order of delivery, at a bounded cost each. */
@@ -65,18 +86,30 @@ export class Odometer<T = never> {
   add(fix: Fix): void {
     const accuracy = fix.accuracyM ?? 0;
     // Nearly every fix just continues the path, which also shows it to be valid and in order.
-    if (accuracy >= 0 && accuracy <= MAX_ACCURACY_M && this.referee.uncontested?.follow(fix, false)) {
+    if (
+      accuracy >= 0 &&
+      accuracy <= MAX_ACCURACY_M &&
+      this.referee.uncontested?.follow(fix, false)
+    ) {
       if (this.recent.push(fix) % REORDER_WINDOW === 0) this.advanceWindow();
     } else if (!isValid(fix)) this.refused.invalid++;
     else if (accuracy > MAX_ACCURACY_M) this.refused.inaccurate++;
-    else if (this.misdated.some(({ t, lat }) => t === fix.t && lat === fix.lat)) this.refused.repeated++;
+    else if (this.misdated.some(({ t, lat }) => t === fix.t && lat === fix.lat))
+      this.refused.repeated++;
     else if (fix.t > (this.recent.at(-1)?.t ?? -Infinity)) this.append(fix);
     else this.insert(fix);
   }
 
   reading(): Reading {
     const { path, thinned, lastUsableAt } = this.referee;
-    const { metres = 0, used = 0, standing = 0, jitter = 0, givenUp = 0, bridgedGaps = 0 } = path ?? {};
+    const {
+      metres = 0,
+      used = 0,
+      standing = 0,
+      jitter = 0,
+      givenUp = 0,
+      bridgedGaps = 0,
+    } = path ?? {};
     const jump = this.settled + this.recent.length - thinned - givenUp - used - standing - jitter;
     return {
       metres,

@@ -38,7 +38,8 @@ const STEADY_SPEED_MS = 4;
 const JOLT_SQUARED = (MAX_ACCELERATION_MS2 / 2) ** 2;
 
 /** An accuracy holds for two fixes out of three; twice as much holds for nearly all. */
-const driftBetween = (a: Fix, b: Fix) => Math.max(MAX_DRIFT_M, 2 * ((a.accuracyM || 0) + (b.accuracyM || 0)));
+const driftBetween = (a: Fix, b: Fix) =>
+  Math.max(MAX_DRIFT_M, 2 * ((a.accuracyM || 0) + (b.accuracyM || 0)));
 
 /** Sums the legs along fixes that belong together, leaving out standstill and jitter. */
 export class Path<T> {
@@ -104,7 +105,8 @@ export class Path<T> {
 
     const jolt = pace - this.pace;
     const isSmooth = jolt * jolt <= JOLT_SQUARED;
-    if (!(isSmooth && this.cruising && step > MIN_LEG_M && ms <= MAX_INTERVAL_MS)) return this.examine(fix, step, isSmooth, acrossGap);
+    if (!(isSmooth && this.cruising && step > MIN_LEG_M && ms <= MAX_INTERVAL_MS))
+      return this.examine(fix, step, isSmooth, acrossGap);
 
     // Most steps are of a car that keeps its pace. Each is a leg, and needs no further look.
     this.pace = pace;
@@ -112,7 +114,8 @@ export class Path<T> {
     this.used++;
     this.legStart = this.beforeLast = last;
     this.last = this.anchor = this.lastMoved = fix;
-    if (this.observer) this.observed = this.observer((this.observedBeforeLeg = this.observed), fix, 'driven');
+    if (this.observer)
+      this.observed = this.observer((this.observedBeforeLeg = this.observed), fix, 'driven');
     return true;
   }
 
@@ -149,7 +152,8 @@ export class Path<T> {
     const { last } = this;
     const ms = fix.t - last.t;
     const pace = (step * SECOND) / ms;
-    if (isSmooth && this.driving && pace >= STEADY_SPEED_MS && ms <= MAX_INTERVAL_MS) this.pace = pace;
+    if (isSmooth && this.driving && pace >= STEADY_SPEED_MS && ms <= MAX_INTERVAL_MS)
+      this.pace = pace;
     else if (this.admits(step, ms, acrossGap)) this.weigh(fix, step, ms);
     else return false;
     if (!isSmooth) this.legsToCheck = 2;
@@ -167,7 +171,8 @@ export class Path<T> {
   }
 
   private admits(step: number, ms: number, acrossGap: boolean): boolean {
-    if (ms > MAX_INTERVAL_MS) return ms <= MAX_BRIDGED_GAP_MS && (acrossGap || step <= MAX_ACCURACY_M);
+    if (ms > MAX_INTERVAL_MS)
+      return ms <= MAX_BRIDGED_GAP_MS && (acrossGap || step <= MAX_ACCURACY_M);
     return step <= MAX_ACCURACY_M + (this.pace * ms) / SECOND;
   }
 
@@ -183,7 +188,9 @@ export class Path<T> {
     }
     this.pace = rolls ? pace : 0;
     if (!rolls) this.evidence = 0;
-    else this.evidence += Math.min(1, step / CAR_LENGTH_M) / (speed > 0 ? LENGTHS_WITH_SPEED : LENGTHS_WITHOUT_SPEED);
+    else
+      this.evidence +=
+        Math.min(1, step / CAR_LENGTH_M) / (speed > 0 ? LENGTHS_WITH_SPEED : LENGTHS_WITHOUT_SPEED);
     this.driving = rolls && (this.driving || this.evidence >= 1);
   }
 
@@ -203,7 +210,8 @@ export class Path<T> {
       if (bridged) this.bridgedGaps++;
     }
     this.anchor = this.lastMoved = fix;
-    if (this.observer) this.observed = this.observer(this.observedBeforeLeg, fix, bridged ? 'bridged' : 'driven');
+    if (this.observer)
+      this.observed = this.observer(this.observedBeforeLeg, fix, bridged ? 'bridged' : 'driven');
   }
 
   /** If no car can have passed through the anchor, the latest leg is taken back and drawn straight to `fix`. */
@@ -213,7 +221,8 @@ export class Path<T> {
       this.legsToCheck--;
       return false;
     }
-    this.metres = Math.max(0, this.metres - metresBetween(legStart, anchor)) + metresBetween(legStart, fix);
+    this.metres =
+      Math.max(0, this.metres - metresBetween(legStart, anchor)) + metresBetween(legStart, fix);
     return true;
   }
 }

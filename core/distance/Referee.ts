@@ -45,7 +45,8 @@ const runOf = <T>(path: Path<T>, base: Path<T> | null, proof: Proof): Run<T> => 
   fixesBefore: path.fixes - 1,
   proof,
 });
-const copyOf = <T>(run: Run<T> | null) => run && { ...run, path: run.path.copy(), base: run.base?.copy() ?? null };
+const copyOf = <T>(run: Run<T> | null) =>
+  run && { ...run, path: run.path.copy(), base: run.base?.copy() ?? null };
 const metresIn = <T>(run: Run<T>) => Math.max(0, run.path.metres - run.metresAtFirstFix);
 const fixesIn = <T>(run: Run<T>) => run.path.fixes - run.fixesBefore;
 
@@ -83,7 +84,11 @@ export class Referee<T> {
   }
 
   copy(): Referee<T> {
-    return Object.assign(new Referee(this.observer), this, { trusted: copyOf(this.trusted), rival: copyOf(this.rival), uncontested: null });
+    return Object.assign(new Referee(this.observer), this, {
+      trusted: copyOf(this.trusted),
+      rival: copyOf(this.rival),
+      uncontested: null,
+    });
   }
 
   /** `position` is the number of fixes before this one. */
@@ -112,7 +117,9 @@ export class Referee<T> {
     const { last } = trusted.path;
     // Nearness says nothing after a silence, and a rival that has yet to drive off its jump gets no benefit of the doubt.
     const isLapsed = rival.proof.metres > 0 && fix.t - rival.path.last.t > MAX_INTERVAL_MS;
-    const returns = canReach(last, fix) && (isLapsed || metresBetween(last, fix) <= metresBetween(rival.path.last, fix));
+    const returns =
+      canReach(last, fix) &&
+      (isLapsed || metresBetween(last, fix) <= metresBetween(rival.path.last, fix));
     const contender = this.keepingSlowStart(trusted, rival, fix);
     if (!returns && contender.path.follow(fix, true)) this.contend(contender);
     else if (trusted.path.follow(fix, false)) this.rival = null;
@@ -123,7 +130,11 @@ export class Referee<T> {
   private keepingSlowStart({ path }: Run<T>, rival: Run<T>, next: Fix): Run<T> {
     const { last: first } = rival.path;
     const silence = first.t - path.last.t;
-    const isSlow = rival.base === null && fixesIn(rival) === 1 && next.t - first.t >= silence * SAME_RHYTHM && canReach(path.last, first);
+    const isSlow =
+      rival.base === null &&
+      fixesIn(rival) === 1 &&
+      next.t - first.t >= silence * SAME_RHYTHM &&
+      canReach(path.last, first);
     return isSlow ? runOf(path.bridgedTo(first, silence), path, DRIVING_ON) : rival;
   }
 
@@ -135,9 +146,17 @@ export class Referee<T> {
     const isBurst = path.last.t - path.start.t < MAX_CACHED_BURST_MS;
     if (ms > MAX_BRIDGED_GAP_MS) {
       // A second fix rules out a wrong timestamp.
-      this.contend(hasMoved && !isBurst ? runOf(path.brokenAt(fix), path, SECOND_FIX) : this.startAt(fix, SECOND_FIX));
+      this.contend(
+        hasMoved && !isBurst
+          ? runOf(path.brokenAt(fix), path, SECOND_FIX)
+          : this.startAt(fix, SECOND_FIX),
+      );
     } else if (canReach(path.last, fix)) {
-      this.contend(isBurst && !hasMoved ? this.startAt(fix, outdoing(trusted)) : this.afterGap(path, fix, step));
+      this.contend(
+        isBurst && !hasMoved
+          ? this.startAt(fix, outdoing(trusted))
+          : this.afterGap(path, fix, step),
+      );
     } else {
       // A little over the limit is noise in position or time, and the next fix will fit again.
       const isNoise = step <= (MAX_SPEED_MS * ms) / SECOND + MAX_ACCURACY_M;
@@ -151,10 +170,15 @@ export class Referee<T> {
     const pace = (step * SECOND) / ms;
     // A phone that loses the satellites locates itself by Wi-Fi, at times far off, and then reports no speed.
     const lostSpeed = measuredSpeed(path.last) > 0 && measuredSpeed(fix) === 0;
-    const isDriving = (path.isUnderWay && !lostSpeed) || measuredSpeed(fix) >= Math.max(MIN_SPEED_MS, pace / 2);
+    const isDriving =
+      (path.isUnderWay && !lostSpeed) || measuredSpeed(fix) >= Math.max(MIN_SPEED_MS, pace / 2);
     const isAmongStrays = this.rival !== null && this.strays > 1;
     const expected = pace >= MIN_SPEED_MS && isDriving && !isAmongStrays;
-    return runOf(path.bridgedTo(fix, ms), path, expected ? AT_ONCE : step > MAX_REFLECTION_M ? SECOND_FIX : DRIVING_ON);
+    return runOf(
+      path.bridgedTo(fix, ms),
+      path,
+      expected ? AT_ONCE : step > MAX_REFLECTION_M ? SECOND_FIX : DRIVING_ON,
+    );
   }
 
   /** A fix that the car cannot have reached: either it is false, or the latest trusted ones were. */
@@ -163,7 +187,8 @@ export class Referee<T> {
     const proof = { metres: Math.min(jump, PROVING_DRIVE_M), fixes: Infinity };
     // In a tunnel, some receivers keep repeating the position at its entrance.
     const mayHaveFrozen = canReach(path.anchor, fix);
-    const isUnproven = metresIn(trusted) === 0 || (metresIn(trusted) < proof.metres && !mayHaveFrozen);
+    const isUnproven =
+      metresIn(trusted) === 0 || (metresIn(trusted) < proof.metres && !mayHaveFrozen);
 
     if (base === null) {
       if (isUnproven) return this.startAt(fix, outdoing(trusted));
@@ -171,9 +196,15 @@ export class Referee<T> {
       const instead = base.bridgedTo(fix, fix.t - base.last.t);
       if (isUnproven) return runOf(instead, base, outdoing(trusted));
       // The run began with a jump too, and has only kept abreast of the straight way from there: it was shifted.
-      const wasShifted = trusted.metresAtFirstFix === base.metres && Math.abs(instead.metres - path.metres) < MAX_REFLECTION_M;
+      const wasShifted =
+        trusted.metresAtFirstFix === base.metres &&
+        Math.abs(instead.metres - path.metres) < MAX_REFLECTION_M;
       if (wasShifted) return runOf(instead, base, DRIVING_ON);
     }
-    return runOf(mayHaveFrozen ? path.bridgedTo(fix, fix.t - path.anchor.t) : path.brokenAt(fix), path, proof);
+    return runOf(
+      mayHaveFrozen ? path.bridgedTo(fix, fix.t - path.anchor.t) : path.brokenAt(fix),
+      path,
+      proof,
+    );
   }
 }

@@ -25,7 +25,8 @@ function enterBand(next: number): void {
 function haversine(a: Coordinate, b: Coordinate): number {
   const north = sin(((b.lat - a.lat) * RADIANS_PER_DEGREE) / 2);
   const east = sin(((b.lon - a.lon) * RADIANS_PER_DEGREE) / 2);
-  const h = north * north + cos(a.lat * RADIANS_PER_DEGREE) * cos(b.lat * RADIANS_PER_DEGREE) * east * east;
+  const h =
+    north * north + cos(a.lat * RADIANS_PER_DEGREE) * cos(b.lat * RADIANS_PER_DEGREE) * east * east;
   // Rounding can lift it above 1 between opposite ends of the Earth.
   return 2 * EARTH_RADIUS_M * asin(sqrt(min(1, h)));
 }

@@ -95,7 +95,8 @@ function pinLongestGaps(vertices: Ranked[]): void {
     gap.metres += metres;
   });
   gaps.sort((a, b) => b.metres - a.metres);
-  for (const { from, legs } of gaps.slice(0, KEPT_GAPS)) from.weight = (legs.at(-1) ?? from).weight = Infinity;
+  for (const { from, legs } of gaps.slice(0, KEPT_GAPS))
+    from.weight = (legs.at(-1) ?? from).weight = Infinity;
   for (const leg of gaps.slice(KEPT_GAPS).flatMap(({ legs }) => legs)) leg.join = 'driven';
 }
 
@@ -115,13 +116,16 @@ function simplified(line: Line): Line | undefined {
     weighBetween(vertices, pinned, index, Number.MAX_VALUE);
     pinned = index;
   });
-  const heaviest = vertices.filter(({ weight }) => weight > 0).sort((a, b) => (a.weight === b.weight ? 0 : b.weight - a.weight));
+  const heaviest = vertices
+    .filter(({ weight }) => weight > 0)
+    .sort((a, b) => (a.weight === b.weight ? 0 : b.weight - a.weight));
   const kept = new Set(heaviest.slice(0, KEPT_VERTICES));
   return vertices.filter((vertex) => kept.has(vertex)).reduce<Line | undefined>(linked, undefined);
 }
 
 export function extendedLine(line: Line | undefined, { lat, lon }: Coordinate, join: Join): Line {
-  const isFull = line !== undefined && (line.vertices >= MAX_VERTICES || line.segments >= MAX_LINE_SEGMENTS);
+  const isFull =
+    line !== undefined && (line.vertices >= MAX_VERTICES || line.segments >= MAX_LINE_SEGMENTS);
   return linked(isFull ? simplified(line) : line, { point: { lat, lon }, join });
 }
 
@@ -131,7 +135,11 @@ export function segmentsOf(line: Line | undefined): TrackSegment[] {
   for (const vertex of verticesOf(line)) {
     const { point, join } = vertex;
     if (!beginsSegment(join, before)) segments.at(-1)?.points.push(point);
-    else segments.push({ points: before && join !== 'none' ? [before.point, point] : [point], bridged: join === 'bridged' });
+    else
+      segments.push({
+        points: before && join !== 'none' ? [before.point, point] : [point],
+        bridged: join === 'bridged',
+      });
     before = vertex;
   }
   return segments;

@@ -16,8 +16,14 @@ const faulty = fc
   .tuple(fc.nat(), fc.constantFrom(...Object.keys(faultyDrives(0))))
   .map(([seed, name]) => faultyDrives(seed)[name]!().fixes);
 
-const leg = fc.tuple(fc.integer({ min: 1, max: 90 }), fc.constantFrom(0, 2, 8, 25), fc.integer({ min: -10, max: 10 }));
-const ordinary = fc.tuple(fc.array(leg, { minLength: 1 }), fc.nat()).map(([legs, seed]) => simulateDrive(legs, { seed, noiseM: 2 }).fixes);
+const leg = fc.tuple(
+  fc.integer({ min: 1, max: 90 }),
+  fc.constantFrom(0, 2, 8, 25),
+  fc.integer({ min: -10, max: 10 }),
+);
+const ordinary = fc
+  .tuple(fc.array(leg, { minLength: 1 }), fc.nat())
+  .map(([legs, seed]) => simulateDrive(legs, { seed, noiseM: 2 }).fixes);
 
 /** Stretches of driving with any leap in time and place between them, and now and then any number at all. */
 const chaotic = fc
@@ -27,7 +33,10 @@ const chaotic = fc
       metres: fc.constantFrom(0, 20, -45, 80, -300, 2000, -50_000),
       count: fc.constantFrom(1, 2, 6, 40),
       speed: fc.constantFrom(0, 3, 20, 59, 70),
-      damage: fc.option(fc.tuple(fc.constantFrom('t', 'lat', 'lon', 'accuracyM', 'speedMs'), fc.double()), { freq: 2 }),
+      damage: fc.option(
+        fc.tuple(fc.constantFrom('t', 'lat', 'lon', 'accuracyM', 'speedMs'), fc.double()),
+        { freq: 2 },
+      ),
     }),
     { maxLength: 30, size: 'max' },
   )
@@ -35,7 +44,10 @@ const chaotic = fc
     let fix: Fix = { ...KREMS, t: DRIVE_START, accuracyM: 5, speedMs: null };
     return stretches.flatMap(({ seconds, metres, count, speed, damage }) =>
       Array.from({ length: count }, (_, index) => {
-        fix = { ...(index ? shifted(fix, 0, speed) : shifted(fix, metres, 0)), t: fix.t + (index ? 1 : seconds) * SECOND };
+        fix = {
+          ...(index ? shifted(fix, 0, speed) : shifted(fix, metres, 0)),
+          t: fix.t + (index ? 1 : seconds) * SECOND,
+        };
         return damage && index === 1 ? { ...fix, [damage[0]]: damage[1] } : fix;
       }),
     );
@@ -51,7 +63,9 @@ test('any split into batches gives the same result, however often it is read or 
       for (const cut of [...cuts.toSorted((a, b) => a - b), fixes.length]) {
         fixes.slice(delivered, cut).forEach((fix) => live.add(fix));
         delivered = cut;
-        expect(outcome(live)).toEqual(outcome(trackOf(fixes.slice(0, cut).map(packFix).map(unpackFix))));
+        expect(outcome(live)).toEqual(
+          outcome(trackOf(fixes.slice(0, cut).map(packFix).map(unpackFix))),
+        );
       }
     }),
     { ...RUNS, numRuns: 40 },
@@ -62,8 +76,11 @@ test('repeated fixes change nothing', () => {
   fc.assert(
     fc.property(fc.oneof(ordinary, faulty), fc.nat(), (fixes, seed) => {
       const random = seededRandom(seed);
-      const anEarlierBatch = (index: number) => fixes.slice(Math.floor(random() * index), index + 1).slice(0, 20);
-      const repeating = fixes.flatMap((fix, index) => (random() < 0.05 ? [fix, ...anEarlierBatch(index)] : [fix]));
+      const anEarlierBatch = (index: number) =>
+        fixes.slice(Math.floor(random() * index), index + 1).slice(0, 20);
+      const repeating = fixes.flatMap((fix, index) =>
+        random() < 0.05 ? [fix, ...anEarlierBatch(index)] : [fix],
+      );
       const { skipped, ...expected } = outcome(trackOf(fixes));
       expect(outcome(trackOf([...repeating, ...fixes]))).toMatchObject(expected);
     }),
@@ -73,13 +90,23 @@ test('repeated fixes change nothing', () => {
 
 test('the order of batches does not matter within the window', () => {
   fc.assert(
-    fc.property(ordinary, fc.integer({ min: 6, max: REORDER_WINDOW / 4 }), fc.nat(), (fixes, size, seed) => {
-      const random = seededRandom(seed);
-      const whole = fixes.slice(0, fixes.length - (fixes.length % size));
-      const arrivals = Array.from({ length: whole.length / size }, (_, batch) => ({ batch, arrival: batch + 3 * random() }));
-      const shuffled = arrivals.sort((a, b) => a.arrival - b.arrival).flatMap(({ batch }) => whole.slice(batch * size, (batch + 1) * size));
-      expect(outcome(trackOf(shuffled))).toEqual(outcome(trackOf(whole)));
-    }),
+    fc.property(
+      ordinary,
+      fc.integer({ min: 6, max: REORDER_WINDOW / 4 }),
+      fc.nat(),
+      (fixes, size, seed) => {
+        const random = seededRandom(seed);
+        const whole = fixes.slice(0, fixes.length - (fixes.length % size));
+        const arrivals = Array.from({ length: whole.length / size }, (_, batch) => ({
+          batch,
+          arrival: batch + 3 * random(),
+        }));
+        const shuffled = arrivals
+          .sort((a, b) => a.arrival - b.arrival)
+          .flatMap(({ batch }) => whole.slice(batch * size, (batch + 1) * size));
+        expect(outcome(trackOf(shuffled))).toEqual(outcome(trackOf(whole)));
+      },
+    ),
     RUNS,
   );
 });
@@ -92,17 +119,27 @@ test('the result is never negative or NaN, and every fix is accounted for', () =
         track.add(fix);
         const { metres, used, skipped } = track.reading();
         const counts = [used, ...Object.values(skipped)];
-        return !(metres >= 0 && metres < Infinity) || counts.some((count) => count < 0) || counts.reduce((a, b) => a + b) !== index + 1;
+        return (
+          !(metres >= 0 && metres < Infinity) ||
+          counts.some((count) => count < 0) ||
+          counts.reduce((a, b) => a + b) !== index + 1
+        );
       });
       expect(wrong).toEqual([]);
-      expect(track.line().flatMap(({ points }) => points).length).toBeLessThanOrEqual(MAX_LINE_POINTS);
+      expect(track.line().flatMap(({ points }) => points).length).toBeLessThanOrEqual(
+        MAX_LINE_POINTS,
+      );
     }),
     { ...RUNS, numRuns: 300 },
   );
 });
 
 test('the distance is the haversine sum between delivered fixes, each accurate to 30 m and reached at up to 60 m/s', () => {
-  interface Counted { before?: Counted; fix: Fix; join: Join }
+  interface Counted {
+    before?: Counted;
+    fix: Fix;
+    join: Join;
+  }
   fc.assert(
     fc.property(fc.oneof(chaotic, faulty), (fixes) => {
       const odometer = new Odometer<Counted>((before, fix, join) => ({ before, fix, join }));

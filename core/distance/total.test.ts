@@ -15,11 +15,16 @@ test('a trip that is still being recorded does not count', () => {
 test('the total is the sum of the printed rows, in any order and carried at any row', () => {
   const logbook = fc
     .array(fc.integer({ min: 0, max: 15_000 }), { maxLength: 300, size: 'max' })
-    .chain((tenths) => fc.tuple(fc.shuffledSubarray(tenths, { minLength: tenths.length }), fc.nat(tenths.length)));
+    .chain((tenths) =>
+      fc.tuple(fc.shuffledSubarray(tenths, { minLength: tenths.length }), fc.nat(tenths.length)),
+    );
   fc.assert(
     fc.property(logbook, ([tenths, cut]) => {
       const trips = tenths.map((value) => saved(value / 10));
-      const printedSum = trips.reduce((sum, trip) => sum + BigInt(trip.distanceKm.toFixed(1).replace('.', '')), 0n);
+      const printedSum = trips.reduce(
+        (sum, trip) => sum + BigInt(trip.distanceKm.toFixed(1).replace('.', '')),
+        0n,
+      );
       const expected = Number(`${printedSum / 10n}.${printedSum % 10n}`);
       expect(totalKm(trips)).toBe(expected);
       expect(totalKm(trips.slice(cut), totalKm(trips.slice(0, cut)))).toBe(expected);
@@ -28,7 +33,14 @@ test('the total is the sum of the printed rows, in any order and carried at any 
   );
 });
 
-test.each([[0, 0], [49.9, 0], [50, 0.1], [4949.9, 4.9], [4950, 5], [12_803, 12.8]])('%d m round to %d km', (metres, km) => {
+test.each([
+  [0, 0],
+  [49.9, 0],
+  [50, 0.1],
+  [4949.9, 4.9],
+  [4950, 5],
+  [12_803, 12.8],
+])('%d m round to %d km', (metres, km) => {
   expect(metresToKm(metres)).toBe(km);
 });
 

@@ -19,4 +19,5 @@ export function totalKm(trips: Iterable<Countable>, carriedKm = 0): number {
 }
 
 /** What is left of `goalKm`, never below zero. */
-export const kmLeft = (goalKm: number, drivenKm: number): number => Math.max(0, Math.round((goalKm - drivenKm) * 10)) / 10;
+export const kmLeft = (goalKm: number, drivenKm: number): number =>
+  Math.max(0, Math.round((goalKm - drivenKm) * 10)) / 10;

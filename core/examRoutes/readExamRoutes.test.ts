@@ -4,46 +4,75 @@ import { readExamRoutes, RouteFileError } from './readExamRoutes';
 
 const route = sampleRoute();
 const json = (...routes: unknown[]) => JSON.stringify(routes);
-const withSecondWaypoint = (changes: object) => ({ ...route, waypoints: [route.waypoints[0], { ...route.waypoints[1], ...changes }] });
-const gpx = (content: string) => `<?xml version="1.0"?><gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1">${content}</gpx>`;
+const withSecondWaypoint = (changes: object) => ({
+  ...route,
+  waypoints: [route.waypoints[0], { ...route.waypoints[1], ...changes }],
+});
+const gpx = (content: string) =>
+  `<?xml version="1.0"?><gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1">${content}</gpx>`;
 
 describe('JSON', () => {
   it('computes the length, whatever the file says', () => {
-    expect(readExamRoutes(json({ ...route, lengthKm: '99 km' }))).toEqual([{ ...route, lengthKm: 3 }]);
+    expect(readExamRoutes(json({ ...route, lengthKm: '99 km' }))).toEqual([
+      { ...route, lengthKm: 3 },
+    ]);
   });
 
   it('reads no-break spaces in a region as spaces, and a null instruction as none', () => {
-    const [read] = readExamRoutes(json({ ...withSecondWaypoint({ instruction: null }), regionName: 'Sankt\u00a0Pölten' }));
+    const [read] = readExamRoutes(
+      json({ ...withSecondWaypoint({ instruction: null }), regionName: 'Sankt\u00a0Pölten' }),
+    );
     expect([read?.regionName, read?.waypoints[1]?.instruction]).toEqual(['Sankt Pölten', '']);
   });
 
   it('takes one route without a list, and fills in only what it lacks', () => {
-    const bare = { name: ' Bare ', waypoints: [{ lat: 48, lon: 15 }, { lat: 48.01, lon: 15, instruction: ' Stop ' }] };
+    const bare = {
+      name: ' Bare ',
+      waypoints: [
+        { lat: 48, lon: 15 },
+        { lat: 48.01, lon: 15, instruction: ' Stop ' },
+      ],
+    };
     expect(readExamRoutes(JSON.stringify(bare), { regionName: 'Melk', name: 'Unused' })).toEqual([
       {
         regionName: 'Melk',
         name: 'Bare',
         lengthKm: 1.1,
         reportedCount: 0,
-        waypoints: [{ lat: 48, lon: 15, instruction: '' }, { lat: 48.01, lon: 15, instruction: 'Stop' }],
+        waypoints: [
+          { lat: 48, lon: 15, instruction: '' },
+          { lat: 48.01, lon: 15, instruction: 'Stop' },
+        ],
       },
     ]);
   });
 });
 
 describe('GPX', () => {
-  const track = '<trk><name>Track</name><trkseg><trkpt lat="48" lon="15"/><trkpt lat="48.02" lon="15"/></trkseg></trk>';
+  const track =
+    '<trk><name>Track</name><trkseg><trkpt lat="48" lon="15"/><trkpt lat="48.02" lon="15"/></trkseg></trk>';
 
   it('reads a route, with descriptions as instructions and point names left out', () => {
-    const points = '<rtept lat="48" lon="15"><name>RPT001</name></rtept><rtept lat="48.01" lon="15"><desc>Links &amp; halten</desc></rtept>';
-    const [read, ...others] = readExamRoutes(gpx(`<rte><name>Süd</name>${points}</rte>${track}`), { regionName: 'Melk', reportedCount: 3 });
+    const points =
+      '<rtept lat="48" lon="15"><name>RPT001</name></rtept><rtept lat="48.01" lon="15"><desc>Links &amp; halten</desc></rtept>';
+    const [read, ...others] = readExamRoutes(gpx(`<rte><name>Süd</name>${points}</rte>${track}`), {
+      regionName: 'Melk',
+      reportedCount: 3,
+    });
     expect(others).toEqual([]);
-    expect(read).toMatchObject({ regionName: 'Melk', name: 'Süd', lengthKm: 1.1, reportedCount: 3 });
+    expect(read).toMatchObject({
+      regionName: 'Melk',
+      name: 'Süd',
+      lengthKm: 1.1,
+      reportedCount: 3,
+    });
     expect(read?.waypoints.map(({ instruction }) => instruction)).toEqual(['', 'Links & halten']);
   });
 
   it('reads a track where there is no route', () => {
-    expect(readExamRoutes(gpx(track), { regionName: 'Melk' })).toMatchObject([{ name: 'Track', lengthKm: 2.2 }]);
+    expect(readExamRoutes(gpx(track), { regionName: 'Melk' })).toMatchObject([
+      { name: 'Track', lengthKm: 2.2 },
+    ]);
   });
 });
 
@@ -53,12 +82,18 @@ it.each([
   [json(route, null), /^Route 2: .*expected object/],
   [json(route, { ...route, name: undefined }), /^Route 2, name: missing/],
   [json(withSecondWaypoint({ lat: 98 })), /^Route 1, waypoint 2, lat: Too big/],
-  [json(withSecondWaypoint({ instructions: 'Left' })), /^Route 1, waypoint 2: Unrecognized key: "instructions"/],
+  [
+    json(withSecondWaypoint({ instructions: 'Left' })),
+    /^Route 1, waypoint 2: Unrecognized key: "instructions"/,
+  ],
   [json(withSecondWaypoint({ lat: 4.841 })), /^Route 1: 4844.\d km long/],
   [json(withSecondWaypoint(route.waypoints[0]!)), /^Route 1: 0 km long/],
   [json({ ...route, waypoints: route.waypoints.slice(0, 1) }), /^Route 1, waypoints: Too small/],
   [json(...Array<unknown>(1001).fill(route)), /more than 1000 routes/],
-  [gpx('<rte><name>A</name><rtept lat="48" lon="15"/><rtept lat="48.1" lon="15"/></rte>'), /^Route 1, regionName: missing/],
+  [
+    gpx('<rte><name>A</name><rtept lat="48" lon="15"/><rtept lat="48.1" lon="15"/></rte>'),
+    /^Route 1, regionName: missing/,
+  ],
   [gpx('<rte>'), /not well-formed GPX/],
   [gpx('<wpt lat="48" lon="15"/>'), /holds no routes/],
 ])('names the fault of bad file %#', (text, message) => {

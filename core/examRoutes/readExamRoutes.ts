@@ -19,7 +19,10 @@ export type RouteDefaults = Partial<Pick<ExamRoute, 'regionName' | 'name' | 'rep
 export type FileRoute = Omit<ExamRoute, 'id'> & { id?: string };
 
 const { id, regionName, name, reportedCount } = examRouteSchema.shape;
-const instruction = waypointSchema.shape.instruction.trim().nullish().transform((text) => text ?? '');
+const instruction = waypointSchema.shape.instruction
+  .trim()
+  .nullish()
+  .transform((text) => text ?? '');
 /** A name copied from a web page has no-break spaces, and would match no learner's region. */
 const plainSpaces = (text: string) => text.replace(/\s+/g, ' ');
 
@@ -49,24 +52,35 @@ function jsonRoutes(text: string): unknown[] {
   try {
     return [JSON.parse(text)].flat();
   } catch (failure) {
-    throw new RouteFileError(`The file is neither GPX nor valid JSON: ${(failure as SyntaxError).message}`);
+    throw new RouteFileError(
+      `The file is neither GPX nor valid JSON: ${(failure as SyntaxError).message}`,
+    );
   }
 }
 
 /** `Route 2, waypoint 17, lat`, counting from 1. */
 const placeOf = (index: number, path: readonly PropertyKey[] = []) =>
-  [`Route ${index + 1}`, ...path.map((key) => (typeof key === 'number' ? key + 1 : String(key)))].join(', ').replace('waypoints, ', 'waypoint ');
+  [`Route ${index + 1}`, ...path.map((key) => (typeof key === 'number' ? key + 1 : String(key)))]
+    .join(', ')
+    .replace('waypoints, ', 'waypoint ');
 
 function checkRoute(entry: unknown, index: number, defaults: RouteDefaults): FileRoute {
-  const filled = typeof entry === 'object' && entry !== null && !Array.isArray(entry) ? { ...defaults, ...entry } : entry;
-  const { data: route, error } = fileRouteSchema.safeParse(filled, { error: (issue) => (issue.input === undefined ? 'missing' : undefined) });
+  const filled =
+    typeof entry === 'object' && entry !== null && !Array.isArray(entry)
+      ? { ...defaults, ...entry }
+      : entry;
+  const { data: route, error } = fileRouteSchema.safeParse(filled, {
+    error: (issue) => (issue.input === undefined ? 'missing' : undefined),
+  });
   if (!route) {
     const [issue] = error.issues;
     throw new RouteFileError(`${placeOf(index, issue?.path)}: ${issue?.message}`);
   }
   const lengthKm = metresToKm(new RouteLine(route.waypoints).lengthM);
   if (lengthKm < LENGTH_KM.least || lengthKm > LENGTH_KM.most) {
-    throw new RouteFileError(`${placeOf(index)}: ${lengthKm} km long, not ${LENGTH_KM.least} to ${LENGTH_KM.most}. Check its coordinates.`);
+    throw new RouteFileError(
+      `${placeOf(index)}: ${lengthKm} km long, not ${LENGTH_KM.least} to ${LENGTH_KM.most}. Check its coordinates.`,
+    );
   }
   return { ...route, lengthKm };
 }
@@ -75,6 +89,7 @@ function checkRoute(entry: unknown, index: number, defaults: RouteDefaults): Fil
 export function readExamRoutes(text: string, defaults: RouteDefaults = {}): FileRoute[] {
   const entries = looksLikeXml(text) ? gpxRoutes(text) : jsonRoutes(text);
   if (entries.length === 0) throw new RouteFileError('The file holds no routes.');
-  if (entries.length > MAX_ROUTES) throw new RouteFileError(`The file holds more than ${MAX_ROUTES} routes. Split it.`);
+  if (entries.length > MAX_ROUTES)
+    throw new RouteFileError(`The file holds more than ${MAX_ROUTES} routes. Split it.`);
   return entries.map((entry, index) => checkRoute(entry, index, defaults));
 }

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { calendarDateSchema, idSchema, instantSchema, TEXT_LIMITS } from './fields';
 
-export const DEADLINE_KINDS = ['trainingDrive1000', 'trainingDrive2000', 'examEarliest', 'custom'] as const;
+export const DEADLINE_KINDS = [
+  'trainingDrive1000',
+  'trainingDrive2000',
+  'examEarliest',
+  'custom',
+] as const;
 export type DeadlineKind = (typeof DEADLINE_KINDS)[number];
 
 export const deadlineSchema = z.object({
@@ -18,4 +23,5 @@ export const deadlineSchema = z.object({
 export type Deadline = z.infer<typeof deadlineSchema>;
 
 /** The built-in kind with this name, which is also that deadline's id. */
-export const builtInKind = (name: unknown): DeadlineKind | undefined => DEADLINE_KINDS.find((kind) => kind !== 'custom' && kind === name);
+export const builtInKind = (name: unknown): DeadlineKind | undefined =>
+  DEADLINE_KINDS.find((kind) => kind !== 'custom' && kind === name);

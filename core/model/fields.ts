@@ -9,12 +9,18 @@ export type Language = (typeof LANGUAGES)[number];
 export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
 
 /** Milliseconds since 1970, up to the year 2200. */
-export const instantSchema = z.int().min(0).max(Date.UTC(2200, 0, 1));
+export const instantSchema = z
+  .int()
+  .min(0)
+  .max(Date.UTC(2200, 0, 1));
 
 /** A calendar date, `YYYY-MM-DD`, which is the same day in every time zone. */
 export const calendarDateSchema = z.iso.date();
 
-export const coordinateSchema = z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) });
+export const coordinateSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+});
 export type Coordinate = z.infer<typeof coordinateSchema>;
 
 export const placeSchema = coordinateSchema.extend({ name: z.string().max(TEXT_LIMITS.place) });

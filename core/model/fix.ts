@@ -20,9 +20,21 @@ export type PackedFix = z.infer<typeof packedFixSchema>;
 
 export const chunkSchema = z.array(packedFixSchema).min(1).max(MAX_CHUNK_POINTS);
 
-export const packFix = (fix: Fix): PackedFix => [fix.t, fix.lat, fix.lon, fix.accuracyM, fix.speedMs];
+export const packFix = (fix: Fix): PackedFix => [
+  fix.t,
+  fix.lat,
+  fix.lon,
+  fix.accuracyM,
+  fix.speedMs,
+];
 
-export const unpackFix = ([t, lat, lon, accuracyM, speedMs]: PackedFix): Fix => ({ t, lat, lon, accuracyM, speedMs });
+export const unpackFix = ([t, lat, lon, accuracyM, speedMs]: PackedFix): Fix => ({
+  t,
+  lat,
+  lon,
+  accuracyM,
+  speedMs,
+});
 
 /** A saved trip fills every chunk but its last, so its point count gives the number of chunks. */
 export const chunkCount = (pointCount: number): number => Math.ceil(pointCount / MAX_CHUNK_POINTS);

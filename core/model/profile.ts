@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { calendarDateSchema, coordinateSchema, idSchema, instantSchema, LANGUAGES, TEXT_LIMITS } from './fields';
+import {
+  calendarDateSchema,
+  coordinateSchema,
+  idSchema,
+  instantSchema,
+  LANGUAGES,
+  TEXT_LIMITS,
+} from './fields';
 
 const nameSchema = z.string().trim().min(1).max(TEXT_LIMITS.name);
 

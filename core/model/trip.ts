@@ -14,7 +14,10 @@ export const MAX_ODOMETER_KM = 9_999_999;
 const MAX_TRIP_KM = 6000;
 
 const odometerSchema = z.int().min(0).max(MAX_ODOMETER_KM).nullable();
-const utcOffsetSchema = z.int().min(-14 * 60).max(14 * 60);
+const utcOffsetSchema = z
+  .int()
+  .min(-14 * 60)
+  .max(14 * 60);
 
 export const faultSchema = z.object({ type: z.enum(FAULT_TYPES), at: instantSchema });
 export type Fault = z.infer<typeof faultSchema>;
@@ -30,10 +33,19 @@ export const tripDetailsSchema = z.object({
 });
 export type TripDetails = z.infer<typeof tripDetailsSchema>;
 
-export const NO_DETAILS: TripDetails = { roadTypes: [], note: '', plate: '', odometerFrom: null, odometerTo: null, conditions: '' };
+export const NO_DETAILS: TripDetails = {
+  roadTypes: [],
+  note: '',
+  plate: '',
+  odometerFrom: null,
+  odometerTo: null,
+  conditions: '',
+};
 
 /** Road types and `night` together, so that the two cannot disagree. */
-export const withNight = <T extends Pick<TripDetails, 'roadTypes'>>(trip: T): T & { night: boolean } => ({
+export const withNight = <T extends Pick<TripDetails, 'roadTypes'>>(
+  trip: T,
+): T & { night: boolean } => ({
   ...trip,
   night: trip.roadTypes.includes('night'),
 });
@@ -61,12 +73,23 @@ export const tripSchema = tripDetailsSchema
     pointCount: z.int().min(0).max(MAX_TRIP_POINTS),
     updatedAt: instantSchema,
   })
-  .refine((trip) => trip.endAt >= trip.startAt, { path: ['endAt'], message: 'must not be before startAt' })
-  .refine((trip) => trip.night === withNight(trip).night, { path: ['night'], message: 'must follow the road type "night"' });
+  .refine((trip) => trip.endAt >= trip.startAt, {
+    path: ['endAt'],
+    message: 'must not be before startAt',
+  })
+  .refine((trip) => trip.night === withNight(trip).night, {
+    path: ['night'],
+    message: 'must follow the road type "night"',
+  });
 export type Trip = z.infer<typeof tripSchema>;
 export type TripSource = Trip['source'];
 
 /** What every new manual trip starts with, from the app's form or through the server's routes. */
 export const TYPED_BY_HAND = {
-  source: 'manual', status: 'saved', examRouteId: null, faults: [], simulated: false, pointCount: 0,
+  source: 'manual',
+  status: 'saved',
+  examRouteId: null,
+  faults: [],
+  simulated: false,
+  pointCount: 0,
 } satisfies Partial<Trip>;

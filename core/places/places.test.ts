@@ -71,7 +71,8 @@ describe('nearestPlace', () => {
   });
 
   it('agrees with measuring to every place', () => {
-    const around = (min: number, max: number) => fc.integer({ min: min * 1e4, max: max * 1e4 }).map((value) => value / 1e4);
+    const around = (min: number, max: number) =>
+      fc.integer({ min: min * 1e4, max: max * 1e4 }).map((value) => value / 1e4);
     fc.assert(
       fc.property(fc.record({ lat: around(46, 49), lon: around(9, 17) }), (coordinate) => {
         const shortest = Math.min(...places.map((place) => metresBetween(coordinate, place)));
@@ -83,6 +84,10 @@ describe('nearestPlace', () => {
   });
 });
 
-it.each([['Wr. Neustadt', 'Wiener Neustadt'], ['3500 Krems', 'Krems an der Donau'], ['A-6300 Wörgl', 'Wörgl']])('reads "%s" as people write it', (typed, name) => {
+it.each([
+  ['Wr. Neustadt', 'Wiener Neustadt'],
+  ['3500 Krems', 'Krems an der Donau'],
+  ['A-6300 Wörgl', 'Wörgl'],
+])('reads "%s" as people write it', (typed, name) => {
   expect(searchPlaces(typed)[0]?.name).toBe(name);
 });

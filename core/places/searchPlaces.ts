@@ -23,15 +23,22 @@ let index: { key: string; place: Place }[] | undefined;
 
 const searchIndex = () =>
   (index ??= gazetteer().flatMap(({ place, otherName }) =>
-    (otherName ? [place.name, otherName] : [place.name]).map((name) => ({ key: searchKey(name), place })),
+    (otherName ? [place.name, otherName] : [place.name]).map((name) => ({
+      key: searchKey(name),
+      place,
+    })),
   ));
 
 /** The places in which every typed word begins a word: the best match first and, among equal matches, the more important place. */
 export function searchPlaces(query: string): Place[] {
   const typed = searchKey(query.replace(POSTCODE, ''));
   if (typed.trim() === '') return [];
-  const wordStarts = typed.trim().split(' ').map((word) => ` ${word}`);
-  const looseness = (key: string) => [key === typed, key.startsWith(typed), key.startsWith(typed.trimEnd()), true].indexOf(true);
+  const wordStarts = typed
+    .trim()
+    .split(' ')
+    .map((word) => ` ${word}`);
+  const looseness = (key: string) =>
+    [key === typed, key.startsWith(typed), key.startsWith(typed.trimEnd()), true].indexOf(true);
   const matches = searchIndex()
     .filter(({ key }) => wordStarts.every((start) => key.includes(start)))
     .map(({ key, place }, rank) => ({ place, rank, looseness: looseness(key) }))

@@ -12,12 +12,32 @@ import { TripGuide } from './TripGuide';
 
 const LOOP = sampleRoute().waypoints;
 const EIGHT = waypointsAt(
-  [0, 0, 'Go'], [500, 0, 'Cross'], [900, 0, 'A'], [900, 400, 'B'], [500, 400, 'C'], [500, 0, 'Cross again'], [500, -500, 'End'],
+  [0, 0, 'Go'],
+  [500, 0, 'Cross'],
+  [900, 0, 'A'],
+  [900, 400, 'B'],
+  [500, 400, 'C'],
+  [500, 0, 'Cross again'],
+  [500, -500, 'End'],
 );
-const THERE_AND_BACK = waypointsAt([0, 0, 'Go'], [400, 0, 'Out'], [800, 0, 'Turn'], [800, 6], [400, 6, 'Back'], [0, 6, 'End']);
-const TWO_LAPS = [...LOOP, ...LOOP.slice(1).map((point) => ({ ...point, instruction: point.instruction && `${point.instruction} again` }))];
+const THERE_AND_BACK = waypointsAt(
+  [0, 0, 'Go'],
+  [400, 0, 'Out'],
+  [800, 0, 'Turn'],
+  [800, 6],
+  [400, 6, 'Back'],
+  [0, 6, 'End'],
+);
+const TWO_LAPS = [
+  ...LOOP,
+  ...LOOP.slice(1).map((point) => ({
+    ...point,
+    instruction: point.instruction && `${point.instruction} again`,
+  })),
+];
 
-const cardOf = (guidance: Guidance) => (guidance.state === 'guiding' ? guidance.next.instruction : guidance.state);
+const cardOf = (guidance: Guidance) =>
+  guidance.state === 'guiding' ? guidance.next.instruction : guidance.state;
 
 /** What the card showed, from before the first position, with repeats left out. */
 function cardsShown(route: readonly Waypoint[], positions: readonly Coordinate[]): string[] {
@@ -31,7 +51,10 @@ function cardsShown(route: readonly Waypoint[], positions: readonly Coordinate[]
   return cards;
 }
 
-const everyCard = (route: readonly Waypoint[]) => [...route.map((point) => point.instruction).filter(Boolean), 'finished'];
+const everyCard = (route: readonly Waypoint[]) => [
+  ...route.map((point) => point.instruction).filter(Boolean),
+  'finished',
+];
 const drive = (...corners: Corner[]) => driveAlong(waypointsAt(...corners));
 
 function guidanceAfter(route: readonly Waypoint[], positions: readonly Coordinate[]) {
@@ -42,9 +65,16 @@ function guidanceAfter(route: readonly Waypoint[], positions: readonly Coordinat
 
 function expectEveryCardOnce(route: readonly Waypoint[]) {
   fc.assert(
-    fc.property(fc.nat(), fc.integer({ min: 3, max: 25 }), fc.integer({ min: 0, max: 15 }), (seed, speedMs, noiseM) => {
-      expect(cardsShown(route, scattered(driveAlong(route, speedMs), noiseM, seed))).toEqual(everyCard(route));
-    }),
+    fc.property(
+      fc.nat(),
+      fc.integer({ min: 3, max: 25 }),
+      fc.integer({ min: 0, max: 15 }),
+      (seed, speedMs, noiseM) => {
+        expect(cardsShown(route, scattered(driveAlong(route, speedMs), noiseM, seed))).toEqual(
+          everyCard(route),
+        );
+      },
+    ),
     { seed: 1, numRuns: 100 },
   );
 }
@@ -61,16 +91,25 @@ describe('on the route', () => {
       metresToNext: expect.closeTo(639, 0),
       current: { instruction: 'First left' },
     });
-    expect(guidanceAfter(LOOP, drive([0, 0], [900, 0], [900, 50]))).toMatchObject({ current: null });
+    expect(guidanceAfter(LOOP, drive([0, 0], [900, 0], [900, 50]))).toMatchObject({
+      current: null,
+    });
   });
 
   it('advances past a waypoint that no fix came near', () => {
     const positions = [...drive([0, 0], [750, 0]), ...waypointsAt([900, 150])];
-    expect(guidanceAfter(LOOP, positions)).toMatchObject({ next: { instruction: 'Second left' }, metresToNext: expect.closeTo(450, 0) });
+    expect(guidanceAfter(LOOP, positions)).toMatchObject({
+      next: { instruction: 'Second left' },
+      metresToNext: expect.closeTo(450, 0),
+    });
   });
 
   it('shows the right card at once after a tunnel with two waypoints in it', () => {
-    expect(cardsShown(LOOP, [...drive([0, 0], [750, 0]), ...waypointsAt([600, 600])])).toEqual(['Drive off', 'First left', 'Third left']);
+    expect(cardsShown(LOOP, [...drive([0, 0], [750, 0]), ...waypointsAt([600, 600])])).toEqual([
+      'Drive off',
+      'First left',
+      'Third left',
+    ]);
   });
 
   it('follows fixes that lie only on the waypoints', () => {
@@ -87,41 +126,76 @@ describe('on the route', () => {
     expect(cardsShown(route, driveAlong(route))).toEqual(['', 'finished']);
   });
 
-  it.each(Object.entries({ LOOP, EIGHT, THERE_AND_BACK, TWO_LAPS }))('shows every card of %s once and in order', (_, route) => {
-    expectEveryCardOnce(route);
-  });
+  it.each(Object.entries({ LOOP, EIGHT, THERE_AND_BACK, TWO_LAPS }))(
+    'shows every card of %s once and in order',
+    (_, route) => {
+      expectEveryCardOnce(route);
+    },
+  );
 
   it('stays at the start of a loop while the car is parked there', () => {
-    const parked = scattered(Array.from({ length: 600 }, () => drive([0, 0], [1, 0])[0]!), 20, 1);
+    const parked = scattered(
+      Array.from({ length: 600 }, () => drive([0, 0], [1, 0])[0]!),
+      20,
+      1,
+    );
     expect(cardsShown(LOOP, parked)).toEqual(['Drive off', 'First left']);
   });
 
   it('does not finish a loop whose start is approached along its last stretch', () => {
-    expect(cardsShown(LOOP, [...drive([0, 450], [0, 0]), ...driveAlong(LOOP)])).toEqual(everyCard(LOOP));
+    expect(cardsShown(LOOP, [...drive([0, 450], [0, 0]), ...driveAlong(LOOP)])).toEqual(
+      everyCard(LOOP),
+    );
   });
 
   it('stays finished on the way home', () => {
-    expect(cardsShown(LOOP, [...driveAlong(LOOP), ...drive([0, 0], [600, 0], [600, -900])])).toEqual(everyCard(LOOP));
+    expect(
+      cardsShown(LOOP, [...driveAlong(LOOP), ...drive([0, 0], [600, 0], [600, -900])]),
+    ).toEqual(everyCard(LOOP));
   });
 });
 
 describe('off the route', () => {
   it('begins beyond 150 m from the line, and lasts until the car is back on it', () => {
-    const leave: Corner[] = [[0, 0], [400, 0]];
+    const leave: Corner[] = [
+      [0, 0],
+      [400, 0],
+    ];
     expect(guidanceAfter(LOOP, drive(...leave, [400, -149])).state).toBe('guiding');
     expect(guidanceAfter(LOOP, drive(...leave, [400, -151])).state).toBe('offRoute');
     expect(guidanceAfter(LOOP, drive(...leave, [400, -200], [400, -60])).state).toBe('offRoute');
-    expect(guidanceAfter(LOOP, drive(...leave, [400, -200], [400, -30]))).toMatchObject({ next: { instruction: 'First left' } });
+    expect(guidanceAfter(LOOP, drive(...leave, [400, -200], [400, -30]))).toMatchObject({
+      next: { instruction: 'First left' },
+    });
   });
 
   it('rejoins further on, leaving out the cards in between', () => {
     const cards = cardsShown(LOOP, drive([0, 0], [450, 0], [450, 600], [0, 600], [0, 0]));
-    expect(cards).toEqual(['Drive off', 'First left', 'offRoute', 'rejoining', 'Third left', 'Pull over', 'finished']);
+    expect(cards).toEqual([
+      'Drive off',
+      'First left',
+      'offRoute',
+      'rejoining',
+      'Third left',
+      'Pull over',
+      'finished',
+    ]);
   });
 
   it('rejoins before a missed turn and shows its card again', () => {
-    const cards = cardsShown(LOOP, drive([0, 0], [1200, 0], [1200, -300], [500, -300], [500, 0], [900, 0], [900, 200]));
-    expect(cards).toEqual(['Drive off', 'First left', 'Second left', 'offRoute', 'rejoining', 'First left', 'Second left']);
+    const cards = cardsShown(
+      LOOP,
+      drive([0, 0], [1200, 0], [1200, -300], [500, -300], [500, 0], [900, 0], [900, 200]),
+    );
+    expect(cards).toEqual([
+      'Drive off',
+      'First left',
+      'Second left',
+      'offRoute',
+      'rejoining',
+      'First left',
+      'Second left',
+    ]);
   });
 
   it('catches up after a short cut that never was off route', () => {
@@ -130,22 +204,43 @@ describe('off the route', () => {
   });
 
   it('shows no card of a part that the car only crosses, or drives against its direction', () => {
-    expect(cardsShown(LOOP, drive([0, 0], [450, 0], [450, 900]))).toEqual(['Drive off', 'First left', 'offRoute', 'rejoining', 'offRoute']);
-    expect(cardsShown(LOOP, drive([0, 0], [450, 0], [450, 600], [850, 600]))).toEqual(['Drive off', 'First left', 'offRoute', 'rejoining']);
+    expect(cardsShown(LOOP, drive([0, 0], [450, 0], [450, 900]))).toEqual([
+      'Drive off',
+      'First left',
+      'offRoute',
+      'rejoining',
+      'offRoute',
+    ]);
+    expect(cardsShown(LOOP, drive([0, 0], [450, 0], [450, 600], [850, 600]))).toEqual([
+      'Drive off',
+      'First left',
+      'offRoute',
+      'rejoining',
+    ]);
   });
 
   it('rejoins the lap that the car is on', () => {
     const detour = drive([0, 0], [450, 0], [450, 600], [200, 600]);
     expect(guidanceAfter(TWO_LAPS, detour)).toMatchObject({ next: { instruction: 'Third left' } });
-    expect(guidanceAfter(TWO_LAPS, [...driveAlong(LOOP), ...detour])).toMatchObject({ next: { instruction: 'Third left again' } });
+    expect(guidanceAfter(TWO_LAPS, [...driveAlong(LOOP), ...detour])).toMatchObject({
+      next: { instruction: 'Third left again' },
+    });
   });
 
   it('is joined in the middle by a car that never came to the start', () => {
-    expect(cardsShown(LOOP, drive([1300, 200], [900, 200], [900, 400]))).toEqual(['Drive off', 'offRoute', 'Drive off', 'Second left']);
+    expect(cardsShown(LOOP, drive([1300, 200], [900, 200], [900, 400]))).toEqual([
+      'Drive off',
+      'offRoute',
+      'Drive off',
+      'Second left',
+    ]);
   });
 
   it('starts over when an early wrong turn leads back to the start along the last stretch', () => {
-    const cards = cardsShown(LOOP, [...drive([0, 0], [300, 0], [300, 300], [0, 300], [0, 0]), ...driveAlong(LOOP)]);
+    const cards = cardsShown(LOOP, [
+      ...drive([0, 0], [300, 0], [300, 300], [0, 300], [0, 0]),
+      ...driveAlong(LOOP),
+    ]);
     expect(cards.slice(-5)).toEqual(everyCard(LOOP).slice(1));
   });
 });
@@ -153,36 +248,67 @@ describe('off the route', () => {
 const { EXAM_ROUTES_FILE } = process.env;
 
 describe.runIf(EXAM_ROUTES_FILE)('the routes in EXAM_ROUTES_FILE', () => {
-  const routes = EXAM_ROUTES_FILE ? (JSON.parse(readFileSync(EXAM_ROUTES_FILE, 'utf8')) as ExamRoute[]) : [];
+  const routes = EXAM_ROUTES_FILE
+    ? (JSON.parse(readFileSync(EXAM_ROUTES_FILE, 'utf8')) as ExamRoute[])
+    : [];
 
-  it.each(routes)('$id shows every card once and in order', ({ waypoints }) => expectEveryCardOnce(waypoints));
+  it.each(routes)('$id shows every card once and in order', ({ waypoints }) =>
+    expectEveryCardOnce(waypoints),
+  );
 
-  it.each(routes)('$id does so too behind the distance rule, with jumps among the fixes', ({ waypoints }) => {
-    for (let seed = 0; seed < 20; seed++) {
-      const fixes = scattered(driveAlong(waypoints), seed / 2, seed).map((fix, at) => (at % 50 === 49 ? shifted(fix, 400, 0) : fix));
-      const guide = new TripGuide(waypoints);
-      const cards = Array.from({ length: fixes.length + 1 }, (_, count) => cardOf(guide.after(fixes, count)));
-      expect(cards.filter((card, at) => card !== cards[at - 1])).toEqual(everyCard(waypoints));
-    }
-  });
+  it.each(routes)(
+    '$id does so too behind the distance rule, with jumps among the fixes',
+    ({ waypoints }) => {
+      for (let seed = 0; seed < 20; seed++) {
+        const fixes = scattered(driveAlong(waypoints), seed / 2, seed).map((fix, at) =>
+          at % 50 === 49 ? shifted(fix, 400, 0) : fix,
+        );
+        const guide = new TripGuide(waypoints);
+        const cards = Array.from({ length: fixes.length + 1 }, (_, count) =>
+          cardOf(guide.after(fixes, count)),
+        );
+        expect(cards.filter((card, at) => card !== cards[at - 1])).toEqual(everyCard(waypoints));
+      }
+    },
+  );
 
-  it.each(routes)('$id is rejoined after a detour, wherever that begins and ends', ({ waypoints }) => {
-    const line = new RouteLine(waypoints);
-    const index = fc.integer({ min: 1, max: waypoints.length - 5 });
-    fc.assert(
-      fc.property(index, index, fc.integer({ min: 0, max: 359 }), fc.nat(), (leave, rejoin, degrees, seed) => {
-        const heading = (degrees * Math.PI) / 180;
-        const away = shifted(waypoints[leave]!, 4000 * Math.cos(heading), 4000 * Math.sin(heading));
-        // A detour through the finish does finish the route.
-        fc.pre(new RouteLine([waypoints[leave]!, away, waypoints[rejoin]!]).spotsNear(waypoints.at(-1)!, 60).length === 0);
-        const path = [...waypoints.slice(0, leave + 1), away, ...waypoints.slice(rejoin)];
-        const cards = cardsShown(waypoints, scattered(driveAlong(path), 8, seed));
-        // The first 60 m prove that the car has rejoined, and a card goes 40 m before its waypoint.
-        const due = everyCard(waypoints.filter((_, at) => line.alongOfPoint(at) > line.alongOfPoint(rejoin) + 130));
-        expect(cards).toContain('offRoute');
-        expect(cards.slice(-due.length)).toEqual(due);
-      }),
-      { seed: 1, numRuns: 100 },
-    );
-  });
+  it.each(routes)(
+    '$id is rejoined after a detour, wherever that begins and ends',
+    ({ waypoints }) => {
+      const line = new RouteLine(waypoints);
+      const index = fc.integer({ min: 1, max: waypoints.length - 5 });
+      fc.assert(
+        fc.property(
+          index,
+          index,
+          fc.integer({ min: 0, max: 359 }),
+          fc.nat(),
+          (leave, rejoin, degrees, seed) => {
+            const heading = (degrees * Math.PI) / 180;
+            const away = shifted(
+              waypoints[leave]!,
+              4000 * Math.cos(heading),
+              4000 * Math.sin(heading),
+            );
+            // A detour through the finish does finish the route.
+            fc.pre(
+              new RouteLine([waypoints[leave]!, away, waypoints[rejoin]!]).spotsNear(
+                waypoints.at(-1)!,
+                60,
+              ).length === 0,
+            );
+            const path = [...waypoints.slice(0, leave + 1), away, ...waypoints.slice(rejoin)];
+            const cards = cardsShown(waypoints, scattered(driveAlong(path), 8, seed));
+            // The first 60 m prove that the car has rejoined, and a card goes 40 m before its waypoint.
+            const due = everyCard(
+              waypoints.filter((_, at) => line.alongOfPoint(at) > line.alongOfPoint(rejoin) + 130),
+            );
+            expect(cards).toContain('offRoute');
+            expect(cards.slice(-due.length)).toEqual(due);
+          },
+        ),
+        { seed: 1, numRuns: 100 },
+      );
+    },
+  );
 });

@@ -58,7 +58,8 @@ export class RouteGuide {
 
   constructor(waypoints: readonly Waypoint[]) {
     this.line = new RouteLine(waypoints);
-    this.isLoop = metresBetween(this.line.pointAt(0), this.line.pointAt(this.line.lengthM)) <= OFF_ROUTE_M;
+    this.isLoop =
+      metresBetween(this.line.pointAt(0), this.line.pointAt(this.line.lengthM)) <= OFF_ROUTE_M;
     this.cues = waypoints
       .map((waypoint, index) => ({ ...waypoint, along: this.line.alongOfPoint(index) }))
       .filter(({ instruction }, index) => instruction !== '' || index === waypoints.length - 1);
@@ -70,7 +71,12 @@ export class RouteGuide {
     const movedM = this.position ? metresBetween(this.position, position) : 0;
     this.position = position;
 
-    const spot = this.follow(this.along, position, this.whereabouts === 'onLine' ? movedM : 0, REACHED_M);
+    const spot = this.follow(
+      this.along,
+      position,
+      this.whereabouts === 'onLine' ? movedM : 0,
+      REACHED_M,
+    );
     if (spot) {
       this.followedM += spot.along - this.along;
       this.moveTo(spot.along, position);
@@ -82,19 +88,30 @@ export class RouteGuide {
   guidance(): Guidance {
     const { position, along, whereabouts } = this;
     const [last, next] = [this.cues[this.reached - 1], this.cues[this.reached]];
-    const current = last && whereabouts === 'onLine' && along <= last.along + REACHED_M ? last : null;
+    const current =
+      last && whereabouts === 'onLine' && along <= last.along + REACHED_M ? last : null;
     if (whereabouts === 'offRoute' || whereabouts === 'rejoining') return { state: whereabouts };
     if (!next) return { state: 'finished', current };
-    const metresToNext = position && (whereabouts === 'onLine' ? Math.max(0, next.along - along) : metresBetween(position, next));
+    const metresToNext =
+      position &&
+      (whereabouts === 'onLine' ? Math.max(0, next.along - along) : metresBetween(position, next));
     return { state: 'guiding', next, metresToNext, current };
   }
 
   /** Where a car that was at `along` is now, if it is still within `radiusM` of the stretch ahead. */
-  private follow(along: number, position: Coordinate, movedM: number, radiusM: number): Spot | undefined {
+  private follow(
+    along: number,
+    position: Coordinate,
+    movedM: number,
+    radiusM: number,
+  ): Spot | undefined {
     // A road that bends between two fixes is longer than the straight line between them.
     const furthest = along + Math.min(2 * movedM + JOIN_AFTER_M, MAX_LOOK_AHEAD_M);
-    const cost = (spot: Spot) => spot.offset + JUMP_WEIGHT * Math.max(0, spot.along - along - movedM);
-    return this.line.spotsNear(position, radiusM, along, furthest).sort((a, b) => cost(a) - cost(b))[0];
+    const cost = (spot: Spot) =>
+      spot.offset + JUMP_WEIGHT * Math.max(0, spot.along - along - movedM);
+    return this.line
+      .spotsNear(position, radiusM, along, furthest)
+      .sort((a, b) => cost(a) - cost(b))[0];
   }
 
   private moveTo(along: number, position: Coordinate): void {
@@ -105,7 +122,8 @@ export class RouteGuide {
 
     // One card per position, so that close waypoints are each shown. Only those left well behind in a gap are dropped.
     const next = this.cues[this.reached];
-    const isNear = next && next.along - along <= 2 * REACHED_M && metresBetween(position, next) <= REACHED_M;
+    const isNear =
+      next && next.along - along <= 2 * REACHED_M && metresBetween(position, next) <= REACHED_M;
     if (next && (isNear || next.along <= along)) this.reached++;
     while ((this.cues[this.reached]?.along ?? Infinity) < along - REACHED_M) this.reached++;
   }
@@ -115,15 +133,19 @@ export class RouteGuide {
     const offset = nearby[0]?.offset ?? Infinity;
     if (offset > OFF_ROUTE_M) this.whereabouts = 'offRoute';
     else if (this.whereabouts === 'onLine') this.whereabouts = 'nearby';
-    else if (this.whereabouts === 'offRoute' && offset <= REACHED_M) this.whereabouts = this.begun ? 'rejoining' : 'nearby';
+    else if (this.whereabouts === 'offRoute' && offset <= REACHED_M)
+      this.whereabouts = this.begun ? 'rejoining' : 'nearby';
 
     this.leads = this.leads.flatMap((lead) => {
       const spot = this.follow(lead.along, position, movedM, JOIN_WITHIN_M);
       return spot ? { ...lead, along: spot.along } : [];
     });
     const lastEntry = this.isLoop && !this.begun ? this.line.lengthM - APPROACH_M : Infinity;
-    for (const { along } of nearby.filter((spot) => spot.offset <= JOIN_WITHIN_M && spot.along <= lastEntry)) {
-      if (this.leads.every((lead) => Math.abs(lead.along - along) > JOIN_AFTER_M)) this.leads.push({ firstAlong: along, along });
+    for (const { along } of nearby.filter(
+      (spot) => spot.offset <= JOIN_WITHIN_M && spot.along <= lastEntry,
+    )) {
+      if (this.leads.every((lead) => Math.abs(lead.along - along) > JOIN_AFTER_M))
+        this.leads.push({ firstAlong: along, along });
     }
     this.join(position);
   }

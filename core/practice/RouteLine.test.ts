@@ -12,7 +12,8 @@ it('finds the nearest spot that a walk along the whole line finds', () => {
       const line = new RouteLine(waypointsAt(...corners));
       const position = waypointsAt(place)[0]!;
       let walked = Infinity;
-      for (let along = 0; along < line.lengthM + 2; along += 2) walked = Math.min(walked, metresBetween(position, line.pointAt(along)));
+      for (let along = 0; along < line.lengthM + 2; along += 2)
+        walked = Math.min(walked, metresBetween(position, line.pointAt(along)));
       const found = Math.min(...line.spotsNear(position, 150).map((spot) => spot.offset));
       expect(Math.abs(Math.min(found, 150) - Math.min(walked, 150))).toBeLessThan(1.1);
     }),
@@ -23,5 +24,7 @@ it('finds the nearest spot that a walk along the whole line finds', () => {
 it('copes with a waypoint that is given twice', () => {
   const line = new RouteLine(waypointsAt([0, 0], [0, 0], [100, 0], [100, 0]));
   expect(line.lengthM).toBeCloseTo(100, 1);
-  expect(line.spotsNear(waypointsAt([50, 10])[0]!, 20)).toEqual([{ along: expect.closeTo(50, 1), offset: expect.closeTo(10, 1) }]);
+  expect(line.spotsNear(waypointsAt([50, 10])[0]!, 20)).toEqual([
+    { along: expect.closeTo(50, 1), offset: expect.closeTo(10, 1) },
+  ]);
 });

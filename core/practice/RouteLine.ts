@@ -39,7 +39,10 @@ export class RouteLine {
     const leg = this.legs[this.legAt(along)];
     if (!leg) throw new RangeError('A line needs two points');
     const share = shareOf(leg, along);
-    return { lat: leg.from.lat + share * (leg.to.lat - leg.from.lat), lon: leg.from.lon + share * (leg.to.lon - leg.from.lon) };
+    return {
+      lat: leg.from.lat + share * (leg.to.lat - leg.from.lat),
+      lon: leg.from.lon + share * (leg.to.lon - leg.from.lon),
+    };
   }
 
   /** The nearest spot of each leg that comes within `radiusM` of the position, from `fromM` up to about `toM` along the line. */
@@ -66,9 +69,11 @@ export class RouteLine {
   }
 }
 
-const between = (least: number, value: number, most: number) => Math.min(most, Math.max(least, value));
+const between = (least: number, value: number, most: number) =>
+  Math.min(most, Math.max(least, value));
 
-const shareOf = (leg: Leg, along: number) => (leg.lengthM === 0 ? 0 : between(0, (along - leg.startM) / leg.lengthM, 1));
+const shareOf = (leg: Leg, along: number) =>
+  leg.lengthM === 0 ? 0 : between(0, (along - leg.startM) / leg.lengthM, 1);
 
 /** Works on a flat map around the position, which is exact to centimetres at the distances that matter here. */
 function nearestSpot(leg: Leg, position: Coordinate, fromM: number): Spot {

@@ -20,6 +20,9 @@ it('is not sent off route by a fix that the distance rule skips', () => {
   const inaccurate = { ...shifted(fixes[40]!, -200, 0), t: fixes[50]!.t, accuracyM: 31 };
   const jump = shifted(fixes[40]!, -900, 0);
   for (const bad of [inaccurate, jump]) {
-    expect(new TripGuide(waypoints).after([...before, bad])).toMatchObject({ state: 'guiding', next: { instruction: 'First left' } });
+    expect(new TripGuide(waypoints).after([...before, bad])).toMatchObject({
+      state: 'guiding',
+      next: { instruction: 'First left' },
+    });
   }
 });

@@ -17,10 +17,18 @@ const dateField = z.string().refine(isDate, problem('notADate'));
 /** Whole months of age. A birthday that a short month lacks counts from the first of the next, which is never too early. */
 function monthsOld(birthDate: string, date: string): number {
   const [born, then] = [dayjs.utc(birthDate), dayjs.utc(date)];
-  return (then.year() - born.year()) * 12 + then.month() - born.month() - (then.date() < born.date() ? 1 : 0);
+  return (
+    (then.year() - born.year()) * 12 +
+    then.month() -
+    born.month() -
+    (then.date() < born.date() ? 1 : 0)
+  );
 }
 
-export const companionFormSchema = z.object({ name: requiredText(TEXT_LIMITS.name), relation: requiredText(TEXT_LIMITS.name) });
+export const companionFormSchema = z.object({
+  name: requiredText(TEXT_LIMITS.name),
+  relation: requiredText(TEXT_LIMITS.name),
+});
 export type CompanionFormValues = z.infer<typeof companionFormSchema>;
 
 /** `today` is the learner's calendar date. */
@@ -30,23 +38,39 @@ export function profileFormSchema(today: string) {
     .object({
       displayName: requiredText(TEXT_LIMITS.name),
       birthDate: dateField,
-      courseDate: dateField.refine((date) => date <= latestCourseDate, problem('courseTooFarAhead')),
-      region: z.object({ name: requiredText(TEXT_LIMITS.place), coordinate: coordinateSchema.nullable() }),
+      courseDate: dateField.refine(
+        (date) => date <= latestCourseDate,
+        problem('courseTooFarAhead'),
+      ),
+      region: z.object({
+        name: requiredText(TEXT_LIMITS.place),
+        coordinate: coordinateSchema.nullable(),
+      }),
     })
-    .refine(({ birthDate, courseDate }) => monthsOld(birthDate, courseDate) >= L17.minAgeAtCourseMonths, {
-      ...problem('tooYoung'),
-      path: ['birthDate'],
-      // Also while other fields are still wrong, so that the learner sees every problem at once.
-      when: ({ value }) => z.object({ birthDate: dateField, courseDate: dateField }).safeParse(value).success,
-    });
+    .refine(
+      ({ birthDate, courseDate }) => monthsOld(birthDate, courseDate) >= L17.minAgeAtCourseMonths,
+      {
+        ...problem('tooYoung'),
+        path: ['birthDate'],
+        // Also while other fields are still wrong, so that the learner sees every problem at once.
+        when: ({ value }) =>
+          z.object({ birthDate: dateField, courseDate: dateField }).safeParse(value).success,
+      },
+    );
 }
 export type ProfileFormValues = z.infer<ReturnType<typeof profileFormSchema>>;
 
-export const onboardingSchema = (today: string) => profileFormSchema(today).safeExtend(companionFormSchema.shape);
+export const onboardingSchema = (today: string) =>
+  profileFormSchema(today).safeExtend(companionFormSchema.shape);
 export type OnboardingValues = ProfileFormValues & CompanionFormValues;
 
 export const EMPTY_ONBOARDING: OnboardingValues = {
-  displayName: '', birthDate: '', courseDate: '', region: { name: '', coordinate: null }, name: '', relation: '',
+  displayName: '',
+  birthDate: '',
+  courseDate: '',
+  region: { name: '', coordinate: null },
+  name: '',
+  relation: '',
 };
 
 export const toProfileFields = ({ region, ...learner }: ProfileFormValues) => ({
@@ -56,6 +80,18 @@ export const toProfileFields = ({ region, ...learner }: ProfileFormValues) => ({
   regionLon: region.coordinate?.lon ?? null,
 });
 
-export function toProfileForm({ displayName, birthDate, courseDate, regionName, regionLat: lat, regionLon: lon }: Profile): ProfileFormValues {
-  return { displayName, birthDate, courseDate, region: { name: regionName, coordinate: lat === null || lon === null ? null : { lat, lon } } };
+export function toProfileForm({
+  displayName,
+  birthDate,
+  courseDate,
+  regionName,
+  regionLat: lat,
+  regionLon: lon,
+}: Profile): ProfileFormValues {
+  return {
+    displayName,
+    birthDate,
+    courseDate,
+    region: { name: regionName, coordinate: lat === null || lon === null ? null : { lat, lon } },
+  };
 }

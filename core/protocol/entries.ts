@@ -33,8 +33,14 @@ export function protocolEntries(trips: readonly Trip[], { from, to }: DateRange)
   const untilEnd = trips
     .map((trip) => ({ trip, date: tripStart(trip).date }))
     .filter(({ trip, date }) => trip.status === 'saved' && (to === '' || date <= to))
-    .sort((a, b) => (a.date === b.date ? a.trip.startAt - b.trip.startAt : a.date < b.date ? -1 : 1))
-    .map((entry, index) => ({ ...entry, number: index + 1, runningKm: (runningKm = totalKm([entry.trip], runningKm)) }));
+    .sort((a, b) =>
+      a.date === b.date ? a.trip.startAt - b.trip.startAt : a.date < b.date ? -1 : 1,
+    )
+    .map((entry, index) => ({
+      ...entry,
+      number: index + 1,
+      runningKm: (runningKm = totalKm([entry.trip], runningKm)),
+    }));
   return {
     entries: untilEnd.filter(({ date }) => date >= from),
     carriedKm: totalKm(untilEnd.filter(({ date }) => date < from).map(({ trip }) => trip)),

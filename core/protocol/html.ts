@@ -14,7 +14,8 @@ export interface Protocol extends ProtocolEntries {
 }
 
 /** Every text that a learner typed reaches the page through here, and only between tags. */
-const asText = (lines: readonly string[]) => lines.join('\n').replaceAll('&', '&amp;').replaceAll('<', '&lt;');
+const asText = (lines: readonly string[]) =>
+  lines.join('\n').replaceAll('&', '&amp;').replaceAll('<', '&lt;');
 
 const rowHtml = ({ cells, type, height }: Row) =>
   `<tr class="${type}" style="height:${height}pt">${cells.map((lines, at) => `<td class="${COLUMNS[at]}">${asText(lines)}</td>`).join('')}</tr>`;
@@ -32,9 +33,15 @@ function headerLines({ profile, entries, language }: Protocol): string[] {
   const facts = [
     t('sheet.birthDate', { date: formatDate(profile.birthDate, language) }),
     t('sheet.courseDate', { date: formatDate(profile.courseDate, language) }),
-    t('sheet.period', { from: formatDate(first.date, language), to: formatDate(last.date, language) }),
+    t('sheet.period', {
+      from: formatDate(first.date, language),
+      to: formatDate(last.date, language),
+    }),
   ];
-  return [...wrap(`${t('sheet.learner')} ${profile.displayName}`, TABLE_WIDTH / TYPE.header.size), facts.join('   ·   ')];
+  return [
+    ...wrap(`${t('sheet.learner')} ${profile.displayName}`, TABLE_WIDTH / TYPE.header.size),
+    facts.join('   ·   '),
+  ];
 }
 
 /**
@@ -46,17 +53,31 @@ export function protocolHtml(protocol: Protocol): string {
   const t = protocolTranslators[language];
   const names = new Map(protocol.companions.map(({ id, name }) => [id, name]));
   const header = headerLines(protocol);
-  const heads = COLUMNS.map((column) => `<th class="${column}" style="width:${COLUMN_WIDTHS[column]}pt">${t(`column.${column}`)}</th>`).join('');
+  const heads = COLUMNS.map(
+    (column) =>
+      `<th class="${column}" style="width:${COLUMN_WIDTHS[column]}pt">${t(`column.${column}`)}</th>`,
+  ).join('');
   const carried = carriedKm > 0 ? sumHtml(t('sheet.carried'), formatKm(carriedKm, language)) : '';
-  const totalLabel = simulatedKm > 0 ? t('sheet.totalWithSimulated', { km: formatKm(simulatedKm, language) }) : t('sheet.total');
+  const totalLabel =
+    simulatedKm > 0
+      ? t('sheet.totalWithSimulated', { km: formatKm(simulatedKm, language) })
+      : t('sheet.total');
   const total = sumHtml(totalLabel, formatKm(totalKm, language));
   const signatures = `<footer><p>${t('sheet.companionSignature')}</p><p>${t('sheet.schoolSignature')}</p></footer>`;
 
-  const pages = paginate(entries.map((entry) => layOutRow(entry, names.get(entry.trip.companionId) ?? '', language)), {
-    page: HEIGHTS.content - HEIGHTS.title - header.length * TYPE.header.line - HEIGHTS.headerGap - HEIGHTS.columnHeads,
-    beforeFirst: carried ? HEIGHTS.sumRow : 0,
-    afterLast: HEIGHTS.sumRow + HEIGHTS.signatures,
-  });
+  const pages = paginate(
+    entries.map((entry) => layOutRow(entry, names.get(entry.trip.companionId) ?? '', language)),
+    {
+      page:
+        HEIGHTS.content -
+        HEIGHTS.title -
+        header.length * TYPE.header.line -
+        HEIGHTS.headerGap -
+        HEIGHTS.columnHeads,
+      beforeFirst: carried ? HEIGHTS.sumRow : 0,
+      afterLast: HEIGHTS.sumRow + HEIGHTS.signatures,
+    },
+  );
   const sections = pages.map((rows, index) => {
     const isLast = index === pages.length - 1;
     const title = `<div class="title"><h1>${t('sheet.title')}</h1><p>${t('sheet.page', { page: index + 1, pages: pages.length })}</p></div>`;

@@ -32,13 +32,21 @@ describe.each(TIME_ZONES)('on a phone in %s', (zone) => {
 
 describe('protocolEntries', () => {
   it('ends on the shared total, wherever the range begins', () => {
-    const trips = fc.array(fc.tuple(fc.integer({ min: 1, max: 31 }), fc.integer({ min: 0, max: 15_000 })), { maxLength: 60 });
+    const trips = fc.array(
+      fc.tuple(fc.integer({ min: 1, max: 31 }), fc.integer({ min: 0, max: 15_000 })),
+      { maxLength: 60 },
+    );
     fc.assert(
       fc.property(trips, fc.integer({ min: 10, max: 31 }), (drives, day) => {
         const all = drives.map(([dayOfMay, tenths]) => tripOn(dayOfMay, tenths / 10));
         const protocol = protocolEntries(all, { from: `2026-05-${day}`, to: '' });
         expect(protocol.totalKm).toBe(totalKm(all));
-        expect(totalKm(protocol.entries.map(({ trip }) => trip), protocol.carriedKm)).toBe(protocol.totalKm);
+        expect(
+          totalKm(
+            protocol.entries.map(({ trip }) => trip),
+            protocol.carriedKm,
+          ),
+        ).toBe(protocol.totalKm);
       }),
       { seed: 17 },
     );
@@ -50,7 +58,10 @@ describe('protocolEntries', () => {
 
   it('counts simulated km also where they are only carried forward', () => {
     const trips = [{ ...tripOn(1, 5), simulated: true }, tripOn(2, 10)];
-    expect(protocolEntries(trips, { from: '2026-05-02', to: '' })).toMatchObject({ totalKm: 15, simulatedKm: 5 });
+    expect(protocolEntries(trips, { from: '2026-05-02', to: '' })).toMatchObject({
+      totalKm: 15,
+      simulatedKm: 5,
+    });
   });
 });
 
@@ -67,33 +78,61 @@ describe('wrap', () => {
 
   it('loses no character', () => {
     const printed = (text: string) => text.replace(/\s/g, '');
-    const texts = fc.oneof(fc.string({ unit: 'grapheme', maxLength: 100 }), fc.string({ unit: fc.constantFrom(...'W- \ni'), size: 'medium' }));
-    fc.assert(fc.property(texts, (text) => void expect(printed(wrap(text, 5).join(''))).toBe(printed(text))), { seed: 17, numRuns: 500 });
+    const texts = fc.oneof(
+      fc.string({ unit: 'grapheme', maxLength: 100 }),
+      fc.string({ unit: fc.constantFrom(...'W- \ni'), size: 'medium' }),
+    );
+    fc.assert(
+      fc.property(
+        texts,
+        (text) => void expect(printed(wrap(text, 5).join(''))).toBe(printed(text)),
+      ),
+      { seed: 17, numRuns: 500 },
+    );
   });
 });
 
 it.each(LANGUAGES)('breaks no date, time, figure or road type, in %s', (language) => {
-  const trip = sampleTrip({ startAt: Date.UTC(2026, 4, 30, 8), distanceKm: 1500, odometerTo: MAX_ODOMETER_KM, roadTypes: [...ROAD_TYPES] });
-  const { cells } = layOutRow({ number: 9999, date: '2026-05-30', trip, runningKm: 99_999.9 }, '', language);
+  const trip = sampleTrip({
+    startAt: Date.UTC(2026, 4, 30, 8),
+    distanceKm: 1500,
+    odometerTo: MAX_ODOMETER_KM,
+    roadTypes: [...ROAD_TYPES],
+  });
+  const { cells } = layOutRow(
+    { number: 9999, date: '2026-05-30', trip, runningKm: 99_999.9 },
+    '',
+    language,
+  );
   const linesOf = (column: Column) => cells[COLUMNS.indexOf(column)]!;
-  for (const column of ['number', 'date', 'times', 'km', 'runningKm', 'odometerTo'] as const) expect(linesOf(column)).toHaveLength(1);
-  expect(linesOf('roadTypes').join(' ')).toBe(Object.values(vocabulary[language].roadType).join(', '));
+  for (const column of ['number', 'date', 'times', 'km', 'runningKm', 'odometerTo'] as const)
+    expect(linesOf(column)).toHaveLength(1);
+  expect(linesOf('roadTypes').join(' ')).toBe(
+    Object.values(vocabulary[language].roadType).join(', '),
+  );
 });
 
 describe('paginate', () => {
   it('keeps every row, in order, and overfills no page', () => {
     const room = { page: 400, beforeFirst: 20, afterLast: 80 };
     fc.assert(
-      fc.property(fc.array(fc.integer({ min: 27, max: 300 }), { minLength: 1, maxLength: 80 }), (heights) => {
-        const rows = heights.map((height): Row => ({ height, type: 'row', cells: [] }));
-        const pages = paginate(rows, room);
-        expect(pages.flat()).toEqual(rows);
-        pages.forEach((page, index) => {
-          const extras = (index === 0 ? room.beforeFirst : 0) + (index === pages.length - 1 ? room.afterLast : 0);
-          expect(page.length).toBeGreaterThan(0);
-          expect(page.reduce((sum, { height }) => sum + height, extras)).toBeLessThanOrEqual(room.page);
-        });
-      }),
+      fc.property(
+        fc.array(fc.integer({ min: 27, max: 300 }), { minLength: 1, maxLength: 80 }),
+        (heights) => {
+          const rows = heights.map((height): Row => ({ height, type: 'row', cells: [] }));
+          const pages = paginate(rows, room);
+          expect(pages.flat()).toEqual(rows);
+          pages.forEach((page, index) => {
+            const extras =
+              (index === 0 ? room.beforeFirst : 0) +
+              (index === pages.length - 1 ? room.afterLast : 0);
+            expect(page.length).toBeGreaterThan(0);
+            expect(page.reduce((sum, { height }) => sum + height, extras)).toBeLessThanOrEqual(
+              room.page,
+            );
+          });
+        },
+      ),
       { seed: 17 },
     );
   });

@@ -16,15 +16,25 @@ export interface Row {
 const MOST_LINES_IN_NORMAL_TYPE = 20;
 
 /** Each cell's paragraphs. A cell without any is left for a pen. */
-function cellTexts({ number, date, trip, runningKm }: ProtocolEntry, companion: string, language: Language): Record<Column, string[]> {
+function cellTexts(
+  { number, date, trip, runningKm }: ProtocolEntry,
+  companion: string,
+  language: Language,
+): Record<Column, string[]> {
   const words = vocabulary[language];
   const end = tripEnd(trip);
   const reading = (km: number | null) => (km === null ? [] : [formatWhole(km, language)]);
   return {
     number: [String(number)],
     date: [formatDate(date, language)],
-    times: [`${tripStart(trip).time}–${end.time}`, end.date === date ? '' : formatDate(end.date, language)],
-    route: [trip.simulated ? words.simulated.toUpperCase() : '', [trip.startPlace, trip.endPlace].filter(Boolean).join(' – ')],
+    times: [
+      `${tripStart(trip).time}–${end.time}`,
+      end.date === date ? '' : formatDate(end.date, language),
+    ],
+    route: [
+      trip.simulated ? words.simulated.toUpperCase() : '',
+      [trip.startPlace, trip.endPlace].filter(Boolean).join(' – '),
+    ],
     km: [formatKm(trip.distanceKm, language)],
     runningKm: [formatKm(runningKm, language)],
     odometerFrom: reading(trip.odometerFrom),
@@ -42,16 +52,28 @@ export function layOutRow(entry: ProtocolEntry, companion: string, language: Lan
   const texts = cellTexts(entry, companion, language);
   const setIn = (type: Row['type']): Row & { lines: number } => {
     const { size, line } = TYPE[type];
-    const cells = COLUMNS.map((column) => texts[column].flatMap((text) => wrap(text, (COLUMN_WIDTHS[column] - 2 * CELL_PADDING) / size)));
+    const cells = COLUMNS.map((column) =>
+      texts[column].flatMap((text) =>
+        wrap(text, (COLUMN_WIDTHS[column] - 2 * CELL_PADDING) / size),
+      ),
+    );
     const lines = Math.max(...cells.map((cell) => cell.length));
-    return { cells, type, lines, height: Math.max(HEIGHTS.leastRow, lines * line + HEIGHTS.rowFrame) };
+    return {
+      cells,
+      type,
+      lines,
+      height: Math.max(HEIGHTS.leastRow, lines * line + HEIGHTS.rowFrame),
+    };
   };
   const row = setIn('row');
   return row.lines <= MOST_LINES_IN_NORMAL_TYPE ? row : setIn('tiny');
 }
 
 /** Fills pages with whole rows. The last row takes the total and the signature lines along, so that they never stand alone. */
-export function paginate(rows: readonly Row[], room: { page: number; beforeFirst: number; afterLast: number }): Row[][] {
+export function paginate(
+  rows: readonly Row[],
+  room: { page: number; beforeFirst: number; afterLast: number },
+): Row[][] {
   let page: Row[] = [];
   const pages = [page];
   let left = room.page - room.beforeFirst;

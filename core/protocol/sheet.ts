@@ -25,7 +25,11 @@ export const TABLE_WIDTH = COLUMNS.reduce((sum, column) => sum + COLUMN_WIDTHS[c
 export const CELL_PADDING = 2.5;
 
 /** `tiny` fits the longest texts that a trip can hold onto one page. */
-export const TYPE = { header: { size: 10, line: 13.5 }, row: { size: 8, line: 9.75 }, tiny: { size: 5.5, line: 6.75 } } as const;
+export const TYPE = {
+  header: { size: 10, line: 13.5 },
+  row: { size: 8, line: 9.75 },
+  tiny: { size: 5.5, line: 6.75 },
+} as const;
 
 export const HEIGHTS = {
   /** What a page may hold. The rest is a reserve for an engine that prints a little larger. */

@@ -17,7 +17,11 @@ function widthOf(text: string): number {
   let total = 0;
   for (const character of text) {
     let width = knownWidths.get(character);
-    if (width === undefined) knownWidths.set(character, (width = WIDTHS.find(([kind]) => kind.test(character))?.[1] ?? OTHER_WIDTH));
+    if (width === undefined)
+      knownWidths.set(
+        character,
+        (width = WIDTHS.find(([kind]) => kind.test(character))?.[1] ?? OTHER_WIDTH),
+      );
     total += width;
   }
   return total;

@@ -39,7 +39,8 @@ export class OpenTrip {
     this.clock = new TripClock(clock, recording.clockShiftMs, this.lastUsableAt);
     this.deliveredAt = this.recoveredUntil = Math.min(storedFixes.at(-1)?.t ?? 0, this.now());
     const endDueAt = this.stillSince + RULES.endAfterStillMs;
-    if (this.recoveredUntil >= endDueAt) this.endDueSince = storedFixes.find((fix) => fix.t >= endDueAt)?.t ?? null;
+    if (this.recoveredUntil >= endDueAt)
+      this.endDueSince = storedFixes.find((fix) => fix.t >= endDueAt)?.t ?? null;
   }
 
   /** A trip as an earlier process left it. */
@@ -48,7 +49,8 @@ export class OpenTrip {
     if (!trip.isRunning) return trip;
     // A replay's file is gone with the page.
     if (recording.simulated) trip.end('interrupted', trip.lastMovedAt);
-    else if (trip.now() - trip.lastHeardAt > RULES.interruptedAfterMs) trip.interruptedAt = trip.now();
+    else if (trip.now() - trip.lastHeardAt > RULES.interruptedAfterMs)
+      trip.interruptedAt = trip.now();
     return trip;
   }
 
@@ -76,7 +78,10 @@ export class OpenTrip {
   }
 
   get isShort(): boolean {
-    return this.track.reading().metres < RULES.shortBelowMetres || this.endAt - this.recording.startAt < RULES.shortBelowMs;
+    return (
+      this.track.reading().metres < RULES.shortBelowMetres ||
+      this.endAt - this.recording.startAt < RULES.shortBelowMs
+    );
   }
 
   get stillSince(): number {
@@ -120,7 +125,8 @@ export class OpenTrip {
       const fix = storableFix({ ...delivered, t: this.clock.place(delivered.t) });
       if (fix && fix.t >= this.recording.startAt) this.take(fix, Math.min(fix.t, now));
     }
-    if (this.interruptedAt !== null && this.lastMovedAt - this.interruptedAt > MINUTE) this.interruptedAt = null;
+    if (this.interruptedAt !== null && this.lastMovedAt - this.interruptedAt > MINUTE)
+      this.interruptedAt = null;
   }
 
   /** Lets time pass without a fix. */
@@ -159,7 +165,8 @@ export class OpenTrip {
 
   markFault(type: FaultType): void {
     const { faults } = this.recording;
-    if (this.isRunning && faults.length < MAX_FAULTS) this.change({ faults: [...faults, { type, at: this.now() }] });
+    if (this.isRunning && faults.length < MAX_FAULTS)
+      this.change({ faults: [...faults, { type, at: this.now() }] });
   }
 
   undoFault(): void {
@@ -179,12 +186,14 @@ export class OpenTrip {
     const { end, startAt } = this.recording;
     if (end) {
       // Android hands over its last fixes after Stop.
-      if (end.reason === 'stopped' && fix.t <= end.at && this.fixes.length < MAX_TRIP_POINTS) this.add(fix);
+      if (end.reason === 'stopped' && fix.t <= end.at && this.fixes.length < MAX_TRIP_POINTS)
+        this.add(fix);
     } else if (at - this.lastUsableAt > MAX_BRIDGED_GAP_MS) {
       this.endByItself('gap');
     } else {
       this.add(fix);
-      if (this.fixes.length >= MAX_TRIP_POINTS || at - startAt >= RULES.maxDurationMs) this.end('limit', at);
+      if (this.fixes.length >= MAX_TRIP_POINTS || at - startAt >= RULES.maxDurationMs)
+        this.end('limit', at);
       else this.endIfDue(at);
     }
   }
@@ -200,13 +209,17 @@ export class OpenTrip {
       return;
     }
     this.endDueSince = Math.min(this.endDueSince ?? at, at);
-    if (at - this.endDueSince >= RULES.endGraceMs) this.endByItself(at - this.lastUsableAt > MAX_BRIDGED_GAP_MS ? 'gap' : 'standstill');
+    if (at - this.endDueSince >= RULES.endGraceMs)
+      this.endByItself(at - this.lastUsableAt > MAX_BRIDGED_GAP_MS ? 'gap' : 'standstill');
   }
 
   /** Saved km are final, so a trip that a crash cut short, or that ends on foot, is offered to the learner first. */
   private endByItself(reason: 'gap' | 'standstill'): void {
     const cutAt = walkAtEnd(this.fixes);
-    this.end(cutAt !== null ? 'walked' : this.interruptedAt !== null ? 'interrupted' : reason, this.lastMovedAt);
+    this.end(
+      cutAt !== null ? 'walked' : this.interruptedAt !== null ? 'interrupted' : reason,
+      this.lastMovedAt,
+    );
     this.change({ cutAt });
   }
 
@@ -220,18 +233,23 @@ export class OpenTrip {
     const { position, lastMovedAt } = this.wholeTrack.reading();
     if (!position || lastMovedAt === null || position.t - lastMovedAt > UNDER_WAY_MS) return false;
     const latest = this.fixes.at(-1) ?? position;
-    const withinReach = metresBetween(latest, fix) <= (MAX_SPEED_MS * elapsedMs) / SECOND + MAX_ACCURACY_M;
+    const withinReach =
+      metresBetween(latest, fix) <= (MAX_SPEED_MS * elapsedMs) / SECOND + MAX_ACCURACY_M;
     return withinReach && this.clock.place(fix.t) - latest.t > UNDER_WAY_MS;
   }
 
   private setClockBy(fix: Fix): void {
-    const byMs = this.isRunning && storableFix(fix) ? this.clock.setBy(fix.t, this.wholeTrack.reading().metres > 0) : 0;
+    const byMs =
+      this.isRunning && storableFix(fix)
+        ? this.clock.setBy(fix.t, this.wholeTrack.reading().metres > 0)
+        : 0;
     const { startAt, confirmedAt } = this.recording;
     if (byMs !== 0) this.change({ startAt: startAt + byMs, confirmedAt: confirmedAt + byMs });
   }
 
   private keepClockShift(): void {
-    if (this.clock.shiftMs !== this.recording.clockShiftMs) this.change({ clockShiftMs: this.clock.shiftMs });
+    if (this.clock.shiftMs !== this.recording.clockShiftMs)
+      this.change({ clockShiftMs: this.clock.shiftMs });
   }
 
   private change(changes: Partial<Recording>): void {

@@ -54,7 +54,12 @@ export class Recorder {
         end: null,
         cutAt: null,
       };
-      const started = new StoredTrip(accountId, new OpenTrip(recording, [], sensors.clock), sensors, this.parts.store);
+      const started = new StoredTrip(
+        accountId,
+        new OpenTrip(recording, [], sensors.clock),
+        sensors,
+        this.parts.store,
+      );
       this.running?.trip.stop();
       await started.flush();
       this.open.set(accountId, started);
@@ -121,7 +126,9 @@ export class Recorder {
   }
 
   discard(accountId: string): Promise<void> {
-    return this.close(accountId, ({ trip }) => this.parts.store.discard(accountId, trip.recording.tripId));
+    return this.close(accountId, ({ trip }) =>
+      this.parts.store.discard(accountId, trip.recording.tripId),
+    );
   }
 
   private get running(): StoredTrip | undefined {
@@ -163,7 +170,10 @@ export class Recorder {
   private async load(): Promise<void> {
     const { store, phone } = this.parts;
     for (const { accountId, recording, fixes } of await store.load()) {
-      this.open.set(accountId, new StoredTrip(accountId, OpenTrip.recover(recording, fixes, phone.clock), phone, store));
+      this.open.set(
+        accountId,
+        new StoredTrip(accountId, OpenTrip.recover(recording, fixes, phone.clock), phone, store),
+      );
     }
     this.loaded = true;
   }
@@ -171,10 +181,16 @@ export class Recorder {
   /** Brings the store, the screens, the alerts and the source in line with the trips, in that order. */
   private async settle(wasRunning: StoredTrip | undefined): Promise<void> {
     for (const stored of [...this.open.values()]) await this.persist(stored);
-    this.parts.publish(Object.fromEntries([...this.open].map(([id, { trip, storageFailed }]) => [id, viewOf(trip, storageFailed)])));
+    this.parts.publish(
+      Object.fromEntries(
+        [...this.open].map(([id, { trip, storageFailed }]) => [id, viewOf(trip, storageFailed)]),
+      ),
+    );
 
-    const endedUnasked = wasRunning && (wasRunning.trip.recording.end?.reason ?? 'stopped') !== 'stopped';
-    if (endedUnasked && this.open.has(wasRunning.accountId)) await this.alerts.announceEnd({ kind: 'waiting' });
+    const endedUnasked =
+      wasRunning && (wasRunning.trip.recording.end?.reason ?? 'stopped') !== 'stopped';
+    if (endedUnasked && this.open.has(wasRunning.accountId))
+      await this.alerts.announceEnd({ kind: 'waiting' });
     await this.alerts.follow(this.running);
     // Last, because a phone may suspend the app as soon as its location updates stop.
     await this.sources.keep(this.running?.sensors.source ?? null);

@@ -17,8 +17,11 @@ export class TripAlerts {
     if (!running) return this.standing === 'ended' ? undefined : this.raise('none', null);
     const { trip } = running;
     if (running.storageFailed) return this.raise('storageFailed', { kind: 'storageFailed' });
-    if (trip.isStandingStill) return trip.wasPromptedBefore ? undefined : this.raise('standstill', { kind: 'standstill' });
-    const dueAt = (Math.ceil(trip.stillSince / SILENCE_SLACK_MS) + 1) * SILENCE_SLACK_MS + RECORDING_RULES.promptAfterStillMs;
+    if (trip.isStandingStill)
+      return trip.wasPromptedBefore ? undefined : this.raise('standstill', { kind: 'standstill' });
+    const dueAt =
+      (Math.ceil(trip.stillSince / SILENCE_SLACK_MS) + 1) * SILENCE_SLACK_MS +
+      RECORDING_RULES.promptAfterStillMs;
     return this.raise(`silence ${dueAt}`, { kind: 'silence', inMs: dueAt - trip.now() });
   }
 

@@ -69,7 +69,8 @@ export class TripClock {
   setBy(stamp: number, hasMoved: boolean): number {
     const { time } = this.latest;
     const ms = Math.round(time - this.place(stamp));
-    if (!this.lag || Math.abs(ms - this.lag.ms) > SAME_LAG_MS) this.lag = Math.abs(ms) > WRONG_CLOCK_MS && !hasMoved ? { ms, since: time } : null;
+    if (!this.lag || Math.abs(ms - this.lag.ms) > SAME_LAG_MS)
+      this.lag = Math.abs(ms) > WRONG_CLOCK_MS && !hasMoved ? { ms, since: time } : null;
     if (!this.lag || time - this.lag.since < PROVING_LAG_MS) return 0;
     this.lag = this.latestDelivery = null;
     this.undo(ms);
@@ -92,4 +93,5 @@ export class TripClock {
   }
 }
 
-const driftBetween = (earlier: Sample, later: Sample) => Math.round(later.time - earlier.time - (later.steady - earlier.steady));
+const driftBetween = (earlier: Sample, later: Sample) =>
+  Math.round(later.time - earlier.time - (later.steady - earlier.steady));

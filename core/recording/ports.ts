@@ -24,7 +24,12 @@ export interface StoredRecording {
 /** Every write is durable once it resolves, and can be repeated. */
 export interface RecordingStore {
   load(): Promise<StoredRecording[]>;
-  appendFixes(accountId: string, tripId: string, firstPoint: number, fixes: readonly Fix[]): Promise<void>;
+  appendFixes(
+    accountId: string,
+    tripId: string,
+    firstPoint: number,
+    fixes: readonly Fix[],
+  ): Promise<void>;
   writeRecording(accountId: string, recording: Recording): Promise<void>;
   /** Enters the trip in the logbook and forgets the recording, both or neither. */
   save(accountId: string, finished: FinishedTrip, endedBy: AutomaticEnd | null): Promise<void>;

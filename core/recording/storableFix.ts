@@ -1,7 +1,9 @@
 import { packedFixSchema, packFix, type Fix } from '../model/fix';
 
-const rounded = (value: number, decimals: number) => Math.round(value * 10 ** decimals) / 10 ** decimals;
-const measured = (value: number | null) => (value !== null && Number.isFinite(value) ? rounded(value, 3) : null);
+const rounded = (value: number, decimals: number) =>
+  Math.round(value * 10 ** decimals) / 10 ** decimals;
+const measured = (value: number | null) =>
+  value !== null && Number.isFinite(value) ? rounded(value, 3) : null;
 
 /**
  * A fix exactly as it will read back from storage, to the centimetre, so that the live and the recovered distance agree.

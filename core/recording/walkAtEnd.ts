@@ -19,7 +19,8 @@ export function walkAtEnd(fixes: readonly Fix[]): number | null {
     const { metres, position } = odometer.reading();
     if (!position || (mark && position.t - mark.t < STRETCH_MS)) continue;
     const next = { t: position.t, metres };
-    if (mark && ((metres - mark.metres) * SECOND) / (next.t - mark.t) >= DRIVING_SPEED_MS) drove = next;
+    if (mark && ((metres - mark.metres) * SECOND) / (next.t - mark.t) >= DRIVING_SPEED_MS)
+      drove = next;
     mark = next;
   }
   return drove && odometer.reading().metres - drove.metres > LONGEST_PARKING_M ? drove.t : null;

@@ -44,15 +44,23 @@ export const shifted = <T extends Coordinate>(point: T, northM: number, eastM: n
   lon: point.lon + eastM / (METRES_PER_DEGREE * Math.cos(point.lat * RADIANS_PER_DEGREE)),
 });
 
-export const repeated = (times: number, legs: readonly Leg[]): Leg[] => Array.from({ length: times }, () => legs).flat();
+export const repeated = (times: number, legs: readonly Leg[]): Leg[] =>
+  Array.from({ length: times }, () => legs).flat();
 
 /** The fixes that a phone reports along the legs. */
 export function simulateDrive(legs: readonly Leg[], options: DriveOptions = {}): Drive {
-  const { seed = 1, noiseM = 0.5, startAt = DRIVE_START, from = KREMS, fixesPerSecond = 1 } = options;
+  const {
+    seed = 1,
+    noiseM = 0.5,
+    startAt = DRIVE_START,
+    from = KREMS,
+    fixesPerSecond = 1,
+  } = options;
   const random = seededRandom(seed);
   const gaussian = () => Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random());
   const memory = Math.exp(-1 / (fixesPerSecond * NOISE_MEMORY_S));
-  const wander = (error: number) => memory * error + Math.sqrt(1 - memory ** 2) * noiseM * gaussian();
+  const wander = (error: number) =>
+    memory * error + Math.sqrt(1 - memory ** 2) * noiseM * gaussian();
 
   const drive: Drive = { fixes: [], metres: 0 };
   let heading = (options.heading ?? 90) * RADIANS_PER_DEGREE;
@@ -62,7 +70,13 @@ export function simulateDrive(legs: readonly Leg[], options: DriveOptions = {}):
     [north, east] = [wander(north), wander(east)];
     const { lat, lon } = shifted(car, north, east);
     const t = startAt + Math.round((drive.fixes.length * SECOND) / fixesPerSecond);
-    drive.fixes.push({ t, lat, lon, accuracyM: Math.min(30, 3 + noiseM * (1 + random())), speedMs: Math.abs(speedMs + 0.1 * gaussian()) });
+    drive.fixes.push({
+      t,
+      lat,
+      lon,
+      accuracyM: Math.min(30, 3 + noiseM * (1 + random())),
+      speedMs: Math.abs(speedMs + 0.1 * gaussian()),
+    });
   };
 
   report(legs[0]?.[1] ?? 0);
@@ -71,7 +85,11 @@ export function simulateDrive(legs: readonly Leg[], options: DriveOptions = {}):
     const turn = (degreesPerSecond * RADIANS_PER_DEGREE) / fixesPerSecond;
     const chord = turn === 0 ? step : (2 * step * Math.sin(turn / 2)) / turn;
     for (let left = Math.round(seconds * fixesPerSecond); left > 0; left--) {
-      car = shifted(car, chord * Math.cos(heading + turn / 2), chord * Math.sin(heading + turn / 2));
+      car = shifted(
+        car,
+        chord * Math.cos(heading + turn / 2),
+        chord * Math.sin(heading + turn / 2),
+      );
       heading += turn;
       drive.metres += step;
       report(speedMs);

@@ -6,7 +6,10 @@ import { KREMS, seededRandom, shifted } from './drives';
 export type Corner = readonly [eastM: number, northM: number, instruction?: string];
 
 export const waypointsAt = (...corners: Corner[]): Waypoint[] =>
-  corners.map(([eastM, northM, instruction = '']) => ({ ...shifted(KREMS, northM, eastM), instruction }));
+  corners.map(([eastM, northM, instruction = '']) => ({
+    ...shifted(KREMS, northM, eastM),
+    instruction,
+  }));
 
 /** A rectangle of 3.0 km that ends where it starts. */
 export const sampleRoute = (changes: Partial<ExamRoute> = {}): ExamRoute => ({

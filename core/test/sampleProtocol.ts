@@ -5,7 +5,13 @@ import { protocolHtml, type Protocol } from '../protocol/html';
 import { HOUR } from '../time/units';
 import { sampleCompanion, sampleProfile, sampleTrip } from './samples';
 
-const PLACES = ['Krems an der Donau', 'Melk', 'Sankt Pölten', 'Wien-Floridsdorf', 'Gmünd (Niederösterreich)'];
+const PLACES = [
+  'Krems an der Donau',
+  'Melk',
+  'Sankt Pölten',
+  'Wien-Floridsdorf',
+  'Gmünd (Niederösterreich)',
+];
 
 /** A logbook whose rows differ in height, as real ones do. */
 export const variedTrips = (count: number): Trip[] =>
@@ -17,9 +23,24 @@ export const variedTrips = (count: number): Trip[] =>
       startPlace: PLACES[index % PLACES.length],
       endPlace: PLACES[(index * 2 + 1) % PLACES.length],
       roadTypes: ROAD_TYPES.slice(0, index % 5),
-      ...(index % 3 === 0 && { plate: 'KR 123 AB', odometerFrom: 145_210 + index, odometerTo: 145_250 + index, conditions: 'Nass, Nebel' }),
+      ...(index % 3 === 0 && {
+        plate: 'KR 123 AB',
+        odometerFrom: 145_210 + index,
+        odometerTo: 145_250 + index,
+        conditions: 'Nass, Nebel',
+      }),
     }),
   );
 
-export const sampleProtocolHtml = (trips: readonly Trip[], language: Language, changes: Partial<Protocol> = {}): string =>
-  protocolHtml({ ...protocolEntries(trips, ALL_TRIPS), profile: sampleProfile(), companions: [sampleCompanion()], language, ...changes });
+export const sampleProtocolHtml = (
+  trips: readonly Trip[],
+  language: Language,
+  changes: Partial<Protocol> = {},
+): string =>
+  protocolHtml({
+    ...protocolEntries(trips, ALL_TRIPS),
+    profile: sampleProfile(),
+    companions: [sampleCompanion()],
+    language,
+    ...changes,
+  });

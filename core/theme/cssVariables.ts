@@ -2,10 +2,17 @@ import { corner, palettes, space, TOUCH_TARGET, typeSize, type Scheme } from './
 
 const kebab = (name: string) => name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
 
-const declare = <Value>(prefix: string, tokens: Record<string, Value>, write: (value: Value) => string) =>
-  Object.entries(tokens).map(([name, value]) => `--${prefix}${kebab(name)}:${write(value)};`).join('');
+const declare = <Value>(
+  prefix: string,
+  tokens: Record<string, Value>,
+  write: (value: Value) => string,
+) =>
+  Object.entries(tokens)
+    .map(([name, value]) => `--${prefix}${kebab(name)}:${write(value)};`)
+    .join('');
 
-const colours = (scheme: Scheme) => `color-scheme:${scheme};${declare('', palettes[scheme], String)}`;
+const colours = (scheme: Scheme) =>
+  `color-scheme:${scheme};${declare('', palettes[scheme], String)}`;
 const pixels = (value: number) => `${value}px`;
 const sizes =
   declare('space-', space, pixels) +

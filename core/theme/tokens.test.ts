@@ -15,13 +15,26 @@ function contrast(first: string, second: string): number {
 }
 
 const inks = ['ink', 'quietInk', 'brandInk', 'danger', 'caution', 'good'] as const;
-const grounds = ['page', 'bar', 'raised', 'card', 'brandTint', 'dangerTint', 'cautionTint'] as const;
+const grounds = [
+  'page',
+  'bar',
+  'raised',
+  'card',
+  'brandTint',
+  'dangerTint',
+  'cautionTint',
+] as const;
 const pairs: (readonly [keyof Palette, keyof Palette])[] = [
   ...inks.flatMap((ink) => grounds.map((ground) => [ink, ground] as const)),
   ['onFill', 'brandFill'],
   ['onFill', 'dangerFill'],
 ];
 
-test.each(Object.entries(palettes))('all text in the %s theme has a contrast of 4.5', (_, palette) => {
-  expect(pairs.filter(([ink, ground]) => contrast(palette[ink], palette[ground]) < 4.5)).toEqual([]);
-});
+test.each(Object.entries(palettes))(
+  'all text in the %s theme has a contrast of 4.5',
+  (_, palette) => {
+    expect(pairs.filter(([ink, ground]) => contrast(palette[ink], palette[ground]) < 4.5)).toEqual(
+      [],
+    );
+  },
+);

@@ -53,7 +53,16 @@ export type Scheme = keyof typeof palettes;
 
 export const space = { hair: 4, tight: 8, normal: 16, wide: 24, section: 32, vast: 48 } as const;
 export const corner = { control: 8, card: 12, pill: 999 } as const;
-export const typeSize = { caption: 12, small: 14, body: 16, lead: 18, title: 22, headline: 26, figure: 36, hero: 48 } as const;
+export const typeSize = {
+  caption: 12,
+  small: 14,
+  body: 16,
+  lead: 18,
+  title: 22,
+  headline: 26,
+  figure: 36,
+  hero: 48,
+} as const;
 
 /** The smallest control that a thumb hits in a moving car. */
 export const TOUCH_TARGET = 48;

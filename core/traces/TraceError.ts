@@ -11,10 +11,13 @@ const where = ({ row }: TraceProblem) => (row === undefined ? '' : `Row ${row}: 
 const MESSAGES = {
   empty: () => 'The file holds no GPS points.',
   tooLarge: () => `The file is larger than ${MAX_TRACE_CHARACTERS / 1e6} MB.`,
-  missingColumn: ({ value }) => `No "${value}" column was found. Expected GPX, or CSV in UTF-8 with the columns t, lat and lon.`,
+  missingColumn: ({ value }) =>
+    `No "${value}" column was found. Expected GPX, or CSV in UTF-8 with the columns t, lat and lon.`,
   duplicateColumn: ({ value }) => `There is more than one column for "${value}". Keep one.`,
-  badRow: (problem) => `${where(problem)}the cells do not match the header. Check its quotes and separators.`,
-  badNumber: (problem) => `${where(problem)}"${problem.value}" is not a number or a position that can be read.`,
+  badRow: (problem) =>
+    `${where(problem)}the cells do not match the header. Check its quotes and separators.`,
+  badNumber: (problem) =>
+    `${where(problem)}"${problem.value}" is not a number or a position that can be read.`,
   badTime: (problem) =>
     `${where(problem)}"${problem.value}" is not a time. Use milliseconds since 1970 with all digits, or 2026-05-09T08:00:00Z.`,
   badGpx: (problem) => `${where(problem)}this is not well-formed GPX.`,

@@ -18,8 +18,11 @@ const SEPARATORS = [',', ';', '\t', '|'];
 const MAX_TITLE_ROWS = 50;
 
 function indexOf(column: Column, header: string[]): number {
-  const matches = header.map((cell) => HEADERS[column].includes(cell.toLowerCase().replace(/[^a-z0-9]/g, '')));
-  if (matches.indexOf(true) !== matches.lastIndexOf(true)) throw new TraceError('duplicateColumn', { value: column });
+  const matches = header.map((cell) =>
+    HEADERS[column].includes(cell.toLowerCase().replace(/[^a-z0-9]/g, '')),
+  );
+  if (matches.indexOf(true) !== matches.lastIndexOf(true))
+    throw new TraceError('duplicateColumn', { value: column });
   return matches.indexOf(true);
 }
 
@@ -27,7 +30,10 @@ function indexOf(column: Column, header: string[]): number {
 function findHeader(text: string): { delimiter: string; header: string[]; index: number } {
   let missing = REQUIRED;
   for (const delimiter of SEPARATORS) {
-    for (const [index, header] of Papa.parse<string[]>(text, { delimiter, preview: MAX_TITLE_ROWS }).data.entries()) {
+    for (const [index, header] of Papa.parse<string[]>(text, {
+      delimiter,
+      preview: MAX_TITLE_ROWS,
+    }).data.entries()) {
       const absent = REQUIRED.filter((column) => indexOf(column, header) < 0);
       if (absent.length === 0) return { delimiter, header, index };
       if (absent.length < missing.length) missing = absent;
@@ -48,7 +54,13 @@ export function readCsvFixes(file: string): Fix[] {
     const position = indexOf(column, header);
     return (cells: string[]) => cells[position]?.trim() ?? '';
   };
-  const [t, lat, lon, accuracy, speed] = [reader('t'), reader('lat'), reader('lon'), reader('accuracyM'), reader('speedMs')];
+  const [t, lat, lon, accuracy, speed] = [
+    reader('t'),
+    reader('lat'),
+    reader('lon'),
+    reader('accuracyM'),
+    reader('speedMs'),
+  ];
 
   return data.flatMap((cells, line) => {
     const filled = cells.findLastIndex((cell) => cell.trim() !== '') + 1;

@@ -36,7 +36,8 @@ const parser = new XMLParser({
 function children(node: unknown, ...path: string[]): unknown[] {
   const [name, ...rest] = path;
   if (name === undefined) return [node];
-  const found = typeof node === 'object' && node !== null ? (node as Record<string, unknown>)[name] : undefined;
+  const found =
+    typeof node === 'object' && node !== null ? (node as Record<string, unknown>)[name] : undefined;
   return found === undefined ? [] : [found].flat().flatMap((child) => children(child, ...rest));
 }
 
@@ -69,8 +70,13 @@ export function readGpx(text: string): Gpx {
     name: textOf(node, 'name'),
     desc: textOf(node, 'desc'),
     time: textOf(node, 'time'),
-    speed: textOf(node, 'speed') || textOf(node, 'extensions', 'speed') || textOf(node, 'extensions', 'TrackPointExtension', 'speed'),
-    accuracy: textOf(node, 'extensions', 'accuracy') || textOf(node, 'extensions', 'TrackPointExtension', 'accuracy_horizontal'),
+    speed:
+      textOf(node, 'speed') ||
+      textOf(node, 'extensions', 'speed') ||
+      textOf(node, 'extensions', 'TrackPointExtension', 'speed'),
+    accuracy:
+      textOf(node, 'extensions', 'accuracy') ||
+      textOf(node, 'extensions', 'TrackPointExtension', 'accuracy_horizontal'),
   });
   const readPaths = (tag: string, ...pointPath: string[]) =>
     children(gpx, tag).map((node) => ({

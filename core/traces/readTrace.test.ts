@@ -10,7 +10,8 @@ const FIXES = [
 const HEADER = 't,lat,lon,accuracyM,speedMs\n';
 const CSV = `${HEADER}1778313600000,48.4102,15.6036,4.5,12.25\n1778313601500,48.4103,15.6038,,\n`;
 
-const gpx = (body: string) => `<?xml version="1.0"?>\n<gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1">${body}</gpx>`;
+const gpx = (body: string) =>
+  `<?xml version="1.0"?>\n<gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1">${body}</gpx>`;
 const gpxTrack = (details: string) =>
   gpx(`<trk>
     <trkseg><trkpt lat="48.4102" lon="15.6036"><time>2026-05-09T08:00:00Z</time>${details}</trkpt></trkseg>
@@ -33,7 +34,13 @@ test.each([
     'other headers in another order',
     'Speed,LONGITUDE,Latitude,Note,Accuracy (m),Time\n12.25,15.6036,48.4102,a,4.5,1778313600\nNaN,15.6038,48.4103,b,n/a,1778313601.5',
   ],
-  ['ISO times', CSV.replace('1778313600000', '2026-05-09 08:00:00').replace('1778313601500', '2026-05-09T10:00:01.500+0200')],
+  [
+    'ISO times',
+    CSV.replace('1778313600000', '2026-05-09 08:00:00').replace(
+      '1778313601500',
+      '2026-05-09T10:00:01.500+0200',
+    ),
+  ],
   ['GPX', GPX],
   ['GPX with a BOM', `\uFEFF${GPX}`],
   [
@@ -52,27 +59,65 @@ test('keeps the order of delivery and the fixes that the rule will skip', () => 
   ]);
 });
 
-test.each([
-  ['nothing', ' \n', { code: 'empty' }],
-  ['only a header', HEADER, { code: 'empty' }],
-  ['a missing column', 't;lat;speed\n1;2;3', { code: 'missingColumn', value: 'lon' }],
-  ['two columns for one thing', 't,time,lat,lon\n1,2,3,4', { code: 'duplicateColumn', value: 't' }],
-  ['decimal commas between commas', `${HEADER}1778313600000,48,4102,15,6036,4,5,12`, { code: 'badRow', row: 2 }],
-  ['a row that was cut off', CSV.slice(0, -11), { code: 'badNumber', row: 3, value: '' }],
-  ['an open quote', CSV.replace('48.4103', '"48.4103'), { code: 'badRow', row: 3 }],
-  ['a word for a number', CSV.replace('4.5', 'good'), { code: 'badNumber', row: 2, value: 'good' }],
-  ['a latitude that lost its point', CSV.replace('48.4103', '484103'), { code: 'badNumber', row: 3, value: '484103' }],
-  ['a time that a spreadsheet rounded', CSV.replace('1778313600000', '1.77831E+12'), { code: 'badTime', row: 2, value: '1.77831E+12' }],
-  ['an ambiguous date', CSV.replace('1778313600000', '05/09/2026 08:00'), { code: 'badTime', row: 2 }],
-  ['a day that does not exist', CSV.replace('1778313600000', '2026-02-30T08:00:00Z'), { code: 'badTime', row: 2 }],
-  ['GPX that was cut off', GPX.slice(0, -20), { code: 'badGpx' }],
-  ['other XML', '<kml></kml>', { code: 'badGpx' }],
-  ['GPX without times', GPX.replace(/<time>.*?<\/time>/, ''), { code: 'badTime', row: 1, value: '' }],
-  ['GPX nested without end', gpx('<a>'.repeat(5000) + '</a>'.repeat(5000)), { code: 'badGpx' }],
-  ['GPX that refers to another file', '<!DOCTYPE gpx [<!ENTITY a SYSTEM "other.xml">]><gpx>&a;</gpx>', { code: 'badGpx' }],
-  ['a planned route', gpx('<rte><rtept lat="48" lon="15"/></rte>'), { code: 'empty' }],
-  ['too much', ' '.repeat(MAX_TRACE_CHARACTERS + 1), { code: 'tooLarge' }],
-].map(([name, text, problem]) => ({ name, text: text as string, problem: problem as object })))('refuses $name', ({ text, problem }) => {
+test.each(
+  [
+    ['nothing', ' \n', { code: 'empty' }],
+    ['only a header', HEADER, { code: 'empty' }],
+    ['a missing column', 't;lat;speed\n1;2;3', { code: 'missingColumn', value: 'lon' }],
+    [
+      'two columns for one thing',
+      't,time,lat,lon\n1,2,3,4',
+      { code: 'duplicateColumn', value: 't' },
+    ],
+    [
+      'decimal commas between commas',
+      `${HEADER}1778313600000,48,4102,15,6036,4,5,12`,
+      { code: 'badRow', row: 2 },
+    ],
+    ['a row that was cut off', CSV.slice(0, -11), { code: 'badNumber', row: 3, value: '' }],
+    ['an open quote', CSV.replace('48.4103', '"48.4103'), { code: 'badRow', row: 3 }],
+    [
+      'a word for a number',
+      CSV.replace('4.5', 'good'),
+      { code: 'badNumber', row: 2, value: 'good' },
+    ],
+    [
+      'a latitude that lost its point',
+      CSV.replace('48.4103', '484103'),
+      { code: 'badNumber', row: 3, value: '484103' },
+    ],
+    [
+      'a time that a spreadsheet rounded',
+      CSV.replace('1778313600000', '1.77831E+12'),
+      { code: 'badTime', row: 2, value: '1.77831E+12' },
+    ],
+    [
+      'an ambiguous date',
+      CSV.replace('1778313600000', '05/09/2026 08:00'),
+      { code: 'badTime', row: 2 },
+    ],
+    [
+      'a day that does not exist',
+      CSV.replace('1778313600000', '2026-02-30T08:00:00Z'),
+      { code: 'badTime', row: 2 },
+    ],
+    ['GPX that was cut off', GPX.slice(0, -20), { code: 'badGpx' }],
+    ['other XML', '<kml></kml>', { code: 'badGpx' }],
+    [
+      'GPX without times',
+      GPX.replace(/<time>.*?<\/time>/, ''),
+      { code: 'badTime', row: 1, value: '' },
+    ],
+    ['GPX nested without end', gpx('<a>'.repeat(5000) + '</a>'.repeat(5000)), { code: 'badGpx' }],
+    [
+      'GPX that refers to another file',
+      '<!DOCTYPE gpx [<!ENTITY a SYSTEM "other.xml">]><gpx>&a;</gpx>',
+      { code: 'badGpx' },
+    ],
+    ['a planned route', gpx('<rte><rtept lat="48" lon="15"/></rte>'), { code: 'empty' }],
+    ['too much', ' '.repeat(MAX_TRACE_CHARACTERS + 1), { code: 'tooLarge' }],
+  ].map(([name, text, problem]) => ({ name, text: text as string, problem: problem as object })),
+)('refuses $name', ({ text, problem }) => {
   expect(() => readTrace(text)).toThrow(TraceError);
   expect(() => readTrace(text)).toThrow(expect.objectContaining(problem));
 });
@@ -88,7 +133,10 @@ describe('readGpx', () => {
       {
         name: '007',
         desc: 'Stein & Und',
-        points: [{ lat: 48.41, name: '1', desc: 'Links <hier>' }, { lon: 15.61, name: '', desc: 'Ringstraße' }],
+        points: [
+          { lat: 48.41, name: '1', desc: 'Links <hier>' },
+          { lon: 15.61, name: '', desc: 'Ringstraße' },
+        ],
       },
     ]);
   });

@@ -16,7 +16,8 @@ function readNumber(value: string, row: number, limit = Number.MAX_VALUE): numbe
   return number;
 }
 
-export const readMeasurement = (value: string, row: number): number | null => (UNKNOWN.test(value) ? null : readNumber(value, row));
+export const readMeasurement = (value: string, row: number): number | null =>
+  UNKNOWN.test(value) ? null : readNumber(value, row);
 
 export const readCoordinate = (lat: string, lon: string, row: number): Coordinate => ({
   lat: readNumber(lat, row, 90),

@@ -23,13 +23,24 @@ export const tripDetailsFormSchema = z
     odometerTo: odometerField,
     conditions: textField(TEXT_LIMITS.name),
   })
-  .refine(({ odometerFrom, odometerTo }) => odometerFrom === null || odometerTo === null || odometerTo >= odometerFrom, {
-    ...problem('odometerBackwards'),
-    path: ['odometerTo'],
-  });
+  .refine(
+    ({ odometerFrom, odometerTo }) =>
+      odometerFrom === null || odometerTo === null || odometerTo >= odometerFrom,
+    {
+      ...problem('odometerBackwards'),
+      path: ['odometerTo'],
+    },
+  );
 export type TripDetailsText = z.input<typeof tripDetailsFormSchema>;
 
-export const detailsAsText = ({ roadTypes, note, plate, odometerFrom, odometerTo, conditions }: TripDetails): TripDetailsText => ({
+export const detailsAsText = ({
+  roadTypes,
+  note,
+  plate,
+  odometerFrom,
+  odometerTo,
+  conditions,
+}: TripDetails): TripDetailsText => ({
   roadTypes,
   note,
   plate,

@@ -19,5 +19,7 @@ export const distanceField = z.string().transform((typed, context) => {
   if (!DECIMAL.test(decimal)) return refuse(context, 'notADistance');
   const km = Number(decimal);
   // Shifting the point in the text is exact, where multiplying would round some halves down.
-  return km >= MANUAL_KM.min && km <= MANUAL_KM.max ? metresToKm(Number(`${decimal}e3`)) : refuse(context, 'distanceOutOfRange');
+  return km >= MANUAL_KM.min && km <= MANUAL_KM.max
+    ? metresToKm(Number(`${decimal}e3`))
+    : refuse(context, 'distanceOutOfRange');
 });

@@ -5,7 +5,9 @@ import { doubtsAbout } from './doubts';
 const other = sampleTrip({ id: 'other' });
 
 test('a dropped comma shows as an impossible speed, and 60 m/s still passes', () => {
-  expect(doubtsAbout(sampleTrip({ distanceKm: 425 }), [])).toEqual([{ kind: 'tooFast', kmPerHour: expect.closeTo(425) }]);
+  expect(doubtsAbout(sampleTrip({ distanceKm: 425 }), [])).toEqual([
+    { kind: 'tooFast', kmPerHour: expect.closeTo(425) },
+  ]);
   expect(doubtsAbout(sampleTrip({ distanceKm: 216 }), [])).toEqual([]);
 });
 
@@ -13,5 +15,7 @@ test('every doubt is raised, and none again by an edit that leaves times and km 
   const trip = sampleTrip({ distanceKm: 425 });
   expect(doubtsAbout(trip, [other]).map(({ kind }) => kind)).toEqual(['overlap', 'tooFast']);
   expect(doubtsAbout(trip, [other, trip], trip)).toEqual([]);
-  expect(doubtsAbout({ ...trip, distanceKm: 426 }, [other, trip], trip).map(({ kind }) => kind)).toEqual(['tooFast']);
+  expect(
+    doubtsAbout({ ...trip, distanceKm: 426 }, [other, trip], trip).map(({ kind }) => kind),
+  ).toEqual(['tooFast']);
 });

@@ -4,7 +4,8 @@ import { SECOND } from '../time/units';
 import { overlappingTrip, sameTimes, type TripTimes } from './times';
 
 /** A reason to ask before saving, since the trip would probably make the total wrong. */
-export type Doubt = { kind: 'overlap'; other: Trip } | { kind: 'tooFast'; kmPerHour: number } | { kind: 'short' };
+export type Doubt =
+  { kind: 'overlap'; other: Trip } | { kind: 'tooFast'; kmPerHour: number } | { kind: 'short' };
 
 type Candidate = TripTimes & Pick<Trip, 'id' | 'distanceKm'>;
 
@@ -16,6 +17,7 @@ export function doubtsAbout(trip: Candidate, others: readonly Trip[], original?:
   if (other) doubts.push({ kind: 'overlap', other });
   const speedMs = (trip.distanceKm * 1000 * SECOND) / (trip.endAt - trip.startAt);
   const speedChanged = timesChanged || trip.distanceKm !== original?.distanceKm;
-  if (speedChanged && speedMs > MAX_SPEED_MS) doubts.push({ kind: 'tooFast', kmPerHour: speedMs * 3.6 });
+  if (speedChanged && speedMs > MAX_SPEED_MS)
+    doubts.push({ kind: 'tooFast', kmPerHour: speedMs * 3.6 });
   return doubts;
 }

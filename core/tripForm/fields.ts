@@ -32,4 +32,5 @@ export const withoutUnit = (typed: string): string => typed.replace(/km\s*$/i, '
 export const requiredText = (limit: number) => textField(limit).min(1, problem('required'));
 
 /** A browser's date field reports a year while it is still being typed, such as `0020`. */
-export const isFormDate = (date: string): boolean => date.startsWith('20') && calendarDateSchema.safeParse(date).success;
+export const isFormDate = (date: string): boolean =>
+  date.startsWith('20') && calendarDateSchema.safeParse(date).success;

@@ -32,14 +32,20 @@ function momentOf(wall: WallTime, before?: Moment): Moment | null {
   const text = `${wall.date}T${wall.time}`;
   // A trip that was driven in another time zone stays in it.
   if (before && before.utcOffset !== deviceUtcOffset(before.at)) {
-    return { at: dayjs.utc(text).valueOf() - before.utcOffset * MINUTE, utcOffset: before.utcOffset };
+    return {
+      at: dayjs.utc(text).valueOf() - before.utcOffset * MINUTE,
+      utcOffset: before.utcOffset,
+    };
   }
   const at = dayjs(text).valueOf();
   const moment = { at, utcOffset: deviceUtcOffset(at) };
   return shows(moment, wall) ? moment : null;
 }
 
-export function dateProblem(date: string, { courseDate, today, original }: TimeRules): FormProblem | null {
+export function dateProblem(
+  date: string,
+  { courseDate, today, original }: TimeRules,
+): FormProblem | null {
   // A trip stays editable after the course date has been moved past it.
   if (original && date === tripStart(original).date) return null;
   if (date === '') return 'required';
@@ -54,7 +60,10 @@ function endDateOf({ date, startTime, endTime }: TimesText, original?: TripTimes
   const [start, end] = [tripStart(original), tripEnd(original)];
   const nights = dayjs.utc(end.date).diff(dayjs.utc(start.date), 'day');
   const stillOvernight = endTime < startTime || (startTime === start.time && endTime === end.time);
-  return dayjs.utc(date).add(stillOvernight ? nights : 0, 'day').format('YYYY-MM-DD');
+  return dayjs
+    .utc(date)
+    .add(stillOvernight ? nights : 0, 'day')
+    .format('YYYY-MM-DD');
 }
 
 const timesText = z.object({ date: z.string(), startTime: z.string(), endTime: z.string() });
@@ -66,7 +75,9 @@ export const timesFormSchema = (rules: TimeRules) =>
     const { original } = rules;
     const wrongDate = dateProblem(typed.date, rules);
     if (wrongDate) refuse(context, wrongDate, 'date');
-    const missing = (['startTime', 'endTime'] as const).filter((field) => !timeSchema.safeParse(typed[field]).success);
+    const missing = (['startTime', 'endTime'] as const).filter(
+      (field) => !timeSchema.safeParse(typed[field]).success,
+    );
     missing.forEach((field) => refuse(context, 'required', field));
     if (missing.length > 0 || !isFormDate(typed.date)) return z.NEVER;
 
@@ -79,12 +90,27 @@ export const timesFormSchema = (rules: TimeRules) =>
       original && { at: original.endAt, utcOffset: original.endUtcOffset },
     );
     if (!start || !end) return refuse(context, 'skippedTime', start ? 'endTime' : 'startTime');
-    const times = { startAt: start.at, startUtcOffset: start.utcOffset, endAt: end.at, endUtcOffset: end.utcOffset };
-    return end.at > start.at || sameTimes(times, original) ? times : refuse(context, 'endNotAfterStart', 'endTime');
+    const times = {
+      startAt: start.at,
+      startUtcOffset: start.utcOffset,
+      endAt: end.at,
+      endUtcOffset: end.utcOffset,
+    };
+    return end.at > start.at || sameTimes(times, original)
+      ? times
+      : refuse(context, 'endNotAfterStart', 'endTime');
   });
 
-export const sameTimes = (times: TripTimes, other?: TripTimes): boolean => times.startAt === other?.startAt && times.endAt === other.endAt;
+export const sameTimes = (times: TripTimes, other?: TripTimes): boolean =>
+  times.startAt === other?.startAt && times.endAt === other.endAt;
 
 /** The first other trip that shares a minute or more with this one. Typed times have no seconds, so less than that means nothing. */
-export const overlappingTrip = <Other extends Trip>(trip: Pick<Trip, 'id' | 'startAt' | 'endAt'>, others: readonly Other[]): Other | undefined =>
-  others.find((other) => other.id !== trip.id && Math.min(trip.endAt, other.endAt) - Math.max(trip.startAt, other.startAt) >= MINUTE);
+export const overlappingTrip = <Other extends Trip>(
+  trip: Pick<Trip, 'id' | 'startAt' | 'endAt'>,
+  others: readonly Other[],
+): Other | undefined =>
+  others.find(
+    (other) =>
+      other.id !== trip.id &&
+      Math.min(trip.endAt, other.endAt) - Math.max(trip.startAt, other.startAt) >= MINUTE,
+  );

@@ -21,47 +21,101 @@ const FILLED: TripText = {
   companionId: 'companion-1',
 };
 
-const enter = (changes: Partial<TripText>) => tripFormSchema('new', RULES).safeParse({ ...FILLED, ...changes });
+const enter = (changes: Partial<TripText>) =>
+  tripFormSchema('new', RULES).safeParse({ ...FILLED, ...changes });
 const edit = (original: Trip, changes: Partial<TripText> = {}) =>
-  tripFormSchema(original.id, { ...RULES, original }).safeParse({ ...tripAsText(original, 'de'), ...changes });
+  tripFormSchema(original.id, { ...RULES, original }).safeParse({
+    ...tripAsText(original, 'de'),
+    ...changes,
+  });
 const problems = (result: ReturnType<typeof enter>) =>
-  Object.fromEntries((result.error?.issues ?? []).map(({ path, message }) => [path.join('.'), message]));
+  Object.fromEntries(
+    (result.error?.issues ?? []).map(({ path, message }) => [path.join('.'), message]),
+  );
 
 describe('a manual trip', () => {
   it('becomes a valid saved trip', () => {
     const { data } = enter({ roadTypes: ['town', 'night'], plate: ' kr 123 ab ' });
     expect(tripSchema.parse({ ...data, updatedAt: 1 })).toMatchObject({
-      id: 'new', source: 'manual', status: 'saved', distanceKm: 42.5, night: true, plate: 'KR 123 AB',
-      startCoordinate: { lat: 48.409, lon: 15.614 }, endPlace: 'Grandma', endCoordinate: null,
+      id: 'new',
+      source: 'manual',
+      status: 'saved',
+      distanceKm: 42.5,
+      night: true,
+      plate: 'KR 123 AB',
+      startCoordinate: { lat: 48.409, lon: 15.614 },
+      endPlace: 'Grandma',
+      endCoordinate: null,
     });
   });
 
   it('reports every problem at once', () => {
-    const typed = { ...EMPTY, date: '2026-01-31', startTime: '11:00', endTime: '10:00', odometerFrom: '200', odometerTo: '100' };
+    const typed = {
+      ...EMPTY,
+      date: '2026-01-31',
+      startTime: '11:00',
+      endTime: '10:00',
+      odometerFrom: '200',
+      odometerTo: '100',
+    };
     expect(problems(enter(typed))).toEqual({
-      'date': 'beforeCourse', 'endTime': 'endNotAfterStart', 'start.name': 'required', 'end.name': 'required',
-      'distanceKm': 'required', 'companionId': 'noCompanion', 'odometerTo': 'odometerBackwards',
+      date: 'beforeCourse',
+      endTime: 'endNotAfterStart',
+      'start.name': 'required',
+      'end.name': 'required',
+      distanceKm: 'required',
+      companionId: 'noCompanion',
+      odometerTo: 'odometerBackwards',
     });
   });
 
   it.each([
-    ['42,5', 42.5], ['42.5', 42.5], [' 42,5 km ', 42.5], ['42KM', 42], [',5', 0.5], ['42,', 42], ['0.1', 0.1], ['0,500', 0.5],
-    ['1500', 1500], ['1 200', 1200], ['1.200,5', 1200.5], ['1,200.5', 1200.5], ['42,55', 42.6], ['8.05', 8.1], ['16,15', 16.2],
+    ['42,5', 42.5],
+    ['42.5', 42.5],
+    [' 42,5 km ', 42.5],
+    ['42KM', 42],
+    [',5', 0.5],
+    ['42,', 42],
+    ['0.1', 0.1],
+    ['0,500', 0.5],
+    ['1500', 1500],
+    ['1 200', 1200],
+    ['1.200,5', 1200.5],
+    ['1,200.5', 1200.5],
+    ['42,55', 42.6],
+    ['8.05', 8.1],
+    ['16,15', 16.2],
   ])('reads "%s" as %d km', (distanceKm, km) => {
     expect(enter({ distanceKm }).data?.distanceKm).toBe(km);
   });
 
   it.each([
-    ['1.500', 'ambiguousDistance'], ['1,500', 'ambiguousDistance'], ['2.000 km', 'ambiguousDistance'],
-    ['0', 'distanceOutOfRange'], ['0,09', 'distanceOutOfRange'], ['1500,01', 'distanceOutOfRange'], ['-5', 'distanceOutOfRange'],
-    ['4 2', 'notADistance'], ['1e2', 'notADistance'], ['4,2,5', 'notADistance'], ['12 mi', 'notADistance'], [' ', 'required'],
+    ['1.500', 'ambiguousDistance'],
+    ['1,500', 'ambiguousDistance'],
+    ['2.000 km', 'ambiguousDistance'],
+    ['0', 'distanceOutOfRange'],
+    ['0,09', 'distanceOutOfRange'],
+    ['1500,01', 'distanceOutOfRange'],
+    ['-5', 'distanceOutOfRange'],
+    ['4 2', 'notADistance'],
+    ['1e2', 'notADistance'],
+    ['4,2,5', 'notADistance'],
+    ['12 mi', 'notADistance'],
+    [' ', 'required'],
   ])('refuses "%s" as %s', (distanceKm, problem) => {
     expect(problems(enter({ distanceKm }))).toEqual({ distanceKm: problem });
   });
 
-  it.each(['45210', '45.210', '45,210', '45 210 km'])('reads the odometer "%s" and leaves the km alone', (odometerFrom) => {
-    expect(enter({ odometerFrom, odometerTo: '46000' }).data).toMatchObject({ odometerFrom: 45210, odometerTo: 46000, distanceKm: 42.5 });
-  });
+  it.each(['45210', '45.210', '45,210', '45 210 km'])(
+    'reads the odometer "%s" and leaves the km alone',
+    (odometerFrom) => {
+      expect(enter({ odometerFrom, odometerTo: '46000' }).data).toMatchObject({
+        odometerFrom: 45210,
+        odometerTo: 46000,
+        distanceKm: 42.5,
+      });
+    },
+  );
 
   it.each(['45210,5', '-3', 'abc', '10000000'])('refuses the odometer "%s"', (odometerFrom) => {
     expect(problems(enter({ odometerFrom }))).toEqual({ odometerFrom: 'notAnOdometer' });
@@ -73,15 +127,23 @@ describe.each(TIME_ZONES)('on a phone in %s', (zone) => {
 
   it.each(['2026-02-01', '2028-02-29'])('takes %s, from its first to its last minute', (date) => {
     const trip = enter({ date, startTime: '00:00', endTime: '23:59' }).data!;
-    expect([tripStart(trip), tripEnd(trip)]).toEqual([{ date, time: '00:00' }, { date, time: '23:59' }]);
-    expect(new Date(trip.startAt).toLocaleString('sv', { timeZone: zone })).toBe(`${date} 00:00:00`);
+    expect([tripStart(trip), tripEnd(trip)]).toEqual([
+      { date, time: '00:00' },
+      { date, time: '23:59' },
+    ]);
+    expect(new Date(trip.startAt).toLocaleString('sv', { timeZone: zone })).toBe(
+      `${date} 00:00:00`,
+    );
   });
 
   it.each([
     [{ date: '2026-01-31' }, { date: 'beforeCourse' }],
     [{ date: '2028-03-01' }, { date: 'inFuture' }],
     [{ date: '2027-02-29' }, { date: 'notADate' }],
-    [{ date: '', startTime: '' }, { date: 'required', startTime: 'required' }],
+    [
+      { date: '', startTime: '' },
+      { date: 'required', startTime: 'required' },
+    ],
     [{ endTime: '10:00' }, { endTime: 'endNotAfterStart' }],
     [{ startTime: '23:30', endTime: '00:30' }, { endTime: 'endNotAfterStart' }],
   ])('refuses %j', (changes, expected) => {
@@ -99,8 +161,16 @@ describe.each(TIME_ZONES)('on a phone in %s', (zone) => {
     });
     fc.assert(
       fc.property(trips, fc.constantFrom(...LANGUAGES), ({ lasts, ...fields }, language) => {
-        const original = sampleTrip({ ...fields, endAt: fields.startAt + lasts, odometerFrom: 0, faults: [{ type: 'lane', at: 1 }] });
-        expect(edit(original, { ...tripAsText(original, language), note: 'New' }).data).toEqual({ ...original, note: 'New' });
+        const original = sampleTrip({
+          ...fields,
+          endAt: fields.startAt + lasts,
+          odometerFrom: 0,
+          faults: [{ type: 'lane', at: 1 }],
+        });
+        expect(edit(original, { ...tripAsText(original, language), note: 'New' }).data).toEqual({
+          ...original,
+          note: 'New',
+        });
       }),
       { seed: 17, numRuns: 200 },
     );
@@ -108,7 +178,10 @@ describe.each(TIME_ZONES)('on a phone in %s', (zone) => {
 
   it('keeps an edited time in the zone where the trip was driven', () => {
     const original = sampleTrip();
-    expect(edit(original, { endTime: '11:30' }).data).toEqual({ ...original, endAt: original.endAt + 30 * MINUTE });
+    expect(edit(original, { endTime: '11:30' }).data).toEqual({
+      ...original,
+      endAt: original.endAt + 30 * MINUTE,
+    });
   });
 });
 
@@ -117,15 +190,24 @@ describe('in Vienna', () => {
 
   it('counts one hour from 01:30 to 03:30 on the night the clocks go forward', () => {
     const trip = enter({ date: '2026-03-29', startTime: '01:30', endTime: '03:30' }).data!;
-    expect([trip.endAt - trip.startAt, trip.startUtcOffset, trip.endUtcOffset]).toEqual([HOUR, 60, 120]);
+    expect([trip.endAt - trip.startAt, trip.startUtcOffset, trip.endUtcOffset]).toEqual([
+      HOUR,
+      60,
+      120,
+    ]);
   });
 
   it('refuses a time that the clocks skipped', () => {
-    expect(problems(enter({ date: '2026-03-29', startTime: '02:30', endTime: '03:15' }))).toEqual({ startTime: 'skippedTime' });
+    expect(problems(enter({ date: '2026-03-29', startTime: '02:30', endTime: '03:15' }))).toEqual({
+      startTime: 'skippedTime',
+    });
   });
 
   it('gives a trip that is moved into winter the offset of winter', () => {
-    expect(edit(sampleTrip(), { date: '2026-12-01' }).data).toMatchObject({ startAt: Date.UTC(2026, 11, 1, 9), startUtcOffset: 60 });
+    expect(edit(sampleTrip(), { date: '2026-12-01' }).data).toMatchObject({
+      startAt: Date.UTC(2026, 11, 1, 9),
+      startUtcOffset: 60,
+    });
   });
 
   it.each([
@@ -139,7 +221,12 @@ describe('in Vienna', () => {
 
 describe('editing', () => {
   it('never changes a recorded trip’s km or pins, and needs no place names', () => {
-    const original = sampleTrip({ source: 'tracked', distanceKm: 0, endPlace: '', startCoordinate: { lat: 48, lon: 15 } });
+    const original = sampleTrip({
+      source: 'tracked',
+      distanceKm: 0,
+      endPlace: '',
+      startCoordinate: { lat: 48, lon: 15 },
+    });
     const edited = edit(original, { distanceKm: '99', start: { name: 'Home', coordinate: null } });
     expect(edited.data).toEqual({ ...original, startPlace: 'Home' });
   });
@@ -158,7 +245,9 @@ describe('overlappingTrip', () => {
     ['only its last seconds', HOUR - 40 * SECOND, false],
     ['the hour before', -HOUR, false],
   ])('for %s', (_, shift, overlaps) => {
-    expect(overlappingTrip(sampleTrip({ startAt: other.startAt + shift }), [other])).toBe(overlaps ? other : undefined);
+    expect(overlappingTrip(sampleTrip({ startAt: other.startAt + shift }), [other])).toBe(
+      overlaps ? other : undefined,
+    );
   });
 
   it('does not hold a trip against itself', () => {

@@ -15,7 +15,10 @@ export function tripFormSchema(id: string, rules: TimeRules & { original?: Trip 
   const { original } = rules;
   const recorded = original?.source === 'manual' ? undefined : original;
   // A recorded trip has no place names where the gazetteer knows none.
-  const place = z.object({ name: (recorded ? textField : requiredText)(TEXT_LIMITS.place), coordinate: coordinateSchema.nullable() });
+  const place = z.object({
+    name: (recorded ? textField : requiredText)(TEXT_LIMITS.place),
+    coordinate: coordinateSchema.nullable(),
+  });
   const route = z.object({
     start: place,
     end: place,
@@ -40,7 +43,11 @@ export function tripFormSchema(id: string, rules: TimeRules & { original?: Trip 
 }
 export type TripText = z.input<ReturnType<typeof tripFormSchema>>;
 
-export const emptyTripText = ({ date, companionId, plate }: Pick<TripText, 'date' | 'companionId' | 'plate'>): TripText => ({
+export const emptyTripText = ({
+  date,
+  companionId,
+  plate,
+}: Pick<TripText, 'date' | 'companionId' | 'plate'>): TripText => ({
   ...detailsAsText({ ...NO_DETAILS, plate }),
   date,
   startTime: '',

@@ -10,11 +10,19 @@ const INSTALLED_APPS = [
 ];
 
 export function findChrome(): string {
-  const onPath = (process.env.PATH ?? '').split(delimiter).flatMap((folder) => COMMANDS.map((command) => join(folder, command)));
-  const candidates = process.env.CHROME_PATH ? [process.env.CHROME_PATH] : [...onPath, ...INSTALLED_APPS];
+  const onPath = (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((folder) => COMMANDS.map((command) => join(folder, command)));
+  const candidates = process.env.CHROME_PATH
+    ? [process.env.CHROME_PATH]
+    : [...onPath, ...INSTALLED_APPS];
   const found = candidates.find((path) => existsSync(path));
-  if (!found) throw new Error('The browser tests need Chrome or Chromium. Install one, or set CHROME_PATH to its executable.');
+  if (!found)
+    throw new Error(
+      'The browser tests need Chrome or Chromium. Install one, or set CHROME_PATH to its executable.',
+    );
   return found;
 }
 
-export const launchChrome = (): Promise<Browser> => chromium.launch({ executablePath: findChrome(), args: ['--disable-gpu', '--disable-quic'] });
+export const launchChrome = (): Promise<Browser> =>
+  chromium.launch({ executablePath: findChrome(), args: ['--disable-gpu', '--disable-quic'] });

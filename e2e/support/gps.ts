@@ -41,7 +41,9 @@ const FAKE_GPS = `{
 
 /** Replaces the browser's location, and lets the page's clocks follow the fixes. Call it before the app is opened. */
 export async function installGps(page: Page, permission: Permission = 'granted') {
-  await page.addInitScript(`if (location.protocol === 'http:') ${FAKE_GPS.replace('INITIAL_PERMISSION', JSON.stringify(permission))}`);
+  await page.addInitScript(
+    `if (location.protocol === 'http:') ${FAKE_GPS.replace('INITIAL_PERMISSION', JSON.stringify(permission))}`,
+  );
   let shiftMs: number | undefined;
   return {
     /** The first fix ever given, or given `anew`, happens now, and all later ones keep their distance in time from it. */
@@ -49,7 +51,9 @@ export async function installGps(page: Page, permission: Permission = 'granted')
       if (anew) shiftMs = undefined;
       await page.waitForFunction('fakeGps.isWatched()');
       const shift = (shiftMs ??= (await page.evaluate<number>('Date.now()')) - fixes[0]!.t);
-      await page.evaluate(`fakeGps.report(${JSON.stringify(fixes.map((fix) => ({ ...fix, t: fix.t + shift })))})`);
+      await page.evaluate(
+        `fakeGps.report(${JSON.stringify(fixes.map((fix) => ({ ...fix, t: fix.t + shift })))})`,
+      );
     },
     pass: (ms: number) => page.evaluate(`fakeGps.passUntil(Date.now() + ${ms})`),
     setPermission: (next: Permission) => page.evaluate(`localStorage.gpsPermission = '${next}'`),

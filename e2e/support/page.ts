@@ -1,13 +1,20 @@
 import type { BrowserContextOptions, Page } from 'playwright-core';
 
-export const PHONE: BrowserContextOptions = { viewport: { width: 360, height: 740 }, locale: 'en-GB', timezoneId: 'Europe/Vienna' };
+export const PHONE: BrowserContextOptions = {
+  viewport: { width: 360, height: 740 },
+  locale: 'en-GB',
+  timezoneId: 'Europe/Vienna',
+};
 
 /** Screens further down the stack stay in the page, hidden, so a search has to keep to what is visible. */
-export const shown = (page: Page, text: string | RegExp) => page.getByText(text, { exact: true }).filter({ visible: true });
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
 
-export const textOf = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true }).innerText();
+export const textOf = (page: Page, testId: string) =>
+  page.getByTestId(testId).filter({ visible: true }).innerText();
 
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).filter({ visible: true }).last();
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).filter({ visible: true }).last();
 
 export const tap = (page: Page, name: string | RegExp) => button(page, name).click();
 

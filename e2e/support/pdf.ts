@@ -5,7 +5,9 @@ import { extractText } from 'unpdf';
 export async function catchPrinting(page: Page): Promise<string[]> {
   const printed: string[] = [];
   await page.exposeFunction('sendToPrinter', (html: string) => printed.push(html));
-  await page.addInitScript('window.print = () => top.sendToPrinter(`<!DOCTYPE html>${document.documentElement.outerHTML}`)');
+  await page.addInitScript(
+    'window.print = () => top.sendToPrinter(`<!DOCTYPE html>${document.documentElement.outerHTML}`)',
+  );
   return printed;
 }
 

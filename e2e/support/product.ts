@@ -23,7 +23,10 @@ export function runProduct(): Product {
   const problems: string[] = [];
 
   beforeAll(async () => {
-    [browser, server] = await Promise.all([launchChrome(), startServer({ port: 0, dataDir: ':memory:', publicDir: join(ROOT, 'dist') })]);
+    [browser, server] = await Promise.all([
+      launchChrome(),
+      startServer({ port: 0, dataDir: ':memory:', publicDir: join(ROOT, 'dist') }),
+    ]);
   });
   afterEach(async () => {
     await Promise.all(contexts.splice(0).map((context) => context.close()));
@@ -42,10 +45,13 @@ export function runProduct(): Product {
       const context = await browser.newContext({ ...PHONE, baseURL: server.url, ...options });
       contexts.push(context);
       context.setDefaultTimeout(30_000);
-      context.on('weberror', (failure) => problems.push(failure.error().stack ?? failure.error().message));
+      context.on('weberror', (failure) =>
+        problems.push(failure.error().stack ?? failure.error().message),
+      );
       context.on('request', (request) => {
         const { protocol, origin } = new URL(request.url());
-        if (protocol.startsWith('http') && origin !== server.url) problems.push(`Request to ${origin}`);
+        if (protocol.startsWith('http') && origin !== server.url)
+          problems.push(`Request to ${origin}`);
       });
       return context.newPage();
     },

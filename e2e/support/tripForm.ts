@@ -1,7 +1,8 @@
 import type { Page } from 'playwright-core';
 import { tap } from './page';
 
-export const field = (page: Page, label: string) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+export const field = (page: Page, label: string) =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true });
 
 /** Fills in fields by their labels. */
 export async function fill(page: Page, entries: Record<string, string>): Promise<void> {
@@ -9,7 +10,7 @@ export async function fill(page: Page, entries: Record<string, string>): Promise
 }
 
 const MANUAL_TRIP = {
-  'Date': '2026-05-20',
+  Date: '2026-05-20',
   'Start time': '14:00',
   'End time': '15:10',
   'Start place': 'Krems',
@@ -18,7 +19,10 @@ const MANUAL_TRIP = {
 };
 
 /** Opens Manual Trip from Home, in English, and fills it in without saving. */
-export async function enterTrip(page: Page, changes: Partial<typeof MANUAL_TRIP> = {}): Promise<void> {
+export async function enterTrip(
+  page: Page,
+  changes: Partial<typeof MANUAL_TRIP> = {},
+): Promise<void> {
   await tap(page, 'Add trip manually');
   await fill(page, { ...MANUAL_TRIP, ...changes });
 }

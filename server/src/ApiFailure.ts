@@ -19,10 +19,17 @@ export class ApiFailure extends Error {
 export const signedOut = () => new ApiFailure('unauthorized', 'Sign in first');
 
 export function invalidInput({ issues: [issue] }: z.ZodError): ApiFailure {
-  return new ApiFailure('invalid', issue?.message ?? 'Invalid input', issue?.path.join('.') || undefined);
+  return new ApiFailure(
+    'invalid',
+    issue?.message ?? 'Invalid input',
+    issue?.path.join('.') || undefined,
+  );
 }
 
-export function validate<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+export function validate<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
   const result = schema.safeParse(input);
   if (!result.success) throw invalidInput(result.error);
   return result.data;

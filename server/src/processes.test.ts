@@ -15,45 +15,58 @@ async function start(settings: DatabaseSettings) {
 }
 
 describe.each(ENGINES)('the server process on %s', (engine) => {
-  it('loses no acknowledged trip or point when it is killed during uploads', { timeout: 180_000 }, async () => {
-    const POINTS = 2100;
-    const storage = await storageForTest(engine);
-    let server = await start(storage);
-    const { token } = await newLearner(server.url);
-    const acknowledged: string[] = [];
-    const interrupted: string[] = [];
+  it(
+    'loses no acknowledged trip or point when it is killed during uploads',
+    { timeout: 180_000 },
+    async () => {
+      const POINTS = 2100;
+      const storage = await storageForTest(engine);
+      let server = await start(storage);
+      const { token } = await newLearner(server.url);
+      const acknowledged: string[] = [];
+      const interrupted: string[] = [];
 
-    for (const [round, killAfter] of [1, 9, 4, 14].entries()) {
-      const { url, stop } = server;
-      const goal = acknowledged.length + killAfter;
-      const uploadUntilKilled = async (phone: number) => {
-        for (let n = 0; ; n++) {
-          const id = `r${round}-p${phone}-t${n}`;
-          const failure = await new Client(url, token).upload(id, POINTS).catch((error: Error) => error);
-          if (failure) {
-            // fetch fails with a TypeError. Anything else would be an answer from the server.
-            expect(failure).toBeInstanceOf(TypeError);
-            return void interrupted.push(id);
+      for (const [round, killAfter] of [1, 9, 4, 14].entries()) {
+        const { url, stop } = server;
+        const goal = acknowledged.length + killAfter;
+        const uploadUntilKilled = async (phone: number) => {
+          for (let n = 0; ; n++) {
+            const id = `r${round}-p${phone}-t${n}`;
+            const failure = await new Client(url, token)
+              .upload(id, POINTS)
+              .catch((error: Error) => error);
+            if (failure) {
+              // fetch fails with a TypeError. Anything else would be an answer from the server.
+              expect(failure).toBeInstanceOf(TypeError);
+              return void interrupted.push(id);
+            }
+            if (acknowledged.push(id) === goal) void stop('SIGKILL');
           }
-          if (acknowledged.push(id) === goal) void stop('SIGKILL');
-        }
+        };
+        await Promise.all([0, 1, 2, 3].map(uploadUntilKilled));
+        await stop('SIGKILL');
+        server = await start(storage);
+      }
+
+      const phone = new Client(server.url, token);
+      const expectWhole = async (id: string) => {
+        for (const index of [0, 1])
+          expect(await phone.must('GET', chunkPath(id, index))).toEqual({
+            points: sampleChunk(POINTS, index),
+          });
       };
-      await Promise.all([0, 1, 2, 3].map(uploadUntilKilled));
-      await stop('SIGKILL');
-      server = await start(storage);
-    }
+      expect((await phone.pullAll()).records.map(({ id }) => id)).toEqual(
+        expect.arrayContaining(acknowledged),
+      );
+      for (const id of acknowledged) await expectWhole(id);
 
-    const phone = new Client(server.url, token);
-    const expectWhole = async (id: string) => {
-      for (const index of [0, 1]) expect(await phone.must('GET', chunkPath(id, index))).toEqual({ points: sampleChunk(POINTS, index) });
-    };
-    expect((await phone.pullAll()).records.map(({ id }) => id)).toEqual(expect.arrayContaining(acknowledged));
-    for (const id of acknowledged) await expectWhole(id);
-
-    for (const id of interrupted) await phone.upload(id, POINTS).then(() => expectWhole(id));
-    expect(await phone.must('GET', '/trips')).toHaveLength(acknowledged.length + interrupted.length);
-    expect(await server.stop('SIGTERM')).toBe(0);
-  });
+      for (const id of interrupted) await phone.upload(id, POINTS).then(() => expectWhole(id));
+      expect(await phone.must('GET', '/trips')).toHaveLength(
+        acknowledged.length + interrupted.length,
+      );
+      expect(await server.stop('SIGTERM')).toBe(0);
+    },
+  );
 });
 
 describe.runIf(ENGINES.includes('postgres'))('two processes on one PostgreSQL database', () => {
@@ -67,7 +80,11 @@ describe.runIf(ENGINES.includes('postgres'))('two processes on one PostgreSQL da
     const { one, two } = await startBoth();
     const { search, codeVerifier, redirectUri } = newAuthorization();
     const { next } = await sendForm(`${one.url}/auth/sign-up${search}`, newCredentials());
-    const { token, user } = await new Client(two.url, '').must('POST', '/auth/session', { code: codeIn(next!), codeVerifier, redirectUri });
+    const { token, user } = await new Client(two.url, '').must('POST', '/auth/session', {
+      code: codeIn(next!),
+      codeVerifier,
+      redirectUri,
+    });
     expect(await new Client(one.url, token).must('GET', '/me')).toEqual(user);
   });
 
@@ -111,6 +128,8 @@ describe.runIf(ENGINES.includes('postgres'))('two processes on one PostgreSQL da
       sql`SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
           WHERE datname = current_database() AND pid <> pg_backend_pid()`.execute(db),
     );
-    await expect.poll(async () => (await learner.call('GET', '/me')).status, { timeout: 20_000 }).toBe(200);
+    await expect
+      .poll(async () => (await learner.call('GET', '/me')).status, { timeout: 20_000 })
+      .toBe(200);
   });
 });

@@ -3,7 +3,10 @@ import { parseSettings } from './settings';
 
 describe('parseSettings', () => {
   it('treats an empty value as not set', () => {
-    expect(parseSettings({ PORT: '', HOST: ' ', DATABASE_URL: '' })).toEqual({ port: 3000, dataDir: 'data' });
+    expect(parseSettings({ PORT: '', HOST: ' ', DATABASE_URL: '' })).toEqual({
+      port: 3000,
+      dataDir: 'data',
+    });
   });
 
   it.each([

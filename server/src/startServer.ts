@@ -34,9 +34,21 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { db } = database;
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS });
   try {
-    const app = createApp({ db, accounts: await Accounts.open(database), limits: { ...DEFAULT_LIMITS, ...options.limits } }, options);
+    const app = createApp(
+      {
+        db,
+        accounts: await Accounts.open(database),
+        limits: { ...DEFAULT_LIMITS, ...options.limits },
+      },
+      options,
+    );
     const listener = getRequestListener(app.fetch);
-    await once(server.on('request', (request, response) => void listener(request, response)).listen(port, host), 'listening');
+    await once(
+      server
+        .on('request', (request, response) => void listener(request, response))
+        .listen(port, host),
+      'listening',
+    );
   } catch (error) {
     await db.destroy();
     throw error;
@@ -48,7 +60,11 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     db,
     async close() {
       const deadline = Date.now() + CLOSING_GRACE_MS;
-      const sweep = setInterval(() => (Date.now() < deadline ? server.closeIdleConnections() : server.closeAllConnections()), 20);
+      const sweep = setInterval(
+        () =>
+          Date.now() < deadline ? server.closeIdleConnections() : server.closeAllConnections(),
+        20,
+      );
       await new Promise((resolve) => server.close(resolve));
       clearInterval(sweep);
       stopEmptyingLog();

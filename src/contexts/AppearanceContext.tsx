@@ -13,7 +13,13 @@ interface Appearance {
 
 const AppearanceContext = createContext<Appearance | null>(null);
 
-export function AppearanceProvider({ initial, children }: { initial: ThemeChoice; children: ReactNode }) {
+export function AppearanceProvider({
+  initial,
+  children,
+}: {
+  initial: ThemeChoice;
+  children: ReactNode;
+}) {
   const [choice, setChoice] = useState(initial);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = choice === 'system' ? systemScheme : choice;

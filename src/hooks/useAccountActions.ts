@@ -9,7 +9,11 @@ import { hideToasts, showToast } from '@/stores/toastStore';
 
 function useAction(action: () => Promise<void>, failure: AppTextKey) {
   const { t } = useTexts();
-  return useMutation({ mutationFn: action, onMutate: hideToasts, onError: () => showToast(t(failure), 'danger') });
+  return useMutation({
+    mutationFn: action,
+    onMutate: hideToasts,
+    onError: () => showToast(t(failure), 'danger'),
+  });
 }
 
 function onSignedInAccount(action: (accountId: string) => Promise<void>) {
@@ -21,9 +25,13 @@ function onSignedInAccount(action: (accountId: string) => Promise<void>) {
 
 export function useSignIn() {
   const { language } = useTexts();
-  return useAction(() => signIn(language), serverUrl ? 'account.signIn.failed' : 'account.signIn.noServer');
+  return useAction(
+    () => signIn(language),
+    serverUrl ? 'account.signIn.failed' : 'account.signIn.noServer',
+  );
 }
 
 export const useSignOut = () => useAction(onSignedInAccount(signOut), 'settings.signOut.failed');
 
-export const useDeleteAccount = () => useAction(onSignedInAccount(deleteAccount), 'settings.deleteAccount.failed');
+export const useDeleteAccount = () =>
+  useAction(onSignedInAccount(deleteAccount), 'settings.deleteAccount.failed');

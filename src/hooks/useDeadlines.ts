@@ -8,6 +8,9 @@ import { useToday } from './useToday';
 export function useDeadlines() {
   const today = useToday();
   const query = useLogbookQuery(['deadlineSources'], readDeadlineSources);
-  const deadlines = useMemo(() => (query.data ? deriveDeadlines({ ...query.data, today }) : null), [query.data, today]);
+  const deadlines = useMemo(
+    () => (query.data ? deriveDeadlines({ ...query.data, today }) : null),
+    [query.data, today],
+  );
   return { deadlines, query };
 }

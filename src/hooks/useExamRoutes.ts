@@ -8,10 +8,14 @@ export function useExamRoutes() {
   const profileQuery = useProfile();
   const profile = profileQuery.data;
   const region = profile ? regionKey(profile) : '';
-  const kept = useLogbookQuery(['examRoutes', region], async (logbook) => (profile ? keptRoutes(logbook, profile) : null));
+  const kept = useLogbookQuery(['examRoutes', region], async (logbook) =>
+    profile ? keptRoutes(logbook, profile) : null,
+  );
   const download = useQuery({
     queryKey: ['examRoutes', profile?.id, region],
-    queryFn: profile ? async () => downloadRoutes(await openLogbook(profile.id), profile) : skipToken,
+    queryFn: profile
+      ? async () => downloadRoutes(await openLogbook(profile.id), profile)
+      : skipToken,
     refetchOnReconnect: true,
     retry: false,
   });

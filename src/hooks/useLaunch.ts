@@ -20,4 +20,7 @@ async function launch() {
 
 /** All that the first screen waits for. None of it needs the network. */
 export const useLaunch = () =>
-  useQuery({ queryKey: ['launch'], queryFn: launch, staleTime: Infinity, retry: false }, queryClient);
+  useQuery(
+    { queryKey: ['launch'], queryFn: launch, staleTime: Infinity, retry: false },
+    queryClient,
+  );

@@ -8,4 +8,5 @@ const ASK_EVERY_MS = 2000;
 export const ACCESS_KEY = ['locationAccess'];
 
 export const useLocationAccess = (enabled = true): LocationAccess | undefined =>
-  useQuery({ queryKey: ACCESS_KEY, queryFn: readAccess, enabled, refetchInterval: ASK_EVERY_MS }).data;
+  useQuery({ queryKey: ACCESS_KEY, queryFn: readAccess, enabled, refetchInterval: ASK_EVERY_MS })
+    .data;

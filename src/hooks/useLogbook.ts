@@ -7,7 +7,10 @@ import { useSessionStore } from '@/stores/sessionStore';
 import { showToast } from '@/stores/toastStore';
 
 /** Reads from the signed-in account's logbook, with or without a connection, and again whenever it changes. */
-export function useLogbookQuery<Result>(key: readonly (string | number)[], read: (logbook: Logbook) => Promise<Result>) {
+export function useLogbookQuery<Result>(
+  key: readonly (string | number)[],
+  read: (logbook: Logbook) => Promise<Result>,
+) {
   const accountId = useSessionStore((session) => session.accountId);
   return useQuery({
     queryKey: [...logbookKey(accountId ?? ''), ...key],
@@ -18,7 +21,9 @@ export function useLogbookQuery<Result>(key: readonly (string | number)[], read:
 }
 
 /** Writes to the signed-in account's logbook. A failure shows a toast and leaves the screen as it is. */
-export function useLogbookEdit<Input = void, Result = void>(write: (logbook: Logbook, input: Input) => Promise<Result>) {
+export function useLogbookEdit<Input = void, Result = void>(
+  write: (logbook: Logbook, input: Input) => Promise<Result>,
+) {
   const { t } = useTexts();
   const accountId = useSessionStore((session) => session.accountId);
   return useMutation({
@@ -31,7 +36,10 @@ export function useLogbookEdit<Input = void, Result = void>(write: (logbook: Log
 }
 
 export const useProfile = () => useLogbookQuery(['profile'], (logbook) => logbook.profile());
-export const useCompanions = () => useLogbookQuery(['companions'], (logbook) => logbook.list('companion'));
+export const useCompanions = () =>
+  useLogbookQuery(['companions'], (logbook) => logbook.list('companion'));
 export const useTotalKm = () => useLogbookQuery(['total'], (logbook) => logbook.totalKm());
-export const useTrips = (limit = -1) => useLogbookQuery(['trips', limit], (logbook) => logbook.trips(limit));
-export const useTrip = (id: string) => useLogbookQuery(['trip', id], (logbook) => logbook.find('trip', id));
+export const useTrips = (limit = -1) =>
+  useLogbookQuery(['trips', limit], (logbook) => logbook.trips(limit));
+export const useTrip = (id: string) =>
+  useLogbookQuery(['trip', id], (logbook) => logbook.find('trip', id));

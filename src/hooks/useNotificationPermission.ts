@@ -13,6 +13,9 @@ export function useNotificationPermission() {
   return {
     missing: granted === false,
     /** Resolves to whether notifications are allowed now. */
-    ask: (): Promise<boolean> => askToNotify().catch(() => false).finally(() => void refetch()),
+    ask: (): Promise<boolean> =>
+      askToNotify()
+        .catch(() => false)
+        .finally(() => void refetch()),
   };
 }

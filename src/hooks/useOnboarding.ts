@@ -14,7 +14,13 @@ export function useOnboarding() {
     // Another phone may have finished onboarding while this one was asking.
     if (await logbook.profile()) return;
     await logbook.edit(async (save) => {
-      await save('profile', { id: logbook.accountId, ...toProfileFields(learner), targetKm: L17.targetKm, notificationsOn: true, language });
+      await save('profile', {
+        id: logbook.accountId,
+        ...toProfileFields(learner),
+        targetKm: L17.targetKm,
+        notificationsOn: true,
+        language,
+      });
       await save('companion', { id: randomUUID(), name, relation, active: true });
     });
   });

@@ -13,15 +13,31 @@ export function useOpenTrip<Picked>(pick: (view: TripView | undefined) => Picked
 
 export const wholeView = (view: TripView | undefined) => view;
 
-type Command = 'start' | 'stop' | 'goOn' | 'moveEnd' | 'describe' | 'nameCompanion' | 'markFault' | 'undoFault' | 'save' | 'discard';
-type ArgumentsOf<Name extends Command> = Parameters<(typeof recorder)[Name]> extends [string, ...infer Rest] ? Rest : never;
-const commands: { [Name in Command]: (accountId: string, ...values: ArgumentsOf<Name>) => Promise<void> } = recorder;
+type Command =
+  | 'start'
+  | 'stop'
+  | 'goOn'
+  | 'moveEnd'
+  | 'describe'
+  | 'nameCompanion'
+  | 'markFault'
+  | 'undoFault'
+  | 'save'
+  | 'discard';
+type ArgumentsOf<Name extends Command> =
+  Parameters<(typeof recorder)[Name]> extends [string, ...infer Rest] ? Rest : never;
+const commands: {
+  [Name in Command]: (accountId: string, ...values: ArgumentsOf<Name>) => Promise<void>;
+} = recorder;
 
 /** Gives the recorder a command for the signed-in account. It resolves to whether that worked; a failure shows a toast. */
 export function useRecorder() {
   const { t } = useTexts();
   const accountId = useSessionStore((session) => session.accountId);
-  return async <Name extends Command>(name: Name, ...values: ArgumentsOf<Name>): Promise<boolean> => {
+  return async <Name extends Command>(
+    name: Name,
+    ...values: ArgumentsOf<Name>
+  ): Promise<boolean> => {
     if (accountId === null) return false;
     try {
       await commands[name](accountId, ...values);

@@ -32,6 +32,7 @@ export function useEndPractice(view: TripView): () => Promise<void> {
   const plate = useLastPlate().data ?? '';
   return async () => {
     if ((await saving.findDoubts()).length > 0) await tell('stop');
-    else if (await saving.save({ ...NO_DETAILS, plate })) router.replace(`/trip/${view.recording.tripId}`);
+    else if (await saving.save({ ...NO_DETAILS, plate }))
+      router.replace(`/trip/${view.recording.tripId}`);
   };
 }

@@ -8,7 +8,9 @@ import { useTexts } from '@/contexts/TextsContext';
 /** The drive to replay: the bundled one until the learner chooses a file that can be read. */
 export function useReplayDrive() {
   const { t } = useTexts();
-  const [drive, setDrive] = useState<{ fileName?: string; fixes: Fix[] }>(() => ({ fixes: sampleDrive() }));
+  const [drive, setDrive] = useState<{ fileName?: string; fixes: Fix[] }>(() => ({
+    fixes: sampleDrive(),
+  }));
   const [problem, setProblem] = useState('');
 
   function causeOf(error: unknown): string {
@@ -28,7 +30,10 @@ export function useReplayDrive() {
   }
 
   function chooseFile() {
-    const input = Object.assign(document.createElement('input'), { type: 'file', accept: '.csv,.gpx,.txt' });
+    const input = Object.assign(document.createElement('input'), {
+      type: 'file',
+      accept: '.csv,.gpx,.txt',
+    });
     input.onchange = () => input.files?.[0] && void read(input.files[0]);
     input.click();
   }

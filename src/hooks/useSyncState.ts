@@ -8,7 +8,9 @@ import { useLogbookQuery } from './useLogbook';
 export function useSyncState() {
   const { accountId, stage } = useSessionStore();
   const round = useQuery({ ...syncQuery(accountId ?? ''), enabled: false });
-  const { data: pending } = useLogbookQuery(['unsynced'], (logbook) => countUnsynced(logbook.database, logbook.accountId));
+  const { data: pending } = useLogbookQuery(['unsynced'], (logbook) =>
+    countUnsynced(logbook.database, logbook.accountId),
+  );
   return {
     /** Something on this phone has not reached the server. */
     unsynced: (pending?.records ?? 0) > 0,

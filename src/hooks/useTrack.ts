@@ -14,7 +14,10 @@ export function useTrack(trip: Pick<Trip, 'id' | 'pointCount'>) {
   return useQuery({
     // Not under the logbook's key: a saved track never changes, so an edit need not read it again.
     queryKey: ['track', accountId, trip.id],
-    queryFn: accountId === null ? skipToken : async () => loadTrack(await openLogbook(accountId), apiFor(accountId), trip),
+    queryFn:
+      accountId === null
+        ? skipToken
+        : async () => loadTrack(await openLogbook(accountId), apiFor(accountId), trip),
     staleTime: Infinity,
     gcTime: 0,
     retry: false,

@@ -29,13 +29,15 @@ export function useTripForm({ initial, courseDate, original }: TripFormOptions) 
     resolver: zodResolver(tripFormSchema(id, { courseDate, today, original })),
   });
 
-  const saving = useLogbookEdit(async (logbook, { draft, anyway }: { draft: TripDraft; anyway?: boolean }) => {
-    const doubts = anyway ? [] : doubtsAbout(draft, await logbook.trips(), original);
-    const saved = doubts.length === 0;
-    setHeld(saved ? null : { draft, doubts });
-    if (saved) await logbook.save('trip', draft);
-    return { saved };
-  });
+  const saving = useLogbookEdit(
+    async (logbook, { draft, anyway }: { draft: TripDraft; anyway?: boolean }) => {
+      const doubts = anyway ? [] : doubtsAbout(draft, await logbook.trips(), original);
+      const saved = doubts.length === 0;
+      setHeld(saved ? null : { draft, doubts });
+      if (saved) await logbook.save('trip', draft);
+      return { saved };
+    },
+  );
 
   return { form, saving, held, release: () => setHeld(null) };
 }

@@ -25,11 +25,18 @@ export function useTripStart() {
   const [question, setQuestion] = useState<Question | null>(null);
 
   const explain = (reason: AccessReason) =>
-    new Promise<boolean>((answer) => setQuestion({ reason, answer })).finally(() => setQuestion(null));
+    new Promise<boolean>((answer) => setQuestion({ reason, answer })).finally(() =>
+      setQuestion(null),
+    );
 
   const starting = useMutation({
     mutationFn: async ({ plan, replay }: { plan: TripPlan; replay?: readonly Fix[] }) => {
-      if (replay) return tell('start', plan, replaySensors(replay, (fixes) => recorder.receive(fixes)));
+      if (replay)
+        return tell(
+          'start',
+          plan,
+          replaySensors(replay, (fixes) => recorder.receive(fixes)),
+        );
       const access = await obtainAccess(explain);
       queryClient.setQueryData(ACCESS_KEY, access);
       if (!canRecord(access)) return false;

@@ -21,10 +21,15 @@ export function useTripSummary(view: TripView, lastPlate: string, onSaved: () =>
   const keepDraft = useEffectEvent(() => {
     const typed = form.getValues();
     // A half-typed odometer reading must not hold back the note.
-    const draft = tripDetailsFormSchema.safeParse(typed).data ?? tripDetailsFormSchema.safeParse({ ...typed, odometerFrom: '', odometerTo: '' }).data;
+    const draft =
+      tripDetailsFormSchema.safeParse(typed).data ??
+      tripDetailsFormSchema.safeParse({ ...typed, odometerFrom: '', odometerTo: '' }).data;
     if (draft) void tell('describe', draft);
   });
-  useEffect(() => form.subscribe({ formState: { values: true }, callback: () => keepDraft() }), [form]);
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: () => keepDraft() }),
+    [form],
+  );
 
   const saveThen = (next: () => void) =>
     form.handleSubmit(async (details) => {

@@ -11,7 +11,19 @@ import { protocol } from './locales/protocol';
 import { settings } from './locales/settings';
 import { tripForm } from './locales/tripForm';
 
-const groups = { account, common, deadlines, examRoutes, history, home, liveTrip, protocol, settings, tripForm, words: vocabulary };
+const groups = {
+  account,
+  common,
+  deadlines,
+  examRoutes,
+  history,
+  home,
+  liveTrip,
+  protocol,
+  settings,
+  tripForm,
+  words: vocabulary,
+};
 
 export type AppTextKey = TextKey<TextsOf<typeof groups>>;
 

@@ -8,14 +8,21 @@ import type { Logbook } from './logbook/Logbook';
 
 export type Region = Pick<Profile, 'regionName' | 'regionLat' | 'regionLon'>;
 
-export const regionKey = ({ regionName, regionLat, regionLon }: Region): string => [regionName, regionLat, regionLon].join('|');
+export const regionKey = ({ regionName, regionLat, regionLon }: Region): string =>
+  [regionName, regionLat, regionLon].join('|');
 
-const listed = localValue('examRoutes', z.object({ region: z.string(), routes: examRouteListSchema }));
+const listed = localValue(
+  'examRoutes',
+  z.object({ region: z.string(), routes: examRouteListSchema }),
+);
 
 /** A practice keeps its own copy, since the server's list can change while the car is under way. */
 const practised = localValue('practisedRoute', examRouteSchema);
 
-export async function downloadRoutes({ database, accountId }: Logbook, region: Region): Promise<ExamRoute[]> {
+export async function downloadRoutes(
+  { database, accountId }: Logbook,
+  region: Region,
+): Promise<ExamRoute[]> {
   const query = { region: region.regionName, lat: region.regionLat, lon: region.regionLon };
   const routes = await apiFor(accountId).get('/exam-routes', examRouteListSchema, query);
   await listed.write(database, accountId, { region: regionKey(region), routes });
@@ -23,11 +30,16 @@ export async function downloadRoutes({ database, accountId }: Logbook, region: R
 }
 
 /** The last download, or null if there was none for this region. */
-export async function keptRoutes({ database, accountId }: Logbook, region: Region): Promise<ExamRoute[] | null> {
+export async function keptRoutes(
+  { database, accountId }: Logbook,
+  region: Region,
+): Promise<ExamRoute[] | null> {
   const kept = await listed.read(database, accountId);
   return kept?.region === regionKey(region) ? kept.routes : null;
 }
 
-export const keepPractisedRoute = ({ database, accountId }: Logbook, route: ExamRoute) => practised.write(database, accountId, route);
+export const keepPractisedRoute = ({ database, accountId }: Logbook, route: ExamRoute) =>
+  practised.write(database, accountId, route);
 
-export const practisedRoute = async ({ database, accountId }: Logbook) => (await practised.read(database, accountId)) ?? null;
+export const practisedRoute = async ({ database, accountId }: Logbook) =>
+  (await practised.read(database, accountId)) ?? null;

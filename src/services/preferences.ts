@@ -10,10 +10,16 @@ export const deviceLanguage = (): Language => (getLocales()[0].languageCode === 
 function preference<Value>(name: string, schema: z.ZodType<Value>, byDefault: () => Value) {
   const stored = localValue(name, schema);
   return {
-    read: async (): Promise<Value> => (await stored.read(await appDatabase(), THIS_DEVICE)) ?? byDefault(),
-    write: async (value: Value): Promise<void> => stored.write(await appDatabase(), THIS_DEVICE, value),
+    read: async (): Promise<Value> =>
+      (await stored.read(await appDatabase(), THIS_DEVICE)) ?? byDefault(),
+    write: async (value: Value): Promise<void> =>
+      stored.write(await appDatabase(), THIS_DEVICE, value),
   };
 }
 
-export const themePreference = preference<ThemeChoice>('theme', z.enum(THEME_CHOICES), () => 'system');
+export const themePreference = preference<ThemeChoice>(
+  'theme',
+  z.enum(THEME_CHOICES),
+  () => 'system',
+);
 export const languagePreference = preference('language', z.enum(LANGUAGES), deviceLanguage);

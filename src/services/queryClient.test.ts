@@ -6,7 +6,11 @@ import { logbookKey, queryClient } from './queryClient';
 function totalQuery(accountId: string) {
   const logbook = { totalKm: 10 };
   const slowRead = () => new Promise<number>((resolve) => setTimeout(resolve, 10, logbook.totalKm));
-  const options = { queryKey: [...logbookKey(accountId), 'total'], queryFn: slowRead, staleTime: Infinity };
+  const options = {
+    queryKey: [...logbookKey(accountId), 'total'],
+    queryFn: slowRead,
+    staleTime: Infinity,
+  };
   const saveTrip = () => {
     logbook.totalKm = 25;
     announceChange({ accountId, origin: 'phone' });

@@ -57,7 +57,9 @@ describe('signing in', () => {
     const phone = nativePhone(server.url);
     const app = await phone.launch();
     await app.signInAs(account);
-    await expect.poll(app.session, eventually).toEqual({ accountId: account.user.id, email: account.email, stage: 'onboarding' });
+    await expect
+      .poll(app.session, eventually)
+      .toEqual({ accountId: account.user.id, email: account.email, stage: 'onboarding' });
     const token = (await app.sessionToken(account.user.id))!;
     expect([...phone.keychain.items.values()][0]?.value).toContain(token);
     expect(phone.connection.sqlite.serialize().includes(token)).toBe(false);
@@ -140,25 +142,28 @@ describe('when sync runs', () => {
   test.each([
     ['network', { isConnected: true }],
     ['appState', 'active'],
-  ])('failed rounds wait ever longer, up to five minutes, and the %s event ends the wait', async (event, value) => {
-    const { phone, app, account, id, logbook } = await signedInPhone();
-    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'] });
-    const tries: number[] = [];
-    phone.network = () => (tries.push(Date.now()), offline());
-    await logbook.save('trip', sampleTrip());
-    await vi.advanceTimersByTimeAsync(60 * MINUTE);
-    const waits = tries.slice(1).map((time, index) => time - tries[index]!);
-    expect(waits[0]).toBeLessThanOrEqual(2000);
-    expect(waits.slice(0, 8)).toEqual(waits.slice(0, 8).toSorted((a, b) => a - b));
-    expect(waits.at(-1)).toBeGreaterThan(3 * MINUTE);
-    expect(Math.max(...waits)).toBeLessThanOrEqual(5 * MINUTE);
+  ])(
+    'failed rounds wait ever longer, up to five minutes, and the %s event ends the wait',
+    async (event, value) => {
+      const { phone, app, account, id, logbook } = await signedInPhone();
+      vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'] });
+      const tries: number[] = [];
+      phone.network = () => (tries.push(Date.now()), offline());
+      await logbook.save('trip', sampleTrip());
+      await vi.advanceTimersByTimeAsync(60 * MINUTE);
+      const waits = tries.slice(1).map((time, index) => time - tries[index]!);
+      expect(waits[0]).toBeLessThanOrEqual(2000);
+      expect(waits.slice(0, 8)).toEqual(waits.slice(0, 8).toSorted((a, b) => a - b));
+      expect(waits.at(-1)).toBeGreaterThan(3 * MINUTE);
+      expect(Math.max(...waits)).toBeLessThanOrEqual(5 * MINUTE);
 
-    vi.useRealTimers();
-    phone.network = online;
-    phone.system.emit(event, value);
-    await expect.poll(() => tripsOnServer(account), eventually).toEqual(['trip-1']);
-    await app.syncAtRest(id);
-  });
+      vi.useRealTimers();
+      phone.network = online;
+      phone.system.emit(event, value);
+      await expect.poll(() => tripsOnServer(account), eventually).toEqual(['trip-1']);
+      await app.syncAtRest(id);
+    },
+  );
 });
 
 describe('leaving', () => {
@@ -182,7 +187,9 @@ describe('leaving', () => {
     const token = (await app.sessionToken(id))!;
     await app.signOut(id);
     expect([app.session().stage, phone.keychain.items.size]).toEqual(['signedOut', 0]);
-    await expect.poll(() => tripsOnServer({ ...account, token }).catch((error) => error.status), eventually).toBe(401);
+    await expect
+      .poll(() => tripsOnServer({ ...account, token }).catch((error) => error.status), eventually)
+      .toBe(401);
   });
 
   test.each([
@@ -190,27 +197,36 @@ describe('leaving', () => {
     ['POST /sync', 'request'],
     ['POST /sync', 'answer'],
     ['PUT /trips/trip-1/chunks/0', 'request'],
-  ] as const)('another account that signs in while the %s %s is on its way gets nothing, and stays signed in', async (request, what) => {
-    const { phone, app, account, id, logbook } = await signedInPhone();
-    const other = await signUp(server.url);
-    const held = hold(phone, request, what);
-    await saveTracked(logbook, sampleTrip(), straightTrack(10));
-    await held.reached;
-    await app.signOut(id);
-    await app.signInAs(other);
-    held.release();
-    await app.syncAtRest(id);
-    expect(await app.syncAccount(other.user.id)).toBe(true);
+  ] as const)(
+    'another account that signs in while the %s %s is on its way gets nothing, and stays signed in',
+    async (request, what) => {
+      const { phone, app, account, id, logbook } = await signedInPhone();
+      const other = await signUp(server.url);
+      const held = hold(phone, request, what);
+      await saveTracked(logbook, sampleTrip(), straightTrack(10));
+      await held.reached;
+      await app.signOut(id);
+      await app.signInAs(other);
+      held.release();
+      await app.syncAtRest(id);
+      expect(await app.syncAccount(other.user.id)).toBe(true);
 
-    expect(app.session().accountId).toBe(other.user.id);
-    expect([await tripsOnServer(other), await (await app.openLogbook(other.user.id)).trips()]).toEqual([[], []]);
-    expect(await logbook.trips()).toMatchObject([{ pendingSync: true }]);
+      expect(app.session().accountId).toBe(other.user.id);
+      expect([
+        await tripsOnServer(other),
+        await (await app.openLogbook(other.user.id)).trips(),
+      ]).toEqual([[], []]);
+      expect(await logbook.trips()).toMatchObject([{ pendingSync: true }]);
 
-    await app.signOut(other.user.id);
-    await app.signInAs(account);
-    await app.syncAccount(id);
-    expect([await tripsOnServer(account), await logbook.trips()]).toMatchObject([['trip-1'], [{ pendingSync: false }]]);
-  });
+      await app.signOut(other.user.id);
+      await app.signInAs(account);
+      await app.syncAccount(id);
+      expect([await tripsOnServer(account), await logbook.trips()]).toMatchObject([
+        ['trip-1'],
+        [{ pendingSync: false }],
+      ]);
+    },
+  );
 
   test('deleting the account leaves no byte of it on the phone, also in mid-sync and mid-drive, and spares another account', async () => {
     const { phone, app, account, id, logbook } = await signedInPhone();
@@ -237,9 +253,14 @@ describe('leaving', () => {
     await Promise.all([deletion, answerStored]);
 
     const bytes = phone.connection.sqlite.serialize();
-    expect([id, account.email, 'A private note'].filter((text) => bytes.includes(text))).toEqual([]);
+    expect([id, account.email, 'A private note'].filter((text) => bytes.includes(text))).toEqual(
+      [],
+    );
     expect([app.rig.gps.running, phone.keychain.items.size]).toEqual([false, 0]);
-    expect([await neighbour.totalKm(), await neighbour.track('trip-1')]).toEqual([42.5, straightTrack(10)]);
+    expect([await neighbour.totalKm(), await neighbour.track('trip-1')]).toEqual([
+      42.5,
+      straightTrack(10),
+    ]);
     await expect(tripsOnServer(account)).rejects.toMatchObject({ status: 401 });
   });
 });

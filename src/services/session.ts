@@ -30,7 +30,9 @@ async function stageOf(accountId: string): Promise<SessionStage> {
 /** Resumes the last session from local data alone. */
 export async function restoreSession(): Promise<void> {
   const account = await signedIn.read(await appDatabase(), THIS_DEVICE);
-  useSessionStore.setState(account ? { ...account, stage: await stageOf(account.accountId) } : SIGNED_OUT);
+  useSessionStore.setState(
+    account ? { ...account, stage: await stageOf(account.accountId) } : SIGNED_OUT,
+  );
 }
 
 export async function beginSession({ token, user }: Session): Promise<void> {
@@ -48,18 +50,23 @@ export async function endSession(): Promise<void> {
 
 /** Null unless that account is the one signed in. */
 export async function sessionToken(accountId: string | null): Promise<string | null> {
-  const credential = credentialSchema.safeParse(JSON.parse((await tokenStore.read()) ?? 'null')).data;
+  const credential = credentialSchema.safeParse(
+    JSON.parse((await tokenStore.read()) ?? 'null'),
+  ).data;
   return credential?.accountId === accountId ? credential.token : null;
 }
 
 /** Ends the session whose token was refused or is gone. A late refusal leaves a newer session alone. */
 export async function expireSession(accountId: string | null, token: string | null): Promise<void> {
   const account = await signedIn.read(await appDatabase(), THIS_DEVICE);
-  if (account?.accountId === accountId && (await sessionToken(accountId)) === token) await endSession();
+  if (account?.accountId === accountId && (await sessionToken(accountId)) === token)
+    await endSession();
 }
 
 async function advanceStage(accountId: string): Promise<void> {
-  const isWaiting = () => useSessionStore.getState().accountId === accountId && useSessionStore.getState().stage !== 'ready';
+  const isWaiting = () =>
+    useSessionStore.getState().accountId === accountId &&
+    useSessionStore.getState().stage !== 'ready';
   if (!isWaiting()) return;
   const stage = await stageOf(accountId);
   if (isWaiting()) useSessionStore.setState({ stage });

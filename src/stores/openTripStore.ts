@@ -8,4 +8,5 @@ interface OpenTrips {
 /** Each account's open trip, written by the recorder alone. */
 export const useOpenTripStore = create<OpenTrips>(() => ({ views: {} }));
 
-export const anyTripRunning = ({ views }: OpenTrips): boolean => Object.values(views).some((view) => !view.recording.end);
+export const anyTripRunning = ({ views }: OpenTrips): boolean =>
+  Object.values(views).some((view) => !view.recording.end);

@@ -13,8 +13,16 @@ export const useToastStore = create<{ toasts: ToastMessage[] }>(() => ({ toasts:
 
 export function showToast(text: string, tone: ToastMessage['tone'] = 'info'): void {
   const toast = { text, tone };
-  useToastStore.setState(({ toasts }) => ({ toasts: [...toasts.filter((shown) => shown.text !== text), toast] }));
-  setTimeout(() => useToastStore.setState(({ toasts }) => ({ toasts: toasts.filter((shown) => shown !== toast) })), SHOWN_FOR_MS);
+  useToastStore.setState(({ toasts }) => ({
+    toasts: [...toasts.filter((shown) => shown.text !== text), toast],
+  }));
+  setTimeout(
+    () =>
+      useToastStore.setState(({ toasts }) => ({
+        toasts: toasts.filter((shown) => shown !== toast),
+      })),
+    SHOWN_FOR_MS,
+  );
 }
 
 export const hideToasts = (): void => useToastStore.setState({ toasts: [] });

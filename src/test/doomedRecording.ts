@@ -27,13 +27,19 @@ const stepped =
 
 async function record() {
   const { sqlite, execAsync, runAsync, getAllAsync } = connect(file);
-  const connection: Connection = { execAsync: stepped(execAsync), runAsync: stepped(runAsync), getAllAsync };
+  const connection: Connection = {
+    execAsync: stepped(execAsync),
+    runAsync: stepped(runAsync),
+    getAllAsync,
+  };
   const rig = new RecorderRig(await prepareDatabase(connection));
   // Triggers put steps inside statements as well, between a row's change and its commit.
   sqlite.function('step', step);
   for (const table of ['track_chunks', 'recordings', 'records']) {
     for (const event of ['INSERT', 'DELETE']) {
-      sqlite.exec(`CREATE TEMP TRIGGER ${table}_${event} AFTER ${event} ON ${table} BEGIN SELECT step(); END`);
+      sqlite.exec(
+        `CREATE TEMP TRIGGER ${table}_${event} AFTER ${event} ON ${table} BEGIN SELECT step(); END`,
+      );
     }
   }
 

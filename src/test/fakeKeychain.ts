@@ -10,7 +10,8 @@ export function fakeKeychain() {
   function reach(key: string) {
     if (!/^[\w.-]+$/.test(key)) throw new Error('Invalid key provided to SecureStore');
     const item = items.get(key);
-    if (keychain.broken || (keychain.locked && item?.level === LEVELS.WHEN_UNLOCKED)) throw new Error('User interaction is not allowed');
+    if (keychain.broken || (keychain.locked && item?.level === LEVELS.WHEN_UNLOCKED))
+      throw new Error('User interaction is not allowed');
     return item;
   }
 
@@ -18,7 +19,10 @@ export function fakeKeychain() {
     ...LEVELS,
     getItemAsync: async (key) => reach(key)?.value ?? null,
     async setItemAsync(key, value, options) {
-      items.set(key, { value, level: reach(key)?.level ?? options?.keychainAccessible ?? LEVELS.WHEN_UNLOCKED });
+      items.set(key, {
+        value,
+        level: reach(key)?.level ?? options?.keychainAccessible ?? LEVELS.WHEN_UNLOCKED,
+      });
     },
     deleteItemAsync: async (key) => void items.delete(key),
   } satisfies Partial<typeof SecureStore>;

@@ -15,7 +15,10 @@ export class FakeLocation {
   background: Status = 'granted';
   precise = true;
   /** What the learner will answer to the system's questions. */
-  answers: { foreground: Status; background: Status } = { foreground: 'granted', background: 'granted' };
+  answers: { foreground: Status; background: Status } = {
+    foreground: 'granted',
+    background: 'granted',
+  };
   questions: string[] = [];
   /** Outlasts the app's process. */
   registered: { name: string; options: Record<string, unknown> } | null = null;
@@ -43,7 +46,13 @@ export class FakeLocation {
     const unknown = isIos ? -1 : 0;
     const locations = fixes.map(({ t, lat, lon, accuracyM, speedMs }) => ({
       timestamp: isIos ? t + 0.3721 : t,
-      coords: { latitude: lat, longitude: lon, accuracy: this.precise ? (accuracyM ?? unknown) : 2000, speed: speedMs ?? unknown, heading: unknown },
+      coords: {
+        latitude: lat,
+        longitude: lon,
+        accuracy: this.precise ? (accuracyM ?? unknown) : 2000,
+        speed: speedMs ?? unknown,
+        heading: unknown,
+      },
     }));
     await this.execute({ data: { locations }, error: null });
   }
@@ -63,13 +72,21 @@ export class FakeLocation {
     hasServicesEnabledAsync: async () => this.servicesOn,
     getForegroundPermissionsAsync: async () => this.foregroundPermission(),
     getBackgroundPermissionsAsync: async () => permission(this.background),
-    requestForegroundPermissionsAsync: async () => (this.ask('foreground'), this.foregroundPermission()),
-    requestBackgroundPermissionsAsync: async () => (this.ask('background'), permission(this.background)),
+    requestForegroundPermissionsAsync: async () => (
+      this.ask('foreground'),
+      this.foregroundPermission()
+    ),
+    requestBackgroundPermissionsAsync: async () => (
+      this.ask('background'),
+      permission(this.background)
+    ),
     hasStartedLocationUpdatesAsync: async (name: string) => this.registered?.name === name,
     startLocationUpdatesAsync: async (name: string, options: Record<string, unknown>) => {
       if (this.foreground !== 'granted') throw new Error('Not authorized to use location services');
-      if (this.platform === 'ios' && !this.servicesOn) throw new Error('Location services are disabled');
-      if (this.platform === 'android' && !this.inFront) throw new Error('A foreground service cannot be started from the background');
+      if (this.platform === 'ios' && !this.servicesOn)
+        throw new Error('Location services are disabled');
+      if (this.platform === 'android' && !this.inFront)
+        throw new Error('A foreground service cannot be started from the background');
       this.registered = { name, options };
       // With location services off, Android only logs.
       this.updating = this.servicesOn;
@@ -98,9 +115,20 @@ export class FakeLocation {
   }
 
   private foregroundPermission() {
-    if (this.platform === 'android') return { ...permission(this.foreground), android: { accuracy: this.precise ? 'fine' : 'coarse' } };
-    return { ...permission(this.servicesOn ? this.foreground : 'denied'), ios: { accuracy: this.precise ? 'full' : 'reduced' } };
+    if (this.platform === 'android')
+      return {
+        ...permission(this.foreground),
+        android: { accuracy: this.precise ? 'fine' : 'coarse' },
+      };
+    return {
+      ...permission(this.servicesOn ? this.foreground : 'denied'),
+      ios: { accuracy: this.precise ? 'full' : 'reduced' },
+    };
   }
 }
 
-const permission = (status: Status) => ({ status, granted: status === 'granted', canAskAgain: status !== 'denied' });
+const permission = (status: Status) => ({
+  status,
+  granted: status === 'granted',
+  canAskAgain: status !== 'denied',
+});

@@ -1,7 +1,15 @@
 import type { Fix } from '@logbook/core/model/fix';
 import { repeated, seededRandom, simulateDrive } from '@logbook/core/test/drives';
 
-const { fixes } = simulateDrive(repeated(14, [[90, 14], [10, 6, 9], [20, 0], [30, 20, -2]]), { noiseM: 1.5 });
+const { fixes } = simulateDrive(
+  repeated(14, [
+    [90, 14],
+    [10, 6, 9],
+    [20, 0],
+    [30, 20, -2],
+  ]),
+  { noiseM: 1.5 },
+);
 const random = seededRandom(5);
 
 /** A drive of more than one chunk, in deliveries of 1 to 60 fixes. */

@@ -22,28 +22,43 @@ export function nativePhone(serverUrl: string) {
     system: new EventEmitter(),
     network: ((_, send) => send()) as Network,
     /** What the learner does in the system browser. */
-    browser: (async () => ({ type: 'cancel' })) as (address: string) => Promise<WebBrowserAuthSessionResult>,
+    browser: (async () => ({ type: 'cancel' })) as (
+      address: string,
+    ) => Promise<WebBrowserAuthSessionResult>,
     launch,
   };
 
   function fakeModules() {
-    const listen = (event: string, listener: (value: never) => void) => phone.system.on(event, listener);
+    const listen = (event: string, listener: (value: never) => void) =>
+      phone.system.on(event, listener);
     vi.doMock('expo-secure-store', () => phone.keychain.module);
     vi.doMock('expo-sqlite', () => ({ openDatabaseAsync: async () => phone.connection }));
-    vi.doMock('expo-network', () => ({ addNetworkStateListener: (listener: () => void) => listen('network', listener) }));
-    vi.doMock('expo-web-browser', () => ({ openAuthSessionAsync: (address: string) => phone.browser(address) }));
+    vi.doMock('expo-network', () => ({
+      addNetworkStateListener: (listener: () => void) => listen('network', listener),
+    }));
+    vi.doMock('expo-web-browser', () => ({
+      openAuthSessionAsync: (address: string) => phone.browser(address),
+    }));
     vi.doMock('expo-modules-core', () => ({ CodedError: Error }));
-    vi.doMock('expo-auth-session', () => import('../../node_modules/expo-auth-session/src/AuthRequest'));
+    vi.doMock(
+      'expo-auth-session',
+      () => import('../../node_modules/expo-auth-session/src/AuthRequest'),
+    );
     vi.doMock('expo-crypto', () => ({
       getRandomValues,
       CryptoDigestAlgorithm: { SHA256: 'sha256' },
       CryptoEncoding: { BASE64: 'base64' },
-      digestStringAsync: async (algorithm: string, text: string, { encoding }: { encoding: 'base64' }) =>
-        createHash(algorithm).update(text).digest(encoding),
+      digestStringAsync: async (
+        algorithm: string,
+        text: string,
+        { encoding }: { encoding: 'base64' },
+      ) => createHash(algorithm).update(text).digest(encoding),
     }));
     vi.doMock('react-native', () => ({
       Platform: { OS: 'ios', select: (choices: { default: unknown }) => choices.default },
-      AppState: { addEventListener: (_: string, listener: () => void) => listen('appState', listener) },
+      AppState: {
+        addEventListener: (_: string, listener: () => void) => listen('appState', listener),
+      },
     }));
   }
 
@@ -81,7 +96,9 @@ export function nativePhone(serverUrl: string) {
   // Only the app omits credentials, which tells its requests from those of the system browser.
   vi.stubGlobal('fetch', (address: string, init?: RequestInit) => {
     const send = () => realFetch(address, init);
-    return init?.credentials === 'omit' ? phone.network(`${init.method} ${new URL(address).pathname}`, send) : send();
+    return init?.credentials === 'omit'
+      ? phone.network(`${init.method} ${new URL(address).pathname}`, send)
+      : send();
   });
   return phone;
 }

@@ -14,7 +14,11 @@ interface PhoneOptions {
 }
 
 /** A clean phone that is signed in: the app's own database, API client and sync, without screens. */
-export async function openPhone(serverUrl: string, { token, user }: Session, { now, fetch, file }: PhoneOptions = {}) {
+export async function openPhone(
+  serverUrl: string,
+  { token, user }: Session,
+  { now, fetch, file }: PhoneOptions = {},
+) {
   const logbook = new Logbook(await testDatabase(file), user.id, now);
   const api = createApi({ serverUrl, token: () => Promise.resolve(token), fetch });
   return { logbook, api, sync: () => syncLogbook(logbook, api) };
@@ -25,10 +29,20 @@ export type Phone = Awaited<ReturnType<typeof openPhone>>;
 /** Saves a trip with its points, as the recorder does. */
 export const saveTracked = (logbook: Logbook, trip: Trip, fixes: readonly Fix[]): Promise<void> =>
   logbook.edit(async (save, sql) => {
-    await save('trip', { ...trip, source: trip.source === 'manual' ? 'tracked' : trip.source, pointCount: fixes.length });
+    await save('trip', {
+      ...trip,
+      source: trip.source === 'manual' ? 'tracked' : trip.source,
+      pointCount: fixes.length,
+    });
     await replaceTrack(sql, { accountId: logbook.accountId, tripId: trip.id }, fixes);
   });
 
 /** One fix a second, heading north at about 50 km/h. */
 export const straightTrack = (count: number, startAt = Date.UTC(2026, 4, 9, 8)): Fix[] =>
-  Array.from({ length: count }, (_, i) => ({ t: startAt + i * 1000, lat: (48_400_000 + i * 125) / 1e6, lon: 15.6, accuracyM: 5, speedMs: 13.9 }));
+  Array.from({ length: count }, (_, i) => ({
+    t: startAt + i * 1000,
+    lat: (48_400_000 + i * 125) / 1e6,
+    lon: 15.6,
+    accuracyM: 5,
+    speedMs: 13.9,
+  }));

@@ -40,7 +40,11 @@ export class RecorderRig {
       },
       stop: async () => void (this.gps.running = false),
     };
-    const clock = { now: () => this.time + this.clockErrorMs, steady: () => this.awakeMs, utcOffset: (at: number) => this.utcOffset(at) };
+    const clock = {
+      now: () => this.time + this.clockErrorMs,
+      steady: () => this.awakeMs,
+      utcOffset: (at: number) => this.utcOffset(at),
+    };
     this.recorder = new Recorder({
       phone: { source, clock },
       store: recordingStore(async () => database),
@@ -61,7 +65,9 @@ export class RecorderRig {
     for (let from = 0; from < fixes.length; from += perDelivery) {
       const delivery = fixes.slice(from, from + perDelivery);
       this.pass(Math.max(0, delivery.at(-1)!.t - this.time));
-      await this.recorder.receive(delivery.map((fix) => ({ ...fix, t: fix.t + this.clockErrorMs })));
+      await this.recorder.receive(
+        delivery.map((fix) => ({ ...fix, t: fix.t + this.clockErrorMs })),
+      );
     }
   }
 

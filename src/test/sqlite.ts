@@ -9,7 +9,8 @@ export function connect(file = ':memory:'): Connection & { sqlite: Sqlite.Databa
     sqlite,
     execAsync: async (sql) => void sqlite.exec(sql),
     runAsync: async (sql, values) => sqlite.prepare(sql).run(values),
-    getAllAsync: async <Row>(sql: string, values: SqlValue[]) => sqlite.prepare(sql).all(values) as Row[],
+    getAllAsync: async <Row>(sql: string, values: SqlValue[]) =>
+      sqlite.prepare(sql).all(values) as Row[],
   };
 }
 

@@ -11,7 +11,12 @@ const root = document.getElementById('root');
 if (!root) throw new Error('index.html has no #root');
 
 // Without a connection the error page says so, where the default would wait in silence.
-const queryClient = new QueryClient({ defaultOptions: { queries: { networkMode: 'always', retry: 1 }, mutations: { networkMode: 'always' } } });
+const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', retry: 1 },
+    mutations: { networkMode: 'always' },
+  },
+});
 
 createRoot(root).render(
   <QueryClientProvider client={queryClient}>

@@ -28,8 +28,14 @@ const createAuth = ({ db, engine }: Database, secret: string) =>
     baseURL: 'http://localhost',
     secret,
     database: { db, type: engine, transaction: true },
-    emailAndPassword: { enabled: true, minPasswordLength: PASSWORD_LENGTH.min, maxPasswordLength: PASSWORD_LENGTH.max },
-    user: { additionalFields: { recoveryHash: { type: 'string', required: true, returned: false } } },
+    emailAndPassword: {
+      enabled: true,
+      minPasswordLength: PASSWORD_LENGTH.min,
+      maxPasswordLength: PASSWORD_LENGTH.max,
+    },
+    user: {
+      additionalFields: { recoveryHash: { type: 'string', required: true, returned: false } },
+    },
     session: { expiresIn: SESSION_SECONDS },
     telemetry: { enabled: false },
     // It would log e-mail addresses.
@@ -51,33 +57,50 @@ export class Accounts {
   /** The secret is made on first start and kept in the database, where every process finds the same one. */
   static async open(database: Database): Promise<Accounts> {
     const { db } = database;
-    await db.insertInto('setting').values({ name: 'secret', value: newSecret() }).onConflict((conflict) => conflict.doNothing()).execute();
-    const secret = await db.selectFrom('setting').select('value').where('name', '=', 'secret').executeTakeFirstOrThrow();
+    await db
+      .insertInto('setting')
+      .values({ name: 'secret', value: newSecret() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    const secret = await db
+      .selectFrom('setting')
+      .select('value')
+      .where('name', '=', 'secret')
+      .executeTakeFirstOrThrow();
     const auth = createAuth(database, secret.value);
     await auth.$context;
     return new Accounts(database, auth);
   }
 
   async signIn({ email, password }: Credentials): Promise<string | null> {
-    const session = await this.auth.api.signInEmail({ body: { email, password } }).catch(nullOn(401));
+    const session = await this.auth.api
+      .signInEmail({ body: { email, password } })
+      .catch(nullOn(401));
     return session?.token ?? null;
   }
 
   /** With the right password it can be repeated, so that a double tap or a reload still shows the recovery code. */
   async signUp({ email, password }: Credentials, recoveryCode: string): Promise<string | null> {
     const recoveryHash = hashSecret(recoveryCode);
-    const created = await this.auth.api.signUpEmail({ body: { name: '', email, password, recoveryHash } }).catch(nullOn(422));
+    const created = await this.auth.api
+      .signUpEmail({ body: { name: '', email, password, recoveryHash } })
+      .catch(nullOn(422));
     if (created) return created.token;
     const { db } = this.database;
     // A failed insert is a 422 too. Without an account behind it, the fault is ours and not the e-mail's.
     await db.selectFrom('user').select('id').where('email', '=', email).executeTakeFirstOrThrow();
     const token = await this.signIn({ email, password });
-    if (token) await db.updateTable('user').set({ recoveryHash }).where('email', '=', email).execute();
+    if (token)
+      await db.updateTable('user').set({ recoveryHash }).where('email', '=', email).execute();
     return token;
   }
 
   /** Sets a new password and recovery code, and ends every session. A repeat finds the new code in place, and passes too. */
-  async recover(credentials: Credentials, recoveryCode: string, newRecoveryCode: string): Promise<string | null> {
+  async recover(
+    credentials: Credentials,
+    recoveryCode: string,
+    newRecoveryCode: string,
+  ): Promise<string | null> {
     const password = await hashPassword(credentials.password);
     const recoveryHash = hashSecret(newRecoveryCode);
     const recovered = await this.database.db.transaction().execute(async (trx) => {
@@ -110,9 +133,16 @@ export class Accounts {
     const timeLeft = new Date(found.expiresAt).getTime() - Date.now();
     if (timeLeft <= 0) return null;
     if (timeLeft < SESSION_MS - DAY) {
-      await db.updateTable('session').set({ expiresAt: new Date(Date.now() + SESSION_MS).toISOString() }).where('token', '=', token).execute();
+      await db
+        .updateTable('session')
+        .set({ expiresAt: new Date(Date.now() + SESSION_MS).toISOString() })
+        .where('token', '=', token)
+        .execute();
     }
-    return { token, account: { id: found.id, email: found.email, createdAt: new Date(found.createdAt).getTime() } };
+    return {
+      token,
+      account: { id: found.id, email: found.email, createdAt: new Date(found.createdAt).getTime() },
+    };
   }
 
   async signOut(token: string): Promise<void> {
@@ -122,7 +152,9 @@ export class Accounts {
   /** Every other row of the account goes with it, by cascade. */
   async delete(userId: string): Promise<void> {
     // Locks in the order in which a write does, or PostgreSQL would find the two in a deadlock.
-    await changeLogbook(this.database.db, userId, ({ trx }) => trx.deleteFrom('user').where('id', '=', userId).execute());
+    await changeLogbook(this.database.db, userId, ({ trx }) =>
+      trx.deleteFrom('user').where('id', '=', userId).execute(),
+    );
     await tryEmptyingLog(this.database);
   }
 }

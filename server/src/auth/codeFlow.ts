@@ -20,25 +20,43 @@ export const authorizationSchema = (origin: string) =>
 export type Authorization = z.infer<ReturnType<typeof authorizationSchema>>;
 
 /** Puts the session behind a code, and returns the address that hands the code to the app. */
-export async function issueCode(db: Db, request: Authorization, sessionToken: string): Promise<string> {
+export async function issueCode(
+  db: Db,
+  request: Authorization,
+  sessionToken: string,
+): Promise<string> {
   const now = Date.now();
-  const neverFetched = db.selectFrom('signInCode').select('sessionToken').where('expiresAt', '<', now);
+  const neverFetched = db
+    .selectFrom('signInCode')
+    .select('sessionToken')
+    .where('expiresAt', '<', now);
   await db.deleteFrom('session').where('token', 'in', neverFetched).execute();
 
   const code = newSecret();
   const { redirect_uri: redirectUri, code_challenge: challenge, state } = request;
   await db
     .insertInto('signInCode')
-    .values({ codeHash: hashSecret(code), sessionToken, challenge, redirectUri, expiresAt: now + CODE_LIFETIME_MS })
+    .values({
+      codeHash: hashSecret(code),
+      sessionToken,
+      challenge,
+      redirectUri,
+      expiresAt: now + CODE_LIFETIME_MS,
+    })
     .execute();
   return `${redirectUri}?${new URLSearchParams({ code, state }).toString()}`;
 }
 
 /** The session token behind a code, once. */
-export async function redeemCode(db: Db, { code, codeVerifier, redirectUri }: SessionRequest): Promise<string | undefined> {
+export async function redeemCode(
+  db: Db,
+  { code, codeVerifier, redirectUri }: SessionRequest,
+): Promise<string | undefined> {
   const redeemed = await db
     .deleteFrom('signInCode')
-    .where((row) => row.and({ codeHash: hashSecret(code), challenge: hashSecret(codeVerifier), redirectUri }))
+    .where((row) =>
+      row.and({ codeHash: hashSecret(code), challenge: hashSecret(codeVerifier), redirectUri }),
+    )
     .where('expiresAt', '>=', Date.now())
     .returning('sessionToken')
     .executeTakeFirst();

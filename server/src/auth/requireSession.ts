@@ -8,7 +8,10 @@ import { readSessionCookie } from './sessionCookie';
 export function requireSession({ accounts }: Services): MiddlewareHandler<Guarded> {
   return async (c, next) => {
     const authorization = c.req.header('Authorization');
-    const token = authorization === undefined ? readSessionCookie(c) : /^Bearer +(\S+)$/i.exec(authorization)?.[1];
+    const token =
+      authorization === undefined
+        ? readSessionCookie(c)
+        : /^Bearer +(\S+)$/i.exec(authorization)?.[1];
     const session = token && (await accounts.findSession(token));
     if (!session) throw signedOut();
     if (authorization === undefined) refuseCrossSiteWrite(c);

@@ -5,7 +5,8 @@ import { z } from 'zod';
 export const newSecret = (): string => randomBytes(32).toString('base64url');
 
 /** For random secrets, which are too long to guess and so need no slow hash. It is also PKCE's S256. */
-export const hashSecret = (secret: string): string => createHash('sha256').update(secret).digest('base64url');
+export const hashSecret = (secret: string): string =>
+  createHash('sha256').update(secret).digest('base64url');
 
 const RECOVERY_DIGITS = 24;
 
@@ -16,4 +17,7 @@ export const groupRecoveryCode = (code: string): string[] => code.match(/\d{4}/g
 
 /** Takes a code with whatever someone put between its digits. */
 export const recoveryCodeSchema = (error: string) =>
-  z.string(error).transform((typed) => typed.replace(/\D/g, '')).pipe(z.string().length(RECOVERY_DIGITS, error));
+  z
+    .string(error)
+    .transform((typed) => typed.replace(/\D/g, ''))
+    .pipe(z.string().length(RECOVERY_DIGITS, error));

@@ -3,7 +3,15 @@ import { DAY, MINUTE } from '@logbook/core/time/units';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { Client } from '../test/Client';
 import { runServer, serverForTest } from '../test/runServer';
-import { codeIn, enter, newAuthorization, newCredentials, sendForm, signIn, signUp } from '../test/signUp';
+import {
+  codeIn,
+  enter,
+  newAuthorization,
+  newCredentials,
+  sendForm,
+  signIn,
+  signUp,
+} from '../test/signUp';
 import { ENGINES } from '../test/storage';
 
 afterEach(() => void vi.useRealTimers());
@@ -11,28 +19,45 @@ const skip = (ms: number) => vi.setSystemTime(Date.now() + ms);
 
 describe.each(ENGINES)('signing in on %s', (engine) => {
   const server = runServer(engine);
-  const statusWith = async (token: string) => (await new Client(server.url, token).call('GET', '/me')).status;
-  const exchange = (body: object) => fetch(`${server.url}/auth/session`, { method: 'POST', body: JSON.stringify(body) });
+  const statusWith = async (token: string) =>
+    (await new Client(server.url, token).call('GET', '/me')).status;
+  const exchange = (body: object) =>
+    fetch(`${server.url}/auth/session`, { method: 'POST', body: JSON.stringify(body) });
 
   async function newCode(changes: Record<string, string> = {}) {
     const { search, state, ...proof } = newAuthorization(changes);
-    const { next, response } = await sendForm(`${server.url}/auth/sign-up${search}`, newCredentials());
+    const { next, response } = await sendForm(
+      `${server.url}/auth/sign-up${search}`,
+      newCredentials(),
+    );
     return { request: { ...proof, code: codeIn(next!) }, redirect: new URL(next!), response };
   }
 
   describe('the code flow', () => {
     it('returns to the browser build with the state, and leaves no cookie', async () => {
       const redirectUri = server.url + SIGN_IN.webRedirectPath;
-      const { request, redirect, response } = await newCode({ redirect_uri: redirectUri, state: 'a&b="c d"' });
-      expect([redirect.origin + redirect.pathname, redirect.searchParams.get('state')]).toEqual([redirectUri, 'a&b="c d"']);
+      const { request, redirect, response } = await newCode({
+        redirect_uri: redirectUri,
+        state: 'a&b="c d"',
+      });
+      expect([redirect.origin + redirect.pathname, redirect.searchParams.get('state')]).toEqual([
+        redirectUri,
+        'a&b="c d"',
+      ]);
       expect(response.headers.getSetCookie()).toEqual([]);
       expect((await exchange(request)).status).toBe(200);
     });
 
     it('takes a code once, and only with its verifier and redirect URI', async () => {
       const { request } = await newCode();
-      for (const wrong of [{ codeVerifier: 'x'.repeat(43) }, { redirectUri: `${server.url}/app/signed-in` }, { code: 'guess' }]) {
-        expect(await (await exchange({ ...request, ...wrong })).json()).toMatchObject({ error: { code: 'invalid', field: 'code' } });
+      for (const wrong of [
+        { codeVerifier: 'x'.repeat(43) },
+        { redirectUri: `${server.url}/app/signed-in` },
+        { code: 'guess' },
+      ]) {
+        expect(await (await exchange({ ...request, ...wrong })).json()).toMatchObject({
+          error: { code: 'invalid', field: 'code' },
+        });
       }
       const answers = await Promise.all([exchange(request), exchange(request), exchange(request)]);
       expect(answers.map(({ status }) => status).sort()).toEqual([200, 400, 400]);
@@ -40,7 +65,10 @@ describe.each(ENGINES)('signing in on %s', (engine) => {
 
     it('lets a code expire, with the session behind it', async () => {
       const { request } = await newCode();
-      const { sessionToken } = await server.db.selectFrom('signInCode').select('sessionToken').executeTakeFirstOrThrow();
+      const { sessionToken } = await server.db
+        .selectFrom('signInCode')
+        .select('sessionToken')
+        .executeTakeFirstOrThrow();
       skip(31 * MINUTE);
       expect((await exchange(request)).status).toBe(400);
       await signUp(server.url);
@@ -56,8 +84,13 @@ describe.each(ENGINES)('signing in on %s', (engine) => {
       ['state', ''],
     ])('shows no form and redirects nowhere for %s=%s', async (name, value) => {
       const { search } = newAuthorization({ [name]: value });
-      expect((await fetch(server.url + SIGN_IN.authorizePath + search, { redirect: 'manual' })).status).toBe(400);
-      const { response, page, next } = await sendForm(`${server.url}/auth/sign-up${search}`, newCredentials());
+      expect(
+        (await fetch(server.url + SIGN_IN.authorizePath + search, { redirect: 'manual' })).status,
+      ).toBe(400);
+      const { response, page, next } = await sendForm(
+        `${server.url}/auth/sign-up${search}`,
+        newCredentials(),
+      );
       expect([response.status, next]).toEqual([400, undefined]);
       expect(page).toContain(`<code>${name}</code>`);
     });
@@ -66,7 +99,9 @@ describe.each(ENGINES)('signing in on %s', (engine) => {
   describe('passwords', () => {
     it('takes an e-mail in any case and with stray spaces', async () => {
       const account = await signUp(server.url);
-      expect((await signIn(server.url, { ...account, email: ` ${account.email.toUpperCase()} ` })).user).toEqual(account.user);
+      expect(
+        (await signIn(server.url, { ...account, email: ` ${account.email.toUpperCase()} ` })).user,
+      ).toEqual(account.user);
     });
 
     it('answers a wrong password and an unknown e-mail alike', async () => {
@@ -79,7 +114,10 @@ describe.each(ENGINES)('signing in on %s', (engine) => {
     });
 
     it('keeps what was typed as text, and never the password', async () => {
-      const { page } = await sendForm(`${server.url}/auth/sign-up?lang=de`, { email: '"><script>', password: 'kurz!' });
+      const { page } = await sendForm(`${server.url}/auth/sign-up?lang=de`, {
+        email: '"><script>',
+        password: 'kurz!',
+      });
       expect(page).toContain('value="&quot;&gt;&lt;script&gt;"');
       expect(page).toContain('Verwende mindestens 8 Zeichen.');
       expect(page).not.toContain('kurz!');
@@ -87,13 +125,18 @@ describe.each(ENGINES)('signing in on %s', (engine) => {
 
     it('leaves an account alone when someone else signs up with its e-mail', async () => {
       const account = await signUp(server.url);
-      await expect(signUp(server.url, { email: account.email, password: 'another password' })).rejects.toThrow('422');
+      await expect(
+        signUp(server.url, { email: account.email, password: 'another password' }),
+      ).rejects.toThrow('422');
       expect((await enter(server.url, 'recover', account)).user.id).toBe(account.user.id);
     });
 
     it('shows a working recovery code when the sign-up form is sent twice at once', async () => {
       const fields = { ...newCredentials(), nextCode: '1'.repeat(24) };
-      const [first, second] = await Promise.all([signUp(server.url, fields), signUp(server.url, fields)]);
+      const [first, second] = await Promise.all([
+        signUp(server.url, fields),
+        signUp(server.url, fields),
+      ]);
       expect([second.user.id, second.recoveryCode]).toEqual([first.user.id, first.recoveryCode]);
       expect((await enter(server.url, 'recover', second)).user.id).toBe(first.user.id);
     });
@@ -102,7 +145,11 @@ describe.each(ENGINES)('signing in on %s', (engine) => {
   describe('recovery', () => {
     it('sets a new password and code, and ends the other sessions', async () => {
       const old = await signUp(server.url);
-      const typed = { email: old.email, password: 'a new password', recoveryCode: ` ${old.recoveryCode.replaceAll(' ', '-')} ` };
+      const typed = {
+        email: old.email,
+        password: 'a new password',
+        recoveryCode: ` ${old.recoveryCode.replaceAll(' ', '-')} `,
+      };
       const renewed = await enter(server.url, 'recover', typed);
 
       expect([await statusWith(old.token), await statusWith(renewed.token)]).toEqual([401, 200]);
@@ -114,7 +161,9 @@ describe.each(ENGINES)('signing in on %s', (engine) => {
 
     it("refuses another account's code", async () => {
       const [account, other] = await Promise.all([signUp(server.url), signUp(server.url)]);
-      await expect(enter(server.url, 'recover', { ...other, email: account.email })).rejects.toThrow('422');
+      await expect(
+        enter(server.url, 'recover', { ...other, email: account.email }),
+      ).rejects.toThrow('422');
       expect(await statusWith(account.token)).toBe(200);
     });
   });
@@ -122,7 +171,11 @@ describe.each(ENGINES)('signing in on %s', (engine) => {
   describe('a session', () => {
     it('lasts a year from its last use', async () => {
       const { token } = await signUp(server.url);
-      for (const [days, status] of [[360, 200], [360, 200], [366, 401]] as const) {
+      for (const [days, status] of [
+        [360, 200],
+        [360, 200],
+        [366, 401],
+      ] as const) {
         skip(days * DAY);
         expect(await statusWith(token)).toBe(status);
       }
@@ -144,15 +197,21 @@ describe("the website's cookie", () => {
     const { response, next } = await sendForm(`${url}/auth/sign-up`, newCredentials());
     const [setCookie = ''] = response.headers.getSetCookie();
     const Cookie = setCookie.split(';')[0]!;
-    const call = (method: string, path: string, headers = {}) => fetch(url + path, { method, headers: { Cookie, ...headers } });
+    const call = (method: string, path: string, headers = {}) =>
+      fetch(url + path, { method, headers: { Cookie, ...headers } });
     return { setCookie, next, call };
   }
 
   it('is hidden from scripts, reads the API, and ends on signing out', async () => {
     const { setCookie, next, call } = await visit(server.url);
-    expect([next, setCookie]).toEqual(['/', expect.stringMatching(/^logbook_session=\w+;.* HttpOnly; SameSite=Lax$/)]);
+    expect([next, setCookie]).toEqual([
+      '/',
+      expect.stringMatching(/^logbook_session=\w+;.* HttpOnly; SameSite=Lax$/),
+    ]);
     expect((await call('GET', '/trips')).status).toBe(200);
-    expect((await call('DELETE', '/auth/session', { Origin: server.url })).headers.getSetCookie()[0]).toContain('Max-Age=0');
+    expect(
+      (await call('DELETE', '/auth/session', { Origin: server.url })).headers.getSetCookie()[0],
+    ).toContain('Max-Age=0');
     expect((await call('GET', '/trips')).status).toBe(401);
   });
 
@@ -161,15 +220,23 @@ describe("the website's cookie", () => {
     const { setCookie, call } = await visit(url);
     expect(setCookie).toMatch(/^__Host-logbook_session=.*; Secure/);
     expect((await call('DELETE', '/auth/session', { Origin: url })).status).toBe(403);
-    expect((await call('DELETE', '/auth/session', { Origin: 'https://logbook.example.org' })).status).toBe(204);
+    expect(
+      (await call('DELETE', '/auth/session', { Origin: 'https://logbook.example.org' })).status,
+    ).toBe(204);
   });
 
-  it.each(['https://example.org', 'null'])('writes nothing and signs nobody in from the origin %s', async (Origin) => {
-    const { call } = await visit(server.url);
-    expect((await call('DELETE', '/me', { Origin })).status).toBe(403);
-    expect((await call('GET', '/me')).status).toBe(200);
-    expect((await sendForm(`${server.url}/auth/sign-up`, newCredentials(), { Origin })).response.status).toBe(403);
-  });
+  it.each(['https://example.org', 'null'])(
+    'writes nothing and signs nobody in from the origin %s',
+    async (Origin) => {
+      const { call } = await visit(server.url);
+      expect((await call('DELETE', '/me', { Origin })).status).toBe(403);
+      expect((await call('GET', '/me')).status).toBe(200);
+      expect(
+        (await sendForm(`${server.url}/auth/sign-up`, newCredentials(), { Origin })).response
+          .status,
+      ).toBe(403);
+    },
+  );
 
   it('does not stand in for a bearer token that has ended', async () => {
     const { call } = await visit(server.url);

@@ -1,11 +1,19 @@
 import { existsSync, renameSync, rmSync } from 'node:fs';
 import { sql } from 'kysely';
-import { openSqlite, withDatabase, type Database, type DatabaseSettings } from '../database/openDatabase';
+import {
+  openSqlite,
+  withDatabase,
+  type Database,
+  type DatabaseSettings,
+} from '../database/openDatabase';
 import { copyTables, countContents, type Contents } from './copyTables';
 
 async function writeSnapshot({ db, engine }: Database, path: string): Promise<Contents> {
   // In SQLite every transaction reads one snapshot.
-  const snapshot = engine === 'postgres' ? db.transaction().setIsolationLevel('repeatable read') : db.transaction();
+  const snapshot =
+    engine === 'postgres'
+      ? db.transaction().setIsolationLevel('repeatable read')
+      : db.transaction();
   const { db: copy } = await openSqlite(path);
   try {
     // One file that stands alone.
@@ -22,7 +30,9 @@ export async function backUp(settings: DatabaseSettings, file: string): Promise<
   if (existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
   const partial = `${file}.${process.pid}.partial`;
   try {
-    const contents = await withDatabase({ ...settings, mustExist: true }, (database) => writeSnapshot(database, partial));
+    const contents = await withDatabase({ ...settings, mustExist: true }, (database) =>
+      writeSnapshot(database, partial),
+    );
     renameSync(partial, file);
     return contents;
   } finally {

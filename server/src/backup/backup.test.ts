@@ -25,41 +25,66 @@ async function serverWithLogbook(engine: Engine) {
 }
 
 describe.each(ENGINES)('a backup from %s', (engine) => {
-  it.each(ENGINES)('restores whole to %s by the commands', { timeout: 120_000 }, async (targetEngine) => {
-    const { storage, learner, file } = await serverWithLogbook(engine);
-    // More than one page of the copy.
-    for (let batch = 0; batch < 6; batch++) {
-      await learner.push(...Array.from({ length: 100 }, (_, n) => tripRecord({ id: `${'aB'[n % 2]}_${batch}-${n}` })));
-    }
-    const target = await storageForTest(targetEngine);
-    for (const [command, settings] of [['backup', storage], ['restore', target]] as const) {
-      const result = await runCommandLine(command, [file], settings);
-      expect(result).toEqual({ exitCode: 0, stderr: '', stdout: expect.stringContaining('accounts: 1, trips: 601') });
-      expect(result.stdout).toContain(settings.databaseUrl ? new URL(settings.databaseUrl).pathname : sqlitePath(settings.dataDir));
-    }
-    expect(readdirSync(join(file, '..'))).toEqual(['monday.sqlite']);
+  it.each(ENGINES)(
+    'restores whole to %s by the commands',
+    { timeout: 120_000 },
+    async (targetEngine) => {
+      const { storage, learner, file } = await serverWithLogbook(engine);
+      // More than one page of the copy.
+      for (let batch = 0; batch < 6; batch++) {
+        await learner.push(
+          ...Array.from({ length: 100 }, (_, n) =>
+            tripRecord({ id: `${'aB'[n % 2]}_${batch}-${n}` }),
+          ),
+        );
+      }
+      const target = await storageForTest(targetEngine);
+      for (const [command, settings] of [
+        ['backup', storage],
+        ['restore', target],
+      ] as const) {
+        const result = await runCommandLine(command, [file], settings);
+        expect(result).toEqual({
+          exitCode: 0,
+          stderr: '',
+          stdout: expect.stringContaining('accounts: 1, trips: 601'),
+        });
+        expect(result.stdout).toContain(
+          settings.databaseUrl
+            ? new URL(settings.databaseUrl).pathname
+            : sqlitePath(settings.dataDir),
+        );
+      }
+      expect(readdirSync(join(file, '..'))).toEqual(['monday.sqlite']);
 
-    const { url } = await serverForTest(target);
-    const restored = new Client(url, learner.token);
-    expect((await restored.pullAll()).records).toEqual((await learner.pullAll()).records);
-    expect(await restored.must('GET', chunkPath('drive', 1))).toEqual({ points: sampleChunk(2001, 1) });
-    expect((await signIn(url, learner.account)).user).toEqual(await learner.must('GET', '/me'));
-    expect((await enter(url, 'recover', learner.account)).user.id).toBe(learner.id);
-  });
+      const { url } = await serverForTest(target);
+      const restored = new Client(url, learner.token);
+      expect((await restored.pullAll()).records).toEqual((await learner.pullAll()).records);
+      expect(await restored.must('GET', chunkPath('drive', 1))).toEqual({
+        points: sampleChunk(2001, 1),
+      });
+      expect((await signIn(url, learner.account)).user).toEqual(await learner.must('GET', '/me'));
+      expect((await enter(url, 'recover', learner.account)).user.id).toBe(learner.id);
+    },
+  );
 
   it('holds one moment although uploads go on', async () => {
     const { storage, learner, file } = await serverWithLogbook(engine);
     let running = true;
     const command = runCommandLine('backup', [file], storage).finally(() => (running = false));
-    await Promise.all([0, 1].map(async (phone) => {
-      for (let n = 0; running; n++) await learner.upload(`p${phone}-${n}`, 1);
-    }));
+    await Promise.all(
+      [0, 1].map(async (phone) => {
+        for (let n = 0; running; n++) await learner.upload(`p${phone}-${n}`, 1);
+      }),
+    );
     expect((await command).exitCode).toBe(0);
 
     const backup = new Sqlite(file, { readonly: true });
     const count = (query: string) => backup.prepare(query).pluck().get();
     expect(count('SELECT count(*) FROM record')).toBe(count('SELECT recordCount FROM logbook'));
-    expect(count('SELECT (SELECT count(*) FROM record) + count(*) FROM chunk')).toBe(count('SELECT revision FROM logbook'));
+    expect(count('SELECT (SELECT count(*) FROM record) + count(*) FROM chunk')).toBe(
+      count('SELECT revision FROM logbook'),
+    );
     backup.close();
   });
 
@@ -71,17 +96,28 @@ describe.each(ENGINES)('a backup from %s', (engine) => {
     await restore(storage, file, { replace: true });
 
     const page = await learner.pull(cursor);
-    expect([page.reset, page.records.map(({ id }) => id)]).toEqual([true, [learner.id, 'drive', 'deleted']]);
+    expect([page.reset, page.records.map(({ id }) => id)]).toEqual([
+      true,
+      [learner.id, 'drive', 'deleted'],
+    ]);
     const results = await learner.push(trackedRecord('drive', 2001), trackedRecord('later', 5));
     expect(results).toMatchObject([{ missingChunks: [] }, { missingChunks: [0] }]);
-    expect(await learner.pull(page.cursor)).toMatchObject({ reset: false, records: [{ id: 'later' }] });
+    expect(await learner.pull(page.cursor)).toMatchObject({
+      reset: false,
+      records: [{ id: 'later' }],
+    });
   });
 
   it('is not made of a database that no server has used, and no command that only reads creates one', async () => {
     const storage = await storageForTest(engine);
-    const refusal = { exitCode: 1, stderr: expect.stringContaining('There is no logbook database') };
+    const refusal = {
+      exitCode: 1,
+      stderr: expect.stringContaining('There is no logbook database'),
+    };
     expect(await runCommandLine('routes', ['list'], storage)).toMatchObject(refusal);
-    expect(await runCommandLine('backup', [join(storage.dataDir, 'backup')], storage)).toMatchObject(refusal);
+    expect(
+      await runCommandLine('backup', [join(storage.dataDir, 'backup')], storage),
+    ).toMatchObject(refusal);
     expect(readdirSync(storage.dataDir)).toEqual([]);
   });
 
@@ -95,10 +131,14 @@ describe.each(ENGINES)('a backup from %s', (engine) => {
     await expect(restore(storage, file)).rejects.toThrow('--replace');
     const whole = readFileSync(file);
     const bad = join(storage.dataDir, 'bad');
-    await expect(restore(storage, bad, { replace: true })).rejects.toThrow('cannot be read as a logbook backup');
+    await expect(restore(storage, bad, { replace: true })).rejects.toThrow(
+      'cannot be read as a logbook backup',
+    );
     for (const content of ['', 'date;km\n', whole.subarray(0, whole.length / 2)]) {
       writeFileSync(bad, content);
-      await expect(restore(storage, bad, { replace: true })).rejects.toThrow('cannot be read as a logbook backup');
+      await expect(restore(storage, bad, { replace: true })).rejects.toThrow(
+        'cannot be read as a logbook backup',
+      );
     }
     writeFileSync(bad, whole);
     new Sqlite(bad).exec('INSERT INTO schemaVersion VALUES (999)').close();
@@ -124,44 +164,60 @@ describe('a SQLite file', () => {
 
     copyFileSync(path, copy);
     const cursor = await whileRunning((url) => addTrip(url, 'lost'));
-    expect(await whileRunning((url) => new Client(url, token).pull(cursor))).toMatchObject({ reset: false });
+    expect(await whileRunning((url) => new Client(url, token).pull(cursor))).toMatchObject({
+      reset: false,
+    });
     copyFileSync(copy, path);
     await whileRunning((url) => addTrip(url, 'other'));
-    expect(await whileRunning((url) => new Client(url, token).pull(cursor))).toMatchObject({ reset: true, records: [{ id: 'other' }] });
+    expect(await whileRunning((url) => new Client(url, token).pull(cursor))).toMatchObject({
+      reset: true,
+      records: [{ id: 'other' }],
+    });
   });
 
   it.each([
     ['its header', (bytes: Buffer) => bytes.fill(7, 0, 100)],
     ['its tables', (bytes: Buffer) => bytes.fill(7, 5 * 4096)],
     ['its second half', (bytes: Buffer) => bytes.subarray(0, bytes.length / 2)],
-  ])('that has lost %s is moved aside by a restore, but only with --replace and a good backup', async (_, damage) => {
-    const { storage, learner, file } = await serverWithLogbook('sqlite');
-    await backUp(storage, file);
-    const target = await storageForTest('sqlite');
-    await restore(target, file);
-    const path = sqlitePath(target.dataDir);
-    const damaged = damage(readFileSync(path));
-    writeFileSync(path, damaged);
-    writeFileSync(`${path}-wal`, 'the old log');
+  ])(
+    'that has lost %s is moved aside by a restore, but only with --replace and a good backup',
+    async (_, damage) => {
+      const { storage, learner, file } = await serverWithLogbook('sqlite');
+      await backUp(storage, file);
+      const target = await storageForTest('sqlite');
+      await restore(target, file);
+      const path = sqlitePath(target.dataDir);
+      const damaged = damage(readFileSync(path));
+      writeFileSync(path, damaged);
+      writeFileSync(`${path}-wal`, 'the old log');
 
-    const newer = join(storage.dataDir, 'newer');
-    copyFileSync(file, newer);
-    new Sqlite(newer).exec('INSERT INTO schemaVersion VALUES (999)').close();
-    await expect(restore(target, newer, { replace: true })).rejects.toThrow('newer release');
-    await expect(restore(target, file)).rejects.toThrow('--replace');
+      const newer = join(storage.dataDir, 'newer');
+      copyFileSync(file, newer);
+      new Sqlite(newer).exec('INSERT INTO schemaVersion VALUES (999)').close();
+      await expect(restore(target, newer, { replace: true })).rejects.toThrow('newer release');
+      await expect(restore(target, file)).rejects.toThrow('--replace');
 
-    const { exitCode, stdout } = await runCommandLine('restore', [file, '--replace'], target);
-    expect([exitCode, stdout]).toEqual([0, expect.stringContaining(`Database: ${path}\n`)]);
-    const aside = /Moved the damaged database to (.*)/.exec(stdout)?.[1] ?? '';
-    expect([readFileSync(aside).equals(damaged), readFileSync(`${aside}-wal`, 'utf8')]).toEqual([true, 'the old log']);
-    const restored = new Client((await serverForTest(target)).url, learner.token);
-    expect((await restored.pull()).records).toEqual((await learner.pull()).records);
-  });
+      const { exitCode, stdout } = await runCommandLine('restore', [file, '--replace'], target);
+      expect([exitCode, stdout]).toEqual([0, expect.stringContaining(`Database: ${path}\n`)]);
+      const aside = /Moved the damaged database to (.*)/.exec(stdout)?.[1] ?? '';
+      expect([readFileSync(aside).equals(damaged), readFileSync(`${aside}-wal`, 'utf8')]).toEqual([
+        true,
+        'the old log',
+      ]);
+      const restored = new Client((await serverForTest(target)).url, learner.token);
+      expect((await restored.pull()).records).toEqual((await learner.pull()).records);
+    },
+  );
 
-  it.skipIf(process.platform === 'win32')('and its backup can be read by their owner only', async () => {
-    const { storage, file } = await serverWithLogbook('sqlite');
-    await backUp(storage, file);
-    const path = sqlitePath(storage.dataDir);
-    expect([path, `${path}-wal`, file].map((name) => statSync(name).mode & 0o077)).toEqual([0, 0, 0]);
-  });
+  it.skipIf(process.platform === 'win32')(
+    'and its backup can be read by their owner only',
+    async () => {
+      const { storage, file } = await serverWithLogbook('sqlite');
+      await backUp(storage, file);
+      const path = sqlitePath(storage.dataDir);
+      expect([path, `${path}-wal`, file].map((name) => statSync(name).mode & 0o077)).toEqual([
+        0, 0, 0,
+      ]);
+    },
+  );
 });

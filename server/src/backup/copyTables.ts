@@ -5,7 +5,10 @@ import type { Db, Tables } from '../database/tables';
  * Each table with its key, parents first. Checkpoints stay behind on purpose: without them every phone
  * sees its cursor refused, and offers its records again.
  */
-const TABLE_KEYS: Record<Exclude<keyof Tables, 'schemaVersion' | 'checkpoint' | 'signInCode'>, string[]> = {
+const TABLE_KEYS: Record<
+  Exclude<keyof Tables, 'schemaVersion' | 'checkpoint' | 'signInCode'>,
+  string[]
+> = {
   setting: ['name'],
   user: ['id'],
   account: ['id'],
@@ -23,17 +26,27 @@ type Row = Record<string, unknown>;
 type AnyTables = Kysely<Record<string, Row>>;
 
 /** Dates and flags as SQLite keeps them, which PostgreSQL reads as well. */
-const portable = (value: unknown) => (value instanceof Date ? value.toISOString() : typeof value === 'boolean' ? Number(value) : value);
+const portable = (value: unknown) =>
+  value instanceof Date ? value.toISOString() : typeof value === 'boolean' ? Number(value) : value;
 
-async function copyTable(from: AnyTables, to: AnyTables, table: string, key: string[]): Promise<void> {
+async function copyTable(
+  from: AnyTables,
+  to: AnyTables,
+  table: string,
+  key: string[],
+): Promise<void> {
   const columns = sql.join(key.map((column) => sql.ref(column)));
   const firstPage = from.selectFrom(table).selectAll().orderBy(columns).limit(PAGE_ROWS);
   let rows = await firstPage.execute();
   while (rows.length > 0) {
-    const converted = rows.map((row) => Object.fromEntries(Object.entries(row).map(([name, value]) => [name, portable(value)])));
+    const converted = rows.map((row) =>
+      Object.fromEntries(Object.entries(row).map(([name, value]) => [name, portable(value)])),
+    );
     await to.insertInto(table).values(converted).execute();
     const last = rows.at(-1);
-    rows = await firstPage.where(sql<boolean>`(${columns}) > (${sql.join(key.map((column) => last?.[column]))})`).execute();
+    rows = await firstPage
+      .where(sql<boolean>`(${columns}) > (${sql.join(key.map((column) => last?.[column]))})`)
+      .execute();
   }
 }
 
@@ -41,7 +54,8 @@ async function copyTable(from: AnyTables, to: AnyTables, table: string, key: str
 export async function copyTables(from: Db, to: Db): Promise<void> {
   const [source, target] = [from, to] as unknown as [AnyTables, AnyTables];
   for (const table of Object.keys(TABLE_KEYS)) await target.deleteFrom(table).execute();
-  for (const [table, key] of Object.entries(TABLE_KEYS)) await copyTable(source, target, table, key);
+  for (const [table, key] of Object.entries(TABLE_KEYS))
+    await copyTable(source, target, table, key);
 }
 
 export interface Contents {
@@ -52,7 +66,11 @@ export interface Contents {
 
 export async function countContents(db: Db): Promise<Contents> {
   const count = db.fn.countAll<number>().as('count');
-  const trips = db.selectFrom('record').select(count).where('kind', '=', 'trip').where('body', 'is not', null);
+  const trips = db
+    .selectFrom('record')
+    .select(count)
+    .where('kind', '=', 'trip')
+    .where('body', 'is not', null);
   return {
     accounts: (await db.selectFrom('user').select(count).executeTakeFirstOrThrow()).count,
     trips: (await trips.executeTakeFirstOrThrow()).count,

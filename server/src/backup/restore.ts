@@ -15,7 +15,9 @@ async function copyIfSound(file: string, destination: string): Promise<void> {
     backup.prepare('SELECT version FROM "schemaVersion"');
     await backup.backup(destination);
   } catch (error) {
-    throw new Error(`${file} cannot be read as a logbook backup (${(error as Error).message}). Nothing was changed.`);
+    throw new Error(
+      `${file} cannot be read as a logbook backup (${(error as Error).message}). Nothing was changed.`,
+    );
   } finally {
     backup?.close();
   }
@@ -25,7 +27,9 @@ const replaceContents = (backup: Db, db: Db, replace: boolean) =>
   db.transaction().execute(async (trx) => {
     const present = await countContents(trx);
     if (!replace && present.accounts + present.examRoutes > 0) {
-      throw new Error(`The database is not empty (${describeContents(present)}). Back it up, then add --replace to overwrite it.`);
+      throw new Error(
+        `The database is not empty (${describeContents(present)}). Back it up, then add --replace to overwrite it.`,
+      );
     }
     await copyTables(backup, trx);
     return countContents(trx);
@@ -38,7 +42,11 @@ interface RestoreOptions {
 }
 
 /** Puts a backup in place in one transaction. It works from a copy, since opening an earlier release's backup migrates it. */
-export async function restore(settings: DatabaseSettings, file: string, options: RestoreOptions = {}): Promise<Contents> {
+export async function restore(
+  settings: DatabaseSettings,
+  file: string,
+  options: RestoreOptions = {},
+): Promise<Contents> {
   const { replace = false, onMovedAside } = options;
   const dataDir = mkdtempSync(join(tmpdir(), 'logbook-restore-'));
   try {
@@ -47,7 +55,10 @@ export async function restore(settings: DatabaseSettings, file: string, options:
       const live = sqlitePath(settings.dataDir);
       // A sound file is overwritten in place, which is atomic and leaves no second copy of the learners' data.
       if (!settings.databaseUrl && isDamaged(live)) {
-        if (!replace) throw new Error('The database is damaged. Add --replace to move it aside and restore the backup in its place.');
+        if (!replace)
+          throw new Error(
+            'The database is damaged. Add --replace to move it aside and restore the backup in its place.',
+          );
         const aside = moveAside(live);
         onMovedAside?.(aside);
       }

@@ -4,14 +4,21 @@ import { restore } from '../backup/restore';
 import { announceDatabase } from './announceDatabase';
 import { runCommand } from './runCommand';
 
-const USAGE = 'Usage: restore FILE [--replace]\nFills an empty database from a backup, or with --replace any. Stop the server first.';
+const USAGE =
+  'Usage: restore FILE [--replace]\nFills an empty database from a backup, or with --replace any. Stop the server first.';
 
 await runCommand(async () => {
   const flag = { type: 'boolean' } as const;
-  const { values, positionals: [file, ...rest] } = parseArgs({ allowPositionals: true, options: { replace: flag, help: flag } });
+  const {
+    values,
+    positionals: [file, ...rest],
+  } = parseArgs({ allowPositionals: true, options: { replace: flag, help: flag } });
   if (values.help) return console.log(USAGE);
   if (!file || rest.length > 0) throw new Error(USAGE);
   const onMovedAside = (path: string) => console.log(`Moved the damaged database to ${path}`);
-  const contents = await restore(announceDatabase(), file, { replace: values.replace, onMovedAside });
+  const contents = await restore(announceDatabase(), file, {
+    replace: values.replace,
+    onMovedAside,
+  });
   console.log(`Restored ${file} (${describeContents(contents)}).`);
 });

@@ -41,39 +41,65 @@ function fileWith(content: string | Buffer): string {
 }
 
 async function served(region = 'Krems an der Donau'): Promise<ExamRoute[]> {
-  const response = await fetch(`${server.url}/exam-routes?region=${region}`, { headers: { Authorization: `Bearer ${token}` } });
+  const response = await fetch(`${server.url}/exam-routes?region=${region}`, {
+    headers: { Authorization: `Bearer ${token}` },
+  });
   return (await response.json()) as ExamRoute[];
 }
 
 it("imports the manual's example into a running server, lists it and removes it", async () => {
-  expect(routes('import', EXAMPLE)).toMatchObject({ status: 0, stdout: expect.stringContaining('2.0 km, instructions: 5') });
+  expect(routes('import', EXAMPLE)).toMatchObject({
+    status: 0,
+    stdout: expect.stringContaining('2.0 km, instructions: 5'),
+  });
   expect(await served()).toMatchObject([{ id: 'example', lengthKm: 2 }]);
-  expect(routes('list').stdout).toMatch(/^Database: .*logbook\.sqlite\nexample .*starts near Krems/);
+  expect(routes('list').stdout).toMatch(
+    /^Database: .*logbook\.sqlite\nexample .*starts near Krems/,
+  );
   expect(routes('remove', 'example').status).toBe(0);
   expect(await served()).toEqual([]);
-  expect(routes('remove', 'example')).toMatchObject({ status: 1, stderr: expect.stringContaining('No route has the id example') });
+  expect(routes('remove', 'example')).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('No route has the id example'),
+  });
 });
 
 it('replaces a GPX route that is imported again', async () => {
-  const gpx = (lat: number) => fileWith(`\uFEFF<gpx><rte><name>Süd</name><rtept lat="48" lon="15"/><rtept lat="${lat}" lon="15"/></rte></gpx>`);
+  const gpx = (lat: number) =>
+    fileWith(
+      `\uFEFF<gpx><rte><name>Süd</name><rtept lat="48" lon="15"/><rtept lat="${lat}" lon="15"/></rte></gpx>`,
+    );
   routes('import', gpx(48.01), '--region', 'Melk');
   routes('import', gpx(48.02), '--region', 'MELK', '--reported', '7');
   expect(await served('Melk')).toMatchObject([{ name: 'Süd', lengthKm: 2.2, reportedCount: 7 }]);
 });
 
 it.each([
-  [JSON.stringify([sampleRoute(), sampleRoute({ id: 'other', waypoints: [] })]), 'Route 2, waypoints'],
-  [JSON.stringify([sampleRoute(), sampleRoute({ name: 'Other' })]), 'Routes 1 and 2 have the same id'],
+  [
+    JSON.stringify([sampleRoute(), sampleRoute({ id: 'other', waypoints: [] })]),
+    'Route 2, waypoints',
+  ],
+  [
+    JSON.stringify([sampleRoute(), sampleRoute({ name: 'Other' })]),
+    'Routes 1 and 2 have the same id',
+  ],
   [Buffer.from(JSON.stringify(sampleRoute({ name: 'Süd' })), 'latin1'), 'not in UTF-8'],
 ])('imports nothing of bad file %#', async (content, fault) => {
-  expect(routes('import', fileWith(content))).toMatchObject({ status: 1, stdout: '', stderr: expect.stringContaining(fault) });
+  expect(routes('import', fileWith(content))).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: expect.stringContaining(fault),
+  });
   expect(await served()).toEqual([]);
 });
 
 const { EXAM_ROUTES_FILE = '' } = process.env;
 
-it.runIf(EXAM_ROUTES_FILE)('imports EXAM_ROUTES_FILE, and computes the lengths that it states', async () => {
-  const stated = JSON.parse(readFileSync(EXAM_ROUTES_FILE, 'utf8')) as ExamRoute[];
-  expect(routes('import', fileWith(JSON.stringify(stated))).status).toBe(0);
-  for (const route of stated) expect(await served(route.regionName)).toContainEqual(route);
-});
+it.runIf(EXAM_ROUTES_FILE)(
+  'imports EXAM_ROUTES_FILE, and computes the lengths that it states',
+  async () => {
+    const stated = JSON.parse(readFileSync(EXAM_ROUTES_FILE, 'utf8')) as ExamRoute[];
+    expect(routes('import', fileWith(JSON.stringify(stated))).status).toBe(0);
+    for (const route of stated) expect(await served(route.regionName)).toContainEqual(route);
+  },
+);

@@ -12,25 +12,50 @@ const USAGE = `Usage:
 
 FILE is JSON or GPX. The options fill in what its routes lack, so a GPX file needs --region.`;
 
-async function importFile(path: string, { region, name, reported }: Partial<Record<'region' | 'name' | 'reported', string>>): Promise<void> {
-  if (reported !== undefined && !/^\d+$/.test(reported)) throw new Error('--reported takes a whole number.');
-  const routes = await readRouteFile(path, { regionName: region, name, reportedCount: Number(reported ?? 0) });
+async function importFile(
+  path: string,
+  { region, name, reported }: Partial<Record<'region' | 'name' | 'reported', string>>,
+): Promise<void> {
+  if (reported !== undefined && !/^\d+$/.test(reported))
+    throw new Error('--reported takes a whole number.');
+  const routes = await readRouteFile(path, {
+    regionName: region,
+    name,
+    reportedCount: Number(reported ?? 0),
+  });
   await withDatabase(announceDatabase(), ({ db }) => upsertExamRoutes(db, routes));
-  console.log([...routes.map(describeRoute), `Imported ${routes.length} ${routes.length === 1 ? 'route' : 'routes'}.`].join('\n'));
+  console.log(
+    [
+      ...routes.map(describeRoute),
+      `Imported ${routes.length} ${routes.length === 1 ? 'route' : 'routes'}.`,
+    ].join('\n'),
+  );
 }
 
 await runCommand(async () => {
   const text = { type: 'string' } as const;
-  const options = { region: text, name: text, reported: text, help: { type: 'boolean', short: 'h' } } as const;
-  const { values, positionals: [action, target, ...extra] } = parseArgs({ options, allowPositionals: true });
+  const options = {
+    region: text,
+    name: text,
+    reported: text,
+    help: { type: 'boolean', short: 'h' },
+  } as const;
+  const {
+    values,
+    positionals: [action, target, ...extra],
+  } = parseArgs({ options, allowPositionals: true });
   if (values.help) return console.log(USAGE);
   if (action === 'list' && !target) {
-    const routes = await withDatabase({ ...announceDatabase(), mustExist: true }, ({ db }) => allExamRoutes(db));
+    const routes = await withDatabase({ ...announceDatabase(), mustExist: true }, ({ db }) =>
+      allExamRoutes(db),
+    );
     return console.log(routes.map(describeRoute).join('\n') || 'No routes.');
   }
   if (!target || extra.length > 0) throw new Error(USAGE);
   if (action === 'import') return importFile(target, values);
   if (action !== 'remove') throw new Error(USAGE);
-  await withDatabase({ ...announceDatabase(), mustExist: true }, ({ db }) => removeExamRoute(db, target));
+  await withDatabase({ ...announceDatabase(), mustExist: true }, ({ db }) =>
+    removeExamRoute(db, target),
+  );
   console.log(`Removed ${target}.`);
 });

@@ -48,13 +48,23 @@ const MIGRATION_LOCK = 17;
 /** One transaction on both engines. Kysely's own migrator uses none on SQLite, where a crash would leave half a schema. */
 export function migrate(db: Db, engine: Engine): Promise<void> {
   return db.transaction().execute(async (trx) => {
-    if (engine === 'postgres') await sql`SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(trx);
-    await sql`CREATE TABLE IF NOT EXISTS "schemaVersion" (version integer PRIMARY KEY)`.execute(trx);
+    if (engine === 'postgres')
+      await sql`SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(trx);
+    await sql`CREATE TABLE IF NOT EXISTS "schemaVersion" (version integer PRIMARY KEY)`.execute(
+      trx,
+    );
     const applied = (await trx.selectFrom('schemaVersion').selectAll().execute()).length;
-    if (applied > MIGRATIONS.length) throw new Error('This database was written by a newer release. Update the server to open it.');
+    if (applied > MIGRATIONS.length)
+      throw new Error(
+        'This database was written by a newer release. Update the server to open it.',
+      );
     for (const [offset, migration] of MIGRATIONS.slice(applied).entries()) {
-      for (const statement of migration(COLUMN_TYPES[engine])) await sql.raw(statement).execute(trx);
-      await trx.insertInto('schemaVersion').values({ version: applied + offset + 1 }).execute();
+      for (const statement of migration(COLUMN_TYPES[engine]))
+        await sql.raw(statement).execute(trx);
+      await trx
+        .insertInto('schemaVersion')
+        .values({ version: applied + offset + 1 })
+        .execute();
     }
   });
 }

@@ -22,7 +22,8 @@ export interface Database {
 
 const IN_MEMORY = ':memory:';
 
-export const sqlitePath = (dataDir: string): string => (dataDir === IN_MEMORY ? IN_MEMORY : join(dataDir, 'logbook.sqlite'));
+export const sqlitePath = (dataDir: string): string =>
+  dataDir === IN_MEMORY ? IN_MEMORY : join(dataDir, 'logbook.sqlite');
 
 /** Where the database is, for printing. It leaves out the user and password. */
 export function describeDatabase({ dataDir, databaseUrl }: DatabaseSettings): string {
@@ -31,12 +32,19 @@ export function describeDatabase({ dataDir, databaseUrl }: DatabaseSettings): st
   return `PostgreSQL at ${host}:${port}/${database}`;
 }
 
-const noDatabase = () => new Error('There is no logbook database there. Check DATA_DIR and DATABASE_URL, in the environment or in .env.');
+const noDatabase = () =>
+  new Error(
+    'There is no logbook database there. Check DATA_DIR and DATABASE_URL, in the environment or in .env.',
+  );
 
 async function prepare(dialect: Dialect, engine: Engine, mustExist: boolean): Promise<Database> {
   const db = new Kysely<Tables>({ dialect });
   try {
-    if (mustExist && !(await db.introspection.getTables()).some(({ name }) => name === 'schemaVersion')) throw noDatabase();
+    if (
+      mustExist &&
+      !(await db.introspection.getTables()).some(({ name }) => name === 'schemaVersion')
+    )
+      throw noDatabase();
     await migrate(db, engine);
   } catch (error) {
     await db.destroy();
@@ -54,7 +62,9 @@ export async function openSqlite(path: string, mustExist = false): Promise<Datab
   }
   const database = new Sqlite(path);
   // secure_delete overwrites a deleted track instead of leaving it in free pages.
-  database.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+  database.exec(
+    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
+  );
   return prepare(new SqliteDialect({ database }), 'sqlite', mustExist);
 }
 
@@ -69,11 +79,18 @@ function openPostgres(connectionString: string, mustExist: boolean): Promise<Dat
 }
 
 /** Opens the database, creating it and bringing its schema up to date as needed. Close it with `db.destroy()`. */
-export const openDatabase = ({ dataDir, databaseUrl, mustExist = false }: DatabaseSettings): Promise<Database> =>
+export const openDatabase = ({
+  dataDir,
+  databaseUrl,
+  mustExist = false,
+}: DatabaseSettings): Promise<Database> =>
   databaseUrl ? openPostgres(databaseUrl, mustExist) : openSqlite(sqlitePath(dataDir), mustExist);
 
 /** For a command: opens the database, and closes it whether `work` succeeds or not. */
-export async function withDatabase<Result>(settings: DatabaseSettings, work: (database: Database) => Promise<Result>): Promise<Result> {
+export async function withDatabase<Result>(
+  settings: DatabaseSettings,
+  work: (database: Database) => Promise<Result>,
+): Promise<Result> {
   const database = await openDatabase(settings);
   try {
     return await work(database);

@@ -16,7 +16,9 @@ const releases = readdirSync(FOLDER).flatMap((name) => /^(.*)\.sqlite$/.exec(nam
 afterEach(() => void vi.useRealTimers());
 
 describe.each(releases)('the database of release %s', (release) => {
-  const { writtenAt, account, cursor, deletedTripId, answers } = JSON.parse(readFileSync(join(FOLDER, `${release}.json`), 'utf8'));
+  const { writtenAt, account, cursor, deletedTripId, answers } = JSON.parse(
+    readFileSync(join(FOLDER, `${release}.json`), 'utf8'),
+  );
   const copyTo = (path: string) => copyFileSync(join(FOLDER, `${release}.sqlite`), path);
 
   async function expectWhole(storage: DatabaseSettings, { reset }: { reset: boolean }) {
@@ -24,7 +26,8 @@ describe.each(releases)('the database of release %s', (release) => {
     vi.setSystemTime(writtenAt);
     const { url } = await serverForTest(storage);
     const phone = new Client(url, account.token);
-    for (const [path, answer] of Object.entries<object>(answers)) expect(await phone.must('GET', path), path).toMatchObject(answer);
+    for (const [path, answer] of Object.entries<object>(answers))
+      expect(await phone.must('GET', path), path).toMatchObject(answer);
     expect((await phone.call('GET', `/trips/${deletedTripId}`)).status).toBe(410);
     expect(await phone.pull(cursor)).toMatchObject({ reset });
     expect((await signIn(url, account)).user).toMatchObject(answers['/me']);

@@ -14,13 +14,26 @@ interface AuthTables {
 export interface Tables extends AuthTables {
   schemaVersion: { version: number };
   setting: { name: string; value: string };
-  signInCode: { codeHash: string; sessionToken: string; challenge: string; redirectUri: string; expiresAt: number };
+  signInCode: {
+    codeHash: string;
+    sessionToken: string;
+    challenge: string;
+    redirectUri: string;
+    expiresAt: number;
+  };
   /** `revision` counts the account's changes. Every write locks this row first. */
   logbook: { userId: string; revision: number; recordCount: number; pointCount: number };
   /** A random name for each revision that a cursor was issued at. A restored database does not know the later ones. */
   checkpoint: { userId: string; revision: number; name: string };
   /** `body` is JSON, or null for a tombstone. `revision` is that of the last change. */
-  record: { userId: string; kind: SyncKind; id: string; revision: number; updatedAt: number; body: string | null };
+  record: {
+    userId: string;
+    kind: SyncKind;
+    id: string;
+    revision: number;
+    updatedAt: number;
+    body: string | null;
+  };
   /** `body` is the gzipped JSON of a `ChunkBody`. */
   chunk: { userId: string; tripId: string; chunkIndex: number; body: Buffer };
   device: { userId: string; platform: string; pushToken: string };

@@ -13,7 +13,12 @@ export function upsertExamRoutes(db: Db, routes: readonly ExamRoute[]): Promise<
     for (const given of routes) {
       const route = examRouteSchema.parse(given);
       const start = coordinateSchema.parse(route.waypoints[0]);
-      const columns = { regionKey: regionKey(route.regionName), startLat: start.lat, startLon: start.lon, body: JSON.stringify(route) };
+      const columns = {
+        regionKey: regionKey(route.regionName),
+        startLat: start.lat,
+        startLon: start.lon,
+        body: JSON.stringify(route),
+      };
       await trx
         .insertInto('examRoute')
         .values({ id: route.id, ...columns })
@@ -24,13 +29,27 @@ export function upsertExamRoutes(db: Db, routes: readonly ExamRoute[]): Promise<
 }
 
 /** The routes that carry the region's name or start near its centre, most reported first. */
-export async function findExamRoutes(db: Db, region: { name: string; centre: Coordinate | null }): Promise<ExamRoute[]> {
+export async function findExamRoutes(
+  db: Db,
+  region: { name: string; centre: Coordinate | null },
+): Promise<ExamRoute[]> {
   const key = regionKey(region.name);
-  const isNear = (start: Coordinate) => region.centre !== null && metresBetween(region.centre, start) <= EXAM_REGION_RADIUS_KM * 1000;
-  const starts = await db.selectFrom('examRoute').select(['id', 'regionKey', 'startLat as lat', 'startLon as lon']).execute();
-  const ids = starts.filter((start) => start.regionKey === key || isNear(start)).map(({ id }) => id);
+  const isNear = (start: Coordinate) =>
+    region.centre !== null && metresBetween(region.centre, start) <= EXAM_REGION_RADIUS_KM * 1000;
+  const starts = await db
+    .selectFrom('examRoute')
+    .select(['id', 'regionKey', 'startLat as lat', 'startLon as lon'])
+    .execute();
+  const ids = starts
+    .filter((start) => start.regionKey === key || isNear(start))
+    .map(({ id }) => id);
   if (ids.length === 0) return [];
-  const rows = await db.selectFrom('examRoute').select('body').where('id', 'in', ids).orderBy('id').execute();
+  const rows = await db
+    .selectFrom('examRoute')
+    .select('body')
+    .where('id', 'in', ids)
+    .orderBy('id')
+    .execute();
   return rows
     .map(({ body }) => JSON.parse(body) as ExamRoute)
     .sort((a, b) => b.reportedCount - a.reportedCount || a.name.localeCompare(b.name, 'de'));

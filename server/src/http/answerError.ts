@@ -20,7 +20,8 @@ function asFailure(error: Error): ApiFailure {
 
 export const answerError: ErrorHandler = (error, c) => {
   const failure = asFailure(error);
-  if (failure.code === 'internal') console.error(`${c.req.method} ${routePath(c)} failed: ${describe(error)}`);
+  if (failure.code === 'internal')
+    console.error(`${c.req.method} ${routePath(c)} failed: ${describe(error)}`);
   if (failure.code === 'unauthorized') c.header('WWW-Authenticate', 'Bearer');
   return c.json({ error: failure }, ERROR_STATUS[failure.code]);
 };

@@ -14,7 +14,8 @@ export function identifyCaller({ publicUrl, proxyHops }: ProxySettings): Middlew
   const hops = proxyHops ?? (publicOrigin?.startsWith('https:') ? 1 : 0);
   return (c, next) => {
     // Counted from the end, because the caller can write anything at the start.
-    const forwarded = hops > 0 ? c.req.header('X-Forwarded-For')?.split(',').at(-hops)?.trim() : undefined;
+    const forwarded =
+      hops > 0 ? c.req.header('X-Forwarded-For')?.split(',').at(-hops)?.trim() : undefined;
     c.set('address', forwarded ?? c.env.incoming.socket.remoteAddress ?? '');
     c.set('origin', publicOrigin ?? new URL(c.req.url).origin);
     return next();
@@ -26,6 +27,9 @@ export function refuseCrossSiteWrite<Env extends Open>(c: Context<Env>): void {
   const sender = c.req.header('Origin');
   const own: string = c.var.origin;
   if (c.req.method !== 'GET' && c.req.method !== 'HEAD' && sender !== undefined && sender !== own) {
-    throw new ApiFailure('forbidden', `This must be sent from ${own}. If that is not this server's address, set PUBLIC_URL.`);
+    throw new ApiFailure(
+      'forbidden',
+      `This must be sent from ${own}. If that is not this server's address, set PUBLIC_URL.`,
+    );
   }
 }

@@ -49,15 +49,36 @@ export function createApp(services: Services, settings: AppSettings): Hono<Open>
   app.use(securityHeaders, compress(), identifyCaller(settings));
 
   /** Gives the API a path with everything below it, so that a mistyped call gets an error and not the website. */
-  function mount<Env extends Open>(path: string, guards: MiddlewareHandler<Env>[], routes: Hono<Env>) {
-    app.route(path, new Hono<Env>().use(notStored, ...guards).route('/', routes).all('*', noSuchRoute));
+  function mount<Env extends Open>(
+    path: string,
+    guards: MiddlewareHandler<Env>[],
+    routes: Hono<Env>,
+  ) {
+    app.route(
+      path,
+      new Hono<Env>()
+        .use(notStored, ...guards)
+        .route('/', routes)
+        .all('*', noSuchRoute),
+    );
   }
 
   app.route('/', pageAssets);
-  app.post('/auth/*', limitRate<Open>(limits.signInsPerAddress, (c) => c.var.address));
-  mount('/auth', [limitBody(MAX_FORM_BYTES)], new Hono<Open>().route('/', signInPages(services)).route('/session', sessionRoutes(services)));
+  app.post(
+    '/auth/*',
+    limitRate<Open>(limits.signInsPerAddress, (c) => c.var.address),
+  );
+  mount(
+    '/auth',
+    [limitBody(MAX_FORM_BYTES)],
+    new Hono<Open>().route('/', signInPages(services)).route('/session', sessionRoutes(services)),
+  );
   mount('/health', [], healthRoutes(services));
-  mount('/places', [limitRate<Open>(limits.placeSearchesPerAddress, (c) => c.var.address)], placeRoutes);
+  mount(
+    '/places',
+    [limitRate<Open>(limits.placeSearchesPerAddress, (c) => c.var.address)],
+    placeRoutes,
+  );
 
   const signedIn = [
     requireSession(services),

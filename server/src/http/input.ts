@@ -24,9 +24,12 @@ export function limitBody(maxSize: number): MiddlewareHandler {
 
 /** zod reports on every item of a list, so one longer than any that we take is refused before zod sees it. */
 function checkShape(value: object, path: string[]): void {
-  const refuse = (reason: string) => new ApiFailure('invalid', reason, path.join('.').slice(0, 200) || undefined);
-  if (path.length > MAX_JSON_DEPTH) throw refuse(`must not be nested more than ${MAX_JSON_DEPTH} deep`);
-  if (Array.isArray(value) && value.length > MAX_CHUNK_POINTS) throw refuse(`must not have more than ${MAX_CHUNK_POINTS} items`);
+  const refuse = (reason: string) =>
+    new ApiFailure('invalid', reason, path.join('.').slice(0, 200) || undefined);
+  if (path.length > MAX_JSON_DEPTH)
+    throw refuse(`must not be nested more than ${MAX_JSON_DEPTH} deep`);
+  if (Array.isArray(value) && value.length > MAX_CHUNK_POINTS)
+    throw refuse(`must not have more than ${MAX_CHUNK_POINTS} items`);
   for (const key of Object.keys(value)) {
     const item = (value as Record<string, unknown>)[key];
     if (typeof item === 'object' && item !== null) checkShape(item, [...path, key]);
@@ -34,7 +37,10 @@ function checkShape(value: object, path: string[]): void {
 }
 
 /** Reads the body as JSON whatever its `Content-Type`, which a call by hand often lacks. */
-export async function readJson<Schema extends z.ZodType>(c: Context, schema: Schema): Promise<z.output<Schema>> {
+export async function readJson<Schema extends z.ZodType>(
+  c: Context,
+  schema: Schema,
+): Promise<z.output<Schema>> {
   const input = await c.req.json<unknown>().catch(() => {
     throw new ApiFailure('invalid', 'must be JSON', 'body');
   });

@@ -4,11 +4,17 @@ import { ApiFailure } from '../ApiFailure';
 import type { Rate } from '../limits';
 import type { Open } from './context';
 
-export const limitRate = <Env extends Open>(rate: Rate, keyGenerator: (c: Context<Env>) => string) =>
+export const limitRate = <Env extends Open>(
+  rate: Rate,
+  keyGenerator: (c: Context<Env>) => string,
+) =>
   rateLimiter<Env>({
     ...rate,
     keyGenerator,
     handler() {
-      throw new ApiFailure('rate_limited', 'Too many requests. Try again after the seconds in Retry-After.');
+      throw new ApiFailure(
+        'rate_limited',
+        'Too many requests. Try again after the seconds in Retry-After.',
+      );
     },
   });

@@ -17,7 +17,9 @@ describe('bodies', () => {
   it('takes a full push of the largest trips', async () => {
     const faults = Array(MAX_FAULTS).fill({ type: 'signalling', at: Date.now() });
     const note = '\u0001'.repeat(TEXT_LIMITS.note);
-    const trips = Array.from({ length: MAX_PUSH_RECORDS }, (_, n) => tripRecord({ id: `t${n}`, faults, note }));
+    const trips = Array.from({ length: MAX_PUSH_RECORDS }, (_, n) =>
+      tripRecord({ id: `t${n}`, faults, note }),
+    );
     const results = await (await server.learner()).push(...trips);
     expect(results.map(({ outcome }) => outcome)).toEqual(trips.map(() => 'merged'));
   });
@@ -26,9 +28,24 @@ describe('bodies', () => {
     ['no JSON', '{"records": [', 400, 'body'],
     ['an empty body', '', 400, 'body'],
     ['no object', 'null', 400, undefined],
-    ['too many records', JSON.stringify({ records: Array(MAX_PUSH_RECORDS + 1).fill(tripRecord()) }), 400, 'records'],
-    ['an endless list', `{"records":[{"body":{"faults":[${'0,'.repeat(500_000)}0]}}]}`, 400, 'records.0.body.faults'],
-    ['endless nesting', `{"records":${'['.repeat(100_000)}${']'.repeat(100_000)}}`, 400, 'records.0.0.0.0.0.0.0.0'],
+    [
+      'too many records',
+      JSON.stringify({ records: Array(MAX_PUSH_RECORDS + 1).fill(tripRecord()) }),
+      400,
+      'records',
+    ],
+    [
+      'an endless list',
+      `{"records":[{"body":{"faults":[${'0,'.repeat(500_000)}0]}}]}`,
+      400,
+      'records.0.body.faults',
+    ],
+    [
+      'endless nesting',
+      `{"records":${'['.repeat(100_000)}${']'.repeat(100_000)}}`,
+      400,
+      'records.0.0.0.0.0.0.0.0',
+    ],
     ['too many bytes', ' '.repeat(MAX_JSON_BYTES + 1), 413, undefined],
   ])('refuses %s', async (_, body, status, field) => {
     const learner = await server.learner();
@@ -39,7 +56,15 @@ describe('bodies', () => {
 
   it('counts the bytes of a form that states no length', async () => {
     const body = new Blob(['x'.repeat(20_000)]).stream();
-    expect((await fetch(`${server.url}/auth/sign-in`, { method: 'POST', body, duplex: 'half' } as RequestInit)).status).toBe(413);
+    expect(
+      (
+        await fetch(`${server.url}/auth/sign-in`, {
+          method: 'POST',
+          body,
+          duplex: 'half',
+        } as RequestInit)
+      ).status,
+    ).toBe(413);
   });
 });
 
@@ -59,8 +84,12 @@ describe('rates', () => {
     const { url } = await serverForTest({ limits: { wrongPasswordsPerEmail: twice } });
     const account = await signUp(url);
     for (let n = 0; n < 3; n++) await signIn(url, account);
-    await expect(signIn(url, { email: account.email, password: 'first guess' })).rejects.toThrow('422');
-    await expect(signUp(url, { email: account.email.toUpperCase(), password: 'second guess' })).rejects.toThrow('422');
+    await expect(signIn(url, { email: account.email, password: 'first guess' })).rejects.toThrow(
+      '422',
+    );
+    await expect(
+      signUp(url, { email: account.email.toUpperCase(), password: 'second guess' }),
+    ).rejects.toThrow('422');
     await expect(signIn(url, account)).rejects.toThrow('429');
     expect((await enter(url, 'recover', account)).user.id).toBe(account.user.id);
   });
@@ -73,12 +102,23 @@ describe('rates', () => {
 
   it.each([
     ['ignores X-Forwarded-For without a proxy', undefined, [200, 200, 429, 429]],
-    ["believes only the proxy's own entry behind HTTPS", 'https://logbook.example.org', [200, 200, 429, 200]],
+    [
+      "believes only the proxy's own entry behind HTTPS",
+      'https://logbook.example.org',
+      [200, 200, 429, 200],
+    ],
   ])('%s', async (_, publicUrl, expected) => {
     const { url } = await serverForTest({ publicUrl, limits: { placeSearchesPerAddress: twice } });
     const statuses = [];
-    for (const forwarded of ['192.0.2.1', '192.0.2.8, 192.0.2.1', '192.0.2.9, 192.0.2.1', '192.0.2.2']) {
-      statuses.push((await fetch(`${url}/places?q=Wien`, { headers: { 'X-Forwarded-For': forwarded } })).status);
+    for (const forwarded of [
+      '192.0.2.1',
+      '192.0.2.8, 192.0.2.1',
+      '192.0.2.9, 192.0.2.1',
+      '192.0.2.2',
+    ]) {
+      statuses.push(
+        (await fetch(`${url}/places?q=Wien`, { headers: { 'X-Forwarded-For': forwarded } })).status,
+      );
     }
     expect(statuses).toEqual(expected);
   });
@@ -93,7 +133,9 @@ describe('a failing database', () => {
 
   it('is not reported as an e-mail that is taken', async () => {
     const { url, db } = await serverForTest();
-    await sql`CREATE TRIGGER full BEFORE INSERT ON user BEGIN SELECT RAISE(FAIL, 'disk full'); END`.execute(db);
+    await sql`CREATE TRIGGER full BEFORE INSERT ON user BEGIN SELECT RAISE(FAIL, 'disk full'); END`.execute(
+      db,
+    );
     await expect(signUp(url)).rejects.toThrow('500');
   });
 
@@ -101,7 +143,10 @@ describe('a failing database', () => {
     const { url, db } = await serverForTest();
     const learner = await newLearner(url);
     await sql`ALTER TABLE session RENAME TO elsewhere`.execute(db);
-    expect(await learner.call('GET', '/me')).toMatchObject({ status: 500, body: { error: { code: 'internal' } } });
+    expect(await learner.call('GET', '/me')).toMatchObject({
+      status: 500,
+      body: { error: { code: 'internal' } },
+    });
   });
 
   it('is logged without the data that its message quotes', async () => {
@@ -110,7 +155,9 @@ describe('a failing database', () => {
     await learner.push(tripRecord());
     await db.updateTable('record').set({ body: 'Melk 48.2' }).execute();
     const answer = await learner.call('GET', '/trips');
-    expect(log.mock.calls).toEqual([[expect.stringMatching(/^GET \/trips failed: SyntaxError\n +at /)]]);
+    expect(log.mock.calls).toEqual([
+      [expect.stringMatching(/^GET \/trips failed: SyntaxError\n +at /)],
+    ]);
     expect(JSON.stringify([answer.body, log.mock.calls])).not.toContain('Melk');
   });
 });

@@ -11,17 +11,24 @@ export interface LockedLogbook {
  * Runs `work` in a transaction that holds the account's row until it commits. An account's revisions therefore become
  * visible in their order, also with several processes, and a pull can never pass one that is still on its way.
  */
-export function changeLogbook<Result>(db: Db, userId: string, work: (logbook: LockedLogbook) => Promise<Result>): Promise<Result> {
+export function changeLogbook<Result>(
+  db: Db,
+  userId: string,
+  work: (logbook: LockedLogbook) => Promise<Result>,
+): Promise<Result> {
   return db.transaction().execute(async (trx) => {
     const counters = await trx
       .insertInto('logbook')
       .values({ userId, revision: 0, recordCount: 0, pointCount: 0 })
-      .onConflict((conflict) => conflict.column('userId').doUpdateSet((row) => ({ revision: row.ref('logbook.revision') })))
+      .onConflict((conflict) =>
+        conflict.column('userId').doUpdateSet((row) => ({ revision: row.ref('logbook.revision') })),
+      )
       .returning(['revision', 'recordCount', 'pointCount'])
       .executeTakeFirstOrThrow();
     const before = counters.revision;
     const result = await work({ trx, userId, counters });
-    if (counters.revision !== before) await trx.updateTable('logbook').set(counters).where('userId', '=', userId).execute();
+    if (counters.revision !== before)
+      await trx.updateTable('logbook').set(counters).where('userId', '=', userId).execute();
     return result;
   });
 }

@@ -12,10 +12,16 @@ export function checkTimes(trip: Trip, held: Trip | null, courseDate = EARLIEST_
   const refuse = (field: keyof Trip, reason: string) => new ApiFailure('invalid', reason, field);
   const today = (utcOffset: number) => wallTime(Date.now(), utcOffset).date;
 
-  const problem = dateProblem(tripStart(trip).date, { courseDate, today: today(trip.startUtcOffset), original: held ?? undefined });
+  const problem = dateProblem(tripStart(trip).date, {
+    courseDate,
+    today: today(trip.startUtcOffset),
+    original: held ?? undefined,
+  });
   if (problem === 'inFuture') throw refuse('startAt', 'must not be after today');
-  if (problem) throw refuse('startAt', 'must not be before the course date (a number counts as milliseconds)');
+  if (problem)
+    throw refuse('startAt', 'must not be before the course date (a number counts as milliseconds)');
   if (held && sameTimes(trip, held)) return;
   if (trip.endAt <= trip.startAt) throw refuse('endAt', 'must be after startAt');
-  if (tripEnd(trip).date > today(trip.endUtcOffset)) throw refuse('endAt', 'must not be after today');
+  if (tripEnd(trip).date > today(trip.endUtcOffset))
+    throw refuse('endAt', 'must not be after today');
 }

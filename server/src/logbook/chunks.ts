@@ -15,20 +15,39 @@ const compress = (json: string) => promisify(gzip)(json, { level: 3 });
 export const decompress = promisify(gunzip);
 
 const findChunk = (db: Db, key: ChunkKey) =>
-  db.selectFrom('chunk').select('body').where((row) => row.and(key)).executeTakeFirst();
+  db
+    .selectFrom('chunk')
+    .select('body')
+    .where((row) => row.and(key))
+    .executeTakeFirst();
 
 /** Reads which chunks the trips have, and returns a function that gives the indexes that one of them lacks. */
-export async function readMissingChunks(db: Db, userId: string, trips: readonly Trip[]): Promise<(trip: Trip) => number[]> {
+export async function readMissingChunks(
+  db: Db,
+  userId: string,
+  trips: readonly Trip[],
+): Promise<(trip: Trip) => number[]> {
   const ids = trips.filter((trip) => trip.pointCount > 0).map(({ id }) => id);
-  const query = db.selectFrom('chunk').select(['tripId', 'chunkIndex']).where('userId', '=', userId).where('tripId', 'in', ids);
-  const held = new Set((ids.length > 0 ? await query.execute() : []).map((row) => `${row.tripId} ${row.chunkIndex}`));
-  return (trip) => [...Array(chunkCount(trip.pointCount)).keys()].filter((index) => !held.has(`${trip.id} ${index}`));
+  const query = db
+    .selectFrom('chunk')
+    .select(['tripId', 'chunkIndex'])
+    .where('userId', '=', userId)
+    .where('tripId', 'in', ids);
+  const held = new Set(
+    (ids.length > 0 ? await query.execute() : []).map((row) => `${row.tripId} ${row.chunkIndex}`),
+  );
+  return (trip) =>
+    [...Array(chunkCount(trip.pointCount)).keys()].filter(
+      (index) => !held.has(`${trip.id} ${index}`),
+    );
 }
 
 function checkFit(trip: Trip, index: number, length: number): void {
   const expected = Math.min(MAX_CHUNK_POINTS, trip.pointCount - index * MAX_CHUNK_POINTS);
-  if (expected <= 0) throw new ApiFailure('invalid', `this trip has ${chunkCount(trip.pointCount)} chunks`, 'index');
-  if (length !== expected) throw new ApiFailure('invalid', `this chunk must have ${expected}`, 'points');
+  if (expected <= 0)
+    throw new ApiFailure('invalid', `this trip has ${chunkCount(trip.pointCount)} chunks`, 'index');
+  if (length !== expected)
+    throw new ApiFailure('invalid', `this chunk must have ${expected}`, 'points');
 }
 
 /** Stores a chunk once, and returns the indexes that its trip still lacks. */
@@ -40,7 +59,10 @@ export async function storeChunk(db: Db, key: ChunkKey, chunk: ChunkBody): Promi
     checkFit(trip, key.chunkIndex, chunk.points.length);
     const held = await findChunk(trx, key);
     if (!held) {
-      await trx.insertInto('chunk').values({ ...key, body }).execute();
+      await trx
+        .insertInto('chunk')
+        .values({ ...key, body })
+        .execute();
       // Pulls carry no points, but a cursor must vouch for them too.
       counters.revision += 1;
     } else if ((await decompress(held.body)).toString() !== json) {

@@ -1,5 +1,12 @@
 import { instantSchema } from '@logbook/core/model/fields';
-import { NO_DETAILS, tripDetailsSchema, tripSchema, TYPED_BY_HAND, withNight, type Trip } from '@logbook/core/model/trip';
+import {
+  NO_DETAILS,
+  tripDetailsSchema,
+  tripSchema,
+  TYPED_BY_HAND,
+  withNight,
+  type Trip,
+} from '@logbook/core/model/trip';
 import { dayjs } from '@logbook/core/time/dayjs';
 import { MANUAL_KM } from '@logbook/core/tripForm/distance';
 import timezone from 'dayjs/plugin/timezone.js';
@@ -18,14 +25,24 @@ const DEFAULTS = {
   endCoordinate: null,
 } satisfies Partial<Trip>;
 
-const timeSchema = z.union([instantSchema, z.iso.datetime({ offset: true }).transform((text) => Date.parse(text))], {
-  error: 'must be milliseconds since 1970, or a time with its zone such as 2026-05-09T10:00:00+02:00',
-});
+const timeSchema = z.union(
+  [instantSchema, z.iso.datetime({ offset: true }).transform((text) => Date.parse(text))],
+  {
+    error:
+      'must be milliseconds since 1970, or a time with its zone such as 2026-05-09T10:00:00+02:00',
+  },
+);
 
 /** The fields from which others follow. */
-const basisSchema = z.object({ startAt: timeSchema, endAt: timeSchema, roadTypes: tripDetailsSchema.shape.roadTypes });
+const basisSchema = z.object({
+  startAt: timeSchema,
+  endAt: timeSchema,
+  roadTypes: tripDetailsSchema.shape.roadTypes,
+});
 
-const manualRulesSchema = z.object({ distanceKm: z.number().min(MANUAL_KM.min).max(MANUAL_KM.max) });
+const manualRulesSchema = z.object({
+  distanceKm: z.number().min(MANUAL_KM.min).max(MANUAL_KM.max),
+});
 
 const austrianOffset = (instant: number) => dayjs(instant).tz('Europe/Vienna').utcOffset();
 
@@ -37,8 +54,12 @@ export function completeTrip(given: Fields, held: Trip | null | undefined): Trip
     ...fields,
     ...basis,
     night: given.night ?? night,
-    startUtcOffset: given.startUtcOffset ?? (held?.startAt === basis.startAt ? held.startUtcOffset : austrianOffset(basis.startAt)),
-    endUtcOffset: given.endUtcOffset ?? (held?.endAt === basis.endAt ? held.endUtcOffset : austrianOffset(basis.endAt)),
+    startUtcOffset:
+      given.startUtcOffset ??
+      (held?.startAt === basis.startAt ? held.startUtcOffset : austrianOffset(basis.startAt)),
+    endUtcOffset:
+      given.endUtcOffset ??
+      (held?.endAt === basis.endAt ? held.endUtcOffset : austrianOffset(basis.endAt)),
   });
   if (trip.source === 'manual') validate(manualRulesSchema, trip);
   return trip;

@@ -6,7 +6,11 @@ export const fieldsSchema = z.looseObject({});
 export type Fields = z.infer<typeof fieldsSchema>;
 
 /** A record written by hand: fields that it leaves out keep their stored value, or else take the default. */
-export const applyEdit = (defaults: object, held: { updatedAt: number } | null | undefined, given: Fields): Fields => ({
+export const applyEdit = (
+  defaults: object,
+  held: { updatedAt: number } | null | undefined,
+  given: Fields,
+): Fields => ({
   ...defaults,
   ...held,
   updatedAt: nextStamp('edit', Date.now(), held?.updatedAt),

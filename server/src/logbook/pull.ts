@@ -30,18 +30,34 @@ export const cursorSchema = z
 const REVISIONS_REMEMBERED = 100_000;
 
 const findCheckpoint = (db: Db, userId: string, revision: number) =>
-  db.selectFrom('checkpoint').select(['revision', 'name']).where((row) => row.and({ userId, revision })).executeTakeFirst();
+  db
+    .selectFrom('checkpoint')
+    .select(['revision', 'name'])
+    .where((row) => row.and({ userId, revision }))
+    .executeTakeFirst();
 
 async function latestCheckpoint(db: Db, userId: string): Promise<Checkpoint> {
-  const logbook = await db.selectFrom('logbook').select('revision').where('userId', '=', userId).executeTakeFirst();
+  const logbook = await db
+    .selectFrom('logbook')
+    .select('revision')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
   const revision = logbook?.revision ?? 0;
   const known = await findCheckpoint(db, userId, revision);
   if (known) return known;
-  await db.deleteFrom('checkpoint').where('userId', '=', userId).where('revision', '<', revision - REVISIONS_REMEMBERED).execute();
+  await db
+    .deleteFrom('checkpoint')
+    .where('userId', '=', userId)
+    .where('revision', '<', revision - REVISIONS_REMEMBERED)
+    .execute();
   return db
     .insertInto('checkpoint')
     .values({ userId, revision, name: randomBytes(12).toString('base64url') })
-    .onConflict((conflict) => conflict.columns(['userId', 'revision']).doUpdateSet((row) => ({ name: row.ref('checkpoint.name') })))
+    .onConflict((conflict) =>
+      conflict
+        .columns(['userId', 'revision'])
+        .doUpdateSet((row) => ({ name: row.ref('checkpoint.name') })),
+    )
     .returning(['revision', 'name'])
     .executeTakeFirstOrThrow();
 }
@@ -52,7 +68,11 @@ async function latestCheckpoint(db: Db, userId: string): Promise<Checkpoint> {
  */
 export async function pull(db: Db, userId: string, cursor: Cursor | null): Promise<Pull> {
   const latest = await latestCheckpoint(db, userId);
-  const known = cursor && (cursor.revision === latest.revision ? latest : await findCheckpoint(db, userId, cursor.revision));
+  const known =
+    cursor &&
+    (cursor.revision === latest.revision
+      ? latest
+      : await findCheckpoint(db, userId, cursor.revision));
   const reset = cursor !== null && known?.name !== cursor.name;
   const rows = await selectRecords(db, userId)
     .where('revision', '>', cursor && !reset ? cursor.position : 0)

@@ -12,17 +12,28 @@ function check(input: unknown): Verdict {
   return error ? invalidInput(error) : data;
 }
 
-export function push(db: Db, limits: Limits, userId: string, inputs: readonly unknown[]): Promise<Push> {
+export function push(
+  db: Db,
+  limits: Limits,
+  userId: string,
+  inputs: readonly unknown[],
+): Promise<Push> {
   const offers = inputs.map(check);
   return changeLogbook(db, userId, async (logbook) => {
     const verdicts = await mergeRecords(logbook, limits, offers);
-    const trips = verdicts.flatMap((verdict) => (verdict instanceof ApiFailure ? [] : (tripOf(verdict) ?? [])));
+    const trips = verdicts.flatMap((verdict) =>
+      verdict instanceof ApiFailure ? [] : (tripOf(verdict) ?? []),
+    );
     const missingChunksOf = await readMissingChunks(logbook.trx, userId, trips);
     return {
       results: verdicts.map((verdict) => {
         if (verdict instanceof ApiFailure) return { outcome: 'refused', error: verdict.toJSON() };
         const trip = tripOf(verdict);
-        return { outcome: 'merged', record: verdict, missingChunks: trip ? missingChunksOf(trip) : [] };
+        return {
+          outcome: 'merged',
+          record: verdict,
+          missingChunks: trip ? missingChunksOf(trip) : [],
+        };
       }),
     };
   });

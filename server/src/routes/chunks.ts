@@ -8,7 +8,13 @@ import type { Guarded, Services } from '../http/context';
 import { readJson } from '../http/input';
 import { decompress, readChunk, storeChunk, type ChunkKey } from '../logbook/chunks';
 
-const pathSchema = z.object({ id: idSchema, index: z.string().regex(/^\d{1,6}$/, 'must be a whole number').transform(Number) });
+const pathSchema = z.object({
+  id: idSchema,
+  index: z
+    .string()
+    .regex(/^\d{1,6}$/, 'must be a whole number')
+    .transform(Number),
+});
 
 function keyOf(c: Context<Guarded>): ChunkKey {
   const { id, index } = validate(pathSchema, c.req.param());
@@ -23,7 +29,11 @@ export const chunkRoutes = ({ db }: Services): Hono<Guarded> =>
     })
     .get('/:index', async (c) => {
       const stored = await readChunk(db, keyOf(c));
-      const asStored = accepts(c, { header: 'Accept-Encoding', supports: ['gzip'], default: 'identity' }) === 'gzip';
+      const asStored =
+        accepts(c, { header: 'Accept-Encoding', supports: ['gzip'], default: 'identity' }) ===
+        'gzip';
       if (asStored) c.header('Content-Encoding', 'gzip');
-      return c.body(new Uint8Array(asStored ? stored : await decompress(stored)), 200, { 'Content-Type': 'application/json' });
+      return c.body(new Uint8Array(asStored ? stored : await decompress(stored)), 200, {
+        'Content-Type': 'application/json',
+      });
     });

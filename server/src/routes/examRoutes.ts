@@ -6,17 +6,29 @@ import { findExamRoutes, regionKey } from '../examRoutes/store';
 import type { Guarded, Services } from '../http/context';
 import { findBody } from '../logbook/records';
 
-const degrees = z.string().trim().optional().transform((text) => (text ? Number(text) : undefined));
-const querySchema = z.object({ region: z.string().trim().max(TEXT_LIMITS.place).optional(), lat: degrees, lon: degrees });
+const degrees = z
+  .string()
+  .trim()
+  .optional()
+  .transform((text) => (text ? Number(text) : undefined));
+const querySchema = z.object({
+  region: z.string().trim().max(TEXT_LIMITS.place).optional(),
+  lat: degrees,
+  lon: degrees,
+});
 
 export const examRouteRoutes = ({ db }: Services): Hono<Guarded> =>
   new Hono<Guarded>().get('/', async (c) => {
     const { region, lat, lon } = validate(querySchema, c.req.query());
     const profile = await findBody(db, c.var.userId, 'profile', c.var.userId);
     const name = region || (profile?.regionName ?? '');
-    const given = lat === undefined && lon === undefined ? null : validate(coordinateSchema, { lat, lon });
+    const given =
+      lat === undefined && lon === undefined ? null : validate(coordinateSchema, { lat, lon });
     // The profile's coordinates say nothing about another region.
     const own = profile && regionKey(profile.regionName) === regionKey(name) ? profile : null;
-    const centre = given ?? coordinateSchema.safeParse({ lat: own?.regionLat, lon: own?.regionLon }).data ?? null;
+    const centre =
+      given ??
+      coordinateSchema.safeParse({ lat: own?.regionLat, lon: own?.regionLon }).data ??
+      null;
     return c.json(await findExamRoutes(db, { name, centre }));
   });

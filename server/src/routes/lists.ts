@@ -13,18 +13,28 @@ import { applyEdit, fieldsSchema, type Fields } from '../logbook/edit';
 import { mergeAll } from '../logbook/mergeRecords';
 import { listBodies } from '../logbook/records';
 
-const consistentDeadlineSchema = deadlineSchema.refine(({ id, kind }) => kind === (builtInKind(id) ?? 'custom'), {
-  path: ['id'],
-  message: "must be a built-in deadline's kind, and no such kind for a custom one",
-});
+const consistentDeadlineSchema = deadlineSchema.refine(
+  ({ id, kind }) => kind === (builtInKind(id) ?? 'custom'),
+  {
+    path: ['id'],
+    message: "must be a built-in deadline's kind, and no such kind for a custom one",
+  },
+);
 
 /** `identify` gives what a member's id and kind are if it leaves them out. */
 const LISTS = {
-  companion: { schema: z.array(companionSchema), defaults: { relation: '', active: true }, identify: () => ({ id: randomUUID() }) },
+  companion: {
+    schema: z.array(companionSchema),
+    defaults: { relation: '', active: true },
+    identify: () => ({ id: randomUUID() }),
+  },
   deadline: {
     schema: z.array(consistentDeadlineSchema),
     defaults: { title: '', dueAt: null, remindAt: [], done: false },
-    identify: ({ id, kind }: Fields) => ({ id: builtInKind(kind) ?? randomUUID(), kind: builtInKind(id) ?? 'custom' }),
+    identify: ({ id, kind }: Fields) => ({
+      id: builtInKind(kind) ?? randomUUID(),
+      kind: builtInKind(id) ?? 'custom',
+    }),
   },
 };
 
@@ -40,11 +50,22 @@ export function listRoutes({ db, limits }: Services, kind: keyof typeof LISTS): 
   }
 
   return new Hono<Guarded>().get('/', answerList).put('/', async (c) => {
-    const edits = (await readJson(c, editsSchema)).map((given) => ({ ...identify(given), ...given }));
+    const edits = (await readJson(c, editsSchema)).map((given) => ({
+      ...identify(given),
+      ...given,
+    }));
     await changeLogbook(db, c.var.userId, async (logbook) => {
       const held = await listBodies(logbook.trx, logbook.userId, kind);
-      const completed = edits.map((given) => applyEdit(defaults, held.find(({ id }) => id === given.id), given));
-      const records = validate(schema, completed).map((body) => ({ kind, id: body.id, updatedAt: body.updatedAt, body }) as SyncRecord);
+      const completed = edits.map((given) =>
+        applyEdit(
+          defaults,
+          held.find(({ id }) => id === given.id),
+          given,
+        ),
+      );
+      const records = validate(schema, completed).map(
+        (body) => ({ kind, id: body.id, updatedAt: body.updatedAt, body }) as SyncRecord,
+      );
       await mergeAll(logbook, limits, records);
     });
     return answerList(c);

@@ -13,11 +13,20 @@ import { mergeAll } from '../logbook/mergeRecords';
 import { readUser } from '../logbook/readUser';
 import { findBody } from '../logbook/records';
 
-const DEFAULTS = { regionLat: null, regionLon: null, targetKm: L17.targetKm, notificationsOn: true, language: 'de' } satisfies Partial<Profile>;
+const DEFAULTS = {
+  regionLat: null,
+  regionLon: null,
+  targetKm: L17.targetKm,
+  notificationsOn: true,
+  language: 'de',
+} satisfies Partial<Profile>;
 
 /** The rules of the app's form, for a profile that has not come through it. */
 function checkDates(profile: Profile): void {
-  validate(profileFormSchema(deviceWallTime(Date.now()).date), { ...profile, region: { name: profile.regionName, coordinate: null } });
+  validate(profileFormSchema(deviceWallTime(Date.now()).date), {
+    ...profile,
+    region: { name: profile.regionName, coordinate: null },
+  });
 }
 
 export const meRoutes = ({ db, accounts, limits }: Services): Hono<Guarded> =>
@@ -27,7 +36,10 @@ export const meRoutes = ({ db, accounts, limits }: Services): Hono<Guarded> =>
       const given = await readJson(c, fieldsSchema);
       const id = c.var.userId;
       await changeLogbook(db, id, async (logbook) => {
-        const body = validate(profileSchema, { ...applyEdit(DEFAULTS, await findBody(logbook.trx, id, 'profile', id), given), id });
+        const body = validate(profileSchema, {
+          ...applyEdit(DEFAULTS, await findBody(logbook.trx, id, 'profile', id), given),
+          id,
+        });
         checkDates(body);
         await mergeAll(logbook, limits, [{ kind: 'profile', id, updatedAt: body.updatedAt, body }]);
       });
@@ -42,7 +54,9 @@ export const meRoutes = ({ db, accounts, limits }: Services): Hono<Guarded> =>
       await db
         .insertInto('device')
         .values(device)
-        .onConflict((conflict) => conflict.columns(['userId', 'platform']).doUpdateSet({ pushToken: device.pushToken }))
+        .onConflict((conflict) =>
+          conflict.columns(['userId', 'platform']).doUpdateSet({ pushToken: device.pushToken }),
+        )
         .execute();
       return c.json(device);
     });

@@ -7,4 +7,6 @@ import type { Open } from '../http/context';
 
 const querySchema = z.object({ q: z.string().max(TEXT_LIMITS.place) });
 
-export const placeRoutes = new Hono<Open>().get('/', (c) => c.json(searchPlaces(validate(querySchema, c.req.query()).q)));
+export const placeRoutes = new Hono<Open>().get('/', (c) =>
+  c.json(searchPlaces(validate(querySchema, c.req.query()).q)),
+);

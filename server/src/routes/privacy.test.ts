@@ -12,9 +12,26 @@ import { newAuthorization, sendForm } from '../test/signUp';
 import { ENGINES } from '../test/storage';
 
 const GUARDED = [
-  'GET /me', 'PUT /me', 'DELETE /me', 'PUT /me/device', 'GET /sync', 'POST /sync', 'GET /trips', 'POST /trips', 'PUT /trips',
-  'GET /trips/a', 'PUT /trips/a', 'DELETE /trips/a', 'GET /trips/a/chunks/0', 'PUT /trips/a/chunks/0', 'GET /companions',
-  'PUT /companions', 'GET /deadlines', 'PUT /deadlines', 'GET /exam-routes?region=Wien', 'DELETE /auth/session',
+  'GET /me',
+  'PUT /me',
+  'DELETE /me',
+  'PUT /me/device',
+  'GET /sync',
+  'POST /sync',
+  'GET /trips',
+  'POST /trips',
+  'PUT /trips',
+  'GET /trips/a',
+  'PUT /trips/a',
+  'DELETE /trips/a',
+  'GET /trips/a/chunks/0',
+  'PUT /trips/a/chunks/0',
+  'GET /companions',
+  'PUT /companions',
+  'GET /deadlines',
+  'PUT /deadlines',
+  'GET /exam-routes?region=Wien',
+  'DELETE /auth/session',
 ];
 
 describe.each(ENGINES)('privacy on %s', (engine) => {
@@ -34,14 +51,18 @@ describe.each(ENGINES)('privacy on %s', (engine) => {
   async function rowCounts() {
     const counts: Record<string, unknown> = {};
     for (const { name } of await server.db.introspection.getTables()) {
-      counts[name] = (await sql`SELECT count(*) AS count FROM ${sql.table(name)}`.execute(server.db)).rows;
+      counts[name] = (
+        await sql`SELECT count(*) AS count FROM ${sql.table(name)}`.execute(server.db)
+      ).rows;
     }
     return counts;
   }
 
   function onDisk(...texts: string[]) {
     const { dataDir } = server.storage;
-    const files = readdirSync(dataDir).map((name) => readFileSync(join(dataDir, name), 'latin1')).join();
+    const files = readdirSync(dataDir)
+      .map((name) => readFileSync(join(dataDir, name), 'latin1'))
+      .join();
     return texts.filter((text) => files.includes(text));
   }
 
@@ -56,15 +77,23 @@ describe.each(ENGINES)('privacy on %s', (engine) => {
     const [owner, other] = await Promise.all([fullLogbook('Owner'), server.learner()]);
     const before = await owner.pull();
 
-    for (const path of ['/trips', '/companions', '/deadlines']) expect(await other.must('GET', path)).toEqual([]);
+    for (const path of ['/trips', '/companions', '/deadlines'])
+      expect(await other.must('GET', path)).toEqual([]);
     expect((await other.pull()).records).toEqual([]);
     expect((await other.call('GET', '/trips/drive')).status).toBe(404);
     expect((await other.call('GET', chunkPath('drive', 0))).status).toBe(404);
-    expect((await other.call('PUT', chunkPath('drive', 0), { points: sampleChunk(3) })).status).toBe(404);
+    expect(
+      (await other.call('PUT', chunkPath('drive', 0), { points: sampleChunk(3) })).status,
+    ).toBe(404);
     expect((await other.call('DELETE', '/trips/drive')).status).toBe(404);
 
-    await other.must('PUT', '/trips/drive', { ...sampleTrip({ id: 'drive', source: 'tracked', pointCount: 3 }), userId: owner.id });
-    expect(await other.push(tripRecord({ id: 'drive', updatedAt: 0 }))).toMatchObject([{ missingChunks: [0] }]);
+    await other.must('PUT', '/trips/drive', {
+      ...sampleTrip({ id: 'drive', source: 'tracked', pointCount: 3 }),
+      userId: owner.id,
+    });
+    expect(await other.push(tripRecord({ id: 'drive', updatedAt: 0 }))).toMatchObject([
+      { missingChunks: [0] },
+    ]);
     await other.must('PUT', '/companions', [{ id: 'c', name: 'Other', userId: owner.id }]);
     await other.must('PUT', '/me', sampleProfile({ id: owner.id }));
     await other.push(tombstone('drive'));
@@ -96,9 +125,13 @@ describe.each(ENGINES)('privacy on %s', (engine) => {
         }
       };
       const statuses = await Promise.all([
-        writeUntilRefused((n) => learner.call('POST', '/sync', { records: [tripRecord({ id: `a${n}` })] })),
+        writeUntilRefused((n) =>
+          learner.call('POST', '/sync', { records: [tripRecord({ id: `a${n}` })] }),
+        ),
         writeUntilRefused((n) => learner.call('POST', '/trips', sampleTrip({ id: `b${n}` }))),
-        writeUntilRefused(() => learner.call('PUT', '/me/device', { platform: 'ios', pushToken: 'token' })),
+        writeUntilRefused(() =>
+          learner.call('PUT', '/me/device', { platform: 'ios', pushToken: 'token' }),
+        ),
         writeUntilRefused(() => learner.call('GET', '/sync')),
         learner.pull().then(async () => (await learner.call('DELETE', '/me')).status),
       ]);
@@ -111,9 +144,14 @@ describe.each(ENGINES)('privacy on %s', (engine) => {
 
     it('soon loses a trip that was deleted by either route', async () => {
       const learner = await server.learner();
-      await learner.push(tripRecord({ id: 'a', note: 'First secret' }), tripRecord({ id: 'b', note: 'Second secret' }));
+      await learner.push(
+        tripRecord({ id: 'a', note: 'First secret' }),
+        tripRecord({ id: 'b', note: 'Second secret' }),
+      );
       await learner.must('DELETE', '/trips/a');
-      await expect.poll(() => onDisk('First secret', 'Second secret'), soon).toEqual(['Second secret']);
+      await expect
+        .poll(() => onDisk('First secret', 'Second secret'), soon)
+        .toEqual(['Second secret']);
       await learner.push(tombstone('b'));
       await expect.poll(() => onDisk('Second secret'), soon).toEqual([]);
     });

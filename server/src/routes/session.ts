@@ -14,7 +14,12 @@ export function sessionRoutes(services: Services): Hono<Open> {
     .post('/', async (c) => {
       const token = await redeemCode(db, await readJson(c, sessionRequestSchema));
       const session = token && (await accounts.findSession(token));
-      if (!session) throw new ApiFailure('invalid', 'is wrong, used or expired, or belongs to another verifier or redirect URI', 'code');
+      if (!session)
+        throw new ApiFailure(
+          'invalid',
+          'is wrong, used or expired, or belongs to another verifier or redirect URI',
+          'code',
+        );
       return c.json({ token, user: await readUser(db, session) } satisfies Session);
     })
     .delete('/', requireSession(services), async (c) => {

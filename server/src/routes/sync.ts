@@ -11,5 +11,9 @@ const pullQuerySchema = z.object({ cursor: cursorSchema });
 
 export const syncRoutes = ({ db, limits }: Services): Hono<Guarded> =>
   new Hono<Guarded>()
-    .get('/', async (c) => c.json(await pull(db, c.var.userId, validate(pullQuerySchema, c.req.query()).cursor)))
-    .post('/', async (c) => c.json(await push(db, limits, c.var.userId, (await readJson(c, pushRequestSchema)).records)));
+    .get('/', async (c) =>
+      c.json(await pull(db, c.var.userId, validate(pullQuerySchema, c.req.query()).cursor)),
+    )
+    .post('/', async (c) =>
+      c.json(await push(db, limits, c.var.userId, (await readJson(c, pushRequestSchema)).records)),
+    );

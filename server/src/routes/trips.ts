@@ -28,7 +28,8 @@ export function tripRoutes(services: Services): Hono<Guarded> {
   async function save(c: Context<Guarded>, newId?: string) {
     const given = await readJson(c, fieldsSchema);
     const id = checkId(c.req.param('id') ?? given.id ?? newId);
-    if (given.id !== undefined && given.id !== id) throw new ApiFailure('invalid', 'must be the id in the path', 'id');
+    if (given.id !== undefined && given.id !== id)
+      throw new ApiFailure('invalid', 'must be the id in the path', 'id');
     return changeLogbook(db, c.var.userId, async (logbook) => {
       const { trx, userId } = logbook;
       const isNew = (await findBody(trx, userId, 'trip', id)) === undefined;
@@ -43,9 +44,13 @@ export function tripRoutes(services: Services): Hono<Guarded> {
   return new Hono<Guarded>()
     .get('/', async (c) => {
       const trips = await listBodies(db, c.var.userId, 'trip');
-      return c.json(trips.sort((a, b) => b.startAt - a.startAt).map((trip) => owned(c.var.userId, trip)));
+      return c.json(
+        trips.sort((a, b) => b.startAt - a.startAt).map((trip) => owned(c.var.userId, trip)),
+      );
     })
-    .get('/:id', async (c) => c.json(owned(c.var.userId, await requireTrip(db, c.var.userId, checkId(c.req.param('id'))))))
+    .get('/:id', async (c) =>
+      c.json(owned(c.var.userId, await requireTrip(db, c.var.userId, checkId(c.req.param('id'))))),
+    )
     .post('/', (c) => save(c, randomUUID()))
     .put('/:id?', (c) => save(c))
     .delete('/:id?', async (c) => {
@@ -53,7 +58,15 @@ export function tripRoutes(services: Services): Hono<Guarded> {
       await changeLogbook(db, c.var.userId, async (logbook) => {
         const held = await findBody(logbook.trx, logbook.userId, 'trip', id);
         if (held === undefined) throw noSuchTrip();
-        if (held) await mergeAll(logbook, limits, [{ kind: 'trip', id, updatedAt: nextStamp('deletion', Date.now(), held.updatedAt), body: null }]);
+        if (held)
+          await mergeAll(logbook, limits, [
+            {
+              kind: 'trip',
+              id,
+              updatedAt: nextStamp('deletion', Date.now(), held.updatedAt),
+              body: null,
+            },
+          ]);
       });
       return c.body(null, 204);
     })

@@ -10,13 +10,28 @@ const TSX = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
 
 /** One process, so that a signal reaches the program itself. It runs outside the checkout, away from a developer's `.env`. */
 function launch(script: string, args: string[], { dataDir, databaseUrl = '' }: DatabaseSettings) {
-  const env = { ...process.env, PORT: '0', HOST: '', PUBLIC_URL: '', DATA_DIR: dataDir, DATABASE_URL: databaseUrl };
-  return spawn(process.execPath, ['--import', TSX, fileURLToPath(new URL(`../${script}`, import.meta.url)), ...args], { env, cwd: tmpdir() });
+  const env = {
+    ...process.env,
+    PORT: '0',
+    HOST: '',
+    PUBLIC_URL: '',
+    DATA_DIR: dataDir,
+    DATABASE_URL: databaseUrl,
+  };
+  return spawn(
+    process.execPath,
+    ['--import', TSX, fileURLToPath(new URL(`../${script}`, import.meta.url)), ...args],
+    { env, cwd: tmpdir() },
+  );
 }
 
 export async function runCommandLine(name: string, args: string[], settings: DatabaseSettings) {
   const child = launch(`commands/${name}.ts`, args, settings);
-  const [stdout, stderr, [exitCode]] = await Promise.all([text(child.stdout), text(child.stderr), once(child, 'exit')]);
+  const [stdout, stderr, [exitCode]] = await Promise.all([
+    text(child.stdout),
+    text(child.stderr),
+    once(child, 'exit'),
+  ]);
   return { stdout, stderr, exitCode };
 }
 
@@ -46,4 +61,5 @@ export async function awaitListening(child: ChildProcess): Promise<ServerProcess
   };
 }
 
-export const spawnServer = (settings: DatabaseSettings): Promise<ServerProcess> => awaitListening(launch('main.ts', [], settings));
+export const spawnServer = (settings: DatabaseSettings): Promise<ServerProcess> =>
+  awaitListening(launch('main.ts', [], settings));

@@ -30,5 +30,9 @@ export async function newStorage(engine: Engine): Promise<Storage> {
   const name = `logbook_test_${randomUUID().replaceAll('-', '')}`;
   await administer(`CREATE DATABASE ${name}`);
   const databaseUrl = Object.assign(new URL(TEST_DATABASE_URL!), { pathname: name }).href;
-  return { dataDir, databaseUrl, remove: () => administer(`DROP DATABASE ${name} WITH (FORCE)`).then(removeFolder) };
+  return {
+    dataDir,
+    databaseUrl,
+    remove: () => administer(`DROP DATABASE ${name} WITH (FORCE)`).then(removeFolder),
+  };
 }

@@ -6,8 +6,17 @@ export function CompanionFields() {
   const { t } = useTexts();
   return (
     <>
-      <FormText name="name" label={t('account.companion.name')} autoCapitalize="words" autoComplete="off" />
-      <FormText name="relation" label={t('account.companion.relation')} placeholder={t('account.companion.relationExample')} />
+      <FormText
+        name="name"
+        label={t('account.companion.name')}
+        autoCapitalize="words"
+        autoComplete="off"
+      />
+      <FormText
+        name="relation"
+        label={t('account.companion.relation')}
+        placeholder={t('account.companion.relationExample')}
+      />
     </>
   );
 }

@@ -36,7 +36,11 @@ export function CompanionForm({ companion, onSaved, onCancel }: CompanionFormPro
     <FormProvider {...form}>
       <View style={styles.form}>
         <CompanionFields />
-        <Button label={t('account.companion.save')} busy={save.isPending} onPress={() => void submit()} />
+        <Button
+          label={t('account.companion.save')}
+          busy={save.isPending}
+          onPress={() => void submit()}
+        />
         {onCancel && <Button variant="raised" label={t('common.cancel')} onPress={onCancel} />}
       </View>
       {guard.dialog}

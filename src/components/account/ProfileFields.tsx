@@ -18,8 +18,12 @@ export function ProfileFields() {
   // The age is shown beside the date of birth, but either date can mend it.
   const course = useController({ control, name: 'courseDate', rules: { deps: 'birthDate' } });
   const region = useController({ control, name: 'region' });
-  const typicalBirthDate = dayjs.utc(useToday()).subtract(L17.minAgeAtCourseMonths, 'month').format('YYYY-MM-DD');
-  const dateProblem = (error?: FieldError) => error && t(`account.problems.${error.message as ProfileProblem}`);
+  const typicalBirthDate = dayjs
+    .utc(useToday())
+    .subtract(L17.minAgeAtCourseMonths, 'month')
+    .format('YYYY-MM-DD');
+  const dateProblem = (error?: FieldError) =>
+    error && t(`account.problems.${error.message as ProfileProblem}`);
   return (
     <>
       <FormText

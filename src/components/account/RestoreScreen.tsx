@@ -8,7 +8,13 @@ export function RestoreScreen() {
   const { t } = useTexts();
   const { failed, syncing, syncNow } = useSyncState();
   const signOut = useSignOut();
-  const footer = <Button variant="raised" label={t('settings.signOut.action')} onPress={() => signOut.mutate()} />;
+  const footer = (
+    <Button
+      variant="raised"
+      label={t('settings.signOut.action')}
+      onPress={() => signOut.mutate()}
+    />
+  );
   return (
     <Screen first title={t('common.appName')} footer={footer}>
       <EmptyState icon="cloud-download-outline" title={t('account.restore.title')}>
@@ -16,7 +22,9 @@ export function RestoreScreen() {
           <Notice tone="danger" text={t('account.restore.failed')}>
             <Button label={t('common.retry')} busy={syncing} onPress={() => void syncNow()} />
           </Notice>
-        ) : <Waiting />}
+        ) : (
+          <Waiting />
+        )}
       </EmptyState>
     </Screen>
   );

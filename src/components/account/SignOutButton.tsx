@@ -12,10 +12,18 @@ export function SignOutButton({ variant }: { variant: 'plain' | 'raised' }) {
   const unsynced = sync.unsynced || unsyncedTrips > 0;
   const signOut = useSignOut();
   const [asking, setAsking] = useState(false);
-  const warning = unsyncedTrips > 0 ? t('settings.signOut.unsyncedTrips', { count: unsyncedTrips }) : t('settings.signOut.unsyncedChanges');
+  const warning =
+    unsyncedTrips > 0
+      ? t('settings.signOut.unsyncedTrips', { count: unsyncedTrips })
+      : t('settings.signOut.unsyncedChanges');
   return (
     <>
-      <Button variant={variant} icon="log-out-outline" label={t('settings.signOut.action')} onPress={() => setAsking(true)} />
+      <Button
+        variant={variant}
+        icon="log-out-outline"
+        label={t('settings.signOut.action')}
+        onPress={() => setAsking(true)}
+      />
       <Dialog
         visible={asking}
         destructive={unsynced}

@@ -11,8 +11,15 @@ export function WelcomeScreen() {
   const recording = useOpenTripStore(anyTripRunning);
   const footer = (
     <>
-      <Button size="large" label={t('account.signIn.action')} busy={signIn.isPending} onPress={() => signIn.mutate()} />
-      <Label variant="small" ink="quietInk" centred>{t('account.signIn.hint')}</Label>
+      <Button
+        size="large"
+        label={t('account.signIn.action')}
+        busy={signIn.isPending}
+        onPress={() => signIn.mutate()}
+      />
+      <Label variant="small" ink="quietInk" centred>
+        {t('account.signIn.hint')}
+      </Label>
     </>
   );
   return (
@@ -20,11 +27,17 @@ export function WelcomeScreen() {
       {recording && <Notice text={t('account.signIn.stillRecording')} />}
       <View style={styles.welcome}>
         <Mark size={2 * space.vast} />
-        <Label variant="headline" centred>{t('account.signIn.headline')}</Label>
-        <Label ink="quietInk" centred>{t('account.signIn.pitch')}</Label>
+        <Label variant="headline" centred>
+          {t('account.signIn.headline')}
+        </Label>
+        <Label ink="quietInk" centred>
+          {t('account.signIn.pitch')}
+        </Label>
       </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ welcome: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.normal } });
+const styles = StyleSheet.create({
+  welcome: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.normal },
+});

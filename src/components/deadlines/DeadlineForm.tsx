@@ -1,7 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { CurrentDeadline } from '@logbook/core/deadlines/derive';
 import { deadlineTitle } from '@logbook/core/deadlines/describe';
-import { deadlineAsText, deadlineFormSchema, type DeadlineDraft } from '@logbook/core/deadlines/form';
+import {
+  deadlineAsText,
+  deadlineFormSchema,
+  type DeadlineDraft,
+} from '@logbook/core/deadlines/form';
 import { FormProvider, useController, useForm, useWatch } from 'react-hook-form';
 import { useTexts } from '@/contexts/TextsContext';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -16,7 +20,10 @@ const STATES = ['open', 'done'] as const;
 export function DeadlineForm({ deadline }: { deadline: CurrentDeadline }) {
   const { t, language } = useTexts();
   const goBack = useGoBack();
-  const form = useForm({ defaultValues: deadlineAsText(deadline), resolver: zodResolver(deadlineFormSchema(deadline)) });
+  const form = useForm({
+    defaultValues: deadlineAsText(deadline),
+    resolver: zodResolver(deadlineFormSchema(deadline)),
+  });
   const { field: done } = useController({ control: form.control, name: 'done' });
   const dueAt = useWatch({ control: form.control, name: 'dueAt' });
   const guard = useLeaveGuard(form.formState.isDirty);
@@ -31,11 +38,23 @@ export function DeadlineForm({ deadline }: { deadline: CurrentDeadline }) {
 
   const custom = deadline.kind === 'custom';
   const calculated = deadline.calculatedDueAt ?? '';
-  const hint = custom ? undefined : t(deadline.kind === 'examEarliest' ? 'deadlines.examHint' : 'deadlines.trainingHint');
+  const hint = custom
+    ? undefined
+    : t(deadline.kind === 'examEarliest' ? 'deadlines.examHint' : 'deadlines.trainingHint');
   return (
     <Screen
-      title={custom ? t(deadline.title ? 'deadlines.edit' : 'deadlines.add') : deadlineTitle(deadline, language)}
-      footer={<Button label={t('common.save')} busy={saving.isPending} onPress={() => void form.handleSubmit(save)()} />}
+      title={
+        custom
+          ? t(deadline.title ? 'deadlines.edit' : 'deadlines.add')
+          : deadlineTitle(deadline, language)
+      }
+      footer={
+        <Button
+          label={t('common.save')}
+          busy={saving.isPending}
+          onPress={() => void form.handleSubmit(save)()}
+        />
+      }
     >
       <FormProvider {...form}>
         {custom && <FormText name="title" label={t('deadlines.name')} />}
@@ -45,7 +64,9 @@ export function DeadlineForm({ deadline }: { deadline: CurrentDeadline }) {
         <Button
           variant="plain"
           label={t('deadlines.resetDate')}
-          onPress={() => form.setValue('dueAt', calculated, { shouldDirty: true, shouldValidate: true })}
+          onPress={() =>
+            form.setValue('dueAt', calculated, { shouldDirty: true, shouldValidate: true })
+          }
         />
       )}
       <Field label={t('deadlines.state.label')}>

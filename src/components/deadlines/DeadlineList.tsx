@@ -16,13 +16,23 @@ export function DeadlineList({ deadlines }: { deadlines: readonly CurrentDeadlin
   const { missing } = useNotificationPermission();
   const open = (edit: string) => router.push({ pathname: '/deadlines', params: { edit } });
   return (
-    <Screen title={t('deadlines.title')} footer={<Button icon="add" label={t('deadlines.add')} onPress={() => open(randomUUID())} />}>
+    <Screen
+      title={t('deadlines.title')}
+      footer={<Button icon="add" label={t('deadlines.add')} onPress={() => open(randomUUID())} />}
+    >
       <View style={styles.rows}>
         {deadlines.map((deadline) => (
-          <DeadlineRow key={deadline.id} testID={`deadline-${deadline.kind}`} deadline={deadline} onPress={() => open(deadline.id)} />
+          <DeadlineRow
+            key={deadline.id}
+            testID={`deadline-${deadline.kind}`}
+            deadline={deadline}
+            onPress={() => open(deadline.id)}
+          />
         ))}
       </View>
-      <Label variant="small" ink="quietInk">{t(`deadlines.reminders.${switchedOff ? 'off' : missing ? 'refused' : 'how'}`)}</Label>
+      <Label variant="small" ink="quietInk">
+        {t(`deadlines.reminders.${switchedOff ? 'off' : missing ? 'refused' : 'how'}`)}
+      </Label>
     </Screen>
   );
 }

@@ -12,7 +12,15 @@ const ICONS: Record<DeadlineKind, IconName> = {
   custom: 'calendar-outline',
 };
 
-export function DeadlineRow({ deadline, onPress, testID }: { deadline: CurrentDeadline; onPress: () => void; testID: string }) {
+export function DeadlineRow({
+  deadline,
+  onPress,
+  testID,
+}: {
+  deadline: CurrentDeadline;
+  onPress: () => void;
+  testID: string;
+}) {
   const { language } = useTexts();
   const today = useToday();
   return (

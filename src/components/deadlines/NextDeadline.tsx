@@ -13,5 +13,9 @@ export function NextDeadline() {
   if (!deadlines) return <Waiting on={[query]} />;
   const next = nextDeadline(deadlines);
   const row = { testID: 'next-deadline', onPress: () => router.push('/deadlines') };
-  return next ? <DeadlineRow deadline={next} {...row} /> : <ListRow icon="checkmark-done-outline" title={t('deadlines.allDone')} {...row} />;
+  return next ? (
+    <DeadlineRow deadline={next} {...row} />
+  ) : (
+    <ListRow icon="checkmark-done-outline" title={t('deadlines.allDone')} {...row} />
+  );
 }

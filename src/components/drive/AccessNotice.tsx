@@ -15,16 +15,38 @@ export function AccessNotice({ midTrip }: { midTrip?: boolean }) {
   const openSettings = async () => {
     if (!(await openLocationSettings(access))) showToast(t('liveTrip.access.browserSettings'));
   };
-  const settingsButton = <Button variant="raised" icon="settings-outline" label={t('liveTrip.openSettings')} onPress={() => void openSettings()} />;
+  const settingsButton = (
+    <Button
+      variant="raised"
+      icon="settings-outline"
+      label={t('liveTrip.openSettings')}
+      onPress={() => void openSettings()}
+    />
+  );
 
   if (access === 'foregroundOnly') {
-    return <Notice text={t('liveTrip.access.foregroundOnly')}>{!midTrip && HAS_BACKGROUND_LOCATION && settingsButton}</Notice>;
+    return (
+      <Notice text={t('liveTrip.access.foregroundOnly')}>
+        {!midTrip && HAS_BACKGROUND_LOCATION && settingsButton}
+      </Notice>
+    );
   }
   const problem = access === 'unasked' || (access === 'refused' && midTrip) ? 'withdrawn' : access;
   return (
-    <Notice tone="danger" title={t(`liveTrip.access.${problem}.title`)} text={t(`liveTrip.access.${problem}.text`)}>
+    <Notice
+      tone="danger"
+      title={t(`liveTrip.access.${problem}.title`)}
+      text={t(`liveTrip.access.${problem}.text`)}
+    >
       {settingsButton}
-      {!midTrip && <Button variant="raised" icon="create-outline" label={t('liveTrip.addManually')} onPress={() => router.replace('/manual-trip')} />}
+      {!midTrip && (
+        <Button
+          variant="raised"
+          icon="create-outline"
+          label={t('liveTrip.addManually')}
+          onPress={() => router.replace('/manual-trip')}
+        />
+      )}
     </Notice>
   );
 }

@@ -15,7 +15,11 @@ export function DiscardButton({ km: distanceKm }: { km: number }) {
   };
   return (
     <>
-      <Button variant="plainDestructive" label={t('liveTrip.summary.discard')} onPress={() => setAsking(true)} />
+      <Button
+        variant="plainDestructive"
+        label={t('liveTrip.summary.discard')}
+        onPress={() => setAsking(true)}
+      />
       <Dialog
         visible={asking}
         destructive

@@ -14,7 +14,15 @@ export function EndMover({ view: { recording, endAt } }: { view: TripView }) {
   const { t } = useTexts();
   const tell = useRecorder();
   const [unfolded, setUnfolded] = useState(recording.cutAt !== null);
-  if (!unfolded) return <Button variant="plain" icon="time-outline" label={t('liveTrip.summary.end')} onPress={() => setUnfolded(true)} />;
+  if (!unfolded)
+    return (
+      <Button
+        variant="plain"
+        icon="time-outline"
+        label={t('liveTrip.summary.end')}
+        onPress={() => setUnfolded(true)}
+      />
+    );
 
   const step = (direction: 'earlier' | 'later', minutes: number) => (
     <Button
@@ -27,7 +35,9 @@ export function EndMover({ view: { recording, endAt } }: { view: TripView }) {
   );
   return (
     <View style={styles.mover}>
-      <Label variant="small" ink="quietInk">{t('liveTrip.summary.endHint')}</Label>
+      <Label variant="small" ink="quietInk">
+        {t('liveTrip.summary.endHint')}
+      </Label>
       {STEPS_IN_MINUTES.map((minutes) => (
         <View key={minutes} style={styles.steps}>
           {step('earlier', minutes)}

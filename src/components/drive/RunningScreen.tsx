@@ -10,7 +10,15 @@ import { TripNotices } from './TripNotices';
 export function RunningScreen({ view }: { view: TripView }) {
   const { t } = useTexts();
   const tell = useRecorder();
-  const stopButton = <Button size="large" variant="destructive" icon="stop" label={t('liveTrip.stop')} onPress={() => void tell('stop')} />;
+  const stopButton = (
+    <Button
+      size="large"
+      variant="destructive"
+      icon="stop"
+      label={t('liveTrip.stop')}
+      onPress={() => void tell('stop')}
+    />
+  );
   return (
     <Screen title={t('liveTrip.title')} footer={stopButton}>
       <LiveFigures view={view} />

@@ -36,7 +36,10 @@ export function StartScreen({ title, examRouteId, replay, children }: StartScree
       label={t(replay ? 'liveTrip.replay.start' : 'liveTrip.start')}
       disabled={!companion}
       busy={isStarting}
-      onPress={() => companion && start({ plan: { companionId: companion.id, examRouteId: examRouteId ?? null }, replay })}
+      onPress={() =>
+        companion &&
+        start({ plan: { companionId: companion.id, examRouteId: examRouteId ?? null }, replay })
+      }
     />
   );
   return (

@@ -13,7 +13,9 @@ export function StartTripButton() {
     <Button
       size="large"
       icon={recording ? 'arrow-forward' : 'play'}
-      label={t(!recording ? 'home.startTrip' : recording.end ? 'home.finishTrip' : 'home.backToTrip')}
+      label={t(
+        !recording ? 'home.startTrip' : recording.end ? 'home.finishTrip' : 'home.backToTrip',
+      )}
       onPress={() => router.navigate(recording ? tripHref(recording) : '/drive')}
     />
   );

@@ -23,7 +23,12 @@ import { TripNotices } from './TripNotices';
 export function SummaryScreen({ view }: { view: TripView }) {
   const { t } = useTexts();
   const lastPlate = useLastPlate();
-  if (lastPlate.isPending) return <Screen title={t('liveTrip.summary.title')}><Waiting /></Screen>;
+  if (lastPlate.isPending)
+    return (
+      <Screen title={t('liveTrip.summary.title')}>
+        <Waiting />
+      </Screen>
+    );
   return <Summary view={view} lastPlate={lastPlate.data ?? ''} />;
 }
 
@@ -39,8 +44,18 @@ function Summary({ view, lastPlate }: { view: TripView; lastPlate: string }) {
 
   const buttons = (
     <>
-      <Button label={t('common.save')} busy={summary.form.formState.isSubmitting} onPress={summary.save} />
-      {view.canGoOn && <Button variant="raised" label={t('liveTrip.summary.keepDriving')} onPress={() => void tell('goOn')} />}
+      <Button
+        label={t('common.save')}
+        busy={summary.form.formState.isSubmitting}
+        onPress={summary.save}
+      />
+      {view.canGoOn && (
+        <Button
+          variant="raised"
+          label={t('liveTrip.summary.keepDriving')}
+          onPress={() => void tell('goOn')}
+        />
+      )}
     </>
   );
   return (
@@ -49,27 +64,57 @@ function Summary({ view, lastPlate }: { view: TripView; lastPlate: string }) {
       {reason === 'interrupted' && (
         <Notice tone="caution" text={t('liveTrip.summary.interrupted')}>
           {!view.canGoOn && !recording.simulated && (
-            <Button variant="raised" label={t('liveTrip.summary.continueAsNew')} onPress={summary.saveAndStay} />
+            <Button
+              variant="raised"
+              label={t('liveTrip.summary.continueAsNew')}
+              onPress={summary.saveAndStay}
+            />
           )}
         </Notice>
       )}
       {reason === 'walked' && <Notice tone="caution" text={t('liveTrip.summary.walked')} />}
-      {AUTOMATIC_ENDS.some((end) => end === reason) && view.isShort && <Notice tone="caution" text={t('liveTrip.summary.endedShort')} />}
+      {AUTOMATIC_ENDS.some((end) => end === reason) && view.isShort && (
+        <Notice tone="caution" text={t('liveTrip.summary.endedShort')} />
+      )}
       <Card>
-        <Label testID="summary-km" variant="figure" centred>{km(view.km)}</Label>
-        <Label ink="quietInk" centred>
-          {[times, formatDuration(endAt - recording.startAt), recording.simulated && t('words.simulated')].filter(Boolean).join(' · ')}
+        <Label testID="summary-km" variant="figure" centred>
+          {km(view.km)}
         </Label>
-        {line.length > 0 && <TripMap height={140} label={t('liveTrip.mapLabel')} track={line} start={line[0]?.points[0]} end={view.position} />}
+        <Label ink="quietInk" centred>
+          {[
+            times,
+            formatDuration(endAt - recording.startAt),
+            recording.simulated && t('words.simulated'),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+        </Label>
+        {line.length > 0 && (
+          <TripMap
+            height={140}
+            label={t('liveTrip.mapLabel')}
+            track={line}
+            start={line[0]?.points[0]}
+            end={view.position}
+          />
+        )}
         <EndMover view={view} />
       </Card>
       {recording.examRouteId !== null && <FaultSummary faults={recording.faults} />}
-      <CompanionChips companions={companions} value={recording.companionId} onChange={(id) => void tell('nameCompanion', id)} />
+      <CompanionChips
+        companions={companions}
+        value={recording.companionId}
+        onChange={(id) => void tell('nameCompanion', id)}
+      />
       <FormProvider {...summary.form}>
         <TripDetailsFields />
       </FormProvider>
       <DiscardButton km={view.km} />
-      <DoubtDialog doubts={summary.doubts} onSaveAnyway={summary.saveAnyway} onCancel={summary.keepUnsaved} />
+      <DoubtDialog
+        doubts={summary.doubts}
+        onSaveAnyway={summary.saveAnyway}
+        onCancel={summary.keepUnsaved}
+      />
     </Screen>
   );
 }

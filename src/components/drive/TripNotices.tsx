@@ -15,7 +15,13 @@ export function TripNotices({ view }: { view: TripView }) {
   const { end, simulated } = view.recording;
   return (
     <>
-      {view.storageFailed && <Notice tone="danger" title={t('liveTrip.storageFailed.title')} text={t('liveTrip.storageFailed.text')} />}
+      {view.storageFailed && (
+        <Notice
+          tone="danger"
+          title={t('liveTrip.storageFailed.title')}
+          text={t('liveTrip.storageFailed.text')}
+        />
+      )}
       {!end && (view.isInterrupted || view.isStandingStill) && <GoOnQuestion view={view} />}
       {!end && !simulated && <SignalNotices view={view} />}
     </>
@@ -31,7 +37,11 @@ function GoOnQuestion({ view }: { view: TripView }) {
   const stop = () => void tell('stop').then(openTrip);
   if (view.isInterrupted) {
     return (
-      <Notice tone="caution" title={t('liveTrip.recovery.title')} text={t('liveTrip.recovery.text', { km: km(view.km) })}>
+      <Notice
+        tone="caution"
+        title={t('liveTrip.recovery.title')}
+        text={t('liveTrip.recovery.text', { km: km(view.km) })}
+      >
         <Button label={t('liveTrip.recovery.continue')} onPress={goOn} />
         <Button variant="raised" label={t('liveTrip.recovery.save')} onPress={stop} />
         <DiscardButton km={view.km} />
@@ -39,7 +49,11 @@ function GoOnQuestion({ view }: { view: TripView }) {
     );
   }
   return (
-    <Notice tone="caution" title={t('liveTrip.standstill.title')} text={t('liveTrip.standstill.text')}>
+    <Notice
+      tone="caution"
+      title={t('liveTrip.standstill.title')}
+      text={t('liveTrip.standstill.text')}
+    >
       <Button label={t('liveTrip.standstill.end')} onPress={stop} />
       <Button variant="raised" label={t('liveTrip.standstill.keepGoing')} onPress={goOn} />
     </Notice>
@@ -53,7 +67,11 @@ function SignalNotices({ view: { signal, isInterrupted } }: { view: TripView }) 
   return (
     <>
       {unexplained && (signal === 'weak' || signal === 'silent') && (
-        <Notice tone="caution" title={t('liveTrip.noFix.title')} text={t(`liveTrip.noFix.${signal}`)} />
+        <Notice
+          tone="caution"
+          title={t('liveTrip.noFix.title')}
+          text={t(`liveTrip.noFix.${signal}`)}
+        />
       )}
       <AccessNotice midTrip />
     </>

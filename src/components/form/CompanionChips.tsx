@@ -16,10 +16,22 @@ export function CompanionChips({ companions, value, onChange, error }: Companion
   const { t } = useTexts();
   const [firstValue] = useState(value);
   const label = t('tripForm.companion');
-  const options = companions.filter(({ id, active }) => active || id === firstValue).map(({ id, name }) => ({ value: id, label: name }));
+  const options = companions
+    .filter(({ id, active }) => active || id === firstValue)
+    .map(({ id, name }) => ({ value: id, label: name }));
   return (
-    <Field label={label} error={error} hint={options.length === 0 ? t('tripForm.noCompanions') : undefined}>
-      <Chips label={label} role="radio" options={options} isChosen={(id) => id === value} onPress={onChange} />
+    <Field
+      label={label}
+      error={error}
+      hint={options.length === 0 ? t('tripForm.noCompanions') : undefined}
+    >
+      <Chips
+        label={label}
+        role="radio"
+        options={options}
+        isChosen={(id) => id === value}
+        onPress={onChange}
+      />
     </Field>
   );
 }

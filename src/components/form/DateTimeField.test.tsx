@@ -13,15 +13,25 @@ interface Picker {
   onValueChange: (event: object, date: Date) => void;
 }
 
-const phone = vi.hoisted(() => ({ platform: { OS: 'ios' }, picker: undefined as Picker | undefined }));
+const phone = vi.hoisted(() => ({
+  platform: { OS: 'ios' },
+  picker: undefined as Picker | undefined,
+}));
 
-vi.mock('react-native', async () => ({ ...(await vi.importActual('react-native-web')), Platform: phone.platform }));
+vi.mock('react-native', async () => ({
+  ...(await vi.importActual('react-native-web')),
+  Platform: phone.platform,
+}));
 vi.mock('@react-native-community/datetimepicker', () => ({
   default: (wheels: Picker) => void (phone.picker = wheels),
   DateTimePickerAndroid: { open: (dialog: Picker) => (phone.picker = dialog) },
 }));
 vi.mock('@/services/preferences', () => ({}));
-vi.mock('../ui', async () => ({ ...(await import('../ui/Field')), ...(await import('../ui/Label')), Icon: () => null }));
+vi.mock('../ui', async () => ({
+  ...(await import('../ui/Field')),
+  ...(await import('../ui/Label')),
+  Icon: () => null,
+}));
 
 function Form(props: Pick<DateTimeFieldProps, 'mode' | 'value' | 'opensAt'>) {
   const [value, setValue] = useState(props.value);

@@ -22,18 +22,26 @@ export function DateTimeField({ mode, value, onChange, opensAt, ...field }: Date
   const { scheme } = useAppearance();
   const box = useInputStyle(field.error);
   const [wheelsOpen, setWheelsOpen] = useState(false);
-  const onValueChange = (_: unknown, picked: Date) => onChange(dayjs(picked).format(mode === 'date' ? 'YYYY-MM-DD' : 'HH:mm'));
+  const onValueChange = (_: unknown, picked: Date) =>
+    onChange(dayjs(picked).format(mode === 'date' ? 'YYYY-MM-DD' : 'HH:mm'));
 
   function toggle() {
     Keyboard.dismiss();
     const start = value || opensAt || deviceWallTime(Date.now())[mode];
-    if (Platform.OS === 'android') return DateTimePickerAndroid.open({ mode, value: toInstant(mode, start), is24Hour: true, onValueChange });
+    if (Platform.OS === 'android')
+      return DateTimePickerAndroid.open({
+        mode,
+        value: toInstant(mode, start),
+        is24Hour: true,
+        onValueChange,
+      });
     // iOS reports only a turn of the wheels, so what they show at first has to be the value already.
     if (!value) onChange(start);
     setWheelsOpen(!wheelsOpen);
   }
 
-  const shown = mode === 'date' && value ? formatDate(value, language) : value || t('common.choose');
+  const shown =
+    mode === 'date' && value ? formatDate(value, language) : value || t('common.choose');
   return (
     <Field {...field}>
       <Pressable
@@ -43,8 +51,12 @@ export function DateTimeField({ mode, value, onChange, opensAt, ...field }: Date
         onPress={toggle}
         style={({ pressed }) => [box, styles.row, pressed && styles.pressed]}
       >
-        <Label ink={value ? 'ink' : 'quietInk'} style={styles.value}>{shown}</Label>
-        <Icon name={wheelsOpen ? 'chevron-up' : mode === 'date' ? 'calendar-outline' : 'time-outline'} />
+        <Label ink={value ? 'ink' : 'quietInk'} style={styles.value}>
+          {shown}
+        </Label>
+        <Icon
+          name={wheelsOpen ? 'chevron-up' : mode === 'date' ? 'calendar-outline' : 'time-outline'}
+        />
       </Pressable>
       {wheelsOpen && value ? (
         <DateTimePicker

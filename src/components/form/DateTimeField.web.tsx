@@ -17,7 +17,14 @@ export function DateTimeField({ mode, value, onChange, label, hint, error }: Dat
         max={mode === 'date' ? '9999-12-31' : undefined}
         value={value}
         onChange={(event) => onChange(event.target.value)}
-        style={{ ...box, padding, width: '100%', boxSizing: 'border-box', borderStyle: 'solid', colorScheme: scheme }}
+        style={{
+          ...box,
+          padding,
+          width: '100%',
+          boxSizing: 'border-box',
+          borderStyle: 'solid',
+          colorScheme: scheme,
+        }}
       />
     </Field>
   );

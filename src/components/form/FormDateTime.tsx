@@ -11,7 +11,17 @@ interface FormDateTimeProps extends Omit<DateTimeFieldProps, 'value' | 'onChange
 
 /** A date or time field of the surrounding `FormProvider`'s form. */
 export function FormDateTime({ name, affects, ...input }: FormDateTimeProps) {
-  const { field, fieldState } = useController<Record<string, string>>({ name, rules: { deps: affects } });
+  const { field, fieldState } = useController<Record<string, string>>({
+    name,
+    rules: { deps: affects },
+  });
   const problemText = useProblemText();
-  return <DateTimeField {...input} value={field.value} onChange={field.onChange} error={problemText(fieldState.error)} />;
+  return (
+    <DateTimeField
+      {...input}
+      value={field.value}
+      onChange={field.onChange}
+      error={problemText(fieldState.error)}
+    />
+  );
 }

@@ -4,8 +4,23 @@ import { TextField } from '../ui';
 import { useProblemText } from './useProblemText';
 
 /** A text field of the surrounding `FormProvider`'s form. `affects` names fields whose errors depend on this one. */
-export function FormText({ name, affects, ...input }: { name: string; affects?: string[] } & ComponentProps<typeof TextField>) {
-  const { field: { ref, value, onChange }, fieldState } = useController<Record<string, string>>({ name, rules: { deps: affects } });
+export function FormText({
+  name,
+  affects,
+  ...input
+}: { name: string; affects?: string[] } & ComponentProps<typeof TextField>) {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController<Record<string, string>>({ name, rules: { deps: affects } });
   const problemText = useProblemText();
-  return <TextField {...input} ref={ref} value={value} onChangeText={onChange} error={problemText(fieldState.error)} />;
+  return (
+    <TextField
+      {...input}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      error={problemText(fieldState.error)}
+    />
+  );
 }

@@ -27,9 +27,12 @@ export function PlaceField({ value, onChange, label, hint, error }: PlaceFieldPr
   const { places, problem } = usePlaceSearch(query);
 
   // A name typed in full gets its pin without a tap. A later effect could undo the next keystroke.
-  const typedInFull = value.coordinate ? undefined : places.find(({ name }) => name.toLowerCase() === value.name.trim().toLowerCase());
+  const typedInFull = value.coordinate
+    ? undefined
+    : places.find(({ name }) => name.toLowerCase() === value.name.trim().toLowerCase());
   useLayoutEffect(() => {
-    if (typedInFull) onChange({ name: value.name, coordinate: { lat: typedInFull.lat, lon: typedInFull.lon } });
+    if (typedInFull)
+      onChange({ name: value.name, coordinate: { lat: typedInFull.lat, lon: typedInFull.lon } });
   }, [typedInFull, onChange, value.name]);
 
   return (

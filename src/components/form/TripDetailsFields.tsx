@@ -26,7 +26,11 @@ export function TripDetailsFields() {
           role="checkbox"
           options={ROAD_TYPES.map((value) => ({ value, label: t(`words.roadType.${value}`) }))}
           isChosen={(type) => roadTypes.value.includes(type)}
-          onPress={(pressed) => roadTypes.onChange(ROAD_TYPES.filter((type) => roadTypes.value.includes(type) !== (type === pressed)))}
+          onPress={(pressed) =>
+            roadTypes.onChange(
+              ROAD_TYPES.filter((type) => roadTypes.value.includes(type) !== (type === pressed)),
+            )
+          }
         />
       </Field>
       <FormText name="note" label={t('tripForm.note')} multiline />
@@ -38,10 +42,30 @@ export function TripDetailsFields() {
       />
       {unfolded && (
         <>
-          <FormText name="plate" label={t('tripForm.plate')} autoCapitalize="characters" autoCorrect={false} maxLength={TEXT_LIMITS.plate} />
-          <FormText name="odometerFrom" affects={['odometerTo']} label={t('tripForm.odometerFrom')} inputMode="numeric" />
-          <FormText name="odometerTo" label={t('tripForm.odometerTo')} hint={t('tripForm.odometerHint')} inputMode="numeric" />
-          <FormText name="conditions" label={t('tripForm.conditions')} placeholder={t('tripForm.conditionsExample')} />
+          <FormText
+            name="plate"
+            label={t('tripForm.plate')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            maxLength={TEXT_LIMITS.plate}
+          />
+          <FormText
+            name="odometerFrom"
+            affects={['odometerTo']}
+            label={t('tripForm.odometerFrom')}
+            inputMode="numeric"
+          />
+          <FormText
+            name="odometerTo"
+            label={t('tripForm.odometerTo')}
+            hint={t('tripForm.odometerHint')}
+            inputMode="numeric"
+          />
+          <FormText
+            name="conditions"
+            label={t('tripForm.conditions')}
+            placeholder={t('tripForm.conditionsExample')}
+          />
         </>
       )}
     </>

@@ -18,7 +18,9 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
   const navigation = useNavigation();
   const released = useRef(false);
   const [held, setHeld] = useState<NavigationAction | null>(null);
-  usePreventRemove(unsaved, ({ data }) => (released.current ? navigation.dispatch(data.action) : setHeld(data.action)));
+  usePreventRemove(unsaved, ({ data }) =>
+    released.current ? navigation.dispatch(data.action) : setHeld(data.action),
+  );
   useWarnOnClose(unsaved);
   return {
     release: () => void (released.current = true),

@@ -14,7 +14,10 @@ import { space } from '@/theme';
 export function TripList({ trips }: { trips: Stored<Trip>[] }) {
   const { t, km, language } = useTexts();
   const companionNames = useCompanionNames();
-  const sections = useMemo(() => byMonth(trips).map((month) => ({ ...month, key: month.month, data: month.trips })), [trips]);
+  const sections = useMemo(
+    () => byMonth(trips).map((month) => ({ ...month, key: month.month, data: month.trips })),
+    [trips],
+  );
   return (
     <SectionList
       sections={sections}
@@ -26,13 +29,22 @@ export function TripList({ trips }: { trips: Stored<Trip>[] }) {
       keyExtractor={(trip) => trip.id}
       ListHeaderComponent={
         <Card style={styles.total}>
-          <Label testID="total-km" variant="figure">{km(totalKm(trips))}</Label>
+          <Label testID="total-km" variant="figure">
+            {km(totalKm(trips))}
+          </Label>
           <Label ink="quietInk">{t('history.tripCount', { count: trips.length })}</Label>
         </Card>
       }
       renderSectionHeader={({ section }) => (
         <View style={styles.month}>
-          <Section title={formatMonth(section.month, language)} aside={<Label variant="smallStrong" ink="quietInk">{km(section.km)}</Label>} />
+          <Section
+            title={formatMonth(section.month, language)}
+            aside={
+              <Label variant="smallStrong" ink="quietInk">
+                {km(section.km)}
+              </Label>
+            }
+          />
         </View>
       )}
       renderItem={({ item }) => (

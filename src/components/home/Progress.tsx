@@ -20,7 +20,9 @@ export function Progress() {
   const share = (part: number) => `${(100 * Math.min(part, targetKm)) / targetKm}%` as const;
   return (
     <Card>
-      <Label testID="total-km" variant="hero">{km(total.data)}</Label>
+      <Label testID="total-km" variant="hero">
+        {km(total.data)}
+      </Label>
       <View style={styles.line}>
         <Label ink="quietInk">{t('home.ofTarget', { target })}</Label>
         {left > 0 && <Label ink="quietInk">{t('home.left', { km: km(left) })}</Label>}
@@ -34,18 +36,35 @@ export function Progress() {
         aria-valuenow={Math.floor(targetKm - left)}
         style={[styles.bar, { backgroundColor: palette.hairline }]}
       >
-        <View style={{ width: share(total.data), backgroundColor: left > 0 ? palette.brand : palette.good }} />
+        <View
+          style={{
+            width: share(total.data),
+            backgroundColor: left > 0 ? palette.brand : palette.good,
+          }}
+        />
         {L17.trainings.map(({ dueAtKm }) => (
-          <View key={dueAtKm} style={[styles.mark, { left: share(dueAtKm), backgroundColor: palette.card }]} />
+          <View
+            key={dueAtKm}
+            style={[styles.mark, { left: share(dueAtKm), backgroundColor: palette.card }]}
+          />
         ))}
       </View>
-      {left === 0 && <Label variant="smallStrong" ink="good">{t('home.reached')}</Label>}
+      {left === 0 && (
+        <Label variant="smallStrong" ink="good">
+          {t('home.reached')}
+        </Label>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.normal },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.normal,
+  },
   bar: { flexDirection: 'row', height: 10, overflow: 'hidden', borderRadius: corner.pill },
   mark: { position: 'absolute', top: 0, bottom: 0, width: 2 },
 });

@@ -11,10 +11,21 @@ export function RecentTrips() {
   const trips = useTrips(3);
   const companionNames = useCompanionNames();
   return (
-    <Section title={t('home.recentTrips')} aside={<Button variant="plain" label={t('home.allTrips')} onPress={() => router.navigate('/history')} />}>
+    <Section
+      title={t('home.recentTrips')}
+      aside={
+        <Button
+          variant="plain"
+          label={t('home.allTrips')}
+          onPress={() => router.navigate('/history')}
+        />
+      }
+    >
       {!trips.data && <Waiting on={[trips]} />}
       {trips.data?.length === 0 && <Label ink="quietInk">{t('home.noTrips')}</Label>}
-      {trips.data?.map((trip) => <TripRow key={trip.id} trip={trip} companionName={companionNames.get(trip.companionId)} />)}
+      {trips.data?.map((trip) => (
+        <TripRow key={trip.id} trip={trip} companionName={companionNames.get(trip.companionId)} />
+      ))}
     </Section>
   );
 }

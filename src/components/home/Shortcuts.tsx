@@ -16,9 +16,18 @@ export function Shortcuts() {
   const router = useRouter();
   return (
     <View style={styles.shortcuts}>
-      {SHORTCUTS.filter(({ href }) => href !== '/replay' || Platform.OS === 'web').map(({ href, icon, label }) => (
-        <Button key={href} variant="raised" icon={icon} label={t(label)} style={styles.shortcut} onPress={() => router.navigate(href)} />
-      ))}
+      {SHORTCUTS.filter(({ href }) => href !== '/replay' || Platform.OS === 'web').map(
+        ({ href, icon, label }) => (
+          <Button
+            key={href}
+            variant="raised"
+            icon={icon}
+            label={t(label)}
+            style={styles.shortcut}
+            onPress={() => router.navigate(href)}
+          />
+        ),
+      )}
     </View>
   );
 }

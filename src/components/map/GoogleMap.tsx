@@ -14,16 +14,25 @@ const latLng = ({ lat, lon }: Coordinate) => ({ latitude: lat, longitude: lon })
 export function GoogleMap({ extent, track = [], route, start, end, position }: MapDrawingProps) {
   const { palette, scheme } = useAppearance();
   // Google's map for iOS measures dashes in metres on the ground.
-  const dash = Platform.OS === 'ios' ? (Math.max(extent.latSpan, extent.lonSpan) * METRES_PER_DEGREE) / DASHES_ACROSS : DASH_POINTS;
+  const dash =
+    Platform.OS === 'ios'
+      ? (Math.max(extent.latSpan, extent.lonSpan) * METRES_PER_DEGREE) / DASHES_ACROSS
+      : DASH_POINTS;
   return (
     <MapView
       provider={PROVIDER_GOOGLE}
       userInterfaceStyle={scheme}
       toolbarEnabled={false}
       style={StyleSheet.absoluteFill}
-      region={{ ...latLng(extent.centre), latitudeDelta: extent.latSpan * MARGIN, longitudeDelta: extent.lonSpan * MARGIN }}
+      region={{
+        ...latLng(extent.centre),
+        latitudeDelta: extent.latSpan * MARGIN,
+        longitudeDelta: extent.lonSpan * MARGIN,
+      }}
     >
-      {route && <Polyline coordinates={route.map(latLng)} strokeColor={palette.fieldEdge} strokeWidth={6} />}
+      {route && (
+        <Polyline coordinates={route.map(latLng)} strokeColor={palette.fieldEdge} strokeWidth={6} />
+      )}
       {track.map(({ points, bridged }, index) => (
         <Polyline
           key={`${index} ${bridged}`}

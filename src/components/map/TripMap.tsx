@@ -18,12 +18,20 @@ interface TripMapProps extends MapContent {
 export function TripMap({ label, emptyText, height = 220, grows, ...content }: TripMapProps) {
   const { palette } = useAppearance();
   const extent = extentOfContent(content);
-  const frame = [styles.frame, { minHeight: height, backgroundColor: palette.bar, borderColor: palette.hairline }, grows && styles.grows];
+  const frame = [
+    styles.frame,
+    { minHeight: height, backgroundColor: palette.bar, borderColor: palette.hairline },
+    grows && styles.grows,
+  ];
   if (!extent) {
     return (
       <View style={[frame, styles.empty]}>
         <Icon name="map-outline" size={space.section} />
-        {emptyText ? <Label variant="small" ink="quietInk" centred>{emptyText}</Label> : null}
+        {emptyText ? (
+          <Label variant="small" ink="quietInk" centred>
+            {emptyText}
+          </Label>
+        ) : null}
       </View>
     );
   }
@@ -37,5 +45,10 @@ export function TripMap({ label, emptyText, height = 220, grows, ...content }: T
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', borderWidth: 1, borderRadius: corner.card, pointerEvents: 'none' },
   grows: { flexGrow: 1 },
-  empty: { alignItems: 'center', justifyContent: 'center', gap: space.tight, padding: space.normal },
+  empty: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.tight,
+    padding: space.normal,
+  },
 });

@@ -17,5 +17,15 @@ export interface MapDrawingProps extends MapContent {
   extent: Extent;
 }
 
-export const extentOfContent = ({ track = [], route = [], start, end, position }: MapContent): Extent | null =>
-  extentOf([...track.flatMap((segment) => segment.points), ...route, ...[start, end, position].filter((pin) => !!pin)]);
+export const extentOfContent = ({
+  track = [],
+  route = [],
+  start,
+  end,
+  position,
+}: MapContent): Extent | null =>
+  extentOf([
+    ...track.flatMap((segment) => segment.points),
+    ...route,
+    ...[start, end, position].filter((pin) => !!pin),
+  ]);

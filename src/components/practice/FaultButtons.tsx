@@ -13,14 +13,29 @@ export function FaultButtons({ faults }: { faults: readonly Fault[] }) {
     <>
       <Label testID="fault-count" aria-live="polite" variant="smallStrong" ink="quietInk">
         {last
-          ? t('examRoutes.lastFault', { faults: t('examRoutes.faults', { count: faults.length }), type: t(`words.fault.${last.type}`) })
+          ? t('examRoutes.lastFault', {
+              faults: t('examRoutes.faults', { count: faults.length }),
+              type: t(`words.fault.${last.type}`),
+            })
           : t('examRoutes.markFault')}
       </Label>
       <View role="group" aria-label={t('examRoutes.markFault')} style={styles.grid}>
         {FAULT_TYPES.map((type) => (
-          <Button key={type} variant="raised" label={t(`words.fault.${type}`)} style={styles.cell} onPress={() => void tell('markFault', type)} />
+          <Button
+            key={type}
+            variant="raised"
+            label={t(`words.fault.${type}`)}
+            style={styles.cell}
+            onPress={() => void tell('markFault', type)}
+          />
         ))}
-        <Button variant="plain" label={t('examRoutes.undo')} disabled={!last} style={styles.cell} onPress={() => void tell('undoFault')} />
+        <Button
+          variant="plain"
+          label={t('examRoutes.undo')}
+          disabled={!last}
+          style={styles.cell}
+          onPress={() => void tell('undoFault')}
+        />
       </View>
     </>
   );
@@ -29,5 +44,10 @@ export function FaultButtons({ faults }: { faults: readonly Fault[] }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
   // Three to a row, or fewer where large text makes them wider.
-  cell: { flexGrow: 1, minWidth: '31%', minHeight: TOUCH_TARGET + space.tight, paddingHorizontal: space.hair / 2 },
+  cell: {
+    flexGrow: 1,
+    minWidth: '31%',
+    minHeight: TOUCH_TARGET + space.tight,
+    paddingHorizontal: space.hair / 2,
+  },
 });

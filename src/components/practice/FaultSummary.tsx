@@ -11,14 +11,20 @@ export function FaultSummary({ faults }: { faults: readonly Fault[] }) {
   return (
     <Card testID="fault-summary">
       <Label role="heading" aria-level={2} variant="title">
-        {faults.length === 0 ? t('examRoutes.noFaults') : t('examRoutes.faults', { count: faults.length })}
+        {faults.length === 0
+          ? t('examRoutes.noFaults')
+          : t('examRoutes.faults', { count: faults.length })}
       </Label>
-      {countFaults(faults).filter(({ count }) => count > 0).map(({ type, count }) => (
-        <View key={type} accessible style={styles.row}>
-          <Label ink="quietInk" style={styles.type}>{t(`words.fault.${type}`)}</Label>
-          <Label variant="strong">{count}</Label>
-        </View>
-      ))}
+      {countFaults(faults)
+        .filter(({ count }) => count > 0)
+        .map(({ type, count }) => (
+          <View key={type} accessible style={styles.row}>
+            <Label ink="quietInk" style={styles.type}>
+              {t(`words.fault.${type}`)}
+            </Label>
+            <Label variant="strong">{count}</Label>
+          </View>
+        ))}
     </Card>
   );
 }

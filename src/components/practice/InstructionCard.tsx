@@ -14,7 +14,8 @@ export function InstructionCard({ guidance }: { guidance: Guidance }) {
       ? { backgroundColor: palette.cautionTint, borderColor: palette.caution }
       : { backgroundColor: palette.brandTint, borderColor: palette.brand };
   const current = 'current' in guidance && guidance.current?.instruction;
-  const distance = (metres: number) => (metres < 995 ? `${Math.round(metres / 10) * 10} m` : km(metres / 1000));
+  const distance = (metres: number) =>
+    metres < 995 ? `${Math.round(metres / 10) * 10} m` : km(metres / 1000);
   return (
     <Card style={[styles.card, ground]}>
       {current ? (
@@ -23,12 +24,20 @@ export function InstructionCard({ guidance }: { guidance: Guidance }) {
         </View>
       ) : null}
       {guidance.state === 'guiding' && guidance.metresToNext !== null && (
-        <Label testID="instruction-distance" variant="figure" ink="brandInk">{distance(guidance.metresToNext)}</Label>
+        <Label testID="instruction-distance" variant="figure" ink="brandInk">
+          {distance(guidance.metresToNext)}
+        </Label>
       )}
       <Label testID="instruction" aria-live="polite" variant="headline">
-        {guidance.state === 'guiding' ? guidance.next.instruction || t('examRoutes.toTheEnd') : t(`examRoutes.${guidance.state}.title`)}
+        {guidance.state === 'guiding'
+          ? guidance.next.instruction || t('examRoutes.toTheEnd')
+          : t(`examRoutes.${guidance.state}.title`)}
       </Label>
-      {guidance.state !== 'guiding' && <Label ink="quietInk">{t(`examRoutes.${guidance.state}.text`, { metres: OFF_ROUTE_M })}</Label>}
+      {guidance.state !== 'guiding' && (
+        <Label ink="quietInk">
+          {t(`examRoutes.${guidance.state}.text`, { metres: OFF_ROUTE_M })}
+        </Label>
+      )}
     </Card>
   );
 }

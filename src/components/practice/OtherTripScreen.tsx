@@ -6,7 +6,11 @@ export function OtherTripScreen() {
   const { t } = useTexts();
   return (
     <Screen title={t('examRoutes.practice')} footer={<StartTripButton />}>
-      <EmptyState icon="car-outline" title={t('examRoutes.otherTrip.title')} text={t('examRoutes.otherTrip.text')} />
+      <EmptyState
+        icon="car-outline"
+        title={t('examRoutes.otherTrip.title')}
+        text={t('examRoutes.otherTrip.text')}
+      />
     </Screen>
   );
 }

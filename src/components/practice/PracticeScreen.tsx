@@ -19,13 +19,33 @@ export function PracticeScreen({ view }: { view: TripView }) {
   const { faults, simulated, startAt } = view.recording;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
-  const figures = [km(view.km), formatStopwatch(view.endAt - startAt), simulated ? t('words.simulated') : t(`liveTrip.signal.${view.signal}`)];
+  const figures = [
+    km(view.km),
+    formatStopwatch(view.endAt - startAt),
+    simulated ? t('words.simulated') : t(`liveTrip.signal.${view.signal}`),
+  ];
   // In the top bar, where a thumb that aims at a fault cannot hit it.
-  const end = <Button variant="plainDestructive" label={t('examRoutes.end')} style={styles.end} onPress={() => void endPractice()} />;
+  const end = (
+    <Button
+      variant="plainDestructive"
+      label={t('examRoutes.end')}
+      style={styles.end}
+      onPress={() => void endPractice()}
+    />
+  );
   // A standing hint must not push the map out of sight.
-  const isUrgent = view.storageFailed || view.isInterrupted || view.isStandingStill || view.signal === 'weak' || view.signal === 'silent';
+  const isUrgent =
+    view.storageFailed ||
+    view.isInterrupted ||
+    view.isStandingStill ||
+    view.signal === 'weak' ||
+    view.signal === 'silent';
   return (
-    <Screen title={t('examRoutes.practice')} actions={end} footer={<FaultButtons faults={faults} />}>
+    <Screen
+      title={t('examRoutes.practice')}
+      actions={end}
+      footer={<FaultButtons faults={faults} />}
+    >
       {isUrgent && <TripNotices view={view} />}
       {guidance && <InstructionCard guidance={guidance} />}
       {isLost && <Notice tone="caution" text={t('examRoutes.routeLost')} />}
@@ -38,7 +58,13 @@ export function PracticeScreen({ view }: { view: TripView }) {
         track={view.line}
         position={view.position}
       />
-      <Label testID="practice-figures" variant="smallStrong" ink="quietInk" centred style={styles.figures}>
+      <Label
+        testID="practice-figures"
+        variant="smallStrong"
+        ink="quietInk"
+        centred
+        style={styles.figures}
+      >
         {figures.join(' · ')}
       </Label>
       {!isUrgent && <TripNotices view={view} />}

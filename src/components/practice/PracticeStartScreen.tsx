@@ -22,7 +22,11 @@ export function PracticeStartScreen({ routeId }: { routeId: string }) {
     <Screen title={t('examRoutes.practice')}>
       {list.routes ? (
         <EmptyState icon="map-outline" title={t('examRoutes.gone.title')}>
-          <Button variant="raised" label={t('examRoutes.gone.back')} onPress={() => router.dismissTo('/exam-routes')} />
+          <Button
+            variant="raised"
+            label={t('examRoutes.gone.back')}
+            onPress={() => router.dismissTo('/exam-routes')}
+          />
         </EmptyState>
       ) : (
         <RoutesNotLoaded list={list} />
@@ -34,7 +38,10 @@ export function PracticeStartScreen({ routeId }: { routeId: string }) {
 function RouteStart({ route }: { route: ExamRoute }) {
   const { t } = useTexts();
   const [replaying, setReplaying] = useState(false);
-  const replay = useMemo(() => (replaying ? driveAlong(route.waypoints) : undefined), [replaying, route]);
+  const replay = useMemo(
+    () => (replaying ? driveAlong(route.waypoints) : undefined),
+    [replaying, route],
+  );
   const replayLabel = t('examRoutes.replay');
   useKeptForPractice(route);
   return (

@@ -17,16 +17,27 @@ export function RouteCard({ route, onPress }: RouteCardProps) {
       <View style={styles.head}>
         <View style={styles.texts}>
           <Label variant="strong">{route.name}</Label>
-          <Label variant="small" ink="quietInk">{km(route.lengthKm)} · {t('examRoutes.reported', { count: route.reportedCount })}</Label>
+          <Label variant="small" ink="quietInk">
+            {km(route.lengthKm)} · {t('examRoutes.reported', { count: route.reportedCount })}
+          </Label>
         </View>
         {onPress && <Icon name="chevron-forward" />}
       </View>
-      <TripMap label={t('examRoutes.map')} route={route.waypoints} start={route.waypoints[0]} height={140} />
+      <TripMap
+        label={t('examRoutes.map')}
+        route={route.waypoints}
+        start={route.waypoints[0]}
+        height={140}
+      />
     </Card>
   );
   if (!onPress) return card;
   return (
-    <Pressable role="button" onPress={() => onPress()} style={({ pressed }) => pressed && styles.pressed}>
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      style={({ pressed }) => pressed && styles.pressed}
+    >
       {card}
     </Pressable>
   );

@@ -12,7 +12,8 @@ export function ExportForm(sources: ProtocolSources) {
   const { range, narrowed, choose, chooseAll, content, creating } = useProtocolExport(sources);
   const count = content.entries.length;
   const backwards = range.to !== '' && range.to < range.from;
-  const rangeError = count === 0 ? t(backwards ? 'protocol.backwards' : 'protocol.noneInRange') : undefined;
+  const rangeError =
+    count === 0 ? t(backwards ? 'protocol.backwards' : 'protocol.noneInRange') : undefined;
 
   const create = (
     <Button
@@ -26,18 +27,45 @@ export function ExportForm(sources: ProtocolSources) {
   return (
     <Screen title={t('protocol.title')} footer={create}>
       <OpenTripBanner />
-      {(unsynced || failed) && <Notice tone="caution" title={t('protocol.offline.title')} text={t('protocol.offline.body')} />}
-      <DateTimeField mode="date" label={t('protocol.from')} value={range.from} onChange={(from) => choose({ from })} />
-      <DateTimeField mode="date" label={t('protocol.to')} value={range.to} onChange={(to) => choose({ to })} error={rangeError} />
+      {(unsynced || failed) && (
+        <Notice
+          tone="caution"
+          title={t('protocol.offline.title')}
+          text={t('protocol.offline.body')}
+        />
+      )}
+      <DateTimeField
+        mode="date"
+        label={t('protocol.from')}
+        value={range.from}
+        onChange={(from) => choose({ from })}
+      />
+      <DateTimeField
+        mode="date"
+        label={t('protocol.to')}
+        value={range.to}
+        onChange={(to) => choose({ to })}
+        error={rangeError}
+      />
       {narrowed && <Button variant="plain" label={t('protocol.allTrips')} onPress={chooseAll} />}
       {count > 0 && (
         <Card>
-          <Label ink="quietInk">{t('protocol.trips', { count, number: formatWhole(count, language) })}</Label>
-          <Label testID="protocol-total" variant="figure">{km(content.totalKm)}</Label>
-          {content.carriedKm > 0 && <Label variant="small" ink="quietInk">{t('protocol.carried', { km: km(content.carriedKm) })}</Label>}
+          <Label ink="quietInk">
+            {t('protocol.trips', { count, number: formatWhole(count, language) })}
+          </Label>
+          <Label testID="protocol-total" variant="figure">
+            {km(content.totalKm)}
+          </Label>
+          {content.carriedKm > 0 && (
+            <Label variant="small" ink="quietInk">
+              {t('protocol.carried', { km: km(content.carriedKm) })}
+            </Label>
+          )}
         </Card>
       )}
-      <Label variant="small" ink="quietInk">{t('protocol.about')}</Label>
+      <Label variant="small" ink="quietInk">
+        {t('protocol.about')}
+      </Label>
     </Screen>
   );
 }

@@ -16,7 +16,12 @@ export function ReplayScreen() {
       <Label ink="quietInk">{t('liveTrip.replay.intro')}</Label>
       <ListRow icon="analytics-outline" title={drive.fileName ?? t('liveTrip.replay.sample')} />
       {problem ? <Notice tone="danger" text={problem} /> : null}
-      <Button variant="raised" icon="document-outline" label={t('liveTrip.replay.chooseFile')} onPress={chooseFile} />
+      <Button
+        variant="raised"
+        icon="document-outline"
+        label={t('liveTrip.replay.chooseFile')}
+        onPress={chooseFile}
+      />
       <ReplayControls />
     </StartScreen>
   );

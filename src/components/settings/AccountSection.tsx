@@ -9,7 +9,10 @@ import { useSessionStore } from '@/stores/sessionStore';
 import { SignOutButton } from '../account/SignOutButton';
 import { Button, Dialog, ListRow, Section } from '../ui';
 
-function statusOf({ refused, unsynced, failed }: ReturnType<typeof useSyncState>, hasOpenTrip: boolean) {
+function statusOf(
+  { refused, unsynced, failed }: ReturnType<typeof useSyncState>,
+  hasOpenTrip: boolean,
+) {
   if (refused > 0) return 'refused';
   if (unsynced || hasOpenTrip) return 'pending';
   return failed ? 'unreachable' : 'done';
@@ -19,16 +22,37 @@ export function AccountSection() {
   const { t } = useTexts();
   const email = useSessionStore((session) => session.email);
   const sync = useSyncState();
-  const status = statusOf(sync, useOpenTrip((view) => view !== undefined));
+  const status = statusOf(
+    sync,
+    useOpenTrip((view) => view !== undefined),
+  );
   const deletion = useDeleteAccount();
   const [asking, setAsking] = useState(false);
   return (
     <Section title={t('settings.account')}>
-      <ListRow icon={status === 'done' ? 'cloud-done-outline' : 'cloud-offline-outline'} title={email ?? ''} detail={t(`settings.sync.${status}`)} />
-      <Button variant="raised" icon="sync" label={t('settings.sync.now')} busy={sync.syncing} onPress={() => void sync.syncNow()} />
+      <ListRow
+        icon={status === 'done' ? 'cloud-done-outline' : 'cloud-offline-outline'}
+        title={email ?? ''}
+        detail={t(`settings.sync.${status}`)}
+      />
+      <Button
+        variant="raised"
+        icon="sync"
+        label={t('settings.sync.now')}
+        busy={sync.syncing}
+        onPress={() => void sync.syncNow()}
+      />
       <SignOutButton variant="raised" />
-      <Button variant="plain" label={t('settings.licences')} onPress={() => void openBrowserAsync(`${serverUrl}/third-party-licenses.txt`)} />
-      <Button variant="plainDestructive" label={t('settings.deleteAccount.action')} onPress={() => setAsking(true)} />
+      <Button
+        variant="plain"
+        label={t('settings.licences')}
+        onPress={() => void openBrowserAsync(`${serverUrl}/third-party-licenses.txt`)}
+      />
+      <Button
+        variant="plainDestructive"
+        label={t('settings.deleteAccount.action')}
+        onPress={() => setAsking(true)}
+      />
       <Dialog
         visible={asking}
         destructive

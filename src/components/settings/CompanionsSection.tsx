@@ -9,7 +9,9 @@ import { Button, Card, IconAction, ListRow, Section } from '../ui';
 export function CompanionsSection({ companions }: { companions: readonly Companion[] }) {
   const { t } = useTexts();
   const [editing, setEditing] = useState<{ id?: string } | null>(null);
-  const toggle = useLogbookEdit((logbook, companion: Companion) => logbook.save('companion', { ...companion, active: !companion.active }));
+  const toggle = useLogbookEdit((logbook, companion: Companion) =>
+    logbook.save('companion', { ...companion, active: !companion.active }),
+  );
   const activeCount = companions.filter(({ active }) => active).length;
   const close = () => setEditing(null);
 
@@ -19,7 +21,9 @@ export function CompanionsSection({ companions }: { companions: readonly Compani
       {companion && (activeCount > 1 || !companion.active) && (
         <Button
           variant="plain"
-          label={t(companion.active ? 'settings.companions.deactivate' : 'settings.companions.activate')}
+          label={t(
+            companion.active ? 'settings.companions.deactivate' : 'settings.companions.activate',
+          )}
           onPress={() => toggle.mutate(companion)}
         />
       )}
@@ -31,15 +35,32 @@ export function CompanionsSection({ companions }: { companions: readonly Compani
       icon={active ? 'person-outline' : 'person-remove-outline'}
       title={name}
       detail={active ? relation : t('settings.companions.inactive', { relation })}
-      trailing={!editing && <IconAction icon="create-outline" label={t('settings.companions.edit', { name })} onPress={() => setEditing({ id })} />}
+      trailing={
+        !editing && (
+          <IconAction
+            icon="create-outline"
+            label={t('settings.companions.edit', { name })}
+            onPress={() => setEditing({ id })}
+          />
+        )
+      }
     />
   );
 
   return (
     <Section title={t('settings.companions.title')}>
-      {companions.map((companion) => (companion.id === editing?.id ? form(companion) : row(companion)))}
+      {companions.map((companion) =>
+        companion.id === editing?.id ? form(companion) : row(companion),
+      )}
       {editing && !editing.id && form()}
-      {!editing && <Button variant="raised" icon="add" label={t('settings.companions.add')} onPress={() => setEditing({})} />}
+      {!editing && (
+        <Button
+          variant="raised"
+          icon="add"
+          label={t('settings.companions.add')}
+          onPress={() => setEditing({})}
+        />
+      )}
     </Section>
   );
 }

@@ -18,11 +18,23 @@ interface ChoiceProps<Value> {
   onChoose: (value: Value) => void;
 }
 
-function Choice<Value extends string>({ title, values, nameOf, chosen, onChoose }: ChoiceProps<Value>) {
+function Choice<Value extends string>({
+  title,
+  values,
+  nameOf,
+  chosen,
+  onChoose,
+}: ChoiceProps<Value>) {
   const options = values.map((value) => ({ value, label: nameOf(value) }));
   return (
     <Section title={title}>
-      <Chips label={title} role="radio" options={options} isChosen={(value) => value === chosen} onPress={onChoose} />
+      <Chips
+        label={title}
+        role="radio"
+        options={options}
+        isChosen={(value) => value === chosen}
+        onPress={onChoose}
+      />
     </Section>
   );
 }
@@ -46,7 +58,9 @@ export function PreferencesSections({ profile }: { profile: Profile }) {
         values={['on', 'off'] as const}
         nameOf={(value) => t(`settings.notifications.${value}`)}
         chosen={profile.notificationsOn ? 'on' : 'off'}
-        onChoose={(value) => (value === 'on' ? void switchOn() : edit.mutate({ notificationsOn: false }))}
+        onChoose={(value) =>
+          value === 'on' ? void switchOn() : edit.mutate({ notificationsOn: false })
+        }
       />
       {profile.notificationsOn && permission.missing && (
         <Notice tone="caution" text={t('settings.notifications.blocked')}>
@@ -54,7 +68,9 @@ export function PreferencesSections({ profile }: { profile: Profile }) {
             variant="raised"
             label={t('settings.notifications.allow')}
             // After a refusal the system no longer asks, and only its settings can change the answer.
-            onPress={() => void switchOn().then((granted) => (granted ? undefined : Linking.openSettings()))}
+            onPress={() =>
+              void switchOn().then((granted) => (granted ? undefined : Linking.openSettings()))
+            }
           />
         </Notice>
       )}
@@ -70,7 +86,9 @@ export function PreferencesSections({ profile }: { profile: Profile }) {
         values={THEME_CHOICES}
         nameOf={(theme) => t(`settings.theme.${theme}`)}
         chosen={appearance.choice}
-        onChoose={(theme) => void appearance.choose(theme).catch(() => showToast(t('common.saveFailed'), 'danger'))}
+        onChoose={(theme) =>
+          void appearance.choose(theme).catch(() => showToast(t('common.saveFailed'), 'danger'))
+        }
       />
     </>
   );

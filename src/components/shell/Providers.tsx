@@ -14,7 +14,11 @@ interface ProvidersProps {
   children: ReactNode;
 }
 
-export function Providers({ theme = 'system', language = deviceLanguage(), children }: ProvidersProps) {
+export function Providers({
+  theme = 'system',
+  language = deviceLanguage(),
+  children,
+}: ProvidersProps) {
   return (
     <GestureHandlerRootView>
       <QueryClientProvider client={queryClient}>

@@ -11,7 +11,9 @@ const ignore = () => undefined;
 /** While the app is open, lets the recorder notice time, and what the learner changes in the phone's settings. */
 export function RecorderPulse() {
   const anyOpen = useOpenTripStore(({ views }) => Object.keys(views).length > 0);
-  const usesGps = useOpenTripStore(({ views }) => Object.values(views).some(({ recording }) => !recording.end && !recording.simulated));
+  const usesGps = useOpenTripStore(({ views }) =>
+    Object.values(views).some(({ recording }) => !recording.end && !recording.simulated),
+  );
   const access = useLocationAccess(usesGps);
   const blocked = usesGps && access !== undefined && !canRecord(access);
 
@@ -21,7 +23,10 @@ export function RecorderPulse() {
     return () => clearInterval(timer);
   }, [anyOpen]);
 
-  useEffect(() => (blocked ? () => void recorder.restartSource().catch(ignore) : undefined), [blocked]);
+  useEffect(
+    () => (blocked ? () => void recorder.restartSource().catch(ignore) : undefined),
+    [blocked],
+  );
 
   return usesGps && access === 'foregroundOnly' ? <AwakeScreen /> : null;
 }

@@ -17,7 +17,12 @@ export function DeleteTripButton({ trip }: { trip: Trip }) {
   };
   return (
     <>
-      <Button variant="plainDestructive" icon="trash-outline" label={t('history.detail.delete')} onPress={() => setAsking(true)} />
+      <Button
+        variant="plainDestructive"
+        icon="trash-outline"
+        label={t('history.detail.delete')}
+        onPress={() => setAsking(true)}
+      />
       <Dialog
         visible={asking}
         destructive

@@ -13,8 +13,15 @@ export function RecordingFacts({ reading: { used, skipped, bridgedGaps } }: { re
       <Facts
         facts={[
           { label: t('history.detail.used'), value: count(used) },
-          { label: t('history.detail.skipped'), value: count(reasons.reduce((sum, reason) => sum + skipped[reason], 0)) },
-          ...reasons.map((reason) => ({ label: t(`history.skipReason.${reason}`), value: count(skipped[reason]), nested: true })),
+          {
+            label: t('history.detail.skipped'),
+            value: count(reasons.reduce((sum, reason) => sum + skipped[reason], 0)),
+          },
+          ...reasons.map((reason) => ({
+            label: t(`history.skipReason.${reason}`),
+            value: count(skipped[reason]),
+            nested: true,
+          })),
           { label: t('history.detail.gaps'), value: count(bridgedGaps) },
         ]}
       />

@@ -15,14 +15,19 @@ export function TripDetail({ trip }: { trip: Stored<Trip> }) {
   const fixes = useTrack(trip);
   const track = useMemo(() => (fixes.data?.length ? trackOf(fixes.data) : undefined), [fixes.data]);
   const incomplete = fixes.data !== undefined && fixes.data.length < trip.pointCount;
-  const hasPositions = trip.pointCount > 0 || trip.startCoordinate !== null || trip.endCoordinate !== null;
+  const hasPositions =
+    trip.pointCount > 0 || trip.startCoordinate !== null || trip.endCoordinate !== null;
   return (
     <>
       {trip.source === 'practice' && <FaultSummary faults={trip.faults} />}
       <Card>
-        <Label testID="trip-km" variant="figure" centred>{km(trip.distanceKm)}</Label>
+        <Label testID="trip-km" variant="figure" centred>
+          {km(trip.distanceKm)}
+        </Label>
         <Label ink="quietInk" centred>
-          {[t(`words.source.${trip.source}`), trip.simulated && t('words.simulated')].filter(Boolean).join(' · ')}
+          {[t(`words.source.${trip.source}`), trip.simulated && t('words.simulated')]
+            .filter(Boolean)
+            .join(' · ')}
         </Label>
         <TripMap
           height={hasPositions ? undefined : 0}
@@ -34,12 +39,24 @@ export function TripDetail({ trip }: { trip: Stored<Trip> }) {
         />
       </Card>
       {(fixes.isError || incomplete) && (
-        <Notice tone="caution" text={t(incomplete ? 'history.detail.trackIncomplete' : 'history.detail.trackFailed')}>
-          <Button variant="raised" label={t('common.retry')} busy={fixes.isFetching} onPress={() => void fixes.refetch()} />
+        <Notice
+          tone="caution"
+          text={t(incomplete ? 'history.detail.trackIncomplete' : 'history.detail.trackFailed')}
+        >
+          <Button
+            variant="raised"
+            label={t('common.retry')}
+            busy={fixes.isFetching}
+            onPress={() => void fixes.refetch()}
+          />
         </Notice>
       )}
       {trip.refusal !== null ? (
-        <Notice tone="danger" title={t('history.refused')} text={t('history.detail.refusedText', { reason: trip.refusal })} />
+        <Notice
+          tone="danger"
+          title={t('history.refused')}
+          text={t('history.detail.refusedText', { reason: trip.refusal })}
+        />
       ) : (
         trip.pendingSync && <Notice text={t('history.detail.unsyncedText')} />
       )}

@@ -8,12 +8,26 @@ import { Icon, Label, ListRow, type IconName } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import type { Stored } from '@/services/logbook/records';
 
-const SOURCE_ICONS: Record<TripSource, IconName> = { tracked: 'navigate-outline', manual: 'create-outline', practice: 'school-outline' };
+const SOURCE_ICONS: Record<TripSource, IconName> = {
+  tracked: 'navigate-outline',
+  manual: 'create-outline',
+  practice: 'school-outline',
+};
 
-export const TripRow = memo(function TripRow({ trip, companionName }: { trip: Stored<Trip>; companionName?: string }) {
+export const TripRow = memo(function TripRow({
+  trip,
+  companionName,
+}: {
+  trip: Stored<Trip>;
+  companionName?: string;
+}) {
   const { t, km, language } = useTexts();
   const router = useRouter();
-  const details = [formatDuration(trip.endAt - trip.startAt), companionName, trip.simulated && t('words.simulated')];
+  const details = [
+    formatDuration(trip.endAt - trip.startAt),
+    companionName,
+    trip.simulated && t('words.simulated'),
+  ];
   return (
     <ListRow
       testID="trip-row"
@@ -24,11 +38,15 @@ export const TripRow = memo(function TripRow({ trip, companionName }: { trip: St
       onPress={() => router.push(`/trip/${trip.id}`)}
       trailing={
         <View style={styles.trailing}>
-          <Label variant="strong" maxFontSizeMultiplier={1.4} style={styles.km}>{km(trip.distanceKm)}</Label>
+          <Label variant="strong" maxFontSizeMultiplier={1.4} style={styles.km}>
+            {km(trip.distanceKm)}
+          </Label>
           {trip.refusal !== null ? (
             <Icon name="alert-circle-outline" size={18} ink="danger" label={t('history.refused')} />
           ) : (
-            trip.pendingSync && <Icon name="cloud-offline-outline" size={18} label={t('history.unsynced')} />
+            trip.pendingSync && (
+              <Icon name="cloud-offline-outline" size={18} label={t('history.unsynced')} />
+            )
           )}
         </View>
       }

@@ -16,9 +16,15 @@ export function DoubtDialog({ doubts, onSaveAnyway, onCancel }: DoubtDialogProps
 
   function reasonFor(doubt: Doubt): string {
     if (doubt.kind === 'short') return t('tripForm.doubt.short');
-    if (doubt.kind === 'tooFast') return t('tripForm.doubt.tooFast', { speed: formatWhole(doubt.kmPerHour, language) });
+    if (doubt.kind === 'tooFast')
+      return t('tripForm.doubt.tooFast', { speed: formatWhole(doubt.kmPerHour, language) });
     const { date, time: start } = tripStart(doubt.other);
-    return t('tripForm.doubt.overlap', { km: km(doubt.other.distanceKm), date: formatDate(date, language), start, end: tripEnd(doubt.other).time });
+    return t('tripForm.doubt.overlap', {
+      km: km(doubt.other.distanceKm),
+      date: formatDate(date, language),
+      start,
+      end: tripEnd(doubt.other).time,
+    });
   }
 
   return (

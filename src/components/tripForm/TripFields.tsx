@@ -10,7 +10,13 @@ import { TripDetailsFields } from '../form/TripDetailsFields';
 import { useProblemText } from '../form/useProblemText';
 
 /** `measured` is for a recorded trip, whose km are read-only. */
-export function TripFields({ companions, measured }: { companions: readonly Companion[]; measured: boolean }) {
+export function TripFields({
+  companions,
+  measured,
+}: {
+  companions: readonly Companion[];
+  measured: boolean;
+}) {
   const { t } = useTexts();
   const problemText = useProblemText();
   const { control } = useFormContext<TripText>();
@@ -18,8 +24,18 @@ export function TripFields({ companions, measured }: { companions: readonly Comp
   const startTime = useWatch({ control, name: 'startTime' });
   return (
     <>
-      <FormDateTime name="date" mode="date" label={t('tripForm.date')} affects={['startTime', 'endTime']} />
-      <FormDateTime name="startTime" mode="time" label={t('tripForm.startTime')} affects={['endTime']} />
+      <FormDateTime
+        name="date"
+        mode="date"
+        label={t('tripForm.date')}
+        affects={['startTime', 'endTime']}
+      />
+      <FormDateTime
+        name="startTime"
+        mode="time"
+        label={t('tripForm.startTime')}
+        affects={['endTime']}
+      />
       <FormDateTime name="endTime" mode="time" label={t('tripForm.endTime')} opensAt={startTime} />
       {(['start', 'end'] as const).map((name) => (
         <Controller
@@ -47,7 +63,12 @@ export function TripFields({ companions, measured }: { companions: readonly Comp
         control={control}
         name="companionId"
         render={({ field, fieldState }) => (
-          <CompanionChips companions={companions} value={field.value} onChange={field.onChange} error={problemText(fieldState.error)} />
+          <CompanionChips
+            companions={companions}
+            value={field.value}
+            onChange={field.onChange}
+            error={problemText(fieldState.error)}
+          />
         )}
       />
       <TripDetailsFields />

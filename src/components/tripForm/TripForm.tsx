@@ -22,27 +22,47 @@ export function TripForm({ title, companions, onSaved, ...options }: TripFormPro
   const guard = useLeaveGuard(Object.keys(dirtyFields).length > 0);
 
   const save = (draft: TripDraft, anyway?: boolean) =>
-    saving.mutate({ draft, anyway }, {
-      onSuccess: ({ saved }) => {
-        if (!saved) return;
-        guard.release();
-        onSaved();
+    saving.mutate(
+      { draft, anyway },
+      {
+        onSuccess: ({ saved }) => {
+          if (!saved) return;
+          guard.release();
+          onSaved();
+        },
       },
-    });
+    );
 
   const footer = (
     <>
-      {Object.keys(errors).length > 0 && <Label variant="small" ink="danger" centred>{t('tripForm.checkFields')}</Label>}
-      <Button label={t('common.save')} busy={saving.isPending} onPress={() => void form.handleSubmit((draft) => save(draft))()} />
+      {Object.keys(errors).length > 0 && (
+        <Label variant="small" ink="danger" centred>
+          {t('tripForm.checkFields')}
+        </Label>
+      )}
+      <Button
+        label={t('common.save')}
+        busy={saving.isPending}
+        onPress={() => void form.handleSubmit((draft) => save(draft))()}
+      />
     </>
   );
   return (
     <Screen title={title} footer={footer}>
       <FormProvider {...form}>
-        <TripFields companions={companions} measured={(options.original?.source ?? 'manual') !== 'manual'} />
+        <TripFields
+          companions={companions}
+          measured={(options.original?.source ?? 'manual') !== 'manual'}
+        />
       </FormProvider>
       {guard.dialog}
-      {held && <DoubtDialog doubts={held.doubts} onSaveAnyway={() => save(held.draft, true)} onCancel={release} />}
+      {held && (
+        <DoubtDialog
+          doubts={held.doubts}
+          onSaveAnyway={() => save(held.draft, true)}
+          onCancel={release}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,10 @@
-import { ActivityIndicator, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  Pressable,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { corner, space, TOUCH_TARGET, type Palette } from '@/theme';
 import { Icon, type IconName } from './Icon';
@@ -29,7 +35,16 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, variant = 'filled', size = 'regular', icon, disabled, busy, style }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  variant = 'filled',
+  size = 'regular',
+  icon,
+  disabled,
+  busy,
+  style,
+}: ButtonProps) {
   const { palette } = useAppearance();
   const { ground, edge, ink }: Look = LOOKS[variant];
   return (
@@ -42,12 +57,19 @@ export function Button({ label, onPress, variant = 'filled', size = 'regular', i
       style={({ pressed }) => [
         styles.button,
         styles[size],
-        { backgroundColor: ground && palette[ground], borderColor: edge ? palette[edge] : 'transparent' },
+        {
+          backgroundColor: ground && palette[ground],
+          borderColor: edge ? palette[edge] : 'transparent',
+        },
         (pressed || disabled) && styles.dimmed,
         style,
       ]}
     >
-      {busy ? <ActivityIndicator aria-hidden color={palette[ink]} /> : icon && <Icon name={icon} ink={ink} size={size === 'large' ? 24 : 20} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={palette[ink]} />
+      ) : (
+        icon && <Icon name={icon} ink={ink} size={size === 'large' ? 24 : 20} />
+      )}
       <Label variant={size === 'large' ? 'lead' : 'strong'} ink={ink} centred style={styles.label}>
         {label}
       </Label>

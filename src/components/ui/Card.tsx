@@ -4,7 +4,12 @@ import { corner, space } from '@/theme';
 
 export function Card({ style, ...view }: ViewProps) {
   const { palette } = useAppearance();
-  return <View style={[styles.card, { backgroundColor: palette.card, borderColor: palette.hairline }, style]} {...view} />;
+  return (
+    <View
+      style={[styles.card, { backgroundColor: palette.card, borderColor: palette.hairline }, style]}
+      {...view}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

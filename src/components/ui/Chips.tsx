@@ -14,7 +14,13 @@ interface ChipsProps<Value> {
   onPress: (value: Value) => void;
 }
 
-export function Chips<Value extends string | number>({ label, options, role, isChosen, onPress }: ChipsProps<Value>) {
+export function Chips<Value extends string | number>({
+  label,
+  options,
+  role,
+  isChosen,
+  onPress,
+}: ChipsProps<Value>) {
   const { palette } = useAppearance();
   return (
     <View role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label} style={styles.group}>
@@ -29,7 +35,9 @@ export function Chips<Value extends string | number>({ label, options, role, isC
             onPress={() => onPress(option.value)}
             style={({ pressed }) => [
               styles.chip,
-              chosen ? { backgroundColor: palette.brandTint, borderColor: palette.brand } : { borderColor: palette.fieldEdge },
+              chosen
+                ? { backgroundColor: palette.brandTint, borderColor: palette.brand }
+                : { borderColor: palette.fieldEdge },
               pressed && { backgroundColor: palette.raised },
             ]}
           >

@@ -19,7 +19,17 @@ interface DialogProps {
 }
 
 /** Every confirmation, and the only user of react-native-modal. */
-export function Dialog({ visible, title, text, confirmLabel, cancelLabel, destructive, busy, onConfirm, onCancel }: DialogProps) {
+export function Dialog({
+  visible,
+  title,
+  text,
+  confirmLabel,
+  cancelLabel,
+  destructive,
+  busy,
+  onConfirm,
+  onCancel,
+}: DialogProps) {
   const { t } = useTexts();
   const { palette } = useAppearance();
   // Unmounting skips the closing animation, during which iOS would refuse to present the next screen or dialog.
@@ -35,11 +45,22 @@ export function Dialog({ visible, title, text, confirmLabel, cancelLabel, destru
       onBackdropPress={onCancel}
       onBackButtonPress={onCancel}
     >
-      <View style={[styles.dialog, { backgroundColor: palette.bar, borderColor: palette.hairline }]}>
+      <View
+        style={[styles.dialog, { backgroundColor: palette.bar, borderColor: palette.hairline }]}
+      >
         <ScrollView contentContainerStyle={styles.content}>
-          <Label role="heading" aria-level={2} variant="title">{title}</Label>
-          <Label ink="quietInk" style={styles.text}>{text}</Label>
-          <Button variant={destructive ? 'destructive' : 'filled'} label={confirmLabel} busy={busy} onPress={onConfirm} />
+          <Label role="heading" aria-level={2} variant="title">
+            {title}
+          </Label>
+          <Label ink="quietInk" style={styles.text}>
+            {text}
+          </Label>
+          <Button
+            variant={destructive ? 'destructive' : 'filled'}
+            label={confirmLabel}
+            busy={busy}
+            onPress={onConfirm}
+          />
           <Button variant="raised" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
         </ScrollView>
       </View>
@@ -48,7 +69,14 @@ export function Dialog({ visible, title, text, confirmLabel, cancelLabel, destru
 }
 
 const styles = StyleSheet.create({
-  dialog: { alignSelf: 'center', width: '100%', maxWidth: 420, maxHeight: '90%', borderWidth: 1, borderRadius: corner.card },
+  dialog: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 420,
+    maxHeight: '90%',
+    borderWidth: 1,
+    borderRadius: corner.card,
+  },
   content: { gap: space.tight, padding: space.wide },
   text: { marginBottom: space.tight },
 });

@@ -17,8 +17,14 @@ export function EmptyState({ icon, title, text, children }: EmptyStateProps) {
     <View style={styles.state}>
       <View style={styles.message}>
         <Icon name={icon} size={space.vast} ink="brandInk" />
-        <Label variant="lead" centred>{title}</Label>
-        {text ? <Label ink="quietInk" centred>{text}</Label> : null}
+        <Label variant="lead" centred>
+          {title}
+        </Label>
+        {text ? (
+          <Label ink="quietInk" centred>
+            {text}
+          </Label>
+        ) : null}
       </View>
       {children}
     </View>

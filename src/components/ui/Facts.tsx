@@ -14,18 +14,29 @@ export interface Fact {
 export function Facts({ facts }: { facts: readonly Fact[] }) {
   return (
     <Card>
-      {facts.filter(({ value }) => value).map(({ label, value, nested }) => (
-        <View key={label} accessible style={[styles.fact, nested && styles.nested]}>
-          <Label variant={nested ? 'small' : 'body'} ink="quietInk" style={styles.shrinking}>{label}</Label>
-          <Label variant={nested ? 'small' : 'body'} style={styles.shrinking}>{value}</Label>
-        </View>
-      ))}
+      {facts
+        .filter(({ value }) => value)
+        .map(({ label, value, nested }) => (
+          <View key={label} accessible style={[styles.fact, nested && styles.nested]}>
+            <Label variant={nested ? 'small' : 'body'} ink="quietInk" style={styles.shrinking}>
+              {label}
+            </Label>
+            <Label variant={nested ? 'small' : 'body'} style={styles.shrinking}>
+              {value}
+            </Label>
+          </View>
+        ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.normal },
+  fact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.normal,
+  },
   nested: { paddingLeft: space.normal },
   shrinking: { flexShrink: 1 },
 });

@@ -16,8 +16,16 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
     <View style={styles.field}>
       <Label variant="smallStrong">{label}</Label>
       {children}
-      {error ? <Label role="alert" variant="small" ink="danger">{error}</Label> : null}
-      {hint && !error ? <Label variant="small" ink="quietInk">{hint}</Label> : null}
+      {error ? (
+        <Label role="alert" variant="small" ink="danger">
+          {error}
+        </Label>
+      ) : null}
+      {hint && !error ? (
+        <Label variant="small" ink="quietInk">
+          {hint}
+        </Label>
+      ) : null}
     </View>
   );
 }

@@ -16,5 +16,11 @@ interface IconProps {
 export function Icon({ name, size = 20, ink = 'quietInk', label }: IconProps) {
   const { palette } = useAppearance();
   const glyph = <Ionicons name={name} size={size} color={palette[ink]} aria-hidden />;
-  return label ? <View accessible role="img" aria-label={label}>{glyph}</View> : glyph;
+  return label ? (
+    <View accessible role="img" aria-label={label}>
+      {glyph}
+    </View>
+  ) : (
+    glyph
+  );
 }

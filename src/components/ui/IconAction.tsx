@@ -24,5 +24,11 @@ export function IconAction({ icon, label, onPress }: IconActionProps) {
 }
 
 const styles = StyleSheet.create({
-  action: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: corner.control },
+  action: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.control,
+  },
 });

@@ -24,7 +24,11 @@ export function Label({ variant = 'body', ink = 'ink', centred, style, ...text }
   );
 }
 
-const set = (fontSize: number, fontFamily: string, leading: number) => ({ fontSize, fontFamily, lineHeight: Math.round(fontSize * leading) });
+const set = (fontSize: number, fontFamily: string, leading: number) => ({
+  fontSize,
+  fontFamily,
+  lineHeight: Math.round(fontSize * leading),
+});
 
 const variants = StyleSheet.create({
   caption: set(typeSize.caption, typeface.regular, 1.4),

@@ -15,9 +15,20 @@ interface ListRowProps {
   testID?: string;
 }
 
-export function ListRow({ icon, iconLabel, title, detail, trailing, onPress, testID }: ListRowProps) {
+export function ListRow({
+  icon,
+  iconLabel,
+  title,
+  detail,
+  trailing,
+  onPress,
+  testID,
+}: ListRowProps) {
   const { palette } = useAppearance();
-  const look = (pressed: boolean) => [styles.row, { backgroundColor: pressed ? palette.raised : palette.card, borderColor: palette.hairline }];
+  const look = (pressed: boolean) => [
+    styles.row,
+    { backgroundColor: pressed ? palette.raised : palette.card, borderColor: palette.hairline },
+  ];
   const content = (
     <>
       <View style={[styles.tile, { backgroundColor: palette.brandTint }]}>
@@ -25,14 +36,28 @@ export function ListRow({ icon, iconLabel, title, detail, trailing, onPress, tes
       </View>
       <View style={styles.texts}>
         <Label variant="strong">{title}</Label>
-        {detail ? <Label variant="small" ink="quietInk">{detail}</Label> : null}
+        {detail ? (
+          <Label variant="small" ink="quietInk">
+            {detail}
+          </Label>
+        ) : null}
       </View>
       {trailing}
     </>
   );
-  if (!onPress) return <View testID={testID} style={look(false)}>{content}</View>;
+  if (!onPress)
+    return (
+      <View testID={testID} style={look(false)}>
+        {content}
+      </View>
+    );
   return (
-    <Pressable role="button" testID={testID} onPress={() => onPress()} style={({ pressed }) => look(pressed)}>
+    <Pressable
+      role="button"
+      testID={testID}
+      onPress={() => onPress()}
+      style={({ pressed }) => look(pressed)}
+    >
       {content}
     </Pressable>
   );
@@ -49,6 +74,12 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: corner.control,
   },
-  tile: { width: 36, height: 36, alignItems: 'center', justifyContent: 'center', borderRadius: corner.control },
+  tile: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.control,
+  },
   texts: { flex: 1 },
 });

@@ -37,7 +37,12 @@ export function Notice({ tone = 'info', title, text, children }: NoticeProps) {
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: space.tight, padding: space.tight + space.hair, borderWidth: 1, borderRadius: corner.control },
+  notice: {
+    gap: space.tight,
+    padding: space.tight + space.hair,
+    borderWidth: 1,
+    borderRadius: corner.control,
+  },
   message: { flexDirection: 'row', gap: space.tight },
   texts: { flex: 1, gap: space.hair },
 });

@@ -29,17 +29,40 @@ export function Screen({ title, first, actions, footer, scrollsItself, children 
   const goBack = useGoBack();
   const bar = { backgroundColor: palette.bar, borderColor: palette.hairline };
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: palette.page }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: palette.page }]}
+    >
       <View role="banner" style={[styles.topBar, bar, { paddingTop: insets.top }]}>
         <View style={[styles.column, styles.topRow]}>
-          {first ? <View style={styles.mark}><Mark /></View> : <IconAction icon="chevron-back" label={t('common.back')} onPress={goBack} />}
-          <Label role="heading" aria-level={1} variant="lead" maxFontSizeMultiplier={1.4} style={styles.title}>{title}</Label>
+          {first ? (
+            <View style={styles.mark}>
+              <Mark />
+            </View>
+          ) : (
+            <IconAction icon="chevron-back" label={t('common.back')} onPress={goBack} />
+          )}
+          <Label
+            role="heading"
+            aria-level={1}
+            variant="lead"
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
+            {title}
+          </Label>
           {actions}
         </View>
       </View>
       <View role="main" style={styles.fill}>
-        {scrollsItself ? children : (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={[screenContent, styles.stack]}>
+        {scrollsItself ? (
+          children
+        ) : (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[screenContent, styles.stack]}
+          >
             {children}
           </ScrollView>
         )}
@@ -75,10 +98,19 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: space.normal },
   stack: { gap: space.normal },
   topBar: { borderBottomWidth: 1 },
-  topRow: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET + space.tight, paddingHorizontal: space.hair },
+  topRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET + space.tight,
+    paddingHorizontal: space.hair,
+  },
   mark: { paddingHorizontal: space.tight + space.hair },
   footer: { borderTopWidth: 1 },
-  buttons: { gap: space.tight, paddingHorizontal: space.normal, paddingVertical: space.tight + space.hair },
+  buttons: {
+    gap: space.tight,
+    paddingHorizontal: space.normal,
+    paddingVertical: space.tight + space.hair,
+  },
 });
 
 export const screenContent = [styles.column, styles.content];

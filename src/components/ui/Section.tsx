@@ -14,7 +14,13 @@ export function Section({ title, aside, children }: SectionProps) {
   return (
     <View style={styles.section}>
       <View style={styles.head}>
-        <Label role="heading" aria-level={2} variant="smallStrong" ink="quietInk" style={styles.title}>
+        <Label
+          role="heading"
+          aria-level={2}
+          variant="smallStrong"
+          ink="quietInk"
+          style={styles.title}
+        >
           {title}
         </Label>
         {aside}
@@ -26,6 +32,12 @@ export function Section({ title, aside, children }: SectionProps) {
 
 const styles = StyleSheet.create({
   section: { gap: space.tight },
-  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: space.tight },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.tight,
+  },
   title: { flexShrink: 1, textTransform: 'uppercase', letterSpacing: 0.5 },
 });

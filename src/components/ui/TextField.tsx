@@ -4,7 +4,12 @@ import { useAppearance } from '@/contexts/AppearanceContext';
 import { TOUCH_TARGET } from '@/theme';
 import { Field, useInputStyle, type FieldProps } from './Field';
 
-export function TextField({ label, hint, error, ...input }: FieldProps & Omit<TextInputProps, 'style'> & { ref?: Ref<TextInput> }) {
+export function TextField({
+  label,
+  hint,
+  error,
+  ...input
+}: FieldProps & Omit<TextInputProps, 'style'> & { ref?: Ref<TextInput> }) {
   const { palette, scheme } = useAppearance();
   const box = useInputStyle(error);
   return (
@@ -20,4 +25,6 @@ export function TextField({ label, hint, error, ...input }: FieldProps & Omit<Te
   );
 }
 
-const styles = StyleSheet.create({ multiline: { minHeight: 2 * TOUCH_TARGET, textAlignVertical: 'top' } });
+const styles = StyleSheet.create({
+  multiline: { minHeight: 2 * TOUCH_TARGET, textAlignVertical: 'top' },
+});

@@ -18,7 +18,9 @@ export function Toast() {
   }, [latest]);
   return (
     <View style={[styles.toast, { bottom: bottom + 2 * TOUCH_TARGET }]}>
-      {toasts.map(({ text, tone }) => <Notice key={text} tone={tone} text={text} />)}
+      {toasts.map(({ text, tone }) => (
+        <Notice key={text} tone={tone} text={text} />
+      ))}
     </View>
   );
 }

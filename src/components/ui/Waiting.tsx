@@ -7,14 +7,29 @@ import { Button } from './Button';
 import { Notice } from './Notice';
 
 /** Stands in for content until its queries have answered: a spinner, or the failure with a way to try again. */
-export function Waiting({ on = [] }: { on?: readonly Pick<UseQueryResult, 'isError' | 'refetch'>[] }) {
+export function Waiting({
+  on = [],
+}: {
+  on?: readonly Pick<UseQueryResult, 'isError' | 'refetch'>[];
+}) {
   const { t } = useTexts();
   const { palette } = useAppearance();
   const failed = on.filter((query) => query.isError);
-  if (failed.length === 0) return <ActivityIndicator aria-label={t('common.loading')} color={palette.brand} style={styles.spinner} />;
+  if (failed.length === 0)
+    return (
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={palette.brand}
+        style={styles.spinner}
+      />
+    );
   return (
     <Notice tone="danger" text={t('common.loadFailed')}>
-      <Button variant="raised" label={t('common.retry')} onPress={() => failed.forEach((query) => void query.refetch())} />
+      <Button
+        variant="raised"
+        label={t('common.retry')}
+        onPress={() => failed.forEach((query) => void query.refetch())}
+      />
     </Notice>
   );
 }

@@ -4,7 +4,8 @@ export const account = inBothLanguages(
   {
     signIn: {
       headline: 'Every kilometre counts',
-      pitch: 'Record your accompanied drives, watch the total grow and print the protocol for your driving school.',
+      pitch:
+        'Record your accompanied drives, watch the total grow and print the protocol for your driving school.',
       action: 'Sign in',
       hint: 'New here? You can create your account on the next page.',
       failed: 'You are not signed in. Check your connection and try again.',
@@ -15,7 +16,12 @@ export const account = inBothLanguages(
       title: 'Fetching your logbook',
       failed: 'Your logbook could not be fetched. Check your connection and try again.',
     },
-    onboarding: { title: 'Set up your logbook', you: 'About you', companion: 'Who rides with you', more: 'You can add more companions in Settings.' },
+    onboarding: {
+      title: 'Set up your logbook',
+      you: 'About you',
+      companion: 'Who rides with you',
+      more: 'You can add more companions in Settings.',
+    },
     profile: {
       name: 'Your name',
       nameHint: 'As it should stand in the protocol.',
@@ -25,7 +31,12 @@ export const account = inBothLanguages(
       region: 'Region',
       regionHint: 'Where you will take the exam.',
     },
-    companion: { name: 'Companion’s name', relation: 'Relation', relationExample: 'Mother, uncle, neighbour', save: 'Save companion' },
+    companion: {
+      name: 'Companion’s name',
+      relation: 'Relation',
+      relationExample: 'Mother, uncle, neighbour',
+      save: 'Save companion',
+    },
     problems: {
       notADate: 'Enter the full date: day, month and year.',
       tooYoung: 'You must be at least 15 years and 6 months old on the course date.',
@@ -35,16 +46,20 @@ export const account = inBothLanguages(
   {
     signIn: {
       headline: 'Jeder Kilometer zählt',
-      pitch: 'Zeichne deine Ausbildungsfahrten auf, behalte die Summe im Blick und druck das Fahrtenprotokoll für die Fahrschule.',
+      pitch:
+        'Zeichne deine Ausbildungsfahrten auf, behalte die Summe im Blick und druck das Fahrtenprotokoll für die Fahrschule.',
       action: 'Anmelden',
       hint: 'Neu hier? Auf der nächsten Seite kannst du dein Konto erstellen.',
       failed: 'Du bist nicht angemeldet. Prüfe deine Verbindung und versuch es noch einmal.',
-      stillRecording: 'Eine Fahrt wird noch aufgezeichnet. Melde dich wieder an, um sie zu beenden und zu speichern.',
-      noServer: 'Diesem Build fehlt die Serveradresse. Setz EXPO_PUBLIC_SERVER_URL und bau ihn neu.',
+      stillRecording:
+        'Eine Fahrt wird noch aufgezeichnet. Melde dich wieder an, um sie zu beenden und zu speichern.',
+      noServer:
+        'Diesem Build fehlt die Serveradresse. Setz EXPO_PUBLIC_SERVER_URL und bau ihn neu.',
     },
     restore: {
       title: 'Dein Fahrtenbuch wird geladen',
-      failed: 'Dein Fahrtenbuch konnte nicht geladen werden. Prüfe deine Verbindung und versuch es noch einmal.',
+      failed:
+        'Dein Fahrtenbuch konnte nicht geladen werden. Prüfe deine Verbindung und versuch es noch einmal.',
     },
     onboarding: {
       title: 'Fahrtenbuch einrichten',
@@ -61,7 +76,12 @@ export const account = inBothLanguages(
       region: 'Region',
       regionHint: 'Wo du zur Prüfung antrittst.',
     },
-    companion: { name: 'Name der Begleitperson', relation: 'Naheverhältnis', relationExample: 'Mutter, Onkel, Nachbarin', save: 'Begleitperson speichern' },
+    companion: {
+      name: 'Name der Begleitperson',
+      relation: 'Naheverhältnis',
+      relationExample: 'Mutter, Onkel, Nachbarin',
+      save: 'Begleitperson speichern',
+    },
     problems: {
       notADate: 'Gib das ganze Datum ein: Tag, Monat und Jahr.',
       tooYoung: 'Am Kursdatum musst du mindestens 15 Jahre und 6 Monate alt sein.',

@@ -18,10 +18,12 @@ export const history = inBothLanguages(
       gone: 'This trip is not in your logbook',
       mapLabel: 'Map of the trip',
       noMap: 'This trip has no positions.',
-      trackFailed: 'The track is on the server and needs a connection. The kilometres do not depend on it.',
+      trackFailed:
+        'The track is on the server and needs a connection. The kilometres do not depend on it.',
       trackIncomplete:
         'The track is incomplete: the phone that recorded it has not uploaded all of it. The kilometres do not depend on it.',
-      unsyncedText: 'This trip is only on this phone so far. It is uploaded as soon as the server can be reached.',
+      unsyncedText:
+        'This trip is only on this phone so far. It is uploaded as soon as the server can be reached.',
       refusedText: 'This trip is only on this phone. The server answered: %{reason}',
       date: 'Date',
       time: 'Time',
@@ -64,10 +66,12 @@ export const history = inBothLanguages(
       gone: 'Diese Fahrt steht nicht in deinem Fahrtenbuch',
       mapLabel: 'Karte der Fahrt',
       noMap: 'Zu dieser Fahrt gibt es keine Positionen.',
-      trackFailed: 'Die Strecke liegt auf dem Server und braucht eine Verbindung. Die Kilometer hängen nicht davon ab.',
+      trackFailed:
+        'Die Strecke liegt auf dem Server und braucht eine Verbindung. Die Kilometer hängen nicht davon ab.',
       trackIncomplete:
         'Die Strecke ist unvollständig: Das Handy, das sie aufgezeichnet hat, hat nicht alles hochgeladen. Die Kilometer hängen nicht davon ab.',
-      unsyncedText: 'Diese Fahrt ist bisher nur auf diesem Handy. Sie wird hochgeladen, sobald der Server erreichbar ist.',
+      unsyncedText:
+        'Diese Fahrt ist bisher nur auf diesem Handy. Sie wird hochgeladen, sobald der Server erreichbar ist.',
       refusedText: 'Diese Fahrt ist nur auf diesem Handy. Der Server hat geantwortet: %{reason}',
       date: 'Datum',
       time: 'Uhrzeit',

@@ -6,7 +6,8 @@ export const home = inBothLanguages(
     ofTarget: 'of %{target} km',
     progress: 'Progress towards %{target} km',
     left: '%{km} to go',
-    reached: 'Target reached. Book your third training (Perfektionsschulung) with your driving school.',
+    reached:
+      'Target reached. Book your third training (Perfektionsschulung) with your driving school.',
     startTrip: 'Start trip',
     backToTrip: 'Back to your trip',
     finishTrip: 'Finish your trip',

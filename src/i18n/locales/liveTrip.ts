@@ -10,11 +10,17 @@ export const liveTrip = inBothLanguages(
     start: 'Start',
     startFailed: 'The trip has not started. Try again.',
     stop: 'Stop',
-    signal: { searching: 'Searching for GPS', good: 'GPS good', weak: 'GPS weak', silent: 'No GPS' },
+    signal: {
+      searching: 'Searching for GPS',
+      good: 'GPS good',
+      weak: 'GPS weak',
+      silent: 'No GPS',
+    },
     noFix: {
       title: 'No usable position',
       weak: 'The signal is too weak to count. Give the phone a view of the sky. A short gap is bridged in a straight line.',
-      silent: 'That is normal in a tunnel or garage, and the gap will be bridged. Otherwise turn off battery saving for this app.',
+      silent:
+        'That is normal in a tunnel or garage, and the gap will be bridged. Otherwise turn off battery saving for this app.',
     },
     storageFailed: {
       title: 'The trip cannot be stored',
@@ -49,7 +55,8 @@ export const liveTrip = inBothLanguages(
         title: 'Location services are off',
         text: 'No kilometres can be counted until you turn them on in your phone’s settings.',
       },
-      foregroundOnly: 'Without background location, tracking is only reliable while the app is open. The screen stays on.',
+      foregroundOnly:
+        'Without background location, tracking is only reliable while the app is open. The screen stays on.',
       browserSettings: 'Select the icon beside the address, and allow Location for this site.',
     },
     standstill: {
@@ -69,7 +76,8 @@ export const liveTrip = inBothLanguages(
       keepDriving: 'Keep driving',
       continueAsNew: 'Save and start a new trip',
       interrupted: 'Recording was interrupted, so the trip ends at its last movement.',
-      walked: 'The last part was at walking pace and has been left out. If you drove it, move the end later.',
+      walked:
+        'The last part was at walking pace and has been left out. If you drove it, move the end later.',
       endedShort: 'This short trip ended by itself. Save or discard it.',
       end: 'Forgot to stop?',
       endHint: 'Move the end back. The kilometres are worked out again from the track.',
@@ -84,7 +92,8 @@ export const liveTrip = inBothLanguages(
       title: 'Trip saved: %{km}',
       standstill: 'The car did not move for 30 minutes, so the trip ended at its last movement.',
       gap: 'No position arrived for over 30 minutes, so the trip ended at its last movement. Start a new one if you are still driving.',
-      limit: 'The trip reached its limit of 24 hours or 200,000 positions. Start a new one if you are still driving.',
+      limit:
+        'The trip reached its limit of 24 hours or 200,000 positions. Start a new one if you are still driving.',
     },
     notifications: {
       channel: 'Trips and deadlines',
@@ -108,7 +117,8 @@ export const liveTrip = inBothLanguages(
       problems: {
         empty: 'It holds no GPS points.',
         tooLarge: 'It is larger than 50 MB.',
-        missingColumn: 'There is no column “%{value}”. Use GPX, or CSV in UTF-8 with the columns t, lat and lon.',
+        missingColumn:
+          'There is no column “%{value}”. Use GPX, or CSV in UTF-8 with the columns t, lat and lon.',
         duplicateColumn: 'There is more than one column for “%{value}”.',
         badRow: 'The cells do not match the header. Check its quotes and separators.',
         badNumber: '“%{value}” is not a number or a position.',
@@ -126,11 +136,17 @@ export const liveTrip = inBothLanguages(
     start: 'Start',
     startFailed: 'Die Fahrt wurde nicht gestartet. Versuch es noch einmal.',
     stop: 'Stopp',
-    signal: { searching: 'GPS wird gesucht', good: 'GPS gut', weak: 'GPS schwach', silent: 'Kein GPS' },
+    signal: {
+      searching: 'GPS wird gesucht',
+      good: 'GPS gut',
+      weak: 'GPS schwach',
+      silent: 'Kein GPS',
+    },
     noFix: {
       title: 'Keine brauchbare Position',
       weak: 'Das Signal ist zu schwach zum Zählen. Gib dem Handy freie Sicht zum Himmel. Eine kurze Lücke wird geradlinig überbrückt.',
-      silent: 'Im Tunnel oder in der Garage ist das normal, und die Lücke wird überbrückt. Sonst schalte das Energiesparen für diese App aus.',
+      silent:
+        'Im Tunnel oder in der Garage ist das normal, und die Lücke wird überbrückt. Sonst schalte das Energiesparen für diese App aus.',
     },
     storageFailed: {
       title: 'Die Fahrt lässt sich nicht speichern',
@@ -165,7 +181,8 @@ export const liveTrip = inBothLanguages(
         title: 'Ortungsdienste sind aus',
         text: 'Kilometer werden erst gezählt, wenn du sie in den Einstellungen deines Handys einschaltest.',
       },
-      foregroundOnly: 'Ohne Standort im Hintergrund wird nur verlässlich aufgezeichnet, solange die App offen ist. Der Bildschirm bleibt an.',
+      foregroundOnly:
+        'Ohne Standort im Hintergrund wird nur verlässlich aufgezeichnet, solange die App offen ist. Der Bildschirm bleibt an.',
       browserSettings: 'Wähl das Symbol neben der Adresse und erlaube dieser Seite den Standort.',
     },
     standstill: {
@@ -184,8 +201,10 @@ export const liveTrip = inBothLanguages(
       title: 'Zusammenfassung',
       keepDriving: 'Weiterfahren',
       continueAsNew: 'Speichern und neue Fahrt starten',
-      interrupted: 'Die Aufzeichnung wurde unterbrochen. Die Fahrt endet daher bei der letzten Bewegung.',
-      walked: 'Das letzte Stück war im Schritttempo und wurde weggelassen. Wenn du es gefahren bist, verleg das Ende nach hinten.',
+      interrupted:
+        'Die Aufzeichnung wurde unterbrochen. Die Fahrt endet daher bei der letzten Bewegung.',
+      walked:
+        'Das letzte Stück war im Schritttempo und wurde weggelassen. Wenn du es gefahren bist, verleg das Ende nach hinten.',
       endedShort: 'Diese kurze Fahrt hat von selbst geendet. Speichere oder verwirf sie.',
       end: 'Stopp vergessen?',
       endHint: 'Verleg das Ende zurück. Die Kilometer werden aus der Strecke neu berechnet.',
@@ -198,22 +217,26 @@ export const liveTrip = inBothLanguages(
     },
     ended: {
       title: 'Fahrt gespeichert: %{km}',
-      standstill: 'Das Auto ist 30 Minuten gestanden. Die Fahrt endet daher bei der letzten Bewegung.',
+      standstill:
+        'Das Auto ist 30 Minuten gestanden. Die Fahrt endet daher bei der letzten Bewegung.',
       gap: 'Über 30 Minuten ist keine Position gekommen. Die Fahrt endet daher bei der letzten Bewegung. Starte eine neue, falls du noch fährst.',
-      limit: 'Die Fahrt hat ihre Grenze von 24 Stunden oder 200.000 Positionen erreicht. Starte eine neue, falls du noch fährst.',
+      limit:
+        'Die Fahrt hat ihre Grenze von 24 Stunden oder 200.000 Positionen erreicht. Starte eine neue, falls du noch fährst.',
     },
     notifications: {
       channel: 'Fahrten und Termine',
       recordingTitle: 'Deine Fahrt wird aufgezeichnet',
       recordingBody: 'Deine Kilometer werden gezählt.',
       silenceTitle: 'Läuft deine Fahrt noch?',
-      silenceBody: 'Seit einer Weile wurde keine Bewegung aufgezeichnet. Öffne die App und schau nach.',
+      silenceBody:
+        'Seit einer Weile wurde keine Bewegung aufgezeichnet. Öffne die App und schau nach.',
       waitingTitle: 'Deine Fahrt ist zu Ende',
       waitingBody: 'Öffne die App, um sie zu speichern.',
     },
     replay: {
       title: 'Fahrt abspielen',
-      intro: 'Spielt eine Fahrt durch die echte Aufzeichnung. Sie wird als simuliert gekennzeichnet.',
+      intro:
+        'Spielt eine Fahrt durch die echte Aufzeichnung. Sie wird als simuliert gekennzeichnet.',
       sample: 'Simulierte Strecke, 5 km',
       chooseFile: 'CSV- oder GPX-Datei wählen',
       speed: 'Abspieltempo',
@@ -224,11 +247,13 @@ export const liveTrip = inBothLanguages(
       problems: {
         empty: 'Die Datei enthält keine GPS-Punkte.',
         tooLarge: 'Die Datei ist größer als 50 MB.',
-        missingColumn: 'Die Spalte „%{value}“ fehlt. Nimm GPX oder CSV in UTF-8 mit den Spalten t, lat und lon.',
+        missingColumn:
+          'Die Spalte „%{value}“ fehlt. Nimm GPX oder CSV in UTF-8 mit den Spalten t, lat und lon.',
         duplicateColumn: 'Für „%{value}“ gibt es mehr als eine Spalte.',
         badRow: 'Die Zellen passen nicht zur Kopfzeile. Prüfe Anführungs- und Trennzeichen.',
         badNumber: '„%{value}“ ist keine Zahl oder Position.',
-        badTime: '„%{value}“ ist keine Zeit. Nimm Millisekunden seit 1970 oder 2026-05-09T08:00:00Z.',
+        badTime:
+          '„%{value}“ ist keine Zeit. Nimm Millisekunden seit 1970 oder 2026-05-09T08:00:00Z.',
         badGpx: 'Das ist kein gültiges GPX.',
       },
     },

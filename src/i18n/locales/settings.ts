@@ -34,7 +34,10 @@ export const settings = inBothLanguages(
       action: 'Sign out',
       title: 'Sign out?',
       body: 'You need your password and a connection to sign in again.',
-      unsyncedTrips: { one: '1 trip has not reached the server.', other: '%{count} trips have not reached the server.' },
+      unsyncedTrips: {
+        one: '1 trip has not reached the server.',
+        other: '%{count} trips have not reached the server.',
+      },
       unsyncedChanges: 'Some changes have not reached the server.',
       kept: 'What is missing there stays on this phone and is sent when you sign in here again. Deleting the app before then would lose it.',
       failed: 'You could not be signed out. Try again.',
@@ -62,7 +65,8 @@ export const settings = inBothLanguages(
       title: 'Erinnerungen an Termine',
       on: 'Ein',
       off: 'Aus',
-      blocked: 'Dieses Handy erlaubt der App keine Mitteilungen. Deine Termine stehen trotzdem in der Übersicht.',
+      blocked:
+        'Dieses Handy erlaubt der App keine Mitteilungen. Deine Termine stehen trotzdem in der Übersicht.',
       allow: 'Mitteilungen erlauben',
     },
     language: 'Sprache',
@@ -80,7 +84,10 @@ export const settings = inBothLanguages(
       action: 'Abmelden',
       title: 'Abmelden?',
       body: 'Zum Anmelden brauchst du wieder dein Passwort und eine Verbindung.',
-      unsyncedTrips: { one: '1 Fahrt ist noch nicht am Server.', other: '%{count} Fahrten sind noch nicht am Server.' },
+      unsyncedTrips: {
+        one: '1 Fahrt ist noch nicht am Server.',
+        other: '%{count} Fahrten sind noch nicht am Server.',
+      },
       unsyncedChanges: 'Manche Änderungen sind noch nicht am Server.',
       kept: 'Was dort fehlt, bleibt auf diesem Handy und wird gesendet, wenn du dich hier wieder anmeldest. Löschst du vorher die App, ist es verloren.',
       failed: 'Du konntest nicht abgemeldet werden. Versuch es noch einmal.',
@@ -90,7 +97,8 @@ export const settings = inBothLanguages(
       title: 'Dein Konto löschen?',
       body: 'Dein Profil und alle Fahrten und Strecken werden am Server und auf diesem Handy gelöscht. Das ist endgültig. Exportiere also zuerst dein Protokoll.',
       confirm: 'Alles löschen',
-      failed: 'Das Löschen konnte nicht abgeschlossen werden. Prüfe deine Verbindung und versuch es noch einmal.',
+      failed:
+        'Das Löschen konnte nicht abgeschlossen werden. Prüfe deine Verbindung und versuch es noch einmal.',
     },
   },
 );

@@ -23,12 +23,16 @@ export const tripForm = inBothLanguages(
     conditions: 'Road and weather conditions',
     conditionsExample: 'Wet, fog',
     checkFields: 'Not saved yet. Check the fields marked in red.',
-    gone: { title: 'This trip no longer exists', body: 'It has been deleted, perhaps on another phone.' },
+    gone: {
+      title: 'This trip no longer exists',
+      body: 'It has been deleted, perhaps on another phone.',
+    },
     doubt: {
       title: 'Save anyway?',
       short: 'This trip is shorter than 0.2 km or 2 minutes.',
       tooFast: 'That would be %{speed} km/h on average. Check the distance and the times.',
-      overlap: 'You already have a trip of %{km} on %{date} from %{start} to %{end}. If it is the same drive, its km would count twice.',
+      overlap:
+        'You already have a trip of %{km} on %{date} from %{start} to %{end}. If it is the same drive, its km would count twice.',
       confirm: 'Save anyway',
     },
     placeSearch: {
@@ -42,10 +46,12 @@ export const tripForm = inBothLanguages(
       notADate: 'Enter a date between 2000 and 2099.',
       beforeCourse: 'The date cannot be before your course date.',
       inFuture: 'The date cannot be in the future.',
-      endNotAfterStart: 'The end time must be after the start time. Enter a drive past midnight as two trips.',
+      endNotAfterStart:
+        'The end time must be after the start time. Enter a drive past midnight as two trips.',
       skippedTime: 'The clocks went forward that night and skipped this time.',
       notADistance: 'Enter the km as a number, such as 42.5.',
-      ambiguousDistance: 'This is ambiguous: 1.500 can mean 1.5 or 1500. Use one decimal at most, and no mark between thousands.',
+      ambiguousDistance:
+        'This is ambiguous: 1.500 can mean 1.5 or 1500. Use one decimal at most, and no mark between thousands.',
       distanceOutOfRange: 'The distance must be from 0.1 to 1,500 km.',
       noCompanion: 'Choose who rode with you.',
       notAnOdometer: 'Enter the reading in whole km, such as 45210.',
@@ -74,17 +80,22 @@ export const tripForm = inBothLanguages(
     conditions: 'Straßenzustand und Witterung',
     conditionsExample: 'Nass, Nebel',
     checkFields: 'Noch nicht gespeichert. Prüfe die rot markierten Felder.',
-    gone: { title: 'Diese Fahrt gibt es nicht mehr', body: 'Sie wurde gelöscht, vielleicht auf einem anderen Handy.' },
+    gone: {
+      title: 'Diese Fahrt gibt es nicht mehr',
+      body: 'Sie wurde gelöscht, vielleicht auf einem anderen Handy.',
+    },
     doubt: {
       title: 'Trotzdem speichern?',
       short: 'Diese Fahrt ist kürzer als 0,2 km oder 2 Minuten.',
       tooFast: 'Das wären im Schnitt %{speed} km/h. Prüfe die Strecke und die Uhrzeiten.',
-      overlap: 'Du hast am %{date} von %{start} bis %{end} schon eine Fahrt mit %{km}. Ist es dieselbe, zählen ihre km doppelt.',
+      overlap:
+        'Du hast am %{date} von %{start} bis %{end} schon eine Fahrt mit %{km}. Ist es dieselbe, zählen ihre km doppelt.',
       confirm: 'Trotzdem speichern',
     },
     placeSearch: {
       placeholder: 'Ort suchen',
-      unreachable: 'Die Suche braucht eine Verbindung. Deine Eingabe wird ohne Stecknadel gespeichert.',
+      unreachable:
+        'Die Suche braucht eine Verbindung. Deine Eingabe wird ohne Stecknadel gespeichert.',
       noMatch: 'Dieser Ort ist nicht in der Liste. Deine Eingabe wird ohne Stecknadel gespeichert.',
     },
     problems: {
@@ -93,10 +104,12 @@ export const tripForm = inBothLanguages(
       notADate: 'Gib ein Datum zwischen 2000 und 2099 ein.',
       beforeCourse: 'Das Datum darf nicht vor deinem Kursdatum liegen.',
       inFuture: 'Das Datum darf nicht in der Zukunft liegen.',
-      endNotAfterStart: 'Die Ankunft muss nach der Abfahrt sein. Trag eine Fahrt über Mitternacht als zwei Fahrten ein.',
+      endNotAfterStart:
+        'Die Ankunft muss nach der Abfahrt sein. Trag eine Fahrt über Mitternacht als zwei Fahrten ein.',
       skippedTime: 'Diese Uhrzeit gab es in der Nacht der Zeitumstellung nicht.',
       notADistance: 'Gib die km als Zahl ein, etwa 42,5.',
-      ambiguousDistance: 'Das ist mehrdeutig: 1.500 kann 1,5 oder 1500 heißen. Schreib höchstens eine Kommastelle und keinen Tausenderpunkt.',
+      ambiguousDistance:
+        'Das ist mehrdeutig: 1.500 kann 1,5 oder 1500 heißen. Schreib höchstens eine Kommastelle und keinen Tausenderpunkt.',
       distanceOutOfRange: 'Die Strecke muss zwischen 0,1 und 1.500 km liegen.',
       noCompanion: 'Wähl aus, wer mitgefahren ist.',
       notAnOdometer: 'Gib den Stand in ganzen km ein, etwa 45210.',

@@ -7,7 +7,8 @@ export async function eraseAccount(database: Database, accountId: string): Promi
       `SELECT tables.name FROM sqlite_schema AS tables, pragma_table_info(tables.name) AS columns
        WHERE tables.type = 'table' AND columns.name = 'account_id'`,
     );
-    for (const { name } of tables) await sql.run(`DELETE FROM "${name}" WHERE account_id = ?`, accountId);
+    for (const { name } of tables)
+      await sql.run(`DELETE FROM "${name}" WHERE account_id = ?`, accountId);
   });
   // The write-ahead log still holds the earlier pages.
   await database.all('PRAGMA wal_checkpoint(TRUNCATE)');

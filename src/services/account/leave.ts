@@ -13,7 +13,9 @@ export async function signOut(accountId: string): Promise<void> {
   const token = await sessionToken(accountId);
   await endSession();
   if (token === null) return;
-  createApi({ serverUrl, token: () => Promise.resolve(token) }).delete('/auth/session').catch(() => undefined);
+  createApi({ serverUrl, token: () => Promise.resolve(token) })
+    .delete('/auth/session')
+    .catch(() => undefined);
 }
 
 /** Removes nothing from the phone unless the server has confirmed the deletion. */

@@ -15,7 +15,10 @@ export async function signIn(language: Language): Promise<void> {
     extraParams: { [SIGN_IN.languageParameter]: language },
   });
   // A private session spares the learner iOS's question about sharing cookies, which the page does not need.
-  const result = await request.promptAsync({ authorizationEndpoint: serverUrl + SIGN_IN.authorizePath }, { preferEphemeralSession: true });
+  const result = await request.promptAsync(
+    { authorizationEndpoint: serverUrl + SIGN_IN.authorizePath },
+    { preferEphemeralSession: true },
+  );
   const code = result.type === 'success' ? result.params.code : undefined;
   if (!code || !request.codeVerifier) throw new Error(`Sign-in ended with "${result.type}"`);
   const exchange: SessionRequest = { code, codeVerifier: request.codeVerifier, redirectUri };

@@ -13,7 +13,12 @@ export class RequestError extends Error {
     /** Set only if the answer came from the API itself, and not from a proxy or a hotspot's login page. */
     readonly reason?: ApiError,
   ) {
-    super(reason?.message ?? (status === null ? 'The server cannot be reached' : `Unexpected answer with status ${status}`));
+    super(
+      reason?.message ??
+        (status === null
+          ? 'The server cannot be reached'
+          : `Unexpected answer with status ${status}`),
+    );
   }
 }
 
@@ -52,7 +57,13 @@ export function createApi(options: ApiOptions) {
     const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
     try {
       // In a browser the website's cookie could belong to another account.
-      const request = { method, headers, body: JSON.stringify(body), credentials: 'omit', signal: timeout.signal } as const;
+      const request = {
+        method,
+        headers,
+        body: JSON.stringify(body),
+        credentials: 'omit',
+        signal: timeout.signal,
+      } as const;
       const response = await (options.fetch ?? fetch)(options.serverUrl + path, request);
       return { status: response.status, ok: response.ok, json: parseJson(await response.text()) };
     } catch {
@@ -71,7 +82,12 @@ export function createApi(options: ApiOptions) {
     throw new RequestError(answer.status, reason);
   }
 
-  async function call<Answer>(method: string, path: string, schema: z.ZodType<Answer>, body?: unknown): Promise<Answer> {
+  async function call<Answer>(
+    method: string,
+    path: string,
+    schema: z.ZodType<Answer>,
+    body?: unknown,
+  ): Promise<Answer> {
     const { status, json } = await send(method, path, body);
     const answer = schema.safeParse(json);
     if (!answer.success) throw new RequestError(status);
@@ -79,9 +95,12 @@ export function createApi(options: ApiOptions) {
   }
 
   return {
-    get: <Answer>(path: string, answer: z.ZodType<Answer>, query: Query = {}) => call('GET', withQuery(path, query), answer),
-    post: <Answer>(path: string, answer: z.ZodType<Answer>, body: object) => call('POST', path, answer, body),
-    put: <Answer>(path: string, answer: z.ZodType<Answer>, body: object) => call('PUT', path, answer, body),
+    get: <Answer>(path: string, answer: z.ZodType<Answer>, query: Query = {}) =>
+      call('GET', withQuery(path, query), answer),
+    post: <Answer>(path: string, answer: z.ZodType<Answer>, body: object) =>
+      call('POST', path, answer, body),
+    put: <Answer>(path: string, answer: z.ZodType<Answer>, body: object) =>
+      call('PUT', path, answer, body),
     async delete(path: string): Promise<void> {
       const { status } = await send('DELETE', path);
       if (status !== 204) throw new RequestError(status);

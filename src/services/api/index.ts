@@ -13,7 +13,11 @@ async function tokenOf(accountId: string | null): Promise<string> {
 }
 
 const apiOf = (account: () => string | null): Api =>
-  createApi({ serverUrl, token: () => tokenOf(account()), onUnauthorized: (token) => expireSession(account(), token) });
+  createApi({
+    serverUrl,
+    token: () => tokenOf(account()),
+    onUnauthorized: (token) => expireSession(account(), token),
+  });
 
 /** Calls as whoever is signed in: `api.get('/exam-routes', examRouteListSchema, { region })`. A 401 returns to Sign-in. */
 export const api = apiOf(() => useSessionStore.getState().accountId);

@@ -11,7 +11,10 @@ async function launch(dsn: string) {
     sdk.loaded = true;
     const transport: browserSdk.BrowserOptions['transport'] = (options) =>
       browserSdk.createTransport(options, async ({ body }) => (sdk.sent.push(String(body)), {}));
-    return { ...browserSdk, init: (options: browserSdk.BrowserOptions) => browserSdk.init({ ...options, transport }) };
+    return {
+      ...browserSdk,
+      init: (options: browserSdk.BrowserOptions) => browserSdk.init({ ...options, transport }),
+    };
   });
   const service = await import('./index');
   await vi.dynamicImportSettled();
@@ -32,7 +35,9 @@ test('a report says where the code failed, and holds no coordinate, name or toke
   browserSdk.setTag('companion', 'private');
   browserSdk.setContext('device', { name: 'Phone of private', model: 'Pixel 8' });
   browserSdk.addBreadcrumb({ category: 'fetch', data: { url: '/places?q=private' } });
-  const error = new TypeError('No place near 48.40912 for private', { cause: new Error('Bearer private') });
+  const error = new TypeError('No place near 48.40912 for private', {
+    cause: new Error('Bearer private'),
+  });
   error.stack = `TypeError\n    at saveTrip (http://localhost/app/entry.js?code=private/x:12:34)`;
   reportFault(error);
 
@@ -42,6 +47,8 @@ test('a report says where the code failed, and holds no coordinate, name or toke
   expect(report.contexts.device).toEqual({ model: 'Pixel 8' });
   expect(report.exception.values.at(-1)).toMatchObject({
     type: 'TypeError',
-    stacktrace: { frames: [{ filename: 'app:///entry.js', function: 'saveTrip', lineno: 12, colno: 34 }] },
+    stacktrace: {
+      frames: [{ filename: 'app:///entry.js', function: 'saveTrip', lineno: 12, colno: 34 }],
+    },
   });
 });

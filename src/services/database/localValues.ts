@@ -8,11 +8,20 @@ export const THIS_DEVICE = '';
 export function localValue<Value>(name: string, schema: z.ZodType<Value>) {
   return {
     async read(sql: Sql, owner: string): Promise<Value | undefined> {
-      const [row] = await sql.all<{ value: string }>('SELECT value FROM local_values WHERE account_id = ? AND name = ?', owner, name);
+      const [row] = await sql.all<{ value: string }>(
+        'SELECT value FROM local_values WHERE account_id = ? AND name = ?',
+        owner,
+        name,
+      );
       return row && schema.safeParse(JSON.parse(row.value)).data;
     },
     async write(sql: Sql, owner: string, value: Value): Promise<void> {
-      await sql.run('INSERT OR REPLACE INTO local_values VALUES (?, ?, ?)', owner, name, JSON.stringify(value));
+      await sql.run(
+        'INSERT OR REPLACE INTO local_values VALUES (?, ?, ?)',
+        owner,
+        name,
+        JSON.stringify(value),
+      );
     },
   };
 }

@@ -50,12 +50,15 @@ export class NewerDatabaseError extends Error {}
 /** Makes a connection durable and brings its schema up to date. */
 export async function prepareDatabase(connection: Connection): Promise<Database> {
   // secure_delete overwrites a deleted track instead of leaving it in free pages.
-  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON');
+  await connection.execAsync(
+    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON',
+  );
   const database = new Database(connection);
   await database.transaction(async (transaction) => {
     const [header] = await transaction.all<{ user_version: number }>('PRAGMA user_version');
     const version = header?.user_version ?? 0;
-    if (version > MIGRATIONS.length) throw new NewerDatabaseError('The logbook was written by a newer version of the app');
+    if (version > MIGRATIONS.length)
+      throw new NewerDatabaseError('The logbook was written by a newer version of the app');
     if (version === MIGRATIONS.length) return;
     for (const statements of MIGRATIONS.slice(version)) await transaction.exec(statements);
     await transaction.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);

@@ -14,7 +14,10 @@ vi.mock('../account/tokenStore', () => ({}));
 /** Launches today's code on a copy of the database that a release wrote. Neither that file nor its expectations ever change. */
 async function launchOn(release: string) {
   const folder = mkdtempSync(join(tmpdir(), 'release-'));
-  copyFileSync(new URL(`../../test/releases/${release}.sqlite`, import.meta.url), join(folder, 'logbook.db'));
+  copyFileSync(
+    new URL(`../../test/releases/${release}.sqlite`, import.meta.url),
+    join(folder, 'logbook.db'),
+  );
   const connection = connect(join(folder, 'logbook.db'));
   onTestFinished(() => (connection.sqlite.close(), rmSync(folder, { recursive: true })));
   const database = await prepareDatabase(connection);
@@ -32,28 +35,73 @@ async function launchOn(release: string) {
 test('the phone database of release 0.1.0 opens whole', async () => {
   const { rig, session, preferences } = await launchOn('0.1.0');
   const { logbook, database, recorder } = rig;
-  expect([session, preferences]).toMatchObject([{ accountId: 'account-1', email: 'learner@example.org', stage: 'ready' }, ['dark', 'de']]);
+  expect([session, preferences]).toMatchObject([
+    { accountId: 'account-1', email: 'learner@example.org', stage: 'ready' },
+    ['dark', 'de'],
+  ]);
   expect(await logbook.profile()).toMatchObject({
-    displayName: 'Test Learner', birthDate: '2010-06-15', courseDate: '2026-02-01', regionName: 'Krems an der Donau', regionLat: 48.409,
-    regionLon: 15.614, targetKm: 3000, notificationsOn: true, language: 'de',
+    displayName: 'Test Learner',
+    birthDate: '2010-06-15',
+    courseDate: '2026-02-01',
+    regionName: 'Krems an der Donau',
+    regionLat: 48.409,
+    regionLon: 15.614,
+    targetKm: 3000,
+    notificationsOn: true,
+    language: 'de',
   });
-  expect(await logbook.list('companion')).toMatchObject([{ relation: 'Mother', active: true }, { name: 'Früherer Begleiter', active: false }]);
-  expect(await logbook.list('deadline')).toMatchObject([{ kind: 'custom', title: 'Erste-Hilfe-Kurs', dueAt: '2026-09-01', done: false }]);
+  expect(await logbook.list('companion')).toMatchObject([
+    { relation: 'Mother', active: true },
+    { name: 'Früherer Begleiter', active: false },
+  ]);
+  expect(await logbook.list('deadline')).toMatchObject([
+    { kind: 'custom', title: 'Erste-Hilfe-Kurs', dueAt: '2026-09-01', done: false },
+  ]);
   expect(await logbook.trips()).toMatchObject([
     {
-      id: 'trip-1', source: 'practice', distanceKm: 20.4, startAt: 1778313600000, endAt: 1778315640000, startUtcOffset: 120, pendingSync: true,
-      examRouteId: 'test-loop', faults: [{ type: 'lane', at: 1778315640000 }], endCoordinate: { lat: 48.4101981, lon: 15.8799729 },
+      id: 'trip-1',
+      source: 'practice',
+      distanceKm: 20.4,
+      startAt: 1778313600000,
+      endAt: 1778315640000,
+      startUtcOffset: 120,
+      pendingSync: true,
+      examRouteId: 'test-loop',
+      faults: [{ type: 'lane', at: 1778315640000 }],
+      endCoordinate: { lat: 48.4101981, lon: 15.8799729 },
     },
     {
-      id: 'manual', source: 'manual', distanceKm: 42.5, companionId: 'companion-1', endPlace: 'Melk', roadTypes: ['town', 'night'], night: true,
-      plate: 'KR-123AB', odometerFrom: 45210, odometerTo: 45253, note: 'Einparken geübt', pendingSync: false,
+      id: 'manual',
+      source: 'manual',
+      distanceKm: 42.5,
+      companionId: 'companion-1',
+      endPlace: 'Melk',
+      roadTypes: ['town', 'night'],
+      night: true,
+      plate: 'KR-123AB',
+      odometerFrom: 45210,
+      odometerTo: 45253,
+      note: 'Einparken geübt',
+      pendingSync: false,
     },
   ]);
   const track = await logbook.track('trip-1');
-  expect([track.length, track.at(-1)]).toEqual([2041, { t: 1778315640000, lat: 48.4101981, lon: 15.8799729, accuracyM: 3.523, speedMs: 9.881 }]);
-  expect(await readOutbox(database, 'account-1')).toMatchObject([{ id: 'deleted', body: null }, { id: 'trip-1' }]);
-  expect([await logbook.totalKm(), await new Logbook(database, 'account-2').totalKm()]).toEqual([62.9, 7.7]);
+  expect([track.length, track.at(-1)]).toEqual([
+    2041,
+    { t: 1778315640000, lat: 48.4101981, lon: 15.8799729, accuracyM: 3.523, speedMs: 9.881 },
+  ]);
+  expect(await readOutbox(database, 'account-1')).toMatchObject([
+    { id: 'deleted', body: null },
+    { id: 'trip-1' },
+  ]);
+  expect([await logbook.totalKm(), await new Logbook(database, 'account-2').totalKm()]).toEqual([
+    62.9, 7.7,
+  ]);
 
   await recorder.save('account-1');
-  expect((await logbook.trips())[0]).toMatchObject({ distanceKm: 3, note: 'Noch offen', pointCount: 241 });
+  expect((await logbook.trips())[0]).toMatchObject({
+    distanceKm: 3,
+    note: 'Noch offen',
+    pointCount: 241,
+  });
 });

@@ -14,6 +14,10 @@ async function readDistances({ database, accountId }: Logbook): Promise<DatedDis
 
 /** What deadlines are derived from. Null until the learner has a profile. */
 export async function readDeadlineSources(logbook: Logbook) {
-  const [profile, trips, stored] = await Promise.all([logbook.profile(), readDistances(logbook), logbook.list('deadline')]);
+  const [profile, trips, stored] = await Promise.all([
+    logbook.profile(),
+    readDistances(logbook),
+    logbook.list('deadline'),
+  ]);
   return profile && { profile, trips, stored };
 }

@@ -8,9 +8,11 @@ export async function readAccess(): Promise<LocationAccess> {
   // First, because iOS reports every app as refused while location services are off.
   if (!(await Location.hasServicesEnabledAsync())) return 'servicesOff';
   const foreground = await Location.getForegroundPermissionsAsync();
-  if (!foreground.granted) return foreground.status === Location.PermissionStatus.UNDETERMINED ? 'unasked' : 'refused';
+  if (!foreground.granted)
+    return foreground.status === Location.PermissionStatus.UNDETERMINED ? 'unasked' : 'refused';
   // Every approximate fix is worse than 30 m, so a whole trip would count for nothing.
-  if (foreground.ios?.accuracy === 'reduced' || foreground.android?.accuracy === 'coarse') return 'approximate';
+  if (foreground.ios?.accuracy === 'reduced' || foreground.android?.accuracy === 'coarse')
+    return 'approximate';
   return (await Location.getBackgroundPermissionsAsync()).granted ? 'full' : 'foregroundOnly';
 }
 
@@ -18,7 +20,8 @@ export async function askForForeground(): Promise<LocationAccess> {
   return (await Location.requestForegroundPermissionsAsync()).granted ? readAccess() : 'refused';
 }
 
-export const mayAskForBackground = async (): Promise<boolean> => (await Location.getBackgroundPermissionsAsync()).canAskAgain;
+export const mayAskForBackground = async (): Promise<boolean> =>
+  (await Location.getBackgroundPermissionsAsync()).canAskAgain;
 
 export async function askForBackground(): Promise<void> {
   await Location.requestBackgroundPermissionsAsync();
@@ -26,7 +29,8 @@ export async function askForBackground(): Promise<void> {
 
 /** Resolves to false where there are no settings to open. */
 export async function openLocationSettings(access: LocationAccess): Promise<boolean> {
-  if (access === 'servicesOff' && Platform.OS === 'android') await Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
+  if (access === 'servicesOff' && Platform.OS === 'android')
+    await Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
   else await Linking.openSettings();
   return true;
 }

@@ -16,12 +16,17 @@ export const readAccess: typeof Native.readAccess = async () => {
 
 export const askForForeground: typeof Native.askForForeground = async () => {
   allowedThisVisit = await new Promise<boolean>((resolve) => {
-    const onError = (error: GeolocationPositionError) => resolve(error.code !== error.PERMISSION_DENIED);
-    navigator.geolocation.getCurrentPosition(() => resolve(true), onError, { maximumAge: Infinity, timeout: ANSWER_WITHIN_MS });
+    const onError = (error: GeolocationPositionError) =>
+      resolve(error.code !== error.PERMISSION_DENIED);
+    navigator.geolocation.getCurrentPosition(() => resolve(true), onError, {
+      maximumAge: Infinity,
+      timeout: ANSWER_WITHIN_MS,
+    });
   });
   return allowedThisVisit ? 'foregroundOnly' : 'refused';
 };
 
 export const mayAskForBackground: typeof Native.mayAskForBackground = () => Promise.resolve(false);
 export const askForBackground: typeof Native.askForBackground = () => Promise.resolve();
-export const openLocationSettings: typeof Native.openLocationSettings = () => Promise.resolve(false);
+export const openLocationSettings: typeof Native.openLocationSettings = () =>
+  Promise.resolve(false);

@@ -42,7 +42,8 @@ export function gpsSource(deliver: (fixes: Fix[]) => Promise<void>): LocationSou
       });
     },
     async stop() {
-      if (await Location.hasStartedLocationUpdatesAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
+      if (await Location.hasStartedLocationUpdatesAsync(TASK))
+        await Location.stopLocationUpdatesAsync(TASK);
     },
   };
 }

@@ -11,8 +11,12 @@ export const gpsSource: typeof Native.gpsSource = (deliver) => {
   return {
     async start() {
       await stop();
-      const onPosition = (position: GeolocationPosition) => void deliver([fixFrom(position)]).catch(() => undefined);
-      watch = navigator.geolocation.watchPosition(onPosition, null, { enableHighAccuracy: true, maximumAge: 0 });
+      const onPosition = (position: GeolocationPosition) =>
+        void deliver([fixFrom(position)]).catch(() => undefined);
+      watch = navigator.geolocation.watchPosition(onPosition, null, {
+        enableHighAccuracy: true,
+        maximumAge: 0,
+      });
     },
     stop,
   };

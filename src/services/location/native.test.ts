@@ -13,19 +13,36 @@ let diskLocked = false;
 
 vi.doMock('expo-location', () => phone.location);
 vi.doMock('expo-task-manager', () => phone.taskManager);
-vi.doMock('expo-sqlite', () => ({ openDatabaseAsync: async () => (diskLocked ? Promise.reject(new Error('unable to open')) : disk) }));
+vi.doMock('expo-sqlite', () => ({
+  openDatabaseAsync: async () => (diskLocked ? Promise.reject(new Error('unable to open')) : disk),
+}));
 vi.doMock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 vi.doMock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'de' }] }));
-vi.doMock('react-native', () => ({ Platform: { get OS() { return phone.platform; } } }));
+vi.doMock('react-native', () => ({
+  Platform: {
+    get OS() {
+      return phone.platform;
+    },
+  },
+}));
 vi.doMock('expo-notifications', () => ({
   AndroidImportance: {},
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: () => undefined,
   setNotificationChannelAsync: async () => undefined,
-  scheduleNotificationAsync: async (request: { identifier: string; content: { title: string }; trigger: { date?: number } | null }) =>
-    notifications.set(request.identifier, { title: request.content.title, scheduled: request.trigger?.date !== undefined }),
-  cancelScheduledNotificationAsync: async (id: string) => notifications.get(id)?.scheduled && notifications.delete(id),
-  dismissNotificationAsync: async (id: string) => notifications.get(id)?.scheduled === false && notifications.delete(id),
+  scheduleNotificationAsync: async (request: {
+    identifier: string;
+    content: { title: string };
+    trigger: { date?: number } | null;
+  }) =>
+    notifications.set(request.identifier, {
+      title: request.content.title,
+      scheduled: request.trigger?.date !== undefined,
+    }),
+  cancelScheduledNotificationAsync: async (id: string) =>
+    notifications.get(id)?.scheduled && notifications.delete(id),
+  dismissNotificationAsync: async (id: string) =>
+    notifications.get(id)?.scheduled === false && notifications.delete(id),
 }));
 
 /** Loads the modules afresh, as a new process does, and mounts no screen. */
@@ -36,7 +53,12 @@ async function launch() {
   const { useOpenTripStore } = await import('@/stores/openTripStore');
   const { openLogbook } = await import('../logbook/openLogbook');
   const { obtainAccess } = await import('./obtainAccess');
-  return { recorder, obtainAccess, view: () => useOpenTripStore.getState().views[ACCOUNT]!, logbook: () => openLogbook(ACCOUNT) };
+  return {
+    recorder,
+    obtainAccess,
+    view: () => useOpenTripStore.getState().views[ACCOUNT]!,
+    logbook: () => openLogbook(ACCOUNT),
+  };
 }
 
 async function drive(fixes: readonly Fix[], perDelivery = 1) {
@@ -71,8 +93,16 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
   test('Start asks for a fix a second, no pauses and a foreground service in the learner’s language', async () => {
     await started();
     expect(phone.registered?.options).toEqual({
-      accuracy: 6, timeInterval: 1000, distanceInterval: 0, activityType: 2, pausesUpdatesAutomatically: false, showsBackgroundLocationIndicator: true,
-      foregroundService: expect.objectContaining({ notificationTitle: 'Deine Fahrt wird aufgezeichnet', killServiceOnDestroy: false }),
+      accuracy: 6,
+      timeInterval: 1000,
+      distanceInterval: 0,
+      activityType: 2,
+      pausesUpdatesAutomatically: false,
+      showsBackgroundLocationIndicator: true,
+      foregroundService: expect.objectContaining({
+        notificationTitle: 'Deine Fahrt wird aufgezeichnet',
+        killServiceOnDestroy: false,
+      }),
     });
   });
 
@@ -96,7 +126,9 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     phone.inFront = false;
     const { view } = await launch();
     await drive(fiveKm.slice(200, 210), 10);
-    expect(disk.sqlite.prepare('SELECT sum(json_array_length(points)) FROM track_chunks').pluck().get()).toBe(210);
+    expect(
+      disk.sqlite.prepare('SELECT sum(json_array_length(points)) FROM track_chunks').pluck().get(),
+    ).toBe(210);
     await drive(fiveKm.slice(210), 10);
     expect(view()).toMatchObject({ km: 5, isInterrupted: false });
   });
@@ -135,11 +167,17 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     phone.inFront = false;
     const fixes = fixesOf([400, 12.5], [35 * 60, 0]);
     await drive(fixes.slice(0, 900), 5);
-    expect([...notifications.values()]).toEqual([{ title: 'Läuft deine Fahrt noch?', scheduled: true }]);
+    expect([...notifications.values()]).toEqual([
+      { title: 'Läuft deine Fahrt noch?', scheduled: true },
+    ]);
     await drive(fixes.slice(900, 1100), 5);
-    expect([...notifications.values()]).toEqual([{ title: 'Bist du angekommen?', scheduled: false }]);
+    expect([...notifications.values()]).toEqual([
+      { title: 'Bist du angekommen?', scheduled: false },
+    ]);
     await drive(fixes.slice(1100), 5);
-    expect([...notifications.values()]).toEqual([{ title: 'Fahrt gespeichert: 5,0 km', scheduled: false }]);
+    expect([...notifications.values()]).toEqual([
+      { title: 'Fahrt gespeichert: 5,0 km', scheduled: false },
+    ]);
     expect([await (await logbook()).totalKm(), phone.registered]).toEqual([5, null]);
   });
 
@@ -149,7 +187,9 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     const { onLogbookChange } = await import('../logbook/changes');
     let uploaded = false;
     const upload = () => new Promise((resolve) => setTimeout(() => resolve((uploaded = true)), 50));
-    onLogbookChange(() => void queryClient.prefetchQuery({ queryKey: ['sync', ACCOUNT], queryFn: upload }));
+    onLogbookChange(
+      () => void queryClient.prefetchQuery({ queryKey: ['sync', ACCOUNT], queryFn: upload }),
+    );
     await drive(fiveKm, 50);
     await drive([{ ...fiveKm.at(-1)!, t: DRIVE_START + 60 * MINUTE }]);
     expect(uploaded).toBe(true);
@@ -161,7 +201,10 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     await launch();
     vi.advanceTimersByTime(MINUTE);
     await drive(fiveKm.slice(100, 101));
-    expect([phone.registered, disk.sqlite.prepare('SELECT * FROM track_chunks').all()]).toEqual([null, []]);
+    expect([phone.registered, disk.sqlite.prepare('SELECT * FROM track_chunks').all()]).toEqual([
+      null,
+      [],
+    ]);
   });
 
   describe('asking for access', () => {
@@ -169,14 +212,22 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
       const { obtainAccess } = await launch();
       return obtainAccess(async (reason) => (phone.questions.push(reason), goAhead(reason)));
     }
-    beforeEach(() => void Object.assign(phone, { foreground: 'undetermined', background: 'undetermined' }));
+    beforeEach(
+      () => void Object.assign(phone, { foreground: 'undetermined', background: 'undetermined' }),
+    );
 
     test('gives a reason before each question, "while using" first', async () => {
-      expect([await ask(), phone.questions]).toEqual(['full', ['reason', 'foreground', 'backgroundReason', 'background']]);
+      expect([await ask(), phone.questions]).toEqual([
+        'full',
+        ['reason', 'foreground', 'backgroundReason', 'background'],
+      ]);
     });
 
     test('offers background location once', async () => {
-      expect([await ask((reason) => reason === 'reason'), await ask()]).toEqual(['foregroundOnly', 'foregroundOnly']);
+      expect([await ask((reason) => reason === 'reason'), await ask()]).toEqual([
+        'foregroundOnly',
+        'foregroundOnly',
+      ]);
       expect(phone.questions).toEqual(['reason', 'foreground', 'backgroundReason']);
     });
 

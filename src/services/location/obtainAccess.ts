@@ -12,9 +12,12 @@ const backgroundOffered = localValue('backgroundOffered', z.boolean());
  * Asks for "while using", then once for background location.
  * `explain` gives the reason before each of the system's questions, and resolves to whether the learner goes ahead.
  */
-export async function obtainAccess(explain: (reason: AccessReason) => Promise<boolean>): Promise<LocationAccess> {
+export async function obtainAccess(
+  explain: (reason: AccessReason) => Promise<boolean>,
+): Promise<LocationAccess> {
   let access = await readAccess();
-  if (access === 'servicesOff' || (access === 'unasked' && !(await explain('reason')))) return access;
+  if (access === 'servicesOff' || (access === 'unasked' && !(await explain('reason'))))
+    return access;
   if (!canRecord(access)) access = await askForForeground();
   if (access !== 'foregroundOnly' || !(await mayAskForBackground())) return access;
 

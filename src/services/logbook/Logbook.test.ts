@@ -6,14 +6,25 @@ import { Logbook } from './Logbook';
 import { RecordDeletedError } from './records';
 import { appendFixes } from './tracks';
 
-const fixes = (count: number) => Array.from({ length: count }, (_, i) => ({ t: i, lat: 48, lon: 15, accuracyM: null, speedMs: 3 }));
+const fixes = (count: number) =>
+  Array.from({ length: count }, (_, i) => ({
+    t: i,
+    lat: 48,
+    lon: 15,
+    accuracyM: null,
+    speedMs: 3,
+  }));
 
 test('an account sees only its own trips, tracks and total, even under the same ids', async () => {
   const database = await testDatabase();
   const [mine, theirs] = [new Logbook(database, 'a'), new Logbook(database, 'b')];
   await mine.save('trip', sampleTrip({ distanceKm: 15 }));
   await appendFixes(database, { accountId: 'a', tripId: 'trip-1' }, 0, fixes(3));
-  expect([await theirs.trips(), await theirs.track('trip-1'), await theirs.totalKm()]).toEqual([[], [], 0]);
+  expect([await theirs.trips(), await theirs.track('trip-1'), await theirs.totalKm()]).toEqual([
+    [],
+    [],
+    0,
+  ]);
 
   await theirs.deleteTrip('trip-1');
   expect(await mine.totalKm()).toBe(15);
@@ -27,7 +38,9 @@ test('a deleted trip leaves no content and cannot be saved again', async () => {
   await logbook.deleteTrip('trip-1');
 
   expect([await logbook.totalKm(), await logbook.track('trip-1')]).toEqual([0, []]);
-  expect(await logbook.database.all('SELECT body, pending FROM records')).toEqual([{ body: null, pending: 1 }]);
+  expect(await logbook.database.all('SELECT body, pending FROM records')).toEqual([
+    { body: null, pending: 1 },
+  ]);
   await expect(logbook.save('trip', sampleTrip())).rejects.toThrow(RecordDeletedError);
 });
 
@@ -37,7 +50,9 @@ test('an edit is stamped after the version it changes, although the clock went b
   await logbook.save('companion', sampleCompanion());
   now = 1000;
   await logbook.save('companion', sampleCompanion({ active: false }));
-  expect(await logbook.list('companion')).toMatchObject([{ active: false, updatedAt: 5001, pendingSync: true }]);
+  expect(await logbook.list('companion')).toMatchObject([
+    { active: false, updatedAt: 5001, pendingSync: true },
+  ]);
 });
 
 test('writes made together fail together, and leave other writes alone', async () => {

@@ -4,7 +4,15 @@ import type { Profile } from '@logbook/core/model/profile';
 import type { Trip } from '@logbook/core/model/trip';
 import type { Database, Sql, SqlValue } from '../database/Database';
 import { announceChange } from './changes';
-import { fromRow, writeEdit, type Draft, type RecordKind, type RecordRow, type RecordTypes, type Stored } from './records';
+import {
+  fromRow,
+  writeEdit,
+  type Draft,
+  type RecordKind,
+  type RecordRow,
+  type RecordTypes,
+  type Stored,
+} from './records';
 import { deleteTrack, readTrack } from './tracks';
 
 export type SaveRecord = <Kind extends RecordKind>(kind: Kind, draft: Draft<Kind>) => Promise<void>;
@@ -26,7 +34,10 @@ export class Logbook {
     return this.select(kind, 'ORDER BY rowid');
   }
 
-  async find<Kind extends RecordKind>(kind: Kind, id: string): Promise<Stored<RecordTypes[Kind]> | null> {
+  async find<Kind extends RecordKind>(
+    kind: Kind,
+    id: string,
+  ): Promise<Stored<RecordTypes[Kind]> | null> {
     const [record] = await this.select(kind, 'AND id = ?', id);
     return record ?? null;
   }
@@ -66,7 +77,10 @@ export class Logbook {
   async edit(work: (save: SaveRecord, sql: Sql) => Promise<void>): Promise<void> {
     const { accountId } = this;
     await this.database.transaction((sql) =>
-      work((kind, draft) => writeEdit(sql, { accountId, kind, id: draft.id }, draft, this.now()), sql),
+      work(
+        (kind, draft) => writeEdit(sql, { accountId, kind, id: draft.id }, draft, this.now()),
+        sql,
+      ),
     );
     announceChange({ accountId, origin: 'phone' });
   }
@@ -74,7 +88,9 @@ export class Logbook {
   private async select<Kind extends RecordKind>(kind: Kind, rest: string, ...values: SqlValue[]) {
     const rows = await this.database.all<RecordRow>(
       `SELECT body, pending, refusal FROM records WHERE account_id = ? AND kind = ? AND body IS NOT NULL ${rest}`,
-      this.accountId, kind, ...values,
+      this.accountId,
+      kind,
+      ...values,
     );
     return rows.map(fromRow<Kind>);
   }

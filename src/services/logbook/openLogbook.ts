@@ -1,4 +1,5 @@
 import { appDatabase } from '../database/appDatabase';
 import { Logbook } from './Logbook';
 
-export const openLogbook = async (accountId: string): Promise<Logbook> => new Logbook(await appDatabase(), accountId);
+export const openLogbook = async (accountId: string): Promise<Logbook> =>
+  new Logbook(await appDatabase(), accountId);

@@ -1,6 +1,11 @@
 import { nextStamp } from '@logbook/core/api/merge';
 import { deadlineSchema, type Deadline } from '@logbook/core/model/deadline';
-import { companionSchema, profileSchema, type Companion, type Profile } from '@logbook/core/model/profile';
+import {
+  companionSchema,
+  profileSchema,
+  type Companion,
+  type Profile,
+} from '@logbook/core/model/profile';
 import { tripSchema, type Trip } from '@logbook/core/model/trip';
 import type { Sql } from '../database/Database';
 
@@ -18,7 +23,12 @@ export type Draft<Kind extends RecordKind> = Omit<RecordTypes[Kind], 'updatedAt'
 /** `refusal` is the server's reason for not taking this version. */
 export type Stored<Body> = Body & { pendingSync: boolean; refusal: string | null };
 
-const SCHEMAS = { profile: profileSchema, companion: companionSchema, deadline: deadlineSchema, trip: tripSchema };
+const SCHEMAS = {
+  profile: profileSchema,
+  companion: companionSchema,
+  deadline: deadlineSchema,
+  trip: tripSchema,
+};
 
 export interface RecordRow {
   body: string;
@@ -28,7 +38,10 @@ export interface RecordRow {
 
 /** Bodies are checked when they are written, so reading a long logbook need not check them again. */
 export const fromRow = <Kind extends RecordKind>(row: RecordRow): Stored<RecordTypes[Kind]> =>
-  Object.assign(JSON.parse(row.body) as RecordTypes[Kind], { pendingSync: row.pending === 1, refusal: row.refusal });
+  Object.assign(JSON.parse(row.body) as RecordTypes[Kind], {
+    pendingSync: row.pending === 1,
+    refusal: row.refusal,
+  });
 
 export class RecordDeletedError extends Error {}
 
@@ -42,7 +55,9 @@ export async function writeEdit<Kind extends RecordKind>(
   const { accountId, kind, id } = key;
   const [previous] = await sql.all<{ updated_at: number; deleted: number }>(
     'SELECT updated_at, body IS NULL AS deleted FROM records WHERE account_id = ? AND kind = ? AND id = ?',
-    accountId, kind, id,
+    accountId,
+    kind,
+    id,
   );
   if (previous?.deleted && draft) throw new RecordDeletedError(`This ${kind} has been deleted`);
   const updatedAt = nextStamp(draft ? 'edit' : 'deletion', now, previous?.updated_at);
@@ -50,6 +65,10 @@ export async function writeEdit<Kind extends RecordKind>(
   await sql.run(
     `INSERT INTO records (account_id, kind, id, updated_at, pending, body) VALUES (?, ?, ?, ?, 1, ?)
      ON CONFLICT DO UPDATE SET updated_at = excluded.updated_at, pending = 1, refusal = NULL, body = excluded.body`,
-    accountId, kind, id, updatedAt, body,
+    accountId,
+    kind,
+    id,
+    updatedAt,
+    body,
   );
 }

@@ -1,4 +1,10 @@
-import { MAX_CHUNK_POINTS, packFix, unpackFix, type Fix, type PackedFix } from '@logbook/core/model/fix';
+import {
+  MAX_CHUNK_POINTS,
+  packFix,
+  unpackFix,
+  type Fix,
+  type PackedFix,
+} from '@logbook/core/model/fix';
 import type { Sql } from '../database/Database';
 
 export interface TrackKey {
@@ -7,10 +13,21 @@ export interface TrackKey {
 }
 
 /** Stores fixes that follow `firstPoint` earlier ones. It only inserts, so it costs the same in any hour of a trip. */
-export async function appendFixes(sql: Sql, key: TrackKey, firstPoint: number, fixes: readonly Fix[]): Promise<void> {
+export async function appendFixes(
+  sql: Sql,
+  key: TrackKey,
+  firstPoint: number,
+  fixes: readonly Fix[],
+): Promise<void> {
   for (let offset = 0; offset < fixes.length; offset += MAX_CHUNK_POINTS) {
     const points = JSON.stringify(fixes.slice(offset, offset + MAX_CHUNK_POINTS).map(packFix));
-    await sql.run('INSERT OR REPLACE INTO track_chunks VALUES (?, ?, ?, ?)', key.accountId, key.tripId, firstPoint + offset, points);
+    await sql.run(
+      'INSERT OR REPLACE INTO track_chunks VALUES (?, ?, ?, ?)',
+      key.accountId,
+      key.tripId,
+      firstPoint + offset,
+      points,
+    );
   }
 }
 
@@ -19,13 +36,20 @@ export async function readTrack(sql: Sql, key: TrackKey): Promise<Fix[]> {
   const groups = await sql.all<{ chunks: string }>(
     `SELECT '[' || group_concat(points, ',' ORDER BY first_point) || ']' AS chunks FROM track_chunks
      WHERE account_id = ? AND trip_id = ? GROUP BY first_point / ${MAX_CHUNK_POINTS} ORDER BY min(first_point)`,
-    key.accountId, key.tripId,
+    key.accountId,
+    key.tripId,
   );
-  return groups.flatMap((group) => (JSON.parse(group.chunks) as PackedFix[][]).flat().map(unpackFix));
+  return groups.flatMap((group) =>
+    (JSON.parse(group.chunks) as PackedFix[][]).flat().map(unpackFix),
+  );
 }
 
 export async function deleteTrack(sql: Sql, key: TrackKey): Promise<void> {
-  await sql.run('DELETE FROM track_chunks WHERE account_id = ? AND trip_id = ?', key.accountId, key.tripId);
+  await sql.run(
+    'DELETE FROM track_chunks WHERE account_id = ? AND trip_id = ?',
+    key.accountId,
+    key.tripId,
+  );
 }
 
 /** Stores a whole track in full chunks, as a saved trip has them. Run it in a transaction. */

@@ -8,16 +8,26 @@ const CHANNEL_ID = 'logbook';
 
 // Without a handler, a notification that arrives while the app is in front is dropped.
 Notifications.setNotificationHandler({
-  handleNotification: () => Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+  handleNotification: () =>
+    Promise.resolve({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
 });
 
 async function createChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   const name = translators[await languagePreference.read()]('liveTrip.notifications.channel');
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name, importance: Notifications.AndroidImportance.HIGH });
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name,
+    importance: Notifications.AndroidImportance.HIGH,
+  });
 }
 
-export const mayNotify = async (): Promise<boolean> => (await Notifications.getPermissionsAsync()).granted;
+export const mayNotify = async (): Promise<boolean> =>
+  (await Notifications.getPermissionsAsync()).granted;
 
 export async function askToNotify(): Promise<boolean> {
   // Android 13 shows its question only once a channel exists.
@@ -32,7 +42,14 @@ export async function notify({ id, title, body }: SystemNotice, at?: number): Pr
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, sound: true },
-    trigger: at === undefined ? immediately : { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL_ID },
+    trigger:
+      at === undefined
+        ? immediately
+        : {
+            type: Notifications.SchedulableTriggerInputTypes.DATE,
+            date: at,
+            channelId: CHANNEL_ID,
+          },
   });
 }
 

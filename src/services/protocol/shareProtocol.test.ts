@@ -12,7 +12,8 @@ vi.mock('expo-print', () => ({
   },
 }));
 vi.mock('expo-sharing', () => ({
-  shareAsync: async (uri: string, options: object) => void phone.shared.push({ uri, ...options, ...phone.files.get(uri) }),
+  shareAsync: async (uri: string, options: object) =>
+    void phone.shared.push({ uri, ...options, ...phone.files.get(uri) }),
 }));
 vi.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
@@ -41,7 +42,13 @@ it('shares the latest protocol as an A4 landscape PDF with a telling name', asyn
   await shareProtocol('first');
   await shareProtocol('second');
   const uri = 'file:///cache/L17-Fahrtenprotokoll.pdf';
-  expect(phone.shared.at(-1)).toMatchObject({ uri, mimeType: 'application/pdf', html: 'second', width: 842, height: 595 });
+  expect(phone.shared.at(-1)).toMatchObject({
+    uri,
+    mimeType: 'application/pdf',
+    html: 'second',
+    width: 842,
+    height: 595,
+  });
   expect([...phone.files.keys()]).toEqual([uri]);
 });
 

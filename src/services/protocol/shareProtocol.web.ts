@@ -2,7 +2,11 @@ import type * as Native from './shareProtocol';
 
 /** Prints the same HTML from a hidden frame. The browser's dialog offers to save it as a PDF. */
 export const shareProtocol: typeof Native.shareProtocol = async (html) => {
-  const frame = Object.assign(document.createElement('iframe'), { srcdoc: html, ariaHidden: 'true', tabIndex: -1 });
+  const frame = Object.assign(document.createElement('iframe'), {
+    srcdoc: html,
+    ariaHidden: 'true',
+    tabIndex: -1,
+  });
   // Some browsers print an empty page from a frame with `display: none`.
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
   await new Promise((loaded) => {

@@ -15,10 +15,15 @@ function wordsFor(alert: TripAlert, language: Language): { title: string; body: 
       return { title: t(`liveTrip.${alert.kind}.title`), body: t(`liveTrip.${alert.kind}.text`) };
     case 'silence':
     case 'waiting':
-      return { title: t(`liveTrip.notifications.${alert.kind}Title`), body: t(`liveTrip.notifications.${alert.kind}Body`) };
+      return {
+        title: t(`liveTrip.notifications.${alert.kind}Title`),
+        body: t(`liveTrip.notifications.${alert.kind}Body`),
+      };
     case 'saved':
       return {
-        title: t('liveTrip.ended.title', { km: t('common.km', { km: formatKm(alert.km, language) }) }),
+        title: t('liveTrip.ended.title', {
+          km: t('common.km', { km: formatKm(alert.km, language) }),
+        }),
         body: t(`liveTrip.ended.${alert.endedBy}`),
       };
   }

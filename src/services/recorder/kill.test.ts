@@ -32,10 +32,17 @@ interface Progress {
 
 function recordUntil(fatalStep: number): Promise<Progress> {
   return new Promise((resolve) => {
-    execFile(process.execPath, [bundle, join(scratch, `${fatalStep}.db`), String(fatalStep)], (error, stdout) => {
-      const reports = stdout.split('\n').filter(Boolean).map((line) => JSON.parse(line) as Progress);
-      resolve(Object.assign({ signal: error?.signal }, ...reports));
-    });
+    execFile(
+      process.execPath,
+      [bundle, join(scratch, `${fatalStep}.db`), String(fatalStep)],
+      (error, stdout) => {
+        const reports = stdout
+          .split('\n')
+          .filter(Boolean)
+          .map((line) => JSON.parse(line) as Progress);
+        resolve(Object.assign({ signal: error?.signal }, ...reports));
+      },
+    );
   });
 }
 
@@ -59,34 +66,64 @@ async function recoverAndFinish(fatalStep: number, progress: Progress) {
 
   const trips = await rig.logbook.trips();
   const outcome = {
-    trips: trips.map(({ distanceKm, pointCount, startAt, endAt }) => ({ distanceKm, pointCount, startAt, endAt })),
-    track: createHash('sha256').update(JSON.stringify(await rig.logbook.track(trips[0]!.id))).digest('hex'),
-    rows: await database.all('SELECT (SELECT count(*) FROM recordings) AS recordings, (SELECT count(*) FROM track_chunks) AS chunks'),
+    trips: trips.map(({ distanceKm, pointCount, startAt, endAt }) => ({
+      distanceKm,
+      pointCount,
+      startAt,
+      endAt,
+    })),
+    track: createHash('sha256')
+      .update(JSON.stringify(await rig.logbook.track(trips[0]!.id)))
+      .digest('hex'),
+    rows: await database.all(
+      'SELECT (SELECT count(*) FROM recordings) AS recordings, (SELECT count(*) FROM track_chunks) AS chunks',
+    ),
     integrity: connection.sqlite.pragma('integrity_check', { simple: true }),
   };
   connection.sqlite.close();
   return outcome;
 }
 
-test('200 kills during writes and during Save lose no fix, double no trip and change no km', { timeout: 600_000 }, async () => {
-  await build({ entryPoints: ['src/test/doomedRecording.ts'], outfile: bundle, bundle: true, platform: 'node', external: ['better-sqlite3'] });
-  const uninterrupted = await recordUntil(0);
-  const expected = await recoverAndFinish(0, uninterrupted);
-  expect(expected).toMatchObject({ trips: [{ distanceKm: expect.closeTo(26.9, 0), pointCount: 2101 }], integrity: 'ok' });
+test(
+  '200 kills during writes and during Save lose no fix, double no trip and change no km',
+  { timeout: 600_000 },
+  async () => {
+    await build({
+      entryPoints: ['src/test/doomedRecording.ts'],
+      outfile: bundle,
+      bundle: true,
+      platform: 'node',
+      external: ['better-sqlite3'],
+    });
+    const uninterrupted = await recordUntil(0);
+    const expected = await recoverAndFinish(0, uninterrupted);
+    expect(expected).toMatchObject({
+      trips: [{ distanceKm: expect.closeTo(26.9, 0), pointCount: 2101 }],
+      integrity: 'ok',
+    });
 
-  const random = seededRandom(17);
-  const shuffled = (from: number, to: number) =>
-    Array.from({ length: to - from + 1 }, (_, i) => ({ step: from + i, rank: random() })).sort((a, b) => a.rank - b.rank).map(({ step }) => step);
-  const duringSave = shuffled(uninterrupted.saveFromStep!, uninterrupted.steps!).slice(0, KILLS_PER_PHASE);
-  const moments = [...duringSave, ...shuffled(1, uninterrupted.saveFromStep! - 1)].slice(0, 2 * KILLS_PER_PHASE);
-  expect([moments.length, duringSave.length > 50]).toEqual([200, true]);
+    const random = seededRandom(17);
+    const shuffled = (from: number, to: number) =>
+      Array.from({ length: to - from + 1 }, (_, i) => ({ step: from + i, rank: random() }))
+        .sort((a, b) => a.rank - b.rank)
+        .map(({ step }) => step);
+    const duringSave = shuffled(uninterrupted.saveFromStep!, uninterrupted.steps!).slice(
+      0,
+      KILLS_PER_PHASE,
+    );
+    const moments = [...duringSave, ...shuffled(1, uninterrupted.saveFromStep! - 1)].slice(
+      0,
+      2 * KILLS_PER_PHASE,
+    );
+    expect([moments.length, duringSave.length > 50]).toEqual([200, true]);
 
-  const killInTurn = async () => {
-    for (let step = moments.pop(); step; step = moments.pop()) {
-      const progress = await recordUntil(step);
-      expect(progress.signal).toBe('SIGKILL');
-      expect(await recoverAndFinish(step, progress), `killed at step ${step}`).toEqual(expected);
-    }
-  };
-  await Promise.all(Array.from({ length: AT_ONCE }, killInTurn));
-});
+    const killInTurn = async () => {
+      for (let step = moments.pop(); step; step = moments.pop()) {
+        const progress = await recordUntil(step);
+        expect(progress.signal).toBe('SIGKILL');
+        expect(await recoverAndFinish(step, progress), `killed at step ${step}`).toEqual(expected);
+      }
+    };
+    await Promise.all(Array.from({ length: AT_ONCE }, killInTurn));
+  },
+);

@@ -32,8 +32,16 @@ describe('a drive', () => {
 
     const [trip] = await rig.logbook.trips();
     expect(trip).toMatchObject({
-      distanceKm: 5, source: 'tracked', startAt: DRIVE_START, endAt: DRIVE_START + 400 * SECOND, startPlace: 'Krems an der Donau',
-      night: true, note: 'Rain', pointCount: 401, simulated: false, pendingSync: true,
+      distanceKm: 5,
+      source: 'tracked',
+      startAt: DRIVE_START,
+      endAt: DRIVE_START + 400 * SECOND,
+      startPlace: 'Krems an der Donau',
+      night: true,
+      note: 'Rain',
+      pointCount: 401,
+      simulated: false,
+      pendingSync: true,
     });
     expect(await rig.logbook.track(trip!.id)).toHaveLength(401);
     expect(rig.views).toEqual({});
@@ -42,14 +50,26 @@ describe('a drive', () => {
   test('stores the fixes that the rule skips, but none from before Start and none that is no position', async () => {
     const rig = await startedRig();
     const [first] = fiveKm;
-    await rig.recorder.receive([{ ...first!, t: DRIVE_START - 1 }, { ...first!, lat: NaN }, { ...first!, lon: 181 }, { ...first!, accuracyM: 900 }]);
-    expect(await rig.logbook.track(rig.view.recording.tripId)).toMatchObject([{ t: DRIVE_START, accuracyM: 900 }]);
+    await rig.recorder.receive([
+      { ...first!, t: DRIVE_START - 1 },
+      { ...first!, lat: NaN },
+      { ...first!, lon: 181 },
+      { ...first!, accuracyM: 900 },
+    ]);
+    expect(await rig.logbook.track(rig.view.recording.tripId)).toMatchObject([
+      { t: DRIVE_START, accuracyM: 900 },
+    ]);
   });
 
   test('is kept in chunks of at most 2,000 points, which are full once it is saved', async () => {
     const rig = await startedRig();
     const { fixes } = simulateDrive([[4499, 20]]);
-    const sizes = async () => (await rig.database.all<{ n: number }>('SELECT json_array_length(points) AS n FROM track_chunks')).map(({ n }) => n);
+    const sizes = async () =>
+      (
+        await rig.database.all<{ n: number }>(
+          'SELECT json_array_length(points) AS n FROM track_chunks',
+        )
+      ).map(({ n }) => n);
     await rig.drive(fixes.slice(0, 10));
     await rig.drive(fixes.slice(10), 4490);
     expect((await sizes()).slice(9)).toEqual([1, 2000, 2000, 490]);
@@ -58,25 +78,45 @@ describe('a drive', () => {
   });
 
   test('shows the same km live, after a relaunch, when saved and from its stored track, however it was delivered', async () => {
-    const leg = fc.tuple(fc.integer({ min: 5, max: 90 }), fc.integer({ min: 0, max: 35 }), fc.integer({ min: -8, max: 8 }));
-    const property = fc.asyncProperty(fc.array(leg, { minLength: 1 }), fc.nat(), fc.integer({ min: 1, max: 60 }), async (legs, seed, batch) => {
-      const rig = await startedRig();
-      await rig.drive(simulateDrive(legs, { seed, noiseM: 2 }).fixes, batch);
-      const relaunched = new RecorderRig(rig.database, rig.time);
-      await relaunched.recorder.pulse();
-      expect(relaunched.view).toMatchObject({ km: rig.view.km, line: rig.view.line });
+    const leg = fc.tuple(
+      fc.integer({ min: 5, max: 90 }),
+      fc.integer({ min: 0, max: 35 }),
+      fc.integer({ min: -8, max: 8 }),
+    );
+    const property = fc.asyncProperty(
+      fc.array(leg, { minLength: 1 }),
+      fc.nat(),
+      fc.integer({ min: 1, max: 60 }),
+      async (legs, seed, batch) => {
+        const rig = await startedRig();
+        await rig.drive(simulateDrive(legs, { seed, noiseM: 2 }).fixes, batch);
+        const relaunched = new RecorderRig(rig.database, rig.time);
+        await relaunched.recorder.pulse();
+        expect(relaunched.view).toMatchObject({ km: rig.view.km, line: rig.view.line });
 
-      await relaunched.recorder.save(ACCOUNT);
-      const stored = trackOf(await rig.logbook.track(rig.view.recording.tripId));
-      expect([await rig.logbook.totalKm(), metresToKm(stored.reading().metres)]).toEqual([rig.view.km, rig.view.km]);
-    });
+        await relaunched.recorder.save(ACCOUNT);
+        const stored = trackOf(await rig.logbook.track(rig.view.recording.tripId));
+        expect([await rig.logbook.totalKm(), metresToKm(stored.reading().metres)]).toEqual([
+          rig.view.km,
+          rig.view.km,
+        ]);
+      },
+    );
     await fc.assert(property, { seed: 3, numRuns: 40 });
   });
 
   test('under 0.2 km or 2 minutes is short', async () => {
     const shortness = async (seconds: number, speed: number) => {
       const rig = await startedRig();
-      await rig.drive(simulateDrive([[seconds, speed], [Math.max(0, 119 - seconds), 0]], { noiseM: 0 }).fixes);
+      await rig.drive(
+        simulateDrive(
+          [
+            [seconds, speed],
+            [Math.max(0, 119 - seconds), 0],
+          ],
+          { noiseM: 0 },
+        ).fixes,
+      );
       const before = rig.view.isShort;
       await rig.wait(SECOND);
       return [before, rig.view.isShort];
@@ -95,7 +135,11 @@ describe('mistakes', () => {
     const rig = new RecorderRig(await testDatabase());
     await Promise.all([rig.start(), rig.start()]);
     await rig.drive(fiveKm, 50);
-    await Promise.all([rig.recorder.save(ACCOUNT), rig.recorder.save(ACCOUNT), rig.recorder.discard(ACCOUNT)]);
+    await Promise.all([
+      rig.recorder.save(ACCOUNT),
+      rig.recorder.save(ACCOUNT),
+      rig.recorder.discard(ACCOUNT),
+    ]);
     expect(await rig.logbook.trips()).toMatchObject([{ distanceKm: 5 }]);
     expect(await rig.database.all('SELECT * FROM recordings')).toEqual([]);
   });
@@ -135,10 +179,16 @@ describe('mistakes', () => {
     await rig.drive(fiveKm, 20);
     await rig.recorder.stop(ACCOUNT);
     const kmAfter = async (ms: number) => (await rig.recorder.moveEnd(ACCOUNT, ms), rig.view.km);
-    expect([await kmAfter(-HOUR), await kmAfter(HOUR), await kmAfter(-160 * SECOND)]).toEqual([0, 5, 3]);
+    expect([await kmAfter(-HOUR), await kmAfter(HOUR), await kmAfter(-160 * SECOND)]).toEqual([
+      0, 5, 3,
+    ]);
     await rig.recorder.save(ACCOUNT);
     const [trip] = await rig.logbook.trips();
-    expect(trip).toMatchObject({ distanceKm: 3, endAt: DRIVE_START + 240 * SECOND, pointCount: 241 });
+    expect(trip).toMatchObject({
+      distanceKm: 3,
+      endAt: DRIVE_START + 240 * SECOND,
+      pointCount: 241,
+    });
     expect(await rig.logbook.track(trip!.id)).toHaveLength(241);
   });
 
@@ -146,7 +196,11 @@ describe('mistakes', () => {
     const rig = await startedRig();
     await rig.drive(fiveKm, 50);
     await rig.recorder.discard(ACCOUNT);
-    expect([await rig.database.all('SELECT * FROM track_chunks'), await rig.logbook.trips(), rig.gps.running]).toEqual([[], [], false]);
+    expect([
+      await rig.database.all('SELECT * FROM track_chunks'),
+      await rig.logbook.trips(),
+      rig.gps.running,
+    ]).toEqual([[], [], false]);
   });
 });
 
@@ -184,14 +238,26 @@ describe('recovery', () => {
   test('after a night with a flat battery the trip waits for the learner', async () => {
     const rig = await relaunchedAfter(10 * HOUR);
     await rig.drive([{ ...fiveKm[400]!, t: rig.time }]);
-    expect(rig.view).toMatchObject({ km: 3, canGoOn: false, recording: { end: { reason: 'interrupted' } } });
-    expect([await rig.logbook.trips(), rig.gps.running, rig.alerts.at(-1)]).toEqual([[], false, { kind: 'waiting' }]);
+    expect(rig.view).toMatchObject({
+      km: 3,
+      canGoOn: false,
+      recording: { end: { reason: 'interrupted' } },
+    });
+    expect([await rig.logbook.trips(), rig.gps.running, rig.alerts.at(-1)]).toEqual([
+      [],
+      false,
+      { kind: 'waiting' },
+    ]);
   });
 
   test('"Continue" on the next day does not add that day’s drive to the old trip', async () => {
     const rig = await relaunchedAfter(14 * HOUR);
     await rig.recorder.goOn(ACCOUNT);
-    expect(rig.view).toMatchObject({ km: 3, canGoOn: false, recording: { end: { reason: 'interrupted' } } });
+    expect(rig.view).toMatchObject({
+      km: 3,
+      canGoOn: false,
+      recording: { end: { reason: 'interrupted' } },
+    });
   });
 
   test('dying on the summary keeps the moved end, the details and the faults', async () => {
@@ -205,7 +271,9 @@ describe('recovery', () => {
 
     const rig = new RecorderRig(dying.database, dying.time + 5 * HOUR);
     await rig.recorder.save(ACCOUNT);
-    expect(await rig.logbook.trips()).toMatchObject([{ distanceKm: 4, note: 'Half typed', faults: [{ type: 'lane' }] }]);
+    expect(await rig.logbook.trips()).toMatchObject([
+      { distanceKm: 4, note: 'Half typed', faults: [{ type: 'lane' }] },
+    ]);
   });
 
   test('a source that falls silent or fails to start is started again', async () => {
@@ -224,7 +292,10 @@ describe('recovery', () => {
     const rig = new RecorderRig(await testDatabase());
     rig.gps.running = true;
     await rig.drive(fiveKm.slice(0, 1));
-    expect([rig.gps.running, await rig.database.all('SELECT * FROM track_chunks')]).toEqual([false, []]);
+    expect([rig.gps.running, await rig.database.all('SELECT * FROM track_chunks')]).toEqual([
+      false,
+      [],
+    ]);
   });
 });
 
@@ -233,7 +304,9 @@ describe('a full disk', () => {
     const connection = connect();
     const rig = new RecorderRig(await prepareDatabase(connection));
     const leavePages = (pages: number) =>
-      connection.sqlite.pragma(`max_page_count = ${(connection.sqlite.pragma('page_count', { simple: true }) as number) + pages}`);
+      connection.sqlite.pragma(
+        `max_page_count = ${(connection.sqlite.pragma('page_count', { simple: true }) as number) + pages}`,
+      );
     return { rig, leavePages, sqlite: connection.sqlite };
   }
 
@@ -269,10 +342,16 @@ describe('a full disk', () => {
     await rig.drive(fiveKm, 50);
     sqlite.pragma('query_only = ON');
     await rig.wait(31 * MINUTE);
-    expect([rig.view.storageFailed, rig.alerts.some((alert) => alert?.kind === 'saved')]).toEqual([true, false]);
+    expect([rig.view.storageFailed, rig.alerts.some((alert) => alert?.kind === 'saved')]).toEqual([
+      true,
+      false,
+    ]);
     sqlite.pragma('query_only = OFF');
     await rig.wait(SECOND);
-    expect([await rig.logbook.totalKm(), rig.alerts.at(-1)]).toEqual([5, { kind: 'saved', endedBy: 'gap', km: 5 }]);
+    expect([await rig.logbook.totalKm(), rig.alerts.at(-1)]).toEqual([
+      5,
+      { kind: 'saved', endedBy: 'gap', km: 5 },
+    ]);
   });
 });
 
@@ -280,7 +359,9 @@ describe('limits', () => {
   test('a trip is saved and ended at 24 hours', async () => {
     const rig = await startedRig();
     await rig.drive(simulateDrive([[25 * 3600, 10]], { fixesPerSecond: 0.1 }).fixes, 100);
-    expect(await rig.logbook.trips()).toMatchObject([{ endAt: DRIVE_START + 24 * HOUR, distanceKm: 864 }]);
+    expect(await rig.logbook.trips()).toMatchObject([
+      { endAt: DRIVE_START + 24 * HOUR, distanceKm: 864 },
+    ]);
     expect(await automaticSave.read(rig.database, ACCOUNT)).toEqual({ endedBy: 'limit', km: 864 });
   });
 
@@ -288,7 +369,10 @@ describe('limits', () => {
     const rig = await startedRig();
     await rig.drive(simulateDrive([[41_000, 10]], { fixesPerSecond: 5 }).fixes, 5000);
     expect(await rig.logbook.trips()).toMatchObject([{ pointCount: MAX_TRIP_POINTS }]);
-    expect([rig.alerts.at(-1), rig.gps.running]).toMatchObject([{ kind: 'saved', endedBy: 'limit' }, false]);
+    expect([rig.alerts.at(-1), rig.gps.running]).toMatchObject([
+      { kind: 'saved', endedBy: 'limit' },
+      false,
+    ]);
   });
 });
 
@@ -300,5 +384,8 @@ test('another account’s Start stops the first one’s trip, and each keeps its
   await rig.recorder.save(ACCOUNT);
   expect(rig.gps.running).toBe(true);
   await rig.recorder.save('account-2');
-  expect([await rig.logbook.totalKm(), await new Logbook(rig.database, 'account-2').totalKm()]).toEqual([3, 2]);
+  expect([
+    await rig.logbook.totalKm(),
+    await new Logbook(rig.database, 'account-2').totalKm(),
+  ]).toEqual([3, 2]);
 });

@@ -7,19 +7,29 @@ import { Logbook } from '../logbook/Logbook';
 import { appendFixes, deleteTrack, readTrack, replaceTrack } from '../logbook/tracks';
 
 /** The latest trip that was saved without the learner, until they have seen the message or saved another. */
-export const automaticSave = localValue('automaticSave', z.object({ endedBy: z.enum(AUTOMATIC_ENDS), km: z.number() }).nullable());
+export const automaticSave = localValue(
+  'automaticSave',
+  z.object({ endedBy: z.enum(AUTOMATIC_ENDS), km: z.number() }).nullable(),
+);
 
-const forget = (sql: Sql, accountId: string) => sql.run('DELETE FROM recordings WHERE account_id = ?', accountId);
+const forget = (sql: Sql, accountId: string) =>
+  sql.run('DELETE FROM recordings WHERE account_id = ?', accountId);
 
 export function recordingStore(open: () => Promise<Database>): RecordingStore {
   return {
     async load() {
       const database = await open();
-      const rows = await database.all<{ account_id: string; state: string }>('SELECT account_id, state FROM recordings');
+      const rows = await database.all<{ account_id: string; state: string }>(
+        'SELECT account_id, state FROM recordings',
+      );
       return Promise.all(
         rows.map(async ({ account_id: accountId, state }) => {
           const recording = recordingSchema.parse(JSON.parse(state));
-          return { accountId, recording, fixes: await readTrack(database, { accountId, tripId: recording.tripId }) };
+          return {
+            accountId,
+            recording,
+            fixes: await readTrack(database, { accountId, tripId: recording.tripId }),
+          };
         }),
       );
     },
@@ -44,7 +54,9 @@ export function recordingStore(open: () => Promise<Database>): RecordingStore {
     },
 
     async discard(accountId, tripId) {
-      await (await open()).transaction(async (sql) => {
+      await (
+        await open()
+      ).transaction(async (sql) => {
         await deleteTrack(sql, { accountId, tripId });
         await forget(sql, accountId);
       });

@@ -9,7 +9,10 @@ const STEP_MS = 100;
  * Sensors that play a drive at the speed in `useReplayStore`, in the order of its fixes.
  * The drive is moved in time so that it ends now, and never lies in the future.
  */
-export function replaySensors(drive: readonly Fix[], deliver: (fixes: Fix[]) => Promise<void>): Sensors {
+export function replaySensors(
+  drive: readonly Fix[],
+  deliver: (fixes: Fix[]) => Promise<void>,
+): Sensors {
   const endAt = Date.now();
   const shiftMs = endAt - (drive.at(-1)?.t ?? 0);
   const fixes = drive.map((fix) => ({ ...fix, t: fix.t + shiftMs }));

@@ -13,7 +13,8 @@ async function startedRig(legs: Leg[], startAt = DRIVE_START) {
   const rig = new RecorderRig(await testDatabase(), startAt);
   await rig.start();
   const { fixes } = simulateDrive(legs, { startAt });
-  const between = (fromSecond: number, toSecond = fixes.length) => fixes.slice(fromSecond, toSecond);
+  const between = (fromSecond: number, toSecond = fixes.length) =>
+    fixes.slice(fromSecond, toSecond);
   const prompts = () => rig.alerts.filter((alert) => alert?.kind === 'standstill').length;
   return { rig, between, prompts };
 }
@@ -24,7 +25,8 @@ async function onlyTrip(rig: RecorderRig) {
   return trips[0]!;
 }
 
-const expectAbout = (instant: number, second: number) => expect(Math.abs(instant - DRIVE_START - second * SECOND)).toBeLessThan(10 * SECOND);
+const expectAbout = (instant: number, second: number) =>
+  expect(Math.abs(instant - DRIVE_START - second * SECOND)).toBeLessThan(10 * SECOND);
 
 describe('standstill', () => {
   test('a 9-minute jam raises no prompt', async () => {
@@ -34,7 +36,10 @@ describe('standstill', () => {
   });
 
   test('an hour of creeping forward raises no prompt', async () => {
-    const { rig, between, prompts } = await startedRig([FIVE_KM, ...repeated(20, [standing(3), [15, 3]])]);
+    const { rig, between, prompts } = await startedRig([
+      FIVE_KM,
+      ...repeated(20, [standing(3), [15, 3]]),
+    ]);
     await rig.drive(between(0), 5);
     expect([prompts(), rig.view.recording.end]).toEqual([0, null]);
   });
@@ -51,8 +56,15 @@ describe('standstill', () => {
 
     const trip = await onlyTrip(rig);
     expectAbout(trip.endAt, 400);
-    expect([trip.distanceKm, rig.gps.running, rig.alerts.at(-1)]).toEqual([5, false, { kind: 'saved', endedBy: 'standstill', km: 5 }]);
-    expect(await automaticSave.read(rig.database, ACCOUNT)).toEqual({ endedBy: 'standstill', km: 5 });
+    expect([trip.distanceKm, rig.gps.running, rig.alerts.at(-1)]).toEqual([
+      5,
+      false,
+      { kind: 'saved', endedBy: 'standstill', km: 5 },
+    ]);
+    expect(await automaticSave.read(rig.database, ACCOUNT)).toEqual({
+      endedBy: 'standstill',
+      km: 5,
+    });
   });
 
   test('"Keep going" starts the wait again', async () => {
@@ -77,7 +89,11 @@ describe('standstill', () => {
     expect(rig.alerts.at(-1)).toEqual({ kind: 'waiting' });
     const relaunched = new RecorderRig(rig.database, rig.time + 48 * HOUR);
     await relaunched.recorder.pulse();
-    expect(relaunched.view).toMatchObject({ km: 0.1, isShort: true, recording: { end: { reason: 'standstill' } } });
+    expect(relaunched.view).toMatchObject({
+      km: 0.1,
+      isShort: true,
+      recording: { end: { reason: 'standstill' } },
+    });
     expect(await rig.logbook.trips()).toEqual([]);
   });
 
@@ -98,7 +114,11 @@ describe('standstill', () => {
     const { rig, between } = await startedRig([FIVE_KM, standing(2), [1200, 1.4], standing(32)]);
     await rig.drive(between(0), 10);
     expect(rig.view).toMatchObject({ km: 5, recording: { end: { reason: 'walked' } } });
-    expect([await rig.logbook.trips(), rig.gps.running, rig.alerts.at(-1)]).toEqual([[], false, { kind: 'waiting' }]);
+    expect([await rig.logbook.trips(), rig.gps.running, rig.alerts.at(-1)]).toEqual([
+      [],
+      false,
+      { kind: 'waiting' },
+    ]);
     await rig.recorder.moveEnd(ACCOUNT, HOUR);
     expect(rig.view.km).toBe(6.7);
   });
@@ -115,7 +135,9 @@ describe('standstill', () => {
   test('an alert waits with the system for the case that the app is stopped, always later than the prompt', async () => {
     const { rig, between } = await startedRig([[1200, 20]]);
     await rig.drive(between(0));
-    const waits = rig.alerts.map((alert) => (alert?.kind === 'silence' ? alert.inMs / MINUTE : NaN));
+    const waits = rig.alerts.map((alert) =>
+      alert?.kind === 'silence' ? alert.inMs / MINUTE : NaN,
+    );
     expect(waits.every((minutes) => minutes >= 12 && minutes <= 14)).toBe(true);
     expect(waits).toHaveLength(11);
     await rig.recorder.stop(ACCOUNT);
@@ -132,7 +154,10 @@ describe('silence', () => {
     await rig.drive(between(760, 775));
     expect(rig.view.isStandingStill).toBe(false);
     await rig.drive(between(775));
-    expect([rig.view.km, rig.view.line.map((segment) => segment.bridged)]).toEqual([18, [false, true, false]]);
+    expect([rig.view.km, rig.view.line.map((segment) => segment.bridged)]).toEqual([
+      18,
+      [false, true, false],
+    ]);
   });
 
   test('a tunnel that the phone sleeps through is not taken for a clock change', async () => {
@@ -150,25 +175,34 @@ describe('silence', () => {
     expect(rig.view).toMatchObject({ signal: 'weak', km: 0 });
   });
 
-  test.each(['a fix', 'the screen'])('a phone suspended past both limits and woken by %s ends the trip at its last movement', async (by) => {
-    const { rig, between } = await startedRig([[4000, 12.5]]);
-    await rig.drive(between(0, 401));
-    rig.sleep(45 * MINUTE);
-    await (by === 'a fix' ? rig.drive(between(400 + 45 * 60)) : rig.wait(11 * SECOND));
-    const trip = await onlyTrip(rig);
-    expectAbout(trip.endAt, 400);
-    expect([trip.distanceKm, rig.alerts.at(-1)]).toEqual([5, { kind: 'saved', endedBy: 'gap', km: 5 }]);
-  });
+  test.each(['a fix', 'the screen'])(
+    'a phone suspended past both limits and woken by %s ends the trip at its last movement',
+    async (by) => {
+      const { rig, between } = await startedRig([[4000, 12.5]]);
+      await rig.drive(between(0, 401));
+      rig.sleep(45 * MINUTE);
+      await (by === 'a fix' ? rig.drive(between(400 + 45 * 60)) : rig.wait(11 * SECOND));
+      const trip = await onlyTrip(rig);
+      expectAbout(trip.endAt, 400);
+      expect([trip.distanceKm, rig.alerts.at(-1)]).toEqual([
+        5,
+        { kind: 'saved', endedBy: 'gap', km: 5 },
+      ]);
+    },
+  );
 
-  test.each([1, 2400])('fixes held back for 40 minutes and handed over %d at a time count, even if the screen wakes first', async (size) => {
-    const { rig, between } = await startedRig([[2800, 12.5]]);
-    await rig.drive(between(0, 401));
-    rig.sleep(40 * MINUTE);
-    await rig.wait(2 * SECOND);
-    await rig.drive(between(401), size);
-    await rig.wait(20 * SECOND);
-    expect(rig.view).toMatchObject({ km: 35, isStandingStill: false, recording: { end: null } });
-  });
+  test.each([1, 2400])(
+    'fixes held back for 40 minutes and handed over %d at a time count, even if the screen wakes first',
+    async (size) => {
+      const { rig, between } = await startedRig([[2800, 12.5]]);
+      await rig.drive(between(0, 401));
+      rig.sleep(40 * MINUTE);
+      await rig.wait(2 * SECOND);
+      await rig.drive(between(401), size);
+      await rig.wait(20 * SECOND);
+      expect(rig.view).toMatchObject({ km: 35, isStandingStill: false, recording: { end: null } });
+    },
+  );
 
   test('a break followed by a drive in silence goes on when a fix proves the movement', async () => {
     const { rig, between } = await startedRig([FIVE_KM, standing(15), [1600, 12.5]]);
@@ -190,46 +224,66 @@ describe('silence', () => {
 });
 
 describe('clocks', () => {
-  test.each([-24 * HOUR, -HOUR, -MINUTE, HOUR, 24 * HOUR])('setting the clock by %d ms changes neither km nor duration', async (byMs) => {
-    const { rig, between } = await startedRig([[1200, 12.5]]);
-    await rig.drive(between(0, 400));
-    rig.clockErrorMs = byMs;
-    await rig.recorder.pulse();
-    await rig.drive(between(400, 800));
+  test.each([-24 * HOUR, -HOUR, -MINUTE, HOUR, 24 * HOUR])(
+    'setting the clock by %d ms changes neither km nor duration',
+    async (byMs) => {
+      const { rig, between } = await startedRig([[1200, 12.5]]);
+      await rig.drive(between(0, 400));
+      rig.clockErrorMs = byMs;
+      await rig.recorder.pulse();
+      await rig.drive(between(400, 800));
 
-    const relaunched = new RecorderRig(rig.database, rig.time);
-    relaunched.clockErrorMs = byMs;
-    await relaunched.drive(between(800));
-    await relaunched.recorder.save(ACCOUNT);
-    expect(await onlyTrip(rig)).toMatchObject({ distanceKm: 15, startAt: DRIVE_START, endAt: DRIVE_START + 1200 * SECOND });
-  });
+      const relaunched = new RecorderRig(rig.database, rig.time);
+      relaunched.clockErrorMs = byMs;
+      await relaunched.drive(between(800));
+      await relaunched.recorder.save(ACCOUNT);
+      expect(await onlyTrip(rig)).toMatchObject({
+        distanceKm: 15,
+        startAt: DRIVE_START,
+        endAt: DRIVE_START + 1200 * SECOND,
+      });
+    },
+  );
 
-  test.each([-HOUR, HOUR])('fixes stamped by satellite count on when the clock is set by %d ms', async (byMs) => {
-    const { rig, between } = await startedRig([[800, 12.5]]);
-    await rig.drive(between(0, 400));
-    rig.clockErrorMs = byMs;
-    for (const fix of between(400)) {
-      await rig.wait(SECOND);
-      await rig.recorder.receive([fix]);
-    }
-    await rig.recorder.save(ACCOUNT);
-    const trip = await onlyTrip(rig);
-    expect(trip.distanceKm).toBe(10);
-    expectAbout(trip.endAt, 800);
-  });
+  test.each([-HOUR, HOUR])(
+    'fixes stamped by satellite count on when the clock is set by %d ms',
+    async (byMs) => {
+      const { rig, between } = await startedRig([[800, 12.5]]);
+      await rig.drive(between(0, 400));
+      rig.clockErrorMs = byMs;
+      for (const fix of between(400)) {
+        await rig.wait(SECOND);
+        await rig.recorder.receive([fix]);
+      }
+      await rig.recorder.save(ACCOUNT);
+      const trip = await onlyTrip(rig);
+      expect(trip.distanceKm).toBe(10);
+      expectAbout(trip.endAt, 800);
+    },
+  );
 
-  test.each([-HOUR, -2 * MINUTE, -20_000, 20_000, 12 * MINUTE, HOUR])('a clock that is %d ms off at Start gives way to the satellites', async (offMs) => {
-    const rig = new RecorderRig(await testDatabase());
-    rig.clockErrorMs = offMs;
-    await rig.start();
-    for (const fix of simulateDrive([[10, 0], [800, 12.5]]).fixes.slice(1)) {
-      await rig.wait(SECOND);
-      await rig.recorder.receive([fix]);
-    }
-    expect(rig.view).toMatchObject({ km: 10, signal: 'good', isStandingStill: false });
-    await rig.recorder.save(ACCOUNT);
-    expect(await onlyTrip(rig)).toMatchObject({ distanceKm: 10, startAt: DRIVE_START, endAt: DRIVE_START + 810 * SECOND });
-  });
+  test.each([-HOUR, -2 * MINUTE, -20_000, 20_000, 12 * MINUTE, HOUR])(
+    'a clock that is %d ms off at Start gives way to the satellites',
+    async (offMs) => {
+      const rig = new RecorderRig(await testDatabase());
+      rig.clockErrorMs = offMs;
+      await rig.start();
+      for (const fix of simulateDrive([
+        [10, 0],
+        [800, 12.5],
+      ]).fixes.slice(1)) {
+        await rig.wait(SECOND);
+        await rig.recorder.receive([fix]);
+      }
+      expect(rig.view).toMatchObject({ km: 10, signal: 'good', isStandingStill: false });
+      await rig.recorder.save(ACCOUNT);
+      expect(await onlyTrip(rig)).toMatchObject({
+        distanceKm: 10,
+        startAt: DRIVE_START,
+        endAt: DRIVE_START + 810 * SECOND,
+      });
+    },
+  );
 
   test('a cached fix that keeps being delivered does not set the clock', async () => {
     const { rig, between } = await startedRig([FIVE_KM]);
@@ -237,7 +291,10 @@ describe('clocks', () => {
       await rig.wait(SECOND);
       await rig.recorder.receive([{ ...between(0)[0]!, t: DRIVE_START - HOUR }]);
     }
-    expect(rig.view).toMatchObject({ fixCount: 0, recording: { startAt: DRIVE_START, clockShiftMs: 0 } });
+    expect(rig.view).toMatchObject({
+      fixCount: 0,
+      recording: { startAt: DRIVE_START, clockShiftMs: 0 },
+    });
   });
 
   test('a break that the phone sleeps through in a garage keeps its length', async () => {
@@ -249,19 +306,33 @@ describe('clocks', () => {
   });
 
   test('a drive across midnight is one trip on the day it began', async () => {
-    const { rig, between } = await startedRig([[1200, 12.5]], Date.parse('2026-05-31T23:50:00+02:00'));
+    const { rig, between } = await startedRig(
+      [[1200, 12.5]],
+      Date.parse('2026-05-31T23:50:00+02:00'),
+    );
     await rig.drive(between(0), 10);
     await rig.recorder.save(ACCOUNT);
     const trip = await onlyTrip(rig);
-    expect([tripStart(trip), tripEnd(trip)]).toEqual([{ date: '2026-05-31', time: '23:50' }, { date: '2026-06-01', time: '00:10' }]);
+    expect([tripStart(trip), tripEnd(trip)]).toEqual([
+      { date: '2026-05-31', time: '23:50' },
+      { date: '2026-06-01', time: '00:10' },
+    ]);
   });
 
   test('a drive across the end of daylight saving keeps its length and shows the times on the wall', async () => {
-    const { rig, between } = await startedRig([[1200, 12.5]], Date.parse('2026-10-25T02:50:00+02:00'));
+    const { rig, between } = await startedRig(
+      [[1200, 12.5]],
+      Date.parse('2026-10-25T02:50:00+02:00'),
+    );
     rig.utcOffset = (at) => (at < Date.parse('2026-10-25T01:00:00Z') ? 120 : 60);
     await rig.drive(between(0), 10);
     await rig.recorder.save(ACCOUNT);
     const trip = await onlyTrip(rig);
-    expect([trip.endAt - trip.startAt, trip.distanceKm, tripStart(trip).time, tripEnd(trip).time]).toEqual([20 * MINUTE, 15, '02:50', '02:10']);
+    expect([
+      trip.endAt - trip.startAt,
+      trip.distanceKm,
+      tripStart(trip).time,
+      tripEnd(trip).time,
+    ]).toEqual([20 * MINUTE, 15, '02:50', '02:10']);
   });
 });

@@ -10,7 +10,10 @@ import { planReminders } from './plan';
 import type { RemindedDeadline, Reminders } from './Reminders';
 
 /** The logbook as it was last looked at. It is stored, so that what changed while the app was closed is still noticed. */
-const lastSeen = localValue('remindersLastSeen', z.object({ totalKm: z.number(), dates: z.string() }));
+const lastSeen = localValue(
+  'remindersLastSeen',
+  z.object({ totalKm: z.number(), dates: z.string() }),
+);
 
 export interface ReminderParts {
   reminders: Reminders;
@@ -54,7 +57,10 @@ export class ReminderService {
     if (accountId === null) return this.apply([]);
 
     const logbook = await openLogbook(accountId);
-    const [sources, before] = await Promise.all([readDeadlineSources(logbook), lastSeen.read(logbook.database, accountId)]);
+    const [sources, before] = await Promise.all([
+      readDeadlineSources(logbook),
+      lastSeen.read(logbook.database, accountId),
+    ]);
     if (!sources) return this.apply([]);
     const { profile, trips, stored } = sources;
     const seen = { totalKm: totalKm(trips), dates: `${profile.birthDate} ${profile.courseDate}` };
@@ -67,11 +73,14 @@ export class ReminderService {
     const passedMarks = trainingsToRemindOf(since.totalKm, seen.totalKm);
     const today = deviceWallTime(Date.now()).date;
     const wanted = profile.notificationsOn && (await mayNotify());
-    await this.apply(wanted ? planReminders({ ...sources, today }, passedMarks, profile.language) : []);
+    await this.apply(
+      wanted ? planReminders({ ...sources, today }, passedMarks, profile.language) : [],
+    );
 
     // Last, so that a km reminder that failed is tried again. Nothing is written for an account that may just have been erased.
     const moved = before?.totalKm !== seen.totalKm || before.dates !== seen.dates;
-    if (moved && signedInAccount() === accountId) await lastSeen.write(logbook.database, accountId, seen);
+    if (moved && signedInAccount() === accountId)
+      await lastSeen.write(logbook.database, accountId, seen);
   }
 
   private async apply(plan: RemindedDeadline[]): Promise<void> {

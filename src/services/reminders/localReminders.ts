@@ -14,7 +14,9 @@ async function waitingIds(prefix: string): Promise<string[]> {
 }
 
 async function waitingAndShownIds(prefix: string): Promise<string[]> {
-  const shown = (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request.identifier);
+  const shown = (await Notifications.getPresentedNotificationsAsync()).map(
+    ({ request }) => request.identifier,
+  );
   return [...(await waitingIds(prefix)), ...shown.filter((id) => id.startsWith(prefix))];
 }
 
@@ -40,7 +42,10 @@ export const localReminders: Reminders = {
 
   async registerDevice(accountId) {
     // A build without push credentials has no token. Reminders are scheduled on the phone and need none.
-    const pushToken = await Notifications.getDevicePushTokenAsync().then(({ data }) => String(data), () => '');
+    const pushToken = await Notifications.getDevicePushTokenAsync().then(
+      ({ data }) => String(data),
+      () => '',
+    );
     await sendDevice(accountId, { pushToken, platform: Platform.OS === 'ios' ? 'ios' : 'android' });
   },
 };

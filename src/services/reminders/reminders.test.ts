@@ -38,22 +38,33 @@ vi.mock('expo-notifications', () => ({
     phone.delivered.push(`${request.content.title}: ${request.content.body}`);
   },
   getAllScheduledNotificationsAsync: async () => [...phone.waiting.values()],
-  getPresentedNotificationsAsync: async () => [...phone.shown.values()].map((request) => ({ request })),
+  getPresentedNotificationsAsync: async () =>
+    [...phone.shown.values()].map((request) => ({ request })),
   cancelScheduledNotificationAsync: async (id: string) => void phone.waiting.delete(id),
   dismissNotificationAsync: async (id: string) => void phone.shown.delete(id),
-  getDevicePushTokenAsync: async () => (phone.token ? { type: 'ios', data: phone.token } : Promise.reject(new Error('No aps-environment'))),
+  getDevicePushTokenAsync: async () =>
+    phone.token
+      ? { type: 'ios', data: phone.token }
+      : Promise.reject(new Error('No aps-environment')),
 }));
 vi.mock('react-native', () => ({
   Platform: { OS: 'ios' },
-  AppState: { addEventListener: (_: string, listener: (state: string) => void) => (phone.toFront = () => listener('active')) },
+  AppState: {
+    addEventListener: (_: string, listener: (state: string) => void) =>
+      (phone.toFront = () => listener('active')),
+  },
 }));
 vi.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 vi.mock('../database/appDatabase', () => ({ appDatabase: async () => phone.database }));
-vi.mock('../account/tokenStore', () => ({ tokenStore: { read: async () => null, write: async () => {}, clear: async () => {} } }));
+vi.mock('../account/tokenStore', () => ({
+  tokenStore: { read: async () => null, write: async () => {}, clear: async () => {} },
+}));
 vi.mock('../crashReports', () => ({ reportFault: (error: unknown) => phone.faults.push(error) }));
 vi.mock('../api', () => ({
   RequestError: class extends Error {},
-  apiFor: () => ({ put: async (path: string, _: unknown, body: object) => phone.sent.push({ path, ...body }) }),
+  apiFor: () => ({
+    put: async (path: string, _: unknown, body: object) => phone.sent.push({ path, ...body }),
+  }),
 }));
 
 const ACCOUNT = sampleProfile().id;
@@ -62,8 +73,9 @@ const FIRST_TRAINING = 'First training drive: Due in 95.0 km. Book it with your 
 /** Every part is a fake or SQLite in memory, so all work is over by the next turn of the event loop. */
 const settled = () => new Promise((resolve) => setImmediate(resolve));
 const waiting = () =>
-  [...phone.waiting.values()].map(({ content: { title, body }, trigger }) =>
-    `${new Date(trigger!.date!).toLocaleString('sv')} ${title}: ${body}`,
+  [...phone.waiting.values()].map(
+    ({ content: { title, body }, trigger }) =>
+      `${new Date(trigger!.date!).toLocaleString('sv')} ${title}: ${body}`,
   );
 
 /** Loads the entry file's module afresh, with no screen and no session resumed. */
@@ -77,15 +89,35 @@ async function startApp() {
   return {
     logbook,
     resume: () => done(session.restoreSession()),
-    signIn: () => done(session.beginSession({ token: 'token', user: { id: ACCOUNT, email: '', createdAt: 0, hasProfile: false } })),
+    signIn: () =>
+      done(
+        session.beginSession({
+          token: 'token',
+          user: { id: ACCOUNT, email: '', createdAt: 0, hasProfile: false },
+        }),
+      ),
     signOut: () => done(session.endSession()),
-    drive: (id: string, distanceKm: number) => done(logbook.save('trip', sampleTrip({ id, distanceKm }))),
+    drive: (id: string, distanceKm: number) =>
+      done(logbook.save('trip', sampleTrip({ id, distanceKm }))),
     deleteTrip: (id: string) => done(logbook.deleteTrip(id)),
-    setProfile: (changes: Partial<Profile>) => done(logbook.save('profile', sampleProfile(changes))),
+    setProfile: (changes: Partial<Profile>) =>
+      done(logbook.save('profile', sampleProfile(changes))),
     setDeadline: (kind: Deadline['kind'], changes: Partial<Deadline>) =>
-      done(logbook.save('deadline', { id: kind, kind, title: '', dueAt: null, remindAt: [], done: false, ...changes })),
+      done(
+        logbook.save('deadline', {
+          id: kind,
+          kind,
+          title: '',
+          dueAt: null,
+          remindAt: [],
+          done: false,
+          ...changes,
+        }),
+      ),
     async pull(id: string, distanceKm: number) {
-      await logbook.database.transaction((sql) => writeEdit(sql, { accountId: ACCOUNT, kind: 'trip', id }, sampleTrip({ id, distanceKm }), 1));
+      await logbook.database.transaction((sql) =>
+        writeEdit(sql, { accountId: ACCOUNT, kind: 'trip', id }, sampleTrip({ id, distanceKm }), 1),
+      );
       announceChange({ accountId: ACCOUNT, origin: 'server' });
       await settled();
     },
@@ -98,7 +130,16 @@ inTimeZone('Europe/Vienna');
 
 beforeEach(async () => {
   vi.setSystemTime('2026-10-01T10:00:00Z');
-  const fresh = { waiting: new Map(), shown: new Map(), delivered: [], sent: [], faults: [], granted: true, broken: false, token: null };
+  const fresh = {
+    waiting: new Map(),
+    shown: new Map(),
+    delivered: [],
+    sent: [],
+    faults: [],
+    granted: true,
+    broken: false,
+    token: null,
+  };
   Object.assign(phone, fresh, { database: await testDatabase() });
   app = await startApp();
   await app.signIn();
@@ -224,7 +265,11 @@ describe('date reminders', () => {
 
   it('are cleared by signing out, which leaves a running trip’s notification alone', async () => {
     await app.drive('trip', 905);
-    phone.waiting.set('standstill', { identifier: 'standstill', content: { title: '', body: '' }, trigger: { date: 1 } });
+    phone.waiting.set('standstill', {
+      identifier: 'standstill',
+      content: { title: '', body: '' },
+      trigger: { date: 1 },
+    });
     await app.signOut();
     expect([...phone.waiting.keys(), ...phone.shown.keys()]).toEqual(['standstill']);
   });
@@ -237,6 +282,8 @@ describe('the device record', () => {
       phone.toFront();
       await settled();
     }
-    expect(phone.sent).toEqual(['', 'apns-token'].map((pushToken) => ({ path: '/me/device', platform: 'ios', pushToken })));
+    expect(phone.sent).toEqual(
+      ['', 'apns-token'].map((pushToken) => ({ path: '/me/device', platform: 'ios', pushToken })),
+    );
   });
 });

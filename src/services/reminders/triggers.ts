@@ -11,13 +11,21 @@ import { ReminderService } from './ReminderService';
 
 const signedInAccount = () => useSessionStore.getState().accountId;
 
-const service = new ReminderService({ reminders: localReminders, mayNotify, signedInAccount, openLogbook, onFault: reportFault });
+const service = new ReminderService({
+  reminders: localReminders,
+  mayNotify,
+  signedInAccount,
+  openLogbook,
+  onFault: reportFault,
+});
 
 /** Without a connection it is tried again when the app next comes to the front. */
 function registerDevice(): void {
   const { accountId, stage } = useSessionStore.getState();
   if (accountId === null || stage !== 'ready') return;
-  localReminders.registerDevice(accountId).catch((error: unknown) => error instanceof RequestError || reportFault(error));
+  localReminders
+    .registerDevice(accountId)
+    .catch((error: unknown) => error instanceof RequestError || reportFault(error));
 }
 
 // The entry file imports this module, so a trip that the background task saves counts too.

@@ -41,6 +41,8 @@ export async function syncAccount(accountId: string): Promise<boolean> {
 
 /** Also offers what the server refused, in case the cause was on its side. */
 export async function syncEverything(accountId: string): Promise<boolean> {
-  await appDatabase().then((database) => offerRefusedAgain(database, accountId)).catch(reportFault);
+  await appDatabase()
+    .then((database) => offerRefusedAgain(database, accountId))
+    .catch(reportFault);
   return syncAccount(accountId);
 }

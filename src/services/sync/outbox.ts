@@ -29,10 +29,19 @@ export async function countUnsynced(sql: Sql, accountId: string): Promise<Unsync
 }
 
 /** Marks that very version. One that was edited meanwhile gets its own chance. */
-export async function markRefused(sql: Sql, accountId: string, { kind, id, updatedAt }: SyncRecord, reason: ApiError): Promise<void> {
+export async function markRefused(
+  sql: Sql,
+  accountId: string,
+  { kind, id, updatedAt }: SyncRecord,
+  reason: ApiError,
+): Promise<void> {
   await sql.run(
     'UPDATE records SET refusal = ? WHERE account_id = ? AND kind = ? AND id = ? AND updated_at = ?',
-    reason.field ? `${reason.field}: ${reason.message}` : reason.message, accountId, kind, id, updatedAt,
+    reason.field ? `${reason.field}: ${reason.message}` : reason.message,
+    accountId,
+    kind,
+    id,
+    updatedAt,
   );
 }
 

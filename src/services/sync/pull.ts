@@ -11,7 +11,11 @@ import type { Receipt } from './push';
  * Brings what changed on the server. All pages are stored together, so that no screen or reminder sees half a logbook's total.
  * The receipts of a push count only with the cursor that follows it: an earlier one would not reveal that the server has lost them.
  */
-export async function pull({ database, accountId }: Logbook, api: Api, receipts: readonly Receipt[] = []): Promise<void> {
+export async function pull(
+  { database, accountId }: Logbook,
+  api: Api,
+  receipts: readonly Receipt[] = [],
+): Promise<void> {
   const since = await pullCursor.read(database, accountId);
   let pages: Pull[] = [];
   let page: Pull | undefined;
@@ -21,11 +25,17 @@ export async function pull({ database, accountId }: Logbook, api: Api, receipts:
   } while (page.more);
 
   const { cursor } = page;
-  if (cursor === since && receipts.length === 0 && pages.every(({ records, reset }) => records.length === 0 && !reset)) return;
+  if (
+    cursor === since &&
+    receipts.length === 0 &&
+    pages.every(({ records, reset }) => records.length === 0 && !reset)
+  )
+    return;
   await database.transaction(async (sql) => {
     const taken = receipts.filter(({ refusal }) => !refusal).map(({ record }) => record);
     await mergeRecords(sql, accountId, taken, { tracksSettled: true });
-    for (const { record, refusal } of receipts) if (refusal) await markRefused(sql, accountId, record, refusal);
+    for (const { record, refusal } of receipts)
+      if (refusal) await markRefused(sql, accountId, record, refusal);
     for (const { records, reset } of pages) {
       if (reset) await offerEverythingAgain(sql, accountId);
       await mergeRecords(sql, accountId, records, { tracksSettled: false });

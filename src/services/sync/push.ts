@@ -1,6 +1,11 @@
 import type { ApiError, ErrorCode } from '@logbook/core/api/errors';
 import type { SyncRecord } from '@logbook/core/api/records';
-import { MAX_PUSH_RECORDS, pushSchema, type PushRequest, type PushResult } from '@logbook/core/api/sync';
+import {
+  MAX_PUSH_RECORDS,
+  pushSchema,
+  type PushRequest,
+  type PushResult,
+} from '@logbook/core/api/sync';
 import { z } from 'zod';
 import { RequestError, type Api } from '../api/client';
 import type { Logbook } from '../logbook/Logbook';
@@ -12,11 +17,18 @@ export interface Receipt {
   refusal?: ApiError;
 }
 
-const REFUSALS: readonly string[] = ['invalid', 'immutable', 'logbook_full', 'deleted', 'too_large'] satisfies ErrorCode[];
+const REFUSALS: readonly string[] = [
+  'invalid',
+  'immutable',
+  'logbook_full',
+  'deleted',
+  'too_large',
+] satisfies ErrorCode[];
 
 /** The server's reason for turning down what was sent. Any other failure says nothing about the record and is thrown on. */
 function refusalIn(error: unknown): ApiError {
-  if (error instanceof RequestError && error.reason && REFUSALS.includes(error.reason.code)) return error.reason;
+  if (error instanceof RequestError && error.reason && REFUSALS.includes(error.reason.code))
+    return error.reason;
   throw error;
 }
 
@@ -28,18 +40,27 @@ async function offer(api: Api, records: SyncRecord[]): Promise<PushResult[]> {
     const error = refusalIn(failure);
     if (records.length === 1) return [{ outcome: 'refused', error }];
     const half = Math.ceil(records.length / 2);
-    return [...(await offer(api, records.slice(0, half))), ...(await offer(api, records.slice(half)))];
+    return [
+      ...(await offer(api, records.slice(0, half))),
+      ...(await offer(api, records.slice(half))),
+    ];
   }
 }
 
 /** Throws unless the failure may be one track's own. A small request tells that from a dead connection or server. */
 async function checkOthersMayPass(api: Api, failure: unknown): Promise<void> {
-  if (failure instanceof RequestError && (failure.status === 401 || failure.status === 429)) throw failure;
+  if (failure instanceof RequestError && (failure.status === 401 || failure.status === 429))
+    throw failure;
   await api.get('/health', z.object({ status: z.literal('ok') }));
 }
 
 /** Sends the records and reports each one that is done with. Every trip's km are on the server before the first track is sent. */
-export async function push(logbook: Logbook, api: Api, outbox: readonly SyncRecord[], onReceipt: (receipt: Receipt) => void): Promise<void> {
+export async function push(
+  logbook: Logbook,
+  api: Api,
+  outbox: readonly SyncRecord[],
+  onReceipt: (receipt: Receipt) => void,
+): Promise<void> {
   const lackingPoints = [];
   for (let start = 0; start < outbox.length; start += MAX_PUSH_RECORDS) {
     const batch = outbox.slice(start, start + MAX_PUSH_RECORDS);
@@ -55,7 +76,13 @@ export async function push(logbook: Logbook, api: Api, outbox: readonly SyncReco
   for (const { record, missingChunks } of lackingPoints) {
     try {
       // A trip that was deleted meanwhile is refused here, and the pull that follows brings its tombstone.
-      onReceipt({ record, refusal: await uploadChunks(logbook, api, record.id, missingChunks).then(() => undefined, refusalIn) });
+      onReceipt({
+        record,
+        refusal: await uploadChunks(logbook, api, record.id, missingChunks).then(
+          () => undefined,
+          refusalIn,
+        ),
+      });
     } catch (failure) {
       failures.push(failure);
       if (record !== lackingPoints.at(-1)?.record) await checkOthersMayPass(api, failure);

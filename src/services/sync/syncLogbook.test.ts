@@ -19,7 +19,11 @@ afterAll(() => server.close());
 
 const LONG_TRACK = straightTrack(4500);
 
-type Interference = (request: string, send: () => Promise<Response>, body: string) => Promise<Response>;
+type Interference = (
+  request: string,
+  send: () => Promise<Response>,
+  body: string,
+) => Promise<Response>;
 
 const offline = () => Promise.reject(new TypeError('Network request failed'));
 
@@ -79,7 +83,8 @@ test('a track is not kept if its trip is deleted during the download', async () 
 test('a logbook of several pages arrives whole or not at all, and then a sync is one small request', async () => {
   const { logbook, sync, line, newPhone } = await setUp();
   await logbook.edit(async (save) => {
-    for (let i = 0; i < 1200; i++) await save('trip', sampleTrip({ id: `trip-${i}`, distanceKm: 0.1 }));
+    for (let i = 0; i < 1200; i++)
+      await save('trip', sampleTrip({ id: `trip-${i}`, distanceKm: 0.1 }));
   });
   await sync();
 
@@ -116,15 +121,22 @@ test('a trip stays pending until its last point is on the server, and only the m
   line.interfere = undefined;
   line.requests.length = 0;
   await sync();
-  expect(line.requests).toEqual(['GET /sync', 'POST /sync', 'PUT /trips/trip-1/chunks/2', 'GET /sync']);
+  expect(line.requests).toEqual([
+    'GET /sync',
+    'POST /sync',
+    'PUT /trips/trip-1/chunks/2',
+    'GET /sync',
+  ]);
   expect(await logbook.find('trip', 'trip-1')).toMatchObject({ pendingSync: false });
 });
 
-const failing = (status: number, code: string) => async () => Response.json({ error: { code, message: code } }, { status });
+const failing = (status: number, code: string) => async () =>
+  Response.json({ error: { code, message: code } }, { status });
 
 async function threeTracks() {
   const phone = await setUp();
-  for (const id of ['a', 'b', 'c']) await saveTracked(phone.logbook, sampleTrip({ id }), straightTrack(2));
+  for (const id of ['a', 'b', 'c'])
+    await saveTracked(phone.logbook, sampleTrip({ id }), straightTrack(2));
   return phone;
 }
 
@@ -135,13 +147,19 @@ test.each([
   const { logbook, sync, line } = await threeTracks();
   line.interfere = (request, send) => (/^PUT \/trips\/[ab]\//.test(request) ? answer() : send());
   await expect(sync()).rejects.toThrow();
-  const pending = (await logbook.trips()).filter((trip) => trip.pendingSync && trip.refusal === null);
+  const pending = (await logbook.trips()).filter(
+    (trip) => trip.pendingSync && trip.refusal === null,
+  );
   expect(pending.map(({ id }) => id).sort()).toEqual(['a', 'b']);
 });
 
 test.each([
   ['a dead connection', offline, ['GET /health']],
-  ['a proxy without its server', async () => new Response('Gateway timeout', { status: 504 }), ['GET /health']],
+  [
+    'a proxy without its server',
+    async () => new Response('Gateway timeout', { status: 504 }),
+    ['GET /health'],
+  ],
   ['a 401', failing(401, 'unauthorized'), []],
   ['a 429', failing(429, 'rate_limited'), []],
 ])('%s ends the round at the first track', async (_, answer, after) => {
@@ -154,7 +172,8 @@ test.each([
 test('a track whose end has not reached the server is given as far as it goes, and kept only once it is whole', async () => {
   const { logbook, sync, line, newPhone } = await setUp();
   await saveTracked(logbook, sampleTrip(), LONG_TRACK);
-  line.interfere = (request, send) => (request === 'PUT /trips/trip-1/chunks/2' ? offline() : send());
+  line.interfere = (request, send) =>
+    request === 'PUT /trips/trip-1/chunks/2' ? offline() : send();
   await expect(sync()).rejects.toThrow();
   const clean = await newPhone();
   await clean.sync();
@@ -181,11 +200,21 @@ test('a trip with the last possible stamp can be deleted, and an edit that could
 test('a refused trip is marked, blocks nothing, and is offered again only after an edit or on request', async () => {
   const { logbook, api, sync, line } = await setUp();
   await logbook.save('trip', sampleTrip({ id: 'bad-record', status: 'recording' }));
-  await saveTracked(logbook, sampleTrip({ id: 'bad-track' }), straightTrack(2).map((fix) => ({ ...fix, lat: 91 })));
+  await saveTracked(
+    logbook,
+    sampleTrip({ id: 'bad-track' }),
+    straightTrack(2).map((fix) => ({ ...fix, lat: 91 })),
+  );
   await saveTracked(logbook, sampleTrip({ id: 'good' }), straightTrack(2));
   await sync();
-  expect(await logbook.find('trip', 'bad-record')).toMatchObject({ pendingSync: true, refusal: expect.stringContaining('status') });
-  expect(await logbook.find('trip', 'bad-track')).toMatchObject({ pendingSync: true, refusal: expect.stringContaining('points') });
+  expect(await logbook.find('trip', 'bad-record')).toMatchObject({
+    pendingSync: true,
+    refusal: expect.stringContaining('status'),
+  });
+  expect(await logbook.find('trip', 'bad-track')).toMatchObject({
+    pendingSync: true,
+    refusal: expect.stringContaining('points'),
+  });
   expect(await logbook.find('trip', 'good')).toMatchObject({ pendingSync: false, refusal: null });
 
   line.requests.length = 0;
@@ -198,22 +227,36 @@ test('a refused trip is marked, blocks nothing, and is offered again only after 
   await offerRefusedAgain(logbook.database, logbook.accountId);
   await sync();
   expect(line.requests).toContain('PUT /trips/bad-track/chunks/0');
-  expect(await countUnsynced(logbook.database, logbook.accountId)).toEqual({ records: 1, trips: 1, refused: 1 });
+  expect(await countUnsynced(logbook.database, logbook.accountId)).toEqual({
+    records: 1,
+    trips: 1,
+    refused: 1,
+  });
 });
 
 test('a batch that is too large is halved until only the record at fault is refused', async () => {
   const { logbook, sync, line } = await setUp();
   for (const id of ['a', 'b', 'huge', 'c', 'd']) await logbook.save('trip', sampleTrip({ id }));
   const tooLarge = { error: { code: 'too_large', message: 'The body is too large' } };
-  line.interfere = async (_, send, body) => (body.includes('huge') ? Response.json(tooLarge, { status: 413 }) : send());
+  line.interfere = async (_, send, body) =>
+    body.includes('huge') ? Response.json(tooLarge, { status: 413 }) : send();
   await sync();
-  expect((await logbook.trips()).filter((trip) => trip.pendingSync)).toMatchObject([{ id: 'huge', refusal: 'The body is too large' }]);
+  expect((await logbook.trips()).filter((trip) => trip.pendingSync)).toMatchObject([
+    { id: 'huge', refusal: 'The body is too large' },
+  ]);
 });
 
 test.each([
   ['a hotspot’s login page', () => new Response('<html>Welcome</html>')],
   ['a proxy’s refusal', () => new Response('Bad request', { status: 400 })],
-  ['a rate limit', () => Response.json({ error: { code: 'rate_limited', message: 'Too many requests' } }, { status: 429 })],
+  [
+    'a rate limit',
+    () =>
+      Response.json(
+        { error: { code: 'rate_limited', message: 'Too many requests' } },
+        { status: 429 },
+      ),
+  ],
 ])('%s neither acknowledges nor refuses a trip', async (_, answer) => {
   const { logbook, sync, line } = await setUp();
   await saveTracked(logbook, sampleTrip(), straightTrack(2));
@@ -227,30 +270,39 @@ test.each([
 test.each([
   ['after its round', false],
   ['whose round broke off before the last pull', true],
-])('a server that is put back to a backup gets back a trip and a deletion %s', async (_, breaksOff) => {
-  const folder = mkdtempSync(join(tmpdir(), 'logbook-'));
-  const start = (name: string) => startServer({ port: 0, dataDir: join(folder, name) });
-  let own = await start('live');
-  onTestFinished(() => own.close().then(() => rmSync(folder, { recursive: true })));
-  const { logbook, sync, line, newPhone } = await setUp(() => own.url);
-  await logbook.save('trip', sampleTrip({ id: 'deleted' }));
-  await sync();
-  await own.close();
-  cpSync(join(folder, 'live'), join(folder, 'backup'), { recursive: true });
+])(
+  'a server that is put back to a backup gets back a trip and a deletion %s',
+  async (_, breaksOff) => {
+    const folder = mkdtempSync(join(tmpdir(), 'logbook-'));
+    const start = (name: string) => startServer({ port: 0, dataDir: join(folder, name) });
+    let own = await start('live');
+    onTestFinished(() => own.close().then(() => rmSync(folder, { recursive: true })));
+    const { logbook, sync, line, newPhone } = await setUp(() => own.url);
+    await logbook.save('trip', sampleTrip({ id: 'deleted' }));
+    await sync();
+    await own.close();
+    cpSync(join(folder, 'live'), join(folder, 'backup'), { recursive: true });
 
-  own = await start('live');
-  await logbook.deleteTrip('deleted');
-  await saveTracked(logbook, sampleTrip(), LONG_TRACK);
-  let pulls = 0;
-  line.interfere = (request, send) => (breaksOff && request === 'GET /sync' && ++pulls === 2 ? offline() : send());
-  expect(await sync().then(() => false, () => true)).toBe(breaksOff);
-  await own.close();
+    own = await start('live');
+    await logbook.deleteTrip('deleted');
+    await saveTracked(logbook, sampleTrip(), LONG_TRACK);
+    let pulls = 0;
+    line.interfere = (request, send) =>
+      breaksOff && request === 'GET /sync' && ++pulls === 2 ? offline() : send();
+    expect(
+      await sync().then(
+        () => false,
+        () => true,
+      ),
+    ).toBe(breaksOff);
+    await own.close();
 
-  own = await start('backup');
-  await sync();
-  const clean = await newPhone();
-  await clean.sync();
-  const trips = await clean.logbook.trips();
-  expect(trips.map(({ id }) => id)).toEqual(['trip-1']);
-  expect(await loadTrack(clean.logbook, clean.api, trips[0]!)).toEqual(LONG_TRACK);
-});
+    own = await start('backup');
+    await sync();
+    const clean = await newPhone();
+    await clean.sync();
+    const trips = await clean.logbook.trips();
+    expect(trips.map(({ id }) => id)).toEqual(['trip-1']);
+    expect(await loadTrack(clean.logbook, clean.api, trips[0]!)).toEqual(LONG_TRACK);
+  },
+);

@@ -9,7 +9,9 @@ export async function syncLogbook(logbook: Logbook, api: Api): Promise<void> {
   await pull(logbook, api);
   const receipts: Receipt[] = [];
   try {
-    await push(logbook, api, await readOutbox(logbook.database, logbook.accountId), (receipt) => receipts.push(receipt));
+    await push(logbook, api, await readOutbox(logbook.database, logbook.accountId), (receipt) =>
+      receipts.push(receipt),
+    );
   } finally {
     // Also after a failure, so that one track that keeps failing does not leave every other trip pending.
     if (receipts.length > 0) await pull(logbook, api, receipts);

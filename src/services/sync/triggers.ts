@@ -29,7 +29,8 @@ function afterRound(succeeded: boolean): void {
     return;
   }
   // The jitter keeps all phones from returning at once to a server that was down.
-  const delay = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS) * (0.75 + Math.random() / 4);
+  const delay =
+    Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS) * (0.75 + Math.random() / 4);
   retry = setTimeout(syncSignedIn, delay);
 }
 
@@ -39,7 +40,8 @@ onLogbookChange(({ accountId, origin }) => {
 });
 
 useSessionStore.subscribe(({ accountId }, before) => {
-  if (accountId !== null && accountId !== before.accountId) void syncEverything(accountId).then(afterRound);
+  if (accountId !== null && accountId !== before.accountId)
+    void syncEverything(accountId).then(afterRound);
 });
 
 addNetworkStateListener(({ isConnected }) => {

@@ -16,7 +16,11 @@ const SCHEDULES = 1000;
 const TRACK = straightTrack(3);
 
 const side = fc.constantFrom(0, 1);
-const change = fc.record({ type: fc.constantFrom('add', 'record', 'edit', 'edit', 'edit', 'delete'), side, pick: fc.nat(9) });
+const change = fc.record({
+  type: fc.constantFrom('add', 'record', 'edit', 'edit', 'edit', 'delete'),
+  side,
+  pick: fc.nat(9),
+});
 type Change = typeof change extends fc.Arbitrary<infer Value> ? Value : never;
 
 /** What befalls one request of a round. `meanwhile` happens on either phone while the answer is on its way. */
@@ -31,7 +35,10 @@ const schedule = fc.record({
   // Equal clocks that stand still make ties.
   skews: fc.tuple(fc.constantFrom(0, -DAY, 400 * DAY), fc.constantFrom(0, 1, -MINUTE, DAY)),
   tick: fc.constantFrom(0, 1, MINUTE),
-  steps: fc.array(fc.oneof(change, fc.record({ type: fc.constant('sync' as const), side, mishap })), { minLength: 4, maxLength: 12, size: 'max' }),
+  steps: fc.array(
+    fc.oneof(change, fc.record({ type: fc.constant('sync' as const), side, mishap })),
+    { minLength: 4, maxLength: 12, size: 'max' },
+  ),
 });
 type Schedule = typeof schedule extends fc.Arbitrary<infer Value> ? Value : never;
 
@@ -40,12 +47,17 @@ let account: TestAccount;
 const seen = { conflicts: 0, editsOfDeleted: 0, failedRounds: 0, lateRepeats: 0 };
 
 beforeAll(async () => {
-  server = await startServer({ port: 0, dataDir: ':memory:', limits: { requestsPerAccount: { limit: 1e9, windowMs: MINUTE } } });
+  server = await startServer({
+    port: 0,
+    dataDir: ':memory:',
+    limits: { requestsPerAccount: { limit: 1e9, windowMs: MINUTE } },
+  });
   account = await signUp(server.url);
 });
 afterAll(() => server.close());
 
-const byId = <Item extends { id: string }>(items: Item[]) => items.toSorted((a, b) => a.id.localeCompare(b.id));
+const byId = <Item extends { id: string }>(items: Item[]) =>
+  items.toSorted((a, b) => a.id.localeCompare(b.id));
 
 async function run({ skews, tick, steps }: Schedule): Promise<void> {
   // Hashing a new account's password would take longer than the schedule.
@@ -61,7 +73,12 @@ async function run({ skews, tick, steps }: Schedule): Promise<void> {
   const deleted = new Set<string>();
 
   const network: typeof fetch = async (address, request) => {
-    const send = async () => new Response(...(await fetch(address, request).then(async (answer) => [await answer.text(), answer] as const)));
+    const send = async () =>
+      new Response(
+        ...(await fetch(address, request).then(
+          async (answer) => [await answer.text(), answer] as const,
+        )),
+      );
     if (!trouble || trouble.request-- !== 0) return fetch(address, request);
     const { fate, meanwhile } = trouble;
     if (fate === 'lost') throw new TypeError('Network request failed');
@@ -72,7 +89,9 @@ async function run({ skews, tick, steps }: Schedule): Promise<void> {
     if (fate === 'replyLost') throw new TypeError('Network request failed');
     return answer;
   };
-  const phones = await Promise.all(skews.map((skew) => openPhone(server.url, account, { now: () => time + skew, fetch: network })));
+  const phones = await Promise.all(
+    skews.map((skew) => openPhone(server.url, account, { now: () => time + skew, fetch: network })),
+  );
 
   async function apply({ type, side, pick }: Change): Promise<void> {
     const { logbook } = phones[side]!;
@@ -130,23 +149,36 @@ async function run({ skews, tick, steps }: Schedule): Promise<void> {
   await first.sync();
   await checkNothingReturns();
 
-  const onServer = byId(await first.api.get('/trips', tripListSchema)).map(({ userId, pendingSync, ...trip }) => trip);
-  expect(onServer.map(({ id }) => id).sort()).toEqual([...versions.keys()].filter((id) => !deleted.has(id)).sort());
+  const onServer = byId(await first.api.get('/trips', tripListSchema)).map(
+    ({ userId, pendingSync, ...trip }) => trip,
+  );
+  expect(onServer.map(({ id }) => id).sort()).toEqual(
+    [...versions.keys()].filter((id) => !deleted.has(id)).sort(),
+  );
   for (const trip of onServer) {
     const latest = Math.max(...versions.get(trip.id)!.map(({ updatedAt }) => updatedAt));
-    expect(versions.get(trip.id)!.filter(({ updatedAt }) => updatedAt === latest)).toContainEqual(trip);
+    expect(versions.get(trip.id)!.filter(({ updatedAt }) => updatedAt === latest)).toContainEqual(
+      trip,
+    );
   }
   for (const { logbook, api } of phones) {
-    expect(byId(await logbook.trips())).toEqual(onServer.map((trip) => ({ ...trip, pendingSync: false, refusal: null })));
+    expect(byId(await logbook.trips())).toEqual(
+      onServer.map((trip) => ({ ...trip, pendingSync: false, refusal: null })),
+    );
     expect(await logbook.totalKm()).toBe(totalKm(onServer));
     expect((await countUnsynced(logbook.database, logbook.accountId)).records).toBe(0);
-    for (const trip of onServer) expect(await loadTrack(logbook, api, trip)).toEqual(trip.source === 'tracked' ? TRACK : []);
+    for (const trip of onServer)
+      expect(await loadTrack(logbook, api, trip)).toEqual(trip.source === 'tracked' ? TRACK : []);
     for (const id of deleted) expect(await logbook.track(id)).toEqual([]);
   }
 }
 
-test('two phones with skewed clocks and a bad connection always end with the same logbook as the server', { timeout: 600_000 }, async () => {
-  await fc.assert(fc.asyncProperty(schedule, run), { seed: 17, numRuns: SCHEDULES });
-  // The schedules are only worth running if they reach the hard cases.
-  for (const count of Object.values(seen)) expect(count).toBeGreaterThan(SCHEDULES / 10);
-});
+test(
+  'two phones with skewed clocks and a bad connection always end with the same logbook as the server',
+  { timeout: 600_000 },
+  async () => {
+    await fc.assert(fc.asyncProperty(schedule, run), { seed: 17, numRuns: SCHEDULES });
+    // The schedules are only worth running if they reach the hard cases.
+    for (const count of Object.values(seen)) expect(count).toBeGreaterThan(SCHEDULES / 10);
+  },
+);

@@ -13,7 +13,9 @@ export function DeadlinePanel() {
   const next = nextDeadline(deriveDeadlines({ profile, trips, stored: deadlines, today }));
   return (
     <Panel title={t('progress.nextDeadline')}>
-      <p className={styles.title}>{next ? deadlineTitle(next, language) : t('progress.noDeadline')}</p>
+      <p className={styles.title}>
+        {next ? deadlineTitle(next, language) : t('progress.noDeadline')}
+      </p>
       {next && <p className={styles.status}>{deadlineStatus(next, today, language)}</p>}
     </Panel>
   );

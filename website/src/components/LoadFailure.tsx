@@ -5,7 +5,11 @@ import { Action, Message } from './ui';
 export function LoadFailure({ onRetry }: { onRetry: () => void }) {
   const { t } = useTexts();
   return (
-    <Message icon={IoCloudOfflineOutline} title={t('site.failed.title')} text={t('site.failed.text')}>
+    <Message
+      icon={IoCloudOfflineOutline}
+      title={t('site.failed.title')}
+      text={t('site.failed.text')}
+    >
       <Action onClick={onRetry}>{t('site.retry')}</Action>
     </Message>
   );

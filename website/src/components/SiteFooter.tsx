@@ -14,11 +14,27 @@ export function SiteFooter() {
   return (
     <footer className={styles.footer}>
       <div className={styles.links}>
-        <Action variant="plain" href="/app">{t('site.openApp')}</Action>
-        <Action variant="plain" href="/third-party-licenses.txt">{t('site.licences')}</Action>
+        <Action variant="plain" href="/app">
+          {t('site.openApp')}
+        </Action>
+        <Action variant="plain" href="/third-party-licenses.txt">
+          {t('site.licences')}
+        </Action>
       </div>
-      <Picker label={t('site.language')} options={LANGUAGES} nameOf={(id) => LANGUAGE_NAMES[id]} value={language} onChange={chooseLanguage} />
-      <Picker label={t('site.theme.label')} options={THEME_CHOICES} nameOf={(id) => t(`site.theme.${id}`)} value={theme} onChange={chooseTheme} />
+      <Picker
+        label={t('site.language')}
+        options={LANGUAGES}
+        nameOf={(id) => LANGUAGE_NAMES[id]}
+        value={language}
+        onChange={chooseLanguage}
+      />
+      <Picker
+        label={t('site.theme.label')}
+        options={THEME_CHOICES}
+        nameOf={(id) => t(`site.theme.${id}`)}
+        value={theme}
+        onChange={chooseTheme}
+      />
     </footer>
   );
 }

@@ -18,9 +18,15 @@ export function TotalPanel() {
   return (
     <Panel title={t('progress.total')} notes={notes}>
       <p className={styles.figures}>
-        <strong data-testid="total">{km(total)}</strong> {t('progress.ofTarget', { target: formatWhole(profile.targetKm, language) })}
+        <strong data-testid="total">{km(total)}</strong>{' '}
+        {t('progress.ofTarget', { target: formatWhole(profile.targetKm, language) })}
       </p>
-      <progress aria-label={t('site.progress')} className={styles.bar} value={total} max={profile.targetKm} />
+      <progress
+        aria-label={t('site.progress')}
+        className={styles.bar}
+        value={total}
+        max={profile.targetKm}
+      />
     </Panel>
   );
 }

@@ -21,11 +21,18 @@ export function TripRow({ trip }: { trip: Trip }) {
   ];
   return (
     <li className={styles.row}>
-      <span className={styles.tile} role="img" aria-label={t(`words.source.${trip.source}`)} title={t(`words.source.${trip.source}`)}>
+      <span
+        className={styles.tile}
+        role="img"
+        aria-label={t(`words.source.${trip.source}`)}
+        title={t(`words.source.${trip.source}`)}
+      >
         <Icon aria-hidden size={20} />
       </span>
       <div>
-        <strong>{formatDate(start.date, language)}, {start.time}</strong>{' '}
+        <strong>
+          {formatDate(start.date, language)}, {start.time}
+        </strong>{' '}
         {trip.simulated && <span className={styles.simulated}>{t('words.simulated')}</span>}
       </div>
       <strong className={styles.km}>{km(trip.distanceKm)}</strong>

@@ -21,7 +21,13 @@ export function TextsProvider({ children }: { children: ReactNode }) {
     document.documentElement.lang = language;
     document.title = t('site.name');
   }, [language, t]);
-  return <TextsContext value={{ language, t, km: (value) => `${formatKm(value, language)} km`, chooseLanguage }}>{children}</TextsContext>;
+  return (
+    <TextsContext
+      value={{ language, t, km: (value) => `${formatKm(value, language)} km`, chooseLanguage }}
+    >
+      {children}
+    </TextsContext>
+  );
 }
 
 export function useTexts(): Texts {

@@ -4,5 +4,6 @@ import { useLogbook } from './useVisit';
 export function useCompanionName(): (companionId: string) => string {
   const { t } = useTexts();
   const { companions } = useLogbook();
-  return (companionId) => companions.find(({ id }) => id === companionId)?.name ?? t('site.unknownCompanion');
+  return (companionId) =>
+    companions.find(({ id }) => id === companionId)?.name ?? t('site.unknownCompanion');
 }

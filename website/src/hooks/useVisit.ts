@@ -5,7 +5,8 @@ import { loadVisit, signOut, type Logbook, type Visit } from '../services/api';
 const queryKey = ['visit'];
 
 /** Loads once, and again when the tab comes back to the front. */
-export const useVisit = () => useQuery({ queryKey, queryFn: loadVisit, refetchOnMount: false, retryOnMount: false });
+export const useVisit = () =>
+  useQuery({ queryKey, queryFn: loadVisit, refetchOnMount: false, retryOnMount: false });
 
 /** For the pages inside `LogbookLayout`. */
 export const useLogbook = () => useOutletContext<Logbook>();

@@ -20,7 +20,12 @@ export const progress = inBothLanguages(
       note: 'A trip counts in full for each of its road types.',
       none: 'No trip has a road type yet.',
     },
-    faults: { title: 'Practice faults', column: 'Fault', count: 'Times marked', none: 'No faults have been marked in route practice.' },
+    faults: {
+      title: 'Practice faults',
+      column: 'Fault',
+      count: 'Times marked',
+      none: 'No faults have been marked in route practice.',
+    },
   },
   {
     total: 'Bisher gefahren',
@@ -41,6 +46,11 @@ export const progress = inBothLanguages(
       note: 'Eine Fahrt zählt für jede ihrer Straßenarten ganz.',
       none: 'Noch keine Fahrt hat eine Straßenart.',
     },
-    faults: { title: 'Fehler bei Streckenübungen', column: 'Fehler', count: 'Anzahl', none: 'Bei Streckenübungen wurden keine Fehler notiert.' },
+    faults: {
+      title: 'Fehler bei Streckenübungen',
+      column: 'Fehler',
+      count: 'Anzahl',
+      none: 'Bei Streckenübungen wurden keine Fehler notiert.',
+    },
   },
 );

@@ -10,16 +10,31 @@ import { useVisit } from '../hooks/useVisit';
 export function LogbookLayout() {
   const { t, language } = useTexts();
   const { data: visit, isError, refetch } = useVisit();
-  if (!visit) return isError ? <LoadFailure onRetry={() => void refetch()} /> : <Message icon={IoHourglassOutline} title={t('site.loading')} />;
+  if (!visit)
+    return isError ? (
+      <LoadFailure onRetry={() => void refetch()} />
+    ) : (
+      <Message icon={IoHourglassOutline} title={t('site.loading')} />
+    );
   if (visit.state === 'ready') return <Outlet context={visit.logbook} />;
   return visit.state === 'noProfile' ? (
-    <Message icon={IoPersonOutline} title={t('site.noProfile.title')} text={t('site.noProfile.text')}>
+    <Message
+      icon={IoPersonOutline}
+      title={t('site.noProfile.title')}
+      text={t('site.noProfile.text')}
+    >
       <Action href="/app">{t('site.openApp')}</Action>
     </Message>
   ) : (
-    <Message icon={IoStatsChartOutline} title={t('site.welcome.title')} text={t('site.welcome.text')}>
+    <Message
+      icon={IoStatsChartOutline}
+      title={t('site.welcome.title')}
+      text={t('site.welcome.text')}
+    >
       <Action href={websiteSignInPath(language)}>{t('site.signIn')}</Action>
-      <Action variant="raised" href="/app">{t('site.openApp')}</Action>
+      <Action variant="raised" href="/app">
+        {t('site.openApp')}
+      </Action>
     </Message>
   );
 }

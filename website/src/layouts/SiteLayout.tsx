@@ -26,11 +26,23 @@ export function SiteLayout() {
             <NavLink to="/history">{t('site.trips')}</NavLink>
           </nav>
         )}
-        {state !== 'signedOut' && <Action variant="plain" onClick={() => signOut.mutate()}>{t('site.signOut')}</Action>}
+        {state !== 'signedOut' && (
+          <Action variant="plain" onClick={() => signOut.mutate()}>
+            {t('site.signOut')}
+          </Action>
+        )}
       </header>
       <main className={styles.content}>
-        {signOut.isError && <p role="alert" className={styles.warning}>{t('site.signOutFailed')}</p>}
-        {visit.isRefetchError && state === 'ready' && <p role="alert" className={styles.warning}>{t('site.outdated')}</p>}
+        {signOut.isError && (
+          <p role="alert" className={styles.warning}>
+            {t('site.signOutFailed')}
+          </p>
+        )}
+        {visit.isRefetchError && state === 'ready' && (
+          <p role="alert" className={styles.warning}>
+            {t('site.outdated')}
+          </p>
+        )}
         <Outlet />
       </main>
       <SiteFooter />

@@ -16,7 +16,11 @@ export function ProgressPage() {
       <div className={styles.panels}>
         <TotalPanel />
         <DeadlinePanel />
-        {trips.length > 0 && <Suspense><ProgressCharts /></Suspense>}
+        {trips.length > 0 && (
+          <Suspense>
+            <ProgressCharts />
+          </Suspense>
+        )}
       </div>
       {trips.length === 0 && <NoTrips />}
     </>

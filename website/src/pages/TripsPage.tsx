@@ -21,9 +21,15 @@ export function TripsPage() {
         <p data-testid="total">{km(totalKm(trips))}</p>
       </div>
       <ul className={styles.trips}>
-        {trips.slice(0, shown).map((trip) => <TripRow key={trip.id} trip={trip} />)}
+        {trips.slice(0, shown).map((trip) => (
+          <TripRow key={trip.id} trip={trip} />
+        ))}
       </ul>
-      {shown < trips.length && <Action variant="raised" onClick={() => setShown(shown + PAGE_TRIPS)}>{t('site.olderTrips')}</Action>}
+      {shown < trips.length && (
+        <Action variant="raised" onClick={() => setShown(shown + PAGE_TRIPS)}>
+          {t('site.olderTrips')}
+        </Action>
+      )}
     </>
   );
 }

@@ -1,4 +1,8 @@
-import { companionListSchema, deadlineListSchema, tripListSchema } from '@logbook/core/api/resources';
+import {
+  companionListSchema,
+  deadlineListSchema,
+  tripListSchema,
+} from '@logbook/core/api/resources';
 import { userSchema } from '@logbook/core/api/signIn';
 import type { Deadline } from '@logbook/core/model/deadline';
 import type { Companion, Profile } from '@logbook/core/model/profile';
@@ -26,7 +30,8 @@ async function request(method: 'GET' | 'DELETE', path: string): Promise<Response
   return response;
 }
 
-const read = async <Body>(path: string, schema: { parse(body: unknown): Body }) => schema.parse(await (await request('GET', path)).json());
+const read = async <Body>(path: string, schema: { parse(body: unknown): Body }) =>
+  schema.parse(await (await request('GET', path)).json());
 
 /** Everything that the pages show. None of it holds track points. */
 export async function loadVisit(): Promise<Visit> {

@@ -5,25 +5,54 @@ import { expect, it } from 'vitest';
 import { faultsByType, kmByCompanion, kmByMonth, kmByRoadType, runningTotals } from './statistics';
 
 const trips = [
-  sampleTrip({ startAt: Date.UTC(2027, 1, 3, 9), distanceKm: 0.1, faults: [{ type: 'lane', at: 1 }, { type: 'lane', at: 2 }] }),
+  sampleTrip({
+    startAt: Date.UTC(2027, 1, 3, 9),
+    distanceKm: 0.1,
+    faults: [
+      { type: 'lane', at: 1 },
+      { type: 'lane', at: 2 },
+    ],
+  }),
   // Half past midnight on 1 December where it was driven.
-  sampleTrip({ startAt: Date.UTC(2026, 10, 30, 23, 30), startUtcOffset: 60, distanceKm: 0.2, roadTypes: ['town', 'night'] }),
-  sampleTrip({ startAt: Date.UTC(2026, 11, 1, 9), distanceKm: 10.1, roadTypes: ['town'], companionId: 'companion-2' }),
+  sampleTrip({
+    startAt: Date.UTC(2026, 10, 30, 23, 30),
+    startUtcOffset: 60,
+    distanceKm: 0.2,
+    roadTypes: ['town', 'night'],
+  }),
+  sampleTrip({
+    startAt: Date.UTC(2026, 11, 1, 9),
+    distanceKm: 10.1,
+    roadTypes: ['town'],
+    companionId: 'companion-2',
+  }),
 ];
 
 it('runs the total up by the day on which a trip was driven', () => {
-  expect(runningTotals(trips)).toEqual([{ date: '2026-12-01', km: 10.3 }, { date: '2027-02-03', km: 10.4 }]);
+  expect(runningTotals(trips)).toEqual([
+    { date: '2026-12-01', km: 10.3 },
+    { date: '2027-02-03', km: 10.4 },
+  ]);
 });
 
 it('keeps a month without trips in the row', () => {
-  expect(kmByMonth(trips)).toEqual([{ month: '2026-12', km: 10.3 }, { month: '2027-01', km: 0 }, { month: '2027-02', km: 0.1 }]);
+  expect(kmByMonth(trips)).toEqual([
+    { month: '2026-12', km: 10.3 },
+    { month: '2027-01', km: 0 },
+    { month: '2027-02', km: 0.1 },
+  ]);
   expect(kmByMonth([])).toEqual([]);
 });
 
 it('counts by companion, road type and fault type', () => {
-  expect(kmByCompanion(trips)).toEqual([{ companionId: 'companion-2', km: 10.1 }, { companionId: 'companion-1', km: 0.3 }]);
+  expect(kmByCompanion(trips)).toEqual([
+    { companionId: 'companion-2', km: 10.1 },
+    { companionId: 'companion-1', km: 0.3 },
+  ]);
   expect(kmByRoadType(trips).map(({ km }) => km)).toEqual([10.3, 0, 0, 0.2]);
-  expect(faultsByType(trips).filter(({ count }) => count > 0)).toEqual([{ type: 'lane', count: 2 }]);
+  expect(faultsByType(trips).filter(({ count }) => count > 0)).toEqual([
+    { type: 'lane', count: 2 },
+  ]);
 });
 
 it('ends on the shared total by day, month and companion', () => {
@@ -32,10 +61,15 @@ it('ends on the shared total by day, month and companion', () => {
     distanceKm: fc.integer({ min: 1, max: 15_000 }).map((tenths) => tenths / 10),
     companionId: fc.constantFrom('a', 'b', 'c'),
   });
-  const sum = (rows: { km: number }[]) => totalKm(rows.map(({ km }) => ({ distanceKm: km, status: 'saved' })));
+  const sum = (rows: { km: number }[]) =>
+    totalKm(rows.map(({ km }) => ({ distanceKm: km, status: 'saved' })));
   fc.assert(
     fc.property(fc.array(trip.map(sampleTrip), { minLength: 1, maxLength: 60 }), (logbook) => {
-      const totals = [runningTotals(logbook).at(-1)?.km, sum(kmByMonth(logbook)), sum(kmByCompanion(logbook))];
+      const totals = [
+        runningTotals(logbook).at(-1)?.km,
+        sum(kmByMonth(logbook)),
+        sum(kmByCompanion(logbook)),
+      ];
       expect(totals).toEqual(Array(3).fill(totalKm(logbook)));
     }),
     { seed: 1 },

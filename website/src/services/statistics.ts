@@ -33,6 +33,10 @@ export const kmByCompanion = (trips: readonly Trip[]) =>
 
 /** A trip counts in full for each of its road types, since nobody knows how it was divided. */
 export const kmByRoadType = (trips: readonly Trip[]) =>
-  ROAD_TYPES.map((roadType) => ({ roadType, km: totalKm(trips.filter((trip) => trip.roadTypes.includes(roadType))) }));
+  ROAD_TYPES.map((roadType) => ({
+    roadType,
+    km: totalKm(trips.filter((trip) => trip.roadTypes.includes(roadType))),
+  }));
 
-export const faultsByType = (trips: readonly Trip[]) => countFaults(trips.flatMap((trip) => trip.faults));
+export const faultsByType = (trips: readonly Trip[]) =>
+  countFaults(trips.flatMap((trip) => trip.faults));

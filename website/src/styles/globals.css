@@ -8,7 +8,10 @@ body {
   margin: 0;
   background: var(--page);
   color: var(--ink);
-  font: var(--type-body) / 1.45 'Inter Variable', system-ui, sans-serif;
+  font:
+    var(--type-body) / 1.45 'Inter Variable',
+    system-ui,
+    sans-serif;
   overflow-wrap: anywhere;
 }
 

@@ -4,7 +4,11 @@ import { cssVariables } from '@logbook/core/theme/cssVariables';
 import { markSvg } from '@logbook/core/theme/mark';
 import { Hono } from 'hono';
 
-export const ASSETS = { style: '/auth/page.css', font: '/auth/inter.woff2', mark: '/auth/mark.svg' };
+export const ASSETS = {
+  style: '/auth/page.css',
+  font: '/auth/inter.woff2',
+  mark: '/auth/mark.svg',
+};
 
 const style = `${cssVariables}
 @font-face { font-family: Inter; src: url(${ASSETS.font}); font-weight: 100 900; font-display: swap; }
@@ -44,9 +48,16 @@ input[aria-invalid='true'] { border-color: var(--danger); }
 :focus-visible { outline: 2px solid var(--brand); outline-offset: 2px; }
 `;
 
-const font = readFileSync(createRequire(import.meta.url).resolve('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2'));
+const font = readFileSync(
+  createRequire(import.meta.url).resolve(
+    '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2',
+  ),
+);
 
-const headersFor = (type: string) => ({ 'Content-Type': type, 'Cache-Control': 'public, max-age=3600' });
+const headersFor = (type: string) => ({
+  'Content-Type': type,
+  'Cache-Control': 'public, max-age=3600',
+});
 
 export const pageAssets = new Hono()
   .get(ASSETS.style, (c) => c.body(style, 200, headersFor('text/css; charset=utf-8')))

@@ -10,7 +10,15 @@ import type { Open, Services } from '../../http/context';
 import { authorizationSchema, issueCode, type Authorization } from '../codeFlow';
 import { hashSecret } from '../secrets';
 import { writeSessionCookie } from '../sessionCookie';
-import { FORM_PATHS, normalEmail, problemsByField, recoverSchema, signInSchema, signUpSchema, type FormName } from './forms';
+import {
+  FORM_PATHS,
+  normalEmail,
+  problemsByField,
+  recoverSchema,
+  signInSchema,
+  signUpSchema,
+  type FormName,
+} from './forms';
 import type { Problem } from './texts';
 import { badLinkPage, formPage, recoveryCodePage, type FormState } from './views';
 
@@ -50,8 +58,16 @@ const beginVisit: MiddlewareHandler<Visit> = async (c, next) => {
   return next();
 };
 
-function showForm(c: Context<Visit>, name: FormName, problems: FormState['problems'] = {}, status: ContentfulStatusCode = 200): Response {
-  return c.html(formPage(c.var.language, new URL(c.req.url).search, name, { typed: c.var.typed, problems }), status);
+function showForm(
+  c: Context<Visit>,
+  name: FormName,
+  problems: FormState['problems'] = {},
+  status: ContentfulStatusCode = 200,
+): Response {
+  return c.html(
+    formPage(c.var.language, new URL(c.req.url).search, name, { typed: c.var.typed, problems }),
+    status,
+  );
 }
 
 /** The server's own sign-in, sign-up and recovery pages, for the app and the website alike. */
@@ -78,7 +94,9 @@ export function signInPages({ db, accounts, limits }: Services): Hono<Visit> {
       const token = await enter(data);
       if (!token) return showForm(c, name, { form: refusal }, 422);
       const destination = await deliver(c, token);
-      return data.nextCode ? c.html(recoveryCodePage(c.var.language, data.nextCode, destination)) : c.redirect(destination, 303);
+      return data.nextCode
+        ? c.html(recoveryCodePage(c.var.language, data.nextCode, destination))
+        : c.redirect(destination, 303);
     });
   }
 
@@ -91,11 +109,16 @@ export function signInPages({ db, accounts, limits }: Services): Hono<Visit> {
     handler: (c) => showForm(c, 'signIn', { form: 'tooManyTries' }, 429),
   });
 
-  for (const path of [AUTHORIZE_PATH, ...Object.values(FORM_PATHS)]) pages.use(path, detectLanguage, beginVisit);
+  for (const path of [AUTHORIZE_PATH, ...Object.values(FORM_PATHS)])
+    pages.use(path, detectLanguage, beginVisit);
   pages.on('POST', [FORM_PATHS.signIn, FORM_PATHS.signUp], limitGuessing);
   pages.get(AUTHORIZE_PATH, (c) => showForm(c, 'signIn'));
   addForm('signIn', signInSchema, 'wrongPassword', (values) => accounts.signIn(values));
-  addForm('signUp', signUpSchema, 'emailTaken', (values) => accounts.signUp(values, values.nextCode));
-  addForm('recover', recoverSchema, 'wrongCode', (values) => accounts.recover(values, values.recoveryCode, values.nextCode));
+  addForm('signUp', signUpSchema, 'emailTaken', (values) =>
+    accounts.signUp(values, values.nextCode),
+  );
+  addForm('recover', recoverSchema, 'wrongCode', (values) =>
+    accounts.recover(values, values.recoveryCode, values.nextCode),
+  );
   return pages;
 }

@@ -8,7 +8,12 @@ const page = inBothLanguages(
     newPassword: 'New password',
     passwordHint: 'At least %{min} characters.',
     recoveryCode: 'Recovery code',
-    signIn: { title: 'Sign in', lead: 'One account for the app and the website.', submit: 'Sign in', link: 'Back to sign-in' },
+    signIn: {
+      title: 'Sign in',
+      lead: 'One account for the app and the website.',
+      submit: 'Sign in',
+      link: 'Back to sign-in',
+    },
     signUp: {
       title: 'Create account',
       lead: 'Your account keeps your trips safe, even if you lose your phone.',
@@ -27,7 +32,10 @@ const page = inBothLanguages(
       once: 'It is shown only now, and replaces any earlier code.',
       next: 'Continue',
     },
-    badLink: { title: 'This link does not work', lead: 'Close this page and start signing in again from the app.' },
+    badLink: {
+      title: 'This link does not work',
+      lead: 'Close this page and start signing in again from the app.',
+    },
     problem: {
       email: 'Enter an email address, such as name@example.org.',
       noPassword: 'Enter your password.',
@@ -47,7 +55,12 @@ const page = inBothLanguages(
     newPassword: 'Neues Passwort',
     passwordHint: 'Mindestens %{min} Zeichen.',
     recoveryCode: 'Wiederherstellungscode',
-    signIn: { title: 'Anmelden', lead: 'Ein Konto für die App und die Website.', submit: 'Anmelden', link: 'Zurück zur Anmeldung' },
+    signIn: {
+      title: 'Anmelden',
+      lead: 'Ein Konto für die App und die Website.',
+      submit: 'Anmelden',
+      link: 'Zurück zur Anmeldung',
+    },
     signUp: {
       title: 'Konto erstellen',
       lead: 'Mit deinem Konto bleiben deine Fahrten erhalten, auch wenn du dein Handy verlierst.',
@@ -66,7 +79,10 @@ const page = inBothLanguages(
       once: 'Er wird nur jetzt angezeigt und ersetzt jeden früheren Code.',
       next: 'Weiter',
     },
-    badLink: { title: 'Dieser Link funktioniert nicht', lead: 'Schließ diese Seite und starte die Anmeldung noch einmal in der App.' },
+    badLink: {
+      title: 'Dieser Link funktioniert nicht',
+      lead: 'Schließ diese Seite und starte die Anmeldung noch einmal in der App.',
+    },
     problem: {
       email: 'Gib eine E-Mail-Adresse ein, zum Beispiel name@example.org.',
       noPassword: 'Gib dein Passwort ein.',

@@ -10,7 +10,8 @@ import { translators, type PageText, type Problem } from './texts';
 type Html = HtmlEscapedString;
 
 /** Escapes every value. Hono's tag returns a promise only if it is given one. */
-const html = (strings: TemplateStringsArray, ...values: unknown[]) => escapeValues(strings, ...values) as Html;
+const html = (strings: TemplateStringsArray, ...values: unknown[]) =>
+  escapeValues(strings, ...values) as Html;
 
 export interface FormState {
   /** What was typed. A password is never sent back. */
@@ -26,18 +27,38 @@ interface Field {
   hint?: PageText;
 }
 
-const email: Field = { name: 'email', label: 'email', attributes: html`type="email" autocomplete="username" autocapitalize="none"` };
-const password: Field = { name: 'password', label: 'password', attributes: html`type="password" autocomplete="current-password"` };
-const newPassword: Field = { ...password, hint: 'passwordHint', attributes: html`type="password" autocomplete="new-password"` };
-const recoveryCode: Field = { name: 'recoveryCode', label: 'recoveryCode', attributes: html`inputmode="numeric" autocomplete="off"` };
+const email: Field = {
+  name: 'email',
+  label: 'email',
+  attributes: html`type="email" autocomplete="username" autocapitalize="none"`,
+};
+const password: Field = {
+  name: 'password',
+  label: 'password',
+  attributes: html`type="password" autocomplete="current-password"`,
+};
+const newPassword: Field = {
+  ...password,
+  hint: 'passwordHint',
+  attributes: html`type="password" autocomplete="new-password"`,
+};
+const recoveryCode: Field = {
+  name: 'recoveryCode',
+  label: 'recoveryCode',
+  attributes: html`inputmode="numeric" autocomplete="off"`,
+};
 
 const FORMS: Record<FormName, { fields: Field[]; links: FormName[] }> = {
   signIn: { fields: [email, password], links: ['signUp', 'recover'] },
   signUp: { fields: [email, newPassword], links: ['signIn'] },
-  recover: { fields: [email, recoveryCode, { ...newPassword, label: 'newPassword' }], links: ['signIn'] },
+  recover: {
+    fields: [email, recoveryCode, { ...newPassword, label: 'newPassword' }],
+    links: ['signIn'],
+  },
 };
 
-const textsIn = (language: Language) => (key: PageText) => translators[language](`page.${key}`, PASSWORD_LENGTH);
+const textsIn = (language: Language) => (key: PageText) =>
+  translators[language](`page.${key}`, PASSWORD_LENGTH);
 
 function layout(language: Language, name: FormName | 'keepCode' | 'badLink', content: Html): Html {
   const t = textsIn(language);
@@ -60,7 +81,11 @@ function layout(language: Language, name: FormName | 'keepCode' | 'badLink', con
     </html>`;
 }
 
-function fieldView(language: Language, { name, label, attributes, hint }: Field, { typed, problems }: FormState): Html {
+function fieldView(
+  language: Language,
+  { name, label, attributes, hint }: Field,
+  { typed, problems }: FormState,
+): Html {
   const t = textsIn(language);
   const problem = problems?.[name];
   const note = problem ? (`problem.${problem}` as const) : hint;
@@ -73,7 +98,12 @@ function fieldView(language: Language, { name, label, attributes, hint }: Field,
 }
 
 /** `search` is the address's query, which carries the language and the app's request from page to page. */
-export function formPage(language: Language, search: string, name: FormName, state: FormState = {}): Html {
+export function formPage(
+  language: Language,
+  search: string,
+  name: FormName,
+  state: FormState = {},
+): Html {
   const t = textsIn(language);
   const { fields, links } = FORMS[name];
   const addressOf = (form: FormName) => `/auth${FORM_PATHS[form]}${search}`;

@@ -10,7 +10,12 @@ export function ColumnChart({ rows, format }: SeriesProps) {
     <BarChart {...FRAME} height={200} data={rows} margin={{ top: 12 }}>
       <CartesianGrid {...GRID} />
       <XAxis {...AXIS} dataKey="label" interval="preserveStartEnd" minTickGap={16} />
-      <YAxis {...AXIS} width="auto" allowDecimals={false} tickFormatter={(value: number) => formatWhole(value, language)} />
+      <YAxis
+        {...AXIS}
+        width="auto"
+        allowDecimals={false}
+        tickFormatter={(value: number) => formatWhole(value, language)}
+      />
       <Tooltip {...TOOLTIP} formatter={(value) => [format(Number(value)), '']} />
       <Bar {...SHAPE} maxBarSize={40} radius={[4, 4, 0, 0]} />
     </BarChart>

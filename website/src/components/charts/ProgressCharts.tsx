@@ -2,7 +2,13 @@ import { formatDate, formatMonth, formatWhole } from '@logbook/core/format';
 import { useTexts } from '../../contexts/TextsContext';
 import { useCompanionName } from '../../hooks/useCompanionName';
 import { useLogbook } from '../../hooks/useVisit';
-import { faultsByType, kmByCompanion, kmByMonth, kmByRoadType, runningTotals } from '../../services/statistics';
+import {
+  faultsByType,
+  kmByCompanion,
+  kmByMonth,
+  kmByRoadType,
+  runningTotals,
+} from '../../services/statistics';
 import { ChartPanel } from './ChartPanel';
 import { ColumnChart } from './ColumnChart';
 import { RowChart } from './RowChart';
@@ -13,31 +19,48 @@ export default function ProgressCharts() {
   const { trips } = useLogbook();
   const companionName = useCompanionName();
   const inKm = (chart: 'cumulative' | 'months' | 'companions' | 'roadTypes') =>
-    ({ title: t(`progress.${chart}.title`), columns: [t(`progress.${chart}.column`), t('progress.km')], format: km }) as const;
+    ({
+      title: t(`progress.${chart}.title`),
+      columns: [t(`progress.${chart}.column`), t('progress.km')],
+      format: km,
+    }) as const;
   return (
     <>
       <ChartPanel
         {...inKm('cumulative')}
         wide
         chart={RunningTotalChart}
-        rows={runningTotals(trips).map((day) => ({ date: day.date, label: formatDate(day.date, language), value: day.km }))}
+        rows={runningTotals(trips).map((day) => ({
+          date: day.date,
+          label: formatDate(day.date, language),
+          value: day.km,
+        }))}
       />
       <ChartPanel
         {...inKm('months')}
         chart={ColumnChart}
-        rows={kmByMonth(trips).map((row) => ({ label: formatMonth(row.month, language), value: row.km }))}
+        rows={kmByMonth(trips).map((row) => ({
+          label: formatMonth(row.month, language),
+          value: row.km,
+        }))}
       />
       <ChartPanel
         {...inKm('companions')}
         chart={RowChart}
-        rows={kmByCompanion(trips).map((row) => ({ label: companionName(row.companionId), value: row.km }))}
+        rows={kmByCompanion(trips).map((row) => ({
+          label: companionName(row.companionId),
+          value: row.km,
+        }))}
       />
       <ChartPanel
         {...inKm('roadTypes')}
         chart={RowChart}
         note={t('progress.roadTypes.note')}
         whenEmpty={t('progress.roadTypes.none')}
-        rows={kmByRoadType(trips).map((row) => ({ label: t(`words.roadType.${row.roadType}`), value: row.km }))}
+        rows={kmByRoadType(trips).map((row) => ({
+          label: t(`words.roadType.${row.roadType}`),
+          value: row.km,
+        }))}
       />
       <ChartPanel
         title={t('progress.faults.title')}
@@ -45,7 +68,10 @@ export default function ProgressCharts() {
         format={(count) => formatWhole(count, language)}
         chart={RowChart}
         whenEmpty={t('progress.faults.none')}
-        rows={faultsByType(trips).map((row) => ({ label: t(`words.fault.${row.type}`), value: row.count }))}
+        rows={faultsByType(trips).map((row) => ({
+          label: t(`words.fault.${row.type}`),
+          value: row.count,
+        }))}
       />
     </>
   );

@@ -16,14 +16,38 @@ export function RunningTotalChart({ rows, format }: SeriesProps<Datum & { date: 
   // A day is added at each end, so that the first and the last step can be seen.
   const [first, last] = [(days[0]?.day ?? 0) - 1, (days.at(-1)?.day ?? 0) + 1];
   const steps = [{ day: first, value: 0 }, ...days, { day: last, value: days.at(-1)?.value }];
-  const ticks = new Set(Array.from({ length: DATE_TICKS }, (_, step) => Math.round(first + ((last - first) * step) / (DATE_TICKS - 1))));
+  const ticks = new Set(
+    Array.from({ length: DATE_TICKS }, (_, step) =>
+      Math.round(first + ((last - first) * step) / (DATE_TICKS - 1)),
+    ),
+  );
   const dateOf = (day: unknown) => formatDate(wallTime(Number(day) * DAY, 0).date, language);
   return (
     <AreaChart {...FRAME} height={260} data={steps} margin={{ top: 12, right: 4 }}>
-      <XAxis {...AXIS} type="number" dataKey="day" domain={[first, last]} ticks={[...ticks]} interval="preserveStartEnd" tickFormatter={dateOf} />
-      <YAxis {...AXIS} width="auto" domain={[0, L17.targetKm]} ticks={[0, ...MARKS_KM]} tickFormatter={(km: number) => formatWhole(km, language)} />
-      {MARKS_KM.map((km) => <ReferenceLine key={km} y={km} stroke="var(--field-edge)" strokeDasharray="4 4" />)}
-      <Tooltip {...TOOLTIP} labelFormatter={dateOf} formatter={(value) => [format(Number(value)), '']} />
+      <XAxis
+        {...AXIS}
+        type="number"
+        dataKey="day"
+        domain={[first, last]}
+        ticks={[...ticks]}
+        interval="preserveStartEnd"
+        tickFormatter={dateOf}
+      />
+      <YAxis
+        {...AXIS}
+        width="auto"
+        domain={[0, L17.targetKm]}
+        ticks={[0, ...MARKS_KM]}
+        tickFormatter={(km: number) => formatWhole(km, language)}
+      />
+      {MARKS_KM.map((km) => (
+        <ReferenceLine key={km} y={km} stroke="var(--field-edge)" strokeDasharray="4 4" />
+      ))}
+      <Tooltip
+        {...TOOLTIP}
+        labelFormatter={dateOf}
+        formatter={(value) => [format(Number(value)), '']}
+      />
       <Area {...SHAPE} type="stepAfter" stroke="var(--brand)" strokeWidth={2} fillOpacity={0.15} />
     </AreaChart>
   );

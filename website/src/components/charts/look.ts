@@ -1,13 +1,26 @@
 import { typeSize } from '@logbook/core/theme/tokens';
 
-export const FRAME = { responsive: true, width: '100%', accessibilityLayer: false, tabIndex: -1 } as const;
-export const AXIS = { tick: { fill: 'var(--quiet-ink)', fontSize: typeSize.caption }, tickLine: false, axisLine: false } as const;
+export const FRAME = {
+  responsive: true,
+  width: '100%',
+  accessibilityLayer: false,
+  tabIndex: -1,
+} as const;
+export const AXIS = {
+  tick: { fill: 'var(--quiet-ink)', fontSize: typeSize.caption },
+  tickLine: false,
+  axisLine: false,
+} as const;
 export const GRID = { vertical: false, stroke: 'var(--hairline)' } as const;
 export const SHAPE = { dataKey: 'value', fill: 'var(--brand)', isAnimationActive: false } as const;
 export const TOOLTIP = {
   isAnimationActive: false,
   separator: '',
   cursor: { fill: 'var(--raised)', stroke: 'var(--hairline)' },
-  contentStyle: { background: 'var(--bar)', borderColor: 'var(--hairline)', borderRadius: 'var(--corner-control)' },
+  contentStyle: {
+    background: 'var(--bar)',
+    borderColor: 'var(--hairline)',
+    borderRadius: 'var(--corner-control)',
+  },
   itemStyle: { color: 'var(--ink)', fontWeight: 600 },
 } as const;

@@ -16,7 +16,14 @@ export function Panel({ title, wide, notes = [], children }: PanelProps) {
     <section aria-labelledby={titleId} className={styles.panel} data-wide={wide}>
       <h2 id={titleId}>{title}</h2>
       {children}
-      {notes.map((note) => note && <p key={note} className={styles.note}>{note}</p>)}
+      {notes.map(
+        (note) =>
+          note && (
+            <p key={note} className={styles.note}>
+              {note}
+            </p>
+          ),
+      )}
     </section>
   );
 }
