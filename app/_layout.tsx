@@ -6,14 +6,14 @@ import { FailureScreen } from '@/components/shell/FailureScreen';
 import { Providers } from '@/components/shell/Providers';
 import { RecorderPulse } from '@/components/shell/RecorderPulse';
 import { useLaunch } from '@/hooks/useLaunch';
-import { reportFault } from '@/services/crashReports';
+import { reportError } from '@/services/crashReports';
 import { OpenElsewhereError } from '@/services/database/appDatabase';
 import { NewerDatabaseError } from '@/services/database/migrations';
 
 export const unstable_settings = { initialRouteName: 'index' };
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
-  useEffect(() => reportFault(error), [error]);
+  useEffect(() => reportError(error), [error]);
   return (
     <Providers>
       <FailureScreen

@@ -53,11 +53,11 @@ async function phoneWith(language: Language, colorScheme: 'dark' | 'light') {
     colorScheme,
   });
   const t = translators[language];
-  const faults: string[] = [];
+  const problems: string[] = [];
   let seen = 0;
 
   /** Checks the screen once it shows that text. With SCREENSHOTS set to a folder, it keeps pictures too. */
-  async function look(name: string, text: AppTextKey) {
+  async function inspect(name: string, text: AppTextKey) {
     await shown(page, t(text)).first().waitFor();
     // Dialogs fade in, and a half-faded one has too little contrast.
     await page.waitForTimeout(400);
@@ -77,85 +77,85 @@ async function phoneWith(language: Language, colorScheme: 'dark' | 'light') {
     found.push(...(await layoutFaults(page)).map((fault) => `large text, ${fault}`));
     await picture('large');
     await restoreText(page);
-    faults.push(...found.map((fault) => `${name}: ${fault}`));
+    problems.push(...found.map((problem) => `${name}: ${problem}`));
   }
 
   const press = (key: AppTextKey) => tap(page, t(key));
-  return { page, faults, look, press, t };
+  return { page, problems, inspect, press, t };
 }
 
 test.each(LOOKS)(
   'every screen in %s and %s is whole, translated and accessible',
   { timeout: 400_000 },
   async (language, colorScheme) => {
-    const { page, faults, look, press, t } = await phoneWith(language, colorScheme);
+    const { page, problems, inspect, press, t } = await phoneWith(language, colorScheme);
     const gps = await installGps(page, 'denied');
     await upsertExamRoutes(product.db, [ROUTE]);
     const account = await seedAccount(product.url, { profile: { language }, companions, trips });
     const visit = async (name: string, open: AppTextKey, text: AppTextKey) => {
       await press(open);
-      await look(name, text);
+      await inspect(name, text);
       await press('common.back');
     };
 
     await page.goto('/app');
-    await look('sign-in', 'account.signIn.headline');
+    await inspect('sign-in', 'account.signIn.headline');
     await signIn(page, account);
     await page.getByTestId('trip-row').first().waitFor();
-    await look('home', 'home.startTrip');
+    await inspect('home', 'home.startTrip');
     await visit('manual-trip', 'liveTrip.addManually', 'tripForm.startTime');
     await visit('export', 'home.export', 'protocol.create');
     await visit('settings', 'home.settings', 'settings.licences');
     await visit('replay', 'liveTrip.replay.title', 'liveTrip.replay.intro');
     await page.getByTestId('next-deadline').click();
-    await look('deadlines', 'deadlines.add');
+    await inspect('deadlines', 'deadlines.add');
     await press('common.back');
 
     await press('home.startTrip');
-    await look('refused', 'liveTrip.access.refused.title');
+    await inspect('refused', 'liveTrip.access.refused.title');
     await gps.setPermission('granted');
-    await look('start', 'liveTrip.access.foregroundOnly');
+    await inspect('start', 'liveTrip.access.foregroundOnly');
     await press('liveTrip.start');
     await gps.drive([...WINDING.slice(0, 330), ...WINDING.slice(400)]);
-    await look('live', 'liveTrip.stop');
+    await inspect('live', 'liveTrip.stop');
     await gps.pass(11 * MINUTE);
-    await look('standstill', 'liveTrip.standstill.title');
+    await inspect('standstill', 'liveTrip.standstill.title');
     await press('common.back');
-    await look('home-running', 'home.backToTrip');
+    await inspect('home-running', 'home.backToTrip');
     await press('liveTrip.standstill.end');
-    await look('summary', 'liveTrip.summary.title');
+    await inspect('summary', 'liveTrip.summary.title');
     await press('liveTrip.summary.end');
     await press('liveTrip.summary.discard');
-    await look('dialog', 'liveTrip.summary.discardTitle');
+    await inspect('dialog', 'liveTrip.summary.discardTitle');
     await press('common.cancel');
-    await look('move-end', 'liveTrip.summary.endHint');
+    await inspect('move-end', 'liveTrip.summary.endHint');
     await press('common.save');
 
     await press('home.allTrips');
     await tripRows(page).nth(4).waitFor();
-    await look('history', 'history.title');
+    await inspect('history', 'history.title');
     await tripRows(page).first().click();
-    await look('trip', 'history.detail.used');
+    await inspect('trip', 'history.detail.used');
     await visit('edit-trip', 'history.detail.edit', 'tripForm.distanceMeasured');
 
     await page.goto('/app/exam-routes');
     await shown(page, ROUTE.name).waitFor();
-    await look('exam-routes', 'examRoutes.title');
+    await inspect('exam-routes', 'examRoutes.title');
     await tap(page, new RegExp(`^${ROUTE.name}`));
-    await look('practice-start', 'examRoutes.howTo');
+    await inspect('practice-start', 'examRoutes.howTo');
     await press('liveTrip.start');
     await gps.drive(driveAlong(ROUTE.waypoints).slice(0, 60), { anew: true });
     await tap(page, t('words.fault.priority'));
-    await look('practice', 'examRoutes.end');
+    await inspect('practice', 'examRoutes.end');
     await press('examRoutes.end');
-    await look('practice-summary', 'liveTrip.summary.title');
+    await inspect('practice-summary', 'liveTrip.summary.title');
     await page.goto('/app/nowhere');
-    await look('not-found', 'common.notFound.title');
+    await inspect('not-found', 'common.notFound.title');
 
     const newcomer = await phoneWith(language, colorScheme);
     await signUpToOnboarding(newcomer.page);
     await newcomer.press('common.save');
-    await newcomer.look('onboarding', 'account.onboarding.title');
-    expect([...faults, ...newcomer.faults]).toEqual([]);
+    await newcomer.inspect('onboarding', 'account.onboarding.title');
+    expect([...problems, ...newcomer.problems]).toEqual([]);
   },
 );

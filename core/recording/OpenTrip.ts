@@ -102,7 +102,7 @@ export class OpenTrip {
   }
 
   /** A trip can go on while the pause is short enough to be bridged. */
-  get canGoOn(): boolean {
+  get canResume(): boolean {
     const { end, simulated } = this.recording;
     if (end?.reason === 'limit' || (simulated && end?.reason === 'interrupted')) return false;
     return this.now() - this.lastUsableAt <= MAX_BRIDGED_GAP_MS;
@@ -130,7 +130,7 @@ export class OpenTrip {
   }
 
   /** Lets time pass without a fix. */
-  look(): void {
+  checkTime(): void {
     if (this.isRunning) this.endIfDue(this.now());
   }
 
@@ -141,8 +141,8 @@ export class OpenTrip {
   }
 
   /** The answer to the standstill prompt and to the recovery offer, and the undoing of Stop. */
-  goOn(): void {
-    if (!this.canGoOn) return this.isRunning ? this.endByItself('gap') : undefined;
+  resume(): void {
+    if (!this.canResume) return this.isRunning ? this.endByItself('gap') : undefined;
     this.interruptedAt = null;
     this.endDueSince = null;
     this.change({ end: null, cutAt: null, confirmedAt: this.now() });

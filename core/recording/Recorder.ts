@@ -76,7 +76,7 @@ export class Recorder {
 
   /** Judges the time that has passed, repeats failed writes and restarts a silent source. Call it whenever convenient. */
   pulse(): Promise<void> {
-    return this.inTurn(() => this.running?.trip.look());
+    return this.inTurn(() => this.running?.trip.checkTime());
   }
 
   /** For when location has just been allowed or switched on again. */
@@ -88,10 +88,10 @@ export class Recorder {
     return this.change(accountId, (trip) => trip.stop());
   }
 
-  goOn(accountId: string): Promise<void> {
+  resume(accountId: string): Promise<void> {
     return this.change(accountId, (trip) => {
       const { running } = this;
-      trip.goOn();
+      trip.resume();
       if (trip.isRunning && running?.trip !== trip) running?.trip.stop();
     });
   }

@@ -22,7 +22,7 @@ export interface TripView {
   isStandingStill: boolean;
   isInterrupted: boolean;
   isShort: boolean;
-  canGoOn: boolean;
+  canResume: boolean;
   storageFailed: boolean;
 }
 
@@ -46,7 +46,7 @@ export function viewOf(trip: OpenTrip, storageFailed: boolean): TripView {
     isStandingStill: trip.isStandingStill,
     isInterrupted: trip.interruptedAt !== null,
     isShort: trip.isShort,
-    canGoOn: trip.canGoOn,
+    canResume: trip.canResume,
     storageFailed,
     recording: trip.recording,
   };

@@ -47,8 +47,8 @@ function textOf(node: unknown, ...path: string[]): string {
 }
 
 function parse(text: string): unknown {
-  const verdict = XMLValidator.validate(text);
-  if (verdict !== true) throw new TraceError('badGpx', { row: verdict.err.line });
+  const validation = XMLValidator.validate(text);
+  if (validation !== true) throw new TraceError('badGpx', { row: validation.err.line });
   try {
     return parser.parse(text);
   } catch {

@@ -16,7 +16,7 @@ export const wholeView = (view: TripView | undefined) => view;
 type Command =
   | 'start'
   | 'stop'
-  | 'goOn'
+  | 'resume'
   | 'moveEnd'
   | 'describe'
   | 'nameCompanion'

@@ -27,11 +27,11 @@ export function useGuidance({ recording, fixes, fixCount }: TripView) {
 /** Saves the practice and shows it with its faults. One that needs "Save anyway?" goes to the summary instead. */
 export function useEndPractice(view: TripView): () => Promise<void> {
   const router = useRouter();
-  const tell = useRecorder();
+  const sendCommand = useRecorder();
   const saving = useTripSaving(view);
   const plate = useLastPlate().data ?? '';
   return async () => {
-    if ((await saving.findDoubts()).length > 0) await tell('stop');
+    if ((await saving.findWarnings()).length > 0) await sendCommand('stop');
     else if (await saving.save({ ...NO_DETAILS, plate }))
       router.replace(`/trip/${view.recording.tripId}`);
   };

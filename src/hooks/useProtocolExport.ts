@@ -4,7 +4,7 @@ import { protocolHtml, type Protocol } from '@logbook/core/protocol/html';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useTexts } from '@/contexts/TextsContext';
-import { reportFault } from '@/services/crashReports';
+import { reportError } from '@/services/crashReports';
 import { shareProtocol } from '@/services/protocol/shareProtocol';
 import { showToast } from '@/stores/toastStore';
 
@@ -23,7 +23,7 @@ export function useProtocolExport({ trips, profile, companions }: ProtocolSource
   const creating = useMutation({
     mutationFn: () => shareProtocol(protocolHtml({ ...content, profile, companions, language })),
     onError: (error) => {
-      reportFault(error);
+      reportError(error);
       showToast(t('protocol.failed'), 'danger');
     },
   });

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Trip } from '@logbook/core/model/trip';
-import { doubtsAbout, type Doubt } from '@logbook/core/tripForm/doubts';
+import { warningsAbout, type TripWarning } from '@logbook/core/tripForm/warnings';
 import { tripFormSchema, type TripDraft, type TripText } from '@logbook/core/tripForm/trip';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
@@ -15,11 +15,11 @@ export interface TripFormOptions {
   original?: Trip;
 }
 
-/** A trip's form and its saving. A doubtful trip is `held` until the learner decides. */
+/** A trip's form and its saving. A trip with warnings is `held` until the learner decides. */
 export function useTripForm({ initial, courseDate, original }: TripFormOptions) {
   // One id for the life of the form, so that a second tap on Save cannot make a second trip.
   const [id] = useState(() => original?.id ?? randomUUID());
-  const [held, setHeld] = useState<{ draft: TripDraft; doubts: Doubt[] } | null>(null);
+  const [held, setHeld] = useState<{ draft: TripDraft; warnings: TripWarning[] } | null>(null);
   const today = useToday();
   const form = useForm({
     defaultValues: initial,
@@ -31,9 +31,9 @@ export function useTripForm({ initial, courseDate, original }: TripFormOptions) 
 
   const saving = useLogbookEdit(
     async (logbook, { draft, anyway }: { draft: TripDraft; anyway?: boolean }) => {
-      const doubts = anyway ? [] : doubtsAbout(draft, await logbook.trips(), original);
-      const saved = doubts.length === 0;
-      setHeld(saved ? null : { draft, doubts });
+      const warnings = anyway ? [] : warningsAbout(draft, await logbook.trips(), original);
+      const saved = warnings.length === 0;
+      setHeld(saved ? null : { draft, warnings });
       if (saved) await logbook.save('trip', draft);
       return { saved };
     },

@@ -1,6 +1,6 @@
 import type { TripDetails } from '@logbook/core/model/trip';
 import type { TripView } from '@logbook/core/recording/tripView';
-import type { Doubt } from '@logbook/core/tripForm/doubts';
+import type { TripWarning } from '@logbook/core/tripForm/warnings';
 import { overlappingTrip } from '@logbook/core/tripForm/times';
 import { useTexts } from '@/contexts/TextsContext';
 import { showToast } from '@/stores/toastStore';
@@ -10,23 +10,23 @@ import { useRecorder } from './useOpenTrip';
 /** Saving an open trip, and the reasons to ask the learner first. */
 export function useTripSaving(view: TripView) {
   const { t, km } = useTexts();
-  const tell = useRecorder();
+  const sendCommand = useRecorder();
   const trips = useTrips();
 
-  async function findDoubts(): Promise<Doubt[]> {
+  async function findWarnings(): Promise<TripWarning[]> {
     const { tripId: id, startAt, simulated } = view.recording;
     // A replay is given made-up times, so an overlap says nothing.
     const others = simulated ? [] : (trips.data ?? (await trips.refetch()).data ?? []);
     const other = overlappingTrip({ id, startAt, endAt: view.endAt }, others);
-    const doubts: Doubt[] = other ? [{ kind: 'overlap', other }] : [];
-    return view.isShort ? [...doubts, { kind: 'short' }] : doubts;
+    const warnings: TripWarning[] = other ? [{ kind: 'overlap', other }] : [];
+    return view.isShort ? [...warnings, { kind: 'short' }] : warnings;
   }
 
   async function save(details: TripDetails): Promise<boolean> {
-    const saved = await tell('save', details);
+    const saved = await sendCommand('save', details);
     if (saved) showToast(t('liveTrip.ended.title', { km: km(view.km) }));
     return saved;
   }
 
-  return { findDoubts, save };
+  return { findWarnings, save };
 }

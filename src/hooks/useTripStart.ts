@@ -20,7 +20,7 @@ interface Question {
 /** From the tap on Start to a running trip, with the questions on the way. A replay needs no permission. */
 export function useTripStart() {
   const { t } = useTexts();
-  const tell = useRecorder();
+  const sendCommand = useRecorder();
   const queryClient = useQueryClient();
   const [question, setQuestion] = useState<Question | null>(null);
 
@@ -32,7 +32,7 @@ export function useTripStart() {
   const starting = useMutation({
     mutationFn: async ({ plan, replay }: { plan: TripPlan; replay?: readonly Fix[] }) => {
       if (replay)
-        return tell(
+        return sendCommand(
           'start',
           plan,
           replaySensors(replay, (fixes) => recorder.receive(fixes)),
@@ -40,7 +40,7 @@ export function useTripStart() {
       const access = await obtainAccess(explain);
       queryClient.setQueryData(ACCESS_KEY, access);
       if (!canRecord(access)) return false;
-      const started = await tell('start', plan);
+      const started = await sendCommand('start', plan);
       // After the start, so that a learner who drives off without answering loses nothing.
       if (started) await askToNotify().catch(() => false);
       return started;

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { NO_DETAILS } from '@logbook/core/model/trip';
 import type { TripView } from '@logbook/core/recording/tripView';
 import { detailsAsText, tripDetailsFormSchema } from '@logbook/core/tripForm/details';
-import type { Doubt } from '@logbook/core/tripForm/doubts';
+import type { TripWarning } from '@logbook/core/tripForm/warnings';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useRecorder } from './useOpenTrip';
@@ -10,9 +10,9 @@ import { useTripSaving } from './useTripSaving';
 
 /** The summary's form. What is typed goes to the recorder at once, so that a crash loses none of it. */
 export function useTripSummary(view: TripView, lastPlate: string, onSaved: () => void) {
-  const tell = useRecorder();
+  const sendCommand = useRecorder();
   const saving = useTripSaving(view);
-  const [doubts, setDoubts] = useState<Doubt[]>([]);
+  const [warnings, setWarnings] = useState<TripWarning[]>([]);
   const form = useForm({
     resolver: zodResolver(tripDetailsFormSchema),
     defaultValues: detailsAsText(view.recording.details ?? { ...NO_DETAILS, plate: lastPlate }),
@@ -24,7 +24,7 @@ export function useTripSummary(view: TripView, lastPlate: string, onSaved: () =>
     const draft =
       tripDetailsFormSchema.safeParse(typed).data ??
       tripDetailsFormSchema.safeParse({ ...typed, odometerFrom: '', odometerTo: '' }).data;
-    if (draft) void tell('describe', draft);
+    if (draft) void sendCommand('describe', draft);
   });
   useEffect(
     () => form.subscribe({ formState: { values: true }, callback: () => keepDraft() }),
@@ -33,22 +33,22 @@ export function useTripSummary(view: TripView, lastPlate: string, onSaved: () =>
 
   const saveThen = (next: () => void) =>
     form.handleSubmit(async (details) => {
-      setDoubts([]);
+      setWarnings([]);
       if (await saving.save(details)) next();
     })();
 
   async function saveOrAsk() {
-    const found = await saving.findDoubts();
+    const found = await saving.findWarnings();
     if (found.length === 0) await saveThen(onSaved);
-    else setDoubts(found);
+    else setWarnings(found);
   }
 
   return {
     form,
-    doubts,
+    warnings,
     save: () => void form.handleSubmit(saveOrAsk)(),
     saveAnyway: () => void saveThen(onSaved),
-    keepUnsaved: () => setDoubts([]),
+    keepUnsaved: () => setWarnings([]),
     /** Leaves the screen at Start, which checks the permissions again. */
     saveAndStay: () => void saveThen(() => undefined),
   };

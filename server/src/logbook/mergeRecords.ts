@@ -92,14 +92,14 @@ async function store({ trx, userId }: LockedLogbook, rows: Tables['record'][]): 
 }
 
 /** The winning version, or why the offered one was refused. */
-export type Verdict = SyncRecord | ApiFailure;
+export type MergeOutcome = SyncRecord | ApiFailure;
 
 /** Merges each offer with what the logbook holds, and answers in the same order. A failure among the offers is passed on. */
 export async function mergeRecords(
   logbook: LockedLogbook,
   limits: Limits,
-  offers: readonly Verdict[],
-): Promise<Verdict[]> {
+  offers: readonly MergeOutcome[],
+): Promise<MergeOutcome[]> {
   const { userId, counters } = logbook;
   const current = await readHeld(
     logbook,
@@ -107,7 +107,7 @@ export async function mergeRecords(
   );
   const changed = new Map<string, Tables['record']>();
 
-  const verdicts = offers.map((offered) => {
+  const outcomes = offers.map((offered) => {
     if (offered instanceof ApiFailure) return offered;
     const key = recordKey(offered);
     const held = current.get(key);
@@ -128,7 +128,7 @@ export async function mergeRecords(
     return offered;
   });
   await store(logbook, [...changed.values()]);
-  return verdicts;
+  return outcomes;
 }
 
 /** All or nothing: the first refusal is thrown, which rolls the transaction back. */
@@ -138,7 +138,7 @@ export async function mergeAll(
   offers: readonly SyncRecord[],
 ): Promise<void> {
   const refusal = (await mergeRecords(logbook, limits, offers)).find(
-    (verdict) => verdict instanceof ApiFailure,
+    (outcome) => outcome instanceof ApiFailure,
   );
   if (refusal) throw refusal;
 }

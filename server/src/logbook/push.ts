@@ -5,9 +5,9 @@ import type { Db } from '../database/tables';
 import type { Limits } from '../limits';
 import { changeLogbook } from './changeLogbook';
 import { readMissingChunks } from './chunks';
-import { mergeRecords, type Verdict } from './mergeRecords';
+import { mergeRecords, type MergeOutcome } from './mergeRecords';
 
-function check(input: unknown): Verdict {
+function check(input: unknown): MergeOutcome {
   const { data, error } = syncRecordSchema.safeParse(input);
   return error ? invalidInput(error) : data;
 }
@@ -20,18 +20,18 @@ export function push(
 ): Promise<Push> {
   const offers = inputs.map(check);
   return changeLogbook(db, userId, async (logbook) => {
-    const verdicts = await mergeRecords(logbook, limits, offers);
-    const trips = verdicts.flatMap((verdict) =>
-      verdict instanceof ApiFailure ? [] : (tripOf(verdict) ?? []),
+    const outcomes = await mergeRecords(logbook, limits, offers);
+    const trips = outcomes.flatMap((outcome) =>
+      outcome instanceof ApiFailure ? [] : (tripOf(outcome) ?? []),
     );
     const missingChunksOf = await readMissingChunks(logbook.trx, userId, trips);
     return {
-      results: verdicts.map((verdict) => {
-        if (verdict instanceof ApiFailure) return { outcome: 'refused', error: verdict.toJSON() };
-        const trip = tripOf(verdict);
+      results: outcomes.map((outcome) => {
+        if (outcome instanceof ApiFailure) return { outcome: 'refused', error: outcome.toJSON() };
+        const trip = tripOf(outcome);
         return {
           outcome: 'merged',
-          record: verdict,
+          record: outcome,
           missingChunks: trip ? missingChunksOf(trip) : [],
         };
       }),

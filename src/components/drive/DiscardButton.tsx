@@ -6,12 +6,12 @@ import { useRecorder } from '@/hooks/useOpenTrip';
 
 export function DiscardButton({ km: distanceKm }: { km: number }) {
   const { t, km } = useTexts();
-  const tell = useRecorder();
+  const sendCommand = useRecorder();
   const router = useRouter();
   const [asking, setAsking] = useState(false);
   const discard = async () => {
     setAsking(false);
-    if (await tell('discard')) router.dismissTo('/');
+    if (await sendCommand('discard')) router.dismissTo('/');
   };
   return (
     <>

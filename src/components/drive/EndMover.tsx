@@ -12,7 +12,7 @@ const STEPS_IN_MINUTES = [1, 10];
 /** Lets a learner who forgot to stop move the end back. The km follow from the fixes and are never typed. */
 export function EndMover({ view: { recording, endAt } }: { view: TripView }) {
   const { t } = useTexts();
-  const tell = useRecorder();
+  const sendCommand = useRecorder();
   const [unfolded, setUnfolded] = useState(recording.cutAt !== null);
   if (!unfolded)
     return (
@@ -30,7 +30,9 @@ export function EndMover({ view: { recording, endAt } }: { view: TripView }) {
       style={styles.step}
       label={t(`liveTrip.summary.${direction}`, { minutes })}
       disabled={direction === 'later' ? recording.cutAt === null : endAt <= recording.startAt}
-      onPress={() => void tell('moveEnd', (direction === 'later' ? minutes : -minutes) * MINUTE)}
+      onPress={() =>
+        void sendCommand('moveEnd', (direction === 'later' ? minutes : -minutes) * MINUTE)
+      }
     />
   );
   return (

@@ -9,14 +9,14 @@ import { TripNotices } from './TripNotices';
 
 export function RunningScreen({ view }: { view: TripView }) {
   const { t } = useTexts();
-  const tell = useRecorder();
+  const sendCommand = useRecorder();
   const stopButton = (
     <Button
       size="large"
       variant="destructive"
       icon="stop"
       label={t('liveTrip.stop')}
-      onPress={() => void tell('stop')}
+      onPress={() => void sendCommand('stop')}
     />
   );
   return (

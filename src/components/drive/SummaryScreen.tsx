@@ -8,7 +8,7 @@ import { CompanionChips } from '@/components/form/CompanionChips';
 import { TripDetailsFields } from '@/components/form/TripDetailsFields';
 import { TripMap } from '@/components/map/TripMap';
 import { FaultSummary } from '@/components/practice/FaultSummary';
-import { DoubtDialog } from '@/components/tripForm/DoubtDialog';
+import { SaveAnywayDialog } from '@/components/tripForm/SaveAnywayDialog';
 import { Button, Card, Label, Notice, Screen, Waiting } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useLastPlate } from '@/hooks/useLastPlate';
@@ -34,7 +34,7 @@ export function SummaryScreen({ view }: { view: TripView }) {
 
 function Summary({ view, lastPlate }: { view: TripView; lastPlate: string }) {
   const { t, km } = useTexts();
-  const tell = useRecorder();
+  const sendCommand = useRecorder();
   const router = useRouter();
   const companions = useCompanions().data ?? [];
   const summary = useTripSummary(view, lastPlate, () => router.dismissTo('/'));
@@ -49,11 +49,11 @@ function Summary({ view, lastPlate }: { view: TripView; lastPlate: string }) {
         busy={summary.form.formState.isSubmitting}
         onPress={summary.save}
       />
-      {view.canGoOn && (
+      {view.canResume && (
         <Button
           variant="raised"
           label={t('liveTrip.summary.keepDriving')}
-          onPress={() => void tell('goOn')}
+          onPress={() => void sendCommand('resume')}
         />
       )}
     </>
@@ -63,7 +63,7 @@ function Summary({ view, lastPlate }: { view: TripView; lastPlate: string }) {
       <TripNotices view={view} />
       {reason === 'interrupted' && (
         <Notice tone="caution" text={t('liveTrip.summary.interrupted')}>
-          {!view.canGoOn && !recording.simulated && (
+          {!view.canResume && !recording.simulated && (
             <Button
               variant="raised"
               label={t('liveTrip.summary.continueAsNew')}
@@ -104,14 +104,14 @@ function Summary({ view, lastPlate }: { view: TripView; lastPlate: string }) {
       <CompanionChips
         companions={companions}
         value={recording.companionId}
-        onChange={(id) => void tell('nameCompanion', id)}
+        onChange={(id) => void sendCommand('nameCompanion', id)}
       />
       <FormProvider {...summary.form}>
         <TripDetailsFields />
       </FormProvider>
       <DiscardButton km={view.km} />
-      <DoubtDialog
-        doubts={summary.doubts}
+      <SaveAnywayDialog
+        warnings={summary.warnings}
         onSaveAnyway={summary.saveAnyway}
         onCancel={summary.keepUnsaved}
       />

@@ -22,19 +22,19 @@ export function TripNotices({ view }: { view: TripView }) {
           text={t('liveTrip.storageFailed.text')}
         />
       )}
-      {!end && (view.isInterrupted || view.isStandingStill) && <GoOnQuestion view={view} />}
+      {!end && (view.isInterrupted || view.isStandingStill) && <ResumeQuestion view={view} />}
       {!end && !simulated && <SignalNotices view={view} />}
     </>
   );
 }
 
-function GoOnQuestion({ view }: { view: TripView }) {
+function ResumeQuestion({ view }: { view: TripView }) {
   const { t, km } = useTexts();
-  const tell = useRecorder();
+  const sendCommand = useRecorder();
   const router = useRouter();
   const openTrip = () => router.navigate(tripHref(view.recording));
-  const goOn = () => void tell('goOn').then(openTrip);
-  const stop = () => void tell('stop').then(openTrip);
+  const resume = () => void sendCommand('resume').then(openTrip);
+  const stop = () => void sendCommand('stop').then(openTrip);
   if (view.isInterrupted) {
     return (
       <Notice
@@ -42,7 +42,7 @@ function GoOnQuestion({ view }: { view: TripView }) {
         title={t('liveTrip.recovery.title')}
         text={t('liveTrip.recovery.text', { km: km(view.km) })}
       >
-        <Button label={t('liveTrip.recovery.continue')} onPress={goOn} />
+        <Button label={t('liveTrip.recovery.continue')} onPress={resume} />
         <Button variant="raised" label={t('liveTrip.recovery.save')} onPress={stop} />
         <DiscardButton km={view.km} />
       </Notice>
@@ -55,7 +55,7 @@ function GoOnQuestion({ view }: { view: TripView }) {
       text={t('liveTrip.standstill.text')}
     >
       <Button label={t('liveTrip.standstill.end')} onPress={stop} />
-      <Button variant="raised" label={t('liveTrip.standstill.keepGoing')} onPress={goOn} />
+      <Button variant="raised" label={t('liveTrip.standstill.keepGoing')} onPress={resume} />
     </Notice>
   );
 }

@@ -7,7 +7,7 @@ import { space, TOUCH_TARGET } from '@/theme';
 
 export function FaultButtons({ faults }: { faults: readonly Fault[] }) {
   const { t } = useTexts();
-  const tell = useRecorder();
+  const sendCommand = useRecorder();
   const last = faults.at(-1);
   return (
     <>
@@ -26,7 +26,7 @@ export function FaultButtons({ faults }: { faults: readonly Fault[] }) {
             variant="raised"
             label={t(`words.fault.${type}`)}
             style={styles.cell}
-            onPress={() => void tell('markFault', type)}
+            onPress={() => void sendCommand('markFault', type)}
           />
         ))}
         <Button
@@ -34,7 +34,7 @@ export function FaultButtons({ faults }: { faults: readonly Fault[] }) {
           label={t('examRoutes.undo')}
           disabled={!last}
           style={styles.cell}
-          onPress={() => void tell('undoFault')}
+          onPress={() => void sendCommand('undoFault')}
         />
       </View>
     </>

@@ -5,7 +5,7 @@ import { useTexts } from '@/contexts/TextsContext';
 import { useTripForm, type TripFormOptions } from '@/hooks/useTripForm';
 import { useLeaveGuard } from '../form/useLeaveGuard';
 import { Button, Label, Screen } from '../ui';
-import { DoubtDialog } from './DoubtDialog';
+import { SaveAnywayDialog } from './SaveAnywayDialog';
 import { TripFields } from './TripFields';
 
 interface TripFormProps extends TripFormOptions {
@@ -57,8 +57,8 @@ export function TripForm({ title, companions, onSaved, ...options }: TripFormPro
       </FormProvider>
       {guard.dialog}
       {held && (
-        <DoubtDialog
-          doubts={held.doubts}
+        <SaveAnywayDialog
+          warnings={held.warnings}
           onSaveAnyway={() => save(held.draft, true)}
           onCancel={release}
         />

@@ -25,7 +25,7 @@ export function ListRow({
   testID,
 }: ListRowProps) {
   const { palette } = useAppearance();
-  const look = (pressed: boolean) => [
+  const rowStyle = (pressed: boolean) => [
     styles.row,
     { backgroundColor: pressed ? palette.raised : palette.card, borderColor: palette.hairline },
   ];
@@ -47,7 +47,7 @@ export function ListRow({
   );
   if (!onPress)
     return (
-      <View testID={testID} style={look(false)}>
+      <View testID={testID} style={rowStyle(false)}>
         {content}
       </View>
     );
@@ -56,7 +56,7 @@ export function ListRow({
       role="button"
       testID={testID}
       onPress={() => onPress()}
-      style={({ pressed }) => look(pressed)}
+      style={({ pressed }) => rowStyle(pressed)}
     >
       {content}
     </Pressable>

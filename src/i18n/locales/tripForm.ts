@@ -27,7 +27,7 @@ export const tripForm = inBothLanguages(
       title: 'This trip no longer exists',
       body: 'It has been deleted, perhaps on another phone.',
     },
-    doubt: {
+    warning: {
       title: 'Save anyway?',
       short: 'This trip is shorter than 0.2 km or 2 minutes.',
       tooFast: 'That would be %{speed} km/h on average. Check the distance and the times.',
@@ -84,7 +84,7 @@ export const tripForm = inBothLanguages(
       title: 'Diese Fahrt gibt es nicht mehr',
       body: 'Sie wurde gelöscht, vielleicht auf einem anderen Handy.',
     },
-    doubt: {
+    warning: {
       title: 'Trotzdem speichern?',
       short: 'Diese Fahrt ist kürzer als 0,2 km oder 2 Minuten.',
       tooFast: 'Das wären im Schnitt %{speed} km/h. Prüfe die Strecke und die Uhrzeiten.',

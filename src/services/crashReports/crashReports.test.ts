@@ -24,12 +24,12 @@ async function launch(dsn: string) {
 afterEach(() => void vi.unstubAllEnvs());
 
 test('without a DSN the SDK is not loaded', async () => {
-  (await launch('')).reportFault(new Error('Broken'));
+  (await launch('')).reportError(new Error('Broken'));
   expect(sdk).toEqual({ loaded: false, sent: [] });
 });
 
 test('a report says where the code failed, and holds no coordinate, name or token', async () => {
-  const { reportFault } = await launch('https://key@sentry.invalid/1');
+  const { reportError } = await launch('https://key@sentry.invalid/1');
   browserSdk.setUser({ email: 'private@example.com' });
   browserSdk.setExtra('fix', { lat: 48.40912, place: 'private' });
   browserSdk.setTag('companion', 'private');
@@ -39,7 +39,7 @@ test('a report says where the code failed, and holds no coordinate, name or toke
     cause: new Error('Bearer private'),
   });
   error.stack = `TypeError\n    at saveTrip (http://localhost/app/entry.js?code=private/x:12:34)`;
-  reportFault(error);
+  reportError(error);
 
   await vi.waitFor(() => expect(sdk.sent).toHaveLength(1));
   expect(sdk.sent[0]).not.toMatch(/private|48\.40912/);

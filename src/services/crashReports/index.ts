@@ -24,7 +24,7 @@ const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
 /** Without a DSN the SDK is not even loaded. */
 const reporter = dsn ? startSentry(dsn).catch(() => null) : null;
 
-/** For an error that was caught but points to a fault in the app. Uncaught ones are reported by themselves. */
-export function reportFault(error: unknown): void {
+/** For an error that was caught but points to a bug in the app. Uncaught ones are reported by themselves. */
+export function reportError(error: unknown): void {
   void reporter?.then((sentry) => sentry?.captureException(error));
 }

@@ -150,7 +150,7 @@ describe('mistakes', () => {
     await rig.recorder.stop(ACCOUNT);
     await rig.drive(fiveKm.slice(100, 200));
     expect(rig.view.fixCount).toBe(100);
-    await rig.recorder.goOn(ACCOUNT);
+    await rig.recorder.resume(ACCOUNT);
     expect(rig.gps.running).toBe(true);
     await rig.drive(fiveKm.slice(200));
     expect(rig.view.km).toBe(5);
@@ -161,8 +161,8 @@ describe('mistakes', () => {
     await rig.drive(fiveKm, 50);
     await rig.recorder.stop(ACCOUNT);
     rig.sleep(31 * MINUTE);
-    await rig.recorder.goOn(ACCOUNT);
-    expect(rig.view).toMatchObject({ canGoOn: false, recording: { end: { reason: 'stopped' } } });
+    await rig.recorder.resume(ACCOUNT);
+    expect(rig.view).toMatchObject({ canResume: false, recording: { end: { reason: 'stopped' } } });
   });
 
   test('fixes from before Stop count although they arrive after it', async () => {
@@ -222,7 +222,7 @@ describe('recovery', () => {
   test('after a crash the trip is offered with its km, and can go on', async () => {
     const rig = await relaunchedAfter(80 * SECOND);
     expect(rig.view).toMatchObject({ km: 3, isInterrupted: true });
-    await rig.recorder.goOn(ACCOUNT);
+    await rig.recorder.resume(ACCOUNT);
     await rig.drive(fiveKm.slice(320));
     expect(rig.view).toMatchObject({ km: 5, isInterrupted: false });
   });
@@ -240,7 +240,7 @@ describe('recovery', () => {
     await rig.drive([{ ...fiveKm[400]!, t: rig.time }]);
     expect(rig.view).toMatchObject({
       km: 3,
-      canGoOn: false,
+      canResume: false,
       recording: { end: { reason: 'interrupted' } },
     });
     expect([await rig.logbook.trips(), rig.gps.running, rig.alerts.at(-1)]).toEqual([
@@ -252,10 +252,10 @@ describe('recovery', () => {
 
   test('"Continue" on the next day does not add that day’s drive to the old trip', async () => {
     const rig = await relaunchedAfter(14 * HOUR);
-    await rig.recorder.goOn(ACCOUNT);
+    await rig.recorder.resume(ACCOUNT);
     expect(rig.view).toMatchObject({
       km: 3,
-      canGoOn: false,
+      canResume: false,
       recording: { end: { reason: 'interrupted' } },
     });
   });

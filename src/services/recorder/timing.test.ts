@@ -70,7 +70,7 @@ describe('standstill', () => {
   test('"Keep going" starts the wait again', async () => {
     const { rig, between, prompts } = await startedRig([FIVE_KM, standing(50), FIVE_KM]);
     await rig.drive(between(0, 400 + 25 * 60), 5);
-    await rig.recorder.goOn(ACCOUNT);
+    await rig.recorder.resume(ACCOUNT);
     expect(rig.view.isStandingStill).toBe(false);
     await rig.drive(between(400 + 25 * 60), 5);
     expect([prompts(), rig.view.km, rig.view.isStandingStill]).toEqual([2, 10, false]);

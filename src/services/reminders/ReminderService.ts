@@ -20,7 +20,7 @@ export interface ReminderParts {
   mayNotify: () => Promise<boolean>;
   signedInAccount: () => string | null;
   openLogbook: (accountId: string) => Promise<Logbook>;
-  onFault: (error: unknown) => void;
+  onError: (error: unknown) => void;
 }
 
 /** Keeps the reminders in step with the signed-in account's logbook, and recalculates deadlines when the profile's dates change. */
@@ -46,7 +46,7 @@ export class ReminderService {
       this.waiting = this.changedOnPhone = false;
       await this.run(changedOnPhone).catch((error: unknown) => {
         this.changedOnPhone ||= changedOnPhone;
-        this.parts.onFault(error);
+        this.parts.onError(error);
       });
     }));
   }

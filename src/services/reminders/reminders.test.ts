@@ -22,7 +22,7 @@ const phone = vi.hoisted(() => ({
   broken: false,
   token: null as string | null,
   sent: [] as unknown[],
-  faults: [] as unknown[],
+  errors: [] as unknown[],
   toFront: () => {},
   database: undefined as unknown,
 }));
@@ -59,7 +59,7 @@ vi.mock('../database/appDatabase', () => ({ appDatabase: async () => phone.datab
 vi.mock('../account/tokenStore', () => ({
   tokenStore: { read: async () => null, write: async () => {}, clear: async () => {} },
 }));
-vi.mock('../crashReports', () => ({ reportFault: (error: unknown) => phone.faults.push(error) }));
+vi.mock('../crashReports', () => ({ reportError: (error: unknown) => phone.errors.push(error) }));
 vi.mock('../api', () => ({
   RequestError: class extends Error {},
   apiFor: () => ({
@@ -135,7 +135,7 @@ beforeEach(async () => {
     shown: new Map(),
     delivered: [],
     sent: [],
-    faults: [],
+    errors: [],
     granted: true,
     broken: false,
     token: null,
@@ -148,7 +148,7 @@ beforeEach(async () => {
 
 afterEach(() => {
   vi.useRealTimers();
-  expect(phone.faults).toEqual([]);
+  expect(phone.errors).toEqual([]);
 });
 
 describe('km reminders', () => {
@@ -199,7 +199,7 @@ describe('km reminders', () => {
   it('tries again after the system has failed', async () => {
     phone.broken = true;
     await app.drive('trip', 15);
-    expect(phone.faults.splice(0)).toHaveLength(1);
+    expect(phone.errors.splice(0)).toHaveLength(1);
     phone.broken = false;
     phone.toFront();
     await settled();

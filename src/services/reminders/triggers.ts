@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import { useSessionStore } from '@/stores/sessionStore';
 import { RequestError } from '../api';
-import { reportFault } from '../crashReports';
+import { reportError } from '../crashReports';
 import { onLogbookChange } from '../logbook/changes';
 import { openLogbook } from '../logbook/openLogbook';
 import { mayNotify } from '../notifications';
@@ -16,7 +16,7 @@ const service = new ReminderService({
   mayNotify,
   signedInAccount,
   openLogbook,
-  onFault: reportFault,
+  onError: reportError,
 });
 
 /** Without a connection it is tried again when the app next comes to the front. */
@@ -25,14 +25,14 @@ function registerDevice(): void {
   if (accountId === null || stage !== 'ready') return;
   localReminders
     .registerDevice(accountId)
-    .catch((error: unknown) => error instanceof RequestError || reportFault(error));
+    .catch((error: unknown) => error instanceof RequestError || reportError(error));
 }
 
 // The entry file imports this module, so a trip that the background task saves counts too.
 onLogbookChange(({ origin }) => {
   if (signedInAccount() !== null) return void service.refresh(origin);
   // No screen has resumed the session in that case. Doing so calls the listener below.
-  if (origin === 'phone') restoreSession().catch(reportFault);
+  if (origin === 'phone') restoreSession().catch(reportError);
 });
 
 useSessionStore.subscribe(({ accountId }, before) => {

@@ -1,6 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 import { apiFor, RequestError } from '../api';
-import { reportFault } from '../crashReports';
+import { reportError } from '../crashReports';
 import { appDatabase } from '../database/appDatabase';
 import { openLogbook } from '../logbook/openLogbook';
 import { queryClient } from '../queryClient';
@@ -17,7 +17,7 @@ export const syncQuery = (accountId: string) =>
         await syncLogbook(await openLogbook(accountId), apiFor(accountId));
         return true;
       } catch (error) {
-        if (!(error instanceof RequestError)) reportFault(error);
+        if (!(error instanceof RequestError)) reportError(error);
         return false;
       }
     },
@@ -43,6 +43,6 @@ export async function syncAccount(accountId: string): Promise<boolean> {
 export async function syncEverything(accountId: string): Promise<boolean> {
   await appDatabase()
     .then((database) => offerRefusedAgain(database, accountId))
-    .catch(reportFault);
+    .catch(reportError);
   return syncAccount(accountId);
 }

@@ -1,7 +1,7 @@
 import { kmLeft, totalKm } from '@logbook/core/distance/total';
 import { formatWhole } from '@logbook/core/format';
 import { useTexts } from '../contexts/TextsContext';
-import { useLogbook } from '../hooks/useVisit';
+import { useLogbook } from '../hooks/useAccount';
 import styles from './TotalPanel.module.css';
 import { Panel } from './ui';
 

@@ -1,5 +1,5 @@
 import { useTexts } from '../contexts/TextsContext';
-import { useLogbook } from './useVisit';
+import { useLogbook } from './useAccount';
 
 export function useCompanionName(): (companionId: string) => string {
   const { t } = useTexts();

@@ -4,20 +4,20 @@ import { Outlet } from 'react-router';
 import { LoadFailure } from '../components/LoadFailure';
 import { Action, Message } from '../components/ui';
 import { useTexts } from '../contexts/TextsContext';
-import { useVisit } from '../hooks/useVisit';
+import { useAccount } from '../hooks/useAccount';
 
 /** Shows its pages once there is a logbook, and until then says what is missing. */
 export function LogbookLayout() {
   const { t, language } = useTexts();
-  const { data: visit, isError, refetch } = useVisit();
-  if (!visit)
+  const { data: account, isError, refetch } = useAccount();
+  if (!account)
     return isError ? (
       <LoadFailure onRetry={() => void refetch()} />
     ) : (
       <Message icon={IoHourglassOutline} title={t('site.loading')} />
     );
-  if (visit.state === 'ready') return <Outlet context={visit.logbook} />;
-  return visit.state === 'noProfile' ? (
+  if (account.state === 'ready') return <Outlet context={account.logbook} />;
+  return account.state === 'noProfile' ? (
     <Message
       icon={IoPersonOutline}
       title={t('site.noProfile.title')}

@@ -3,16 +3,16 @@ import { Link, NavLink, Outlet, ScrollRestoration } from 'react-router';
 import { SiteFooter } from '../components/SiteFooter';
 import { Action } from '../components/ui';
 import { useTexts } from '../contexts/TextsContext';
-import { useSignOut, useVisit } from '../hooks/useVisit';
+import { useSignOut, useAccount } from '../hooks/useAccount';
 import styles from './SiteLayout.module.css';
 
 const MARK_URL = `data:image/svg+xml,${encodeURIComponent(markSvg)}`;
 
 export function SiteLayout() {
   const { t } = useTexts();
-  const visit = useVisit();
+  const account = useAccount();
   const signOut = useSignOut();
-  const state = visit.data?.state ?? 'signedOut';
+  const state = account.data?.state ?? 'signedOut';
   return (
     <div className={styles.site}>
       <header className={styles.bar}>
@@ -38,7 +38,7 @@ export function SiteLayout() {
             {t('site.signOutFailed')}
           </p>
         )}
-        {visit.isRefetchError && state === 'ready' && (
+        {account.isRefetchError && state === 'ready' && (
           <p role="alert" className={styles.warning}>
             {t('site.outdated')}
           </p>

@@ -2,7 +2,7 @@ import { lazy, Suspense } from 'react';
 import { DeadlinePanel } from '../components/DeadlinePanel';
 import { NoTrips } from '../components/NoTrips';
 import { TotalPanel } from '../components/TotalPanel';
-import { useLogbook } from '../hooks/useVisit';
+import { useLogbook } from '../hooks/useAccount';
 import styles from './ProgressPage.module.css';
 
 // The chart library is the largest part of the website, and the total need not wait for it.

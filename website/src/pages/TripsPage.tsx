@@ -4,7 +4,7 @@ import { NoTrips } from '../components/NoTrips';
 import { TripRow } from '../components/TripRow';
 import { Action } from '../components/ui';
 import { useTexts } from '../contexts/TextsContext';
-import { useLogbook } from '../hooks/useVisit';
+import { useLogbook } from '../hooks/useAccount';
 import styles from './TripsPage.module.css';
 
 const PAGE_TRIPS = 100;

@@ -16,7 +16,8 @@ export interface Logbook {
   deadlines: Deadline[];
 }
 
-export type Visit = { state: 'signedOut' | 'noProfile' } | { state: 'ready'; logbook: Logbook };
+export type AccountState =
+  { state: 'signedOut' | 'noProfile' } | { state: 'ready'; logbook: Logbook };
 
 const TIMEOUT_MS = 20_000;
 
@@ -34,7 +35,7 @@ const read = async <Body>(path: string, schema: { parse(body: unknown): Body }) 
   schema.parse(await (await request('GET', path)).json());
 
 /** Everything that the pages show. None of it holds track points. */
-export async function loadVisit(): Promise<Visit> {
+export async function loadAccount(): Promise<AccountState> {
   try {
     const profile = await read('/me', userSchema);
     if (!profile.hasProfile) return { state: 'noProfile' };

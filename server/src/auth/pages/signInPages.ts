@@ -22,7 +22,7 @@ import {
 import type { Problem } from './texts';
 import { badLinkPage, formPage, recoveryCodePage, type FormState } from './views';
 
-interface Visit extends Open {
+interface PageRequest extends Open {
   Variables: Open['Variables'] & {
     language: Language;
     /** The app's request. Without one, the visitor has come from the website. */
@@ -46,7 +46,7 @@ const detectLanguage = languageDetector({
   caches: false,
 });
 
-const beginVisit: MiddlewareHandler<Visit> = async (c, next) => {
+const readPageRequest: MiddlewareHandler<PageRequest> = async (c, next) => {
   c.header('Content-Security-Policy', CONTENT_POLICY);
   refuseCrossSiteWrite(c);
   if (c.req.path === SIGN_IN.authorizePath || c.req.query('client_id') !== undefined) {
@@ -59,7 +59,7 @@ const beginVisit: MiddlewareHandler<Visit> = async (c, next) => {
 };
 
 function showForm(
-  c: Context<Visit>,
+  c: Context<PageRequest>,
   name: FormName,
   problems: FormState['problems'] = {},
   status: ContentfulStatusCode = 200,
@@ -71,11 +71,11 @@ function showForm(
 }
 
 /** The server's own sign-in, sign-up and recovery pages, for the app and the website alike. */
-export function signInPages({ db, accounts, limits }: Services): Hono<Visit> {
-  const pages = new Hono<Visit>();
+export function signInPages({ db, accounts, limits }: Services): Hono<PageRequest> {
+  const pages = new Hono<PageRequest>();
 
   /** Hands the session to whoever asked for it, and returns where to go next. */
-  async function deliver(c: Context<Visit>, token: string): Promise<string> {
+  async function deliver(c: Context<PageRequest>, token: string): Promise<string> {
     if (c.var.authorization) return issueCode(db, c.var.authorization, token);
     writeSessionCookie(c, token);
     return '/';
@@ -101,7 +101,7 @@ export function signInPages({ db, accounts, limits }: Services): Hono<Visit> {
   }
 
   // Recovery is left out: its code cannot be guessed, and it lets the owner in while someone else uses up the attempts.
-  const limitGuessing = rateLimiter<Visit>({
+  const limitGuessing = rateLimiter<PageRequest>({
     ...limits.wrongPasswordsPerEmail,
     keyGenerator: (c) => hashSecret(normalEmail(c.var.typed.email ?? '')),
     skipSuccessfulRequests: true,
@@ -110,7 +110,7 @@ export function signInPages({ db, accounts, limits }: Services): Hono<Visit> {
   });
 
   for (const path of [AUTHORIZE_PATH, ...Object.values(FORM_PATHS)])
-    pages.use(path, detectLanguage, beginVisit);
+    pages.use(path, detectLanguage, readPageRequest);
   pages.on('POST', [FORM_PATHS.signIn, FORM_PATHS.signUp], limitGuessing);
   pages.get(AUTHORIZE_PATH, (c) => showForm(c, 'signIn'));
   addForm('signIn', signInSchema, 'wrongPassword', (values) => accounts.signIn(values));

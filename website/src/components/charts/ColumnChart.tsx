@@ -1,7 +1,7 @@
 import { formatWhole } from '@logbook/core/format';
 import { Bar, BarChart, CartesianGrid, Tooltip, XAxis, YAxis } from 'recharts';
 import { useTexts } from '../../contexts/TextsContext';
-import { AXIS, FRAME, GRID, SHAPE, TOOLTIP } from './look';
+import { AXIS, FRAME, GRID, SHAPE, TOOLTIP } from './chartStyle';
 import type { SeriesProps } from './series';
 
 export function ColumnChart({ rows, format }: SeriesProps) {

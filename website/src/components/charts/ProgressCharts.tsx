@@ -1,7 +1,7 @@
 import { formatDate, formatMonth, formatWhole } from '@logbook/core/format';
 import { useTexts } from '../../contexts/TextsContext';
 import { useCompanionName } from '../../hooks/useCompanionName';
-import { useLogbook } from '../../hooks/useVisit';
+import { useLogbook } from '../../hooks/useAccount';
 import {
   faultsByType,
   kmByCompanion,

@@ -1,5 +1,5 @@
 import { Bar, BarChart, XAxis, YAxis } from 'recharts';
-import { AXIS, FRAME, SHAPE } from './look';
+import { AXIS, FRAME, SHAPE } from './chartStyle';
 import type { SeriesProps } from './series';
 
 const ROW_HEIGHT = 40;

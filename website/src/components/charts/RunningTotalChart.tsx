@@ -4,7 +4,7 @@ import { DAY } from '@logbook/core/time/units';
 import { wallTime } from '@logbook/core/time/wallTime';
 import { Area, AreaChart, ReferenceLine, Tooltip, XAxis, YAxis } from 'recharts';
 import { useTexts } from '../../contexts/TextsContext';
-import { AXIS, FRAME, SHAPE, TOOLTIP } from './look';
+import { AXIS, FRAME, SHAPE, TOOLTIP } from './chartStyle';
 import type { Datum, SeriesProps } from './series';
 
 const MARKS_KM = [...L17.trainings.map((training) => training.dueAtKm), L17.targetKm];

@@ -1,12 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useOutletContext } from 'react-router';
-import { loadVisit, signOut, type Logbook, type Visit } from '../services/api';
+import { loadAccount, signOut, type Logbook, type AccountState } from '../services/api';
 
-const queryKey = ['visit'];
+const queryKey = ['account'];
 
 /** Loads once, and again when the tab comes back to the front. */
-export const useVisit = () =>
-  useQuery({ queryKey, queryFn: loadVisit, refetchOnMount: false, retryOnMount: false });
+export const useAccount = () =>
+  useQuery({ queryKey, queryFn: loadAccount, refetchOnMount: false, retryOnMount: false });
 
 /** For the pages inside `LogbookLayout`. */
 export const useLogbook = () => useOutletContext<Logbook>();
@@ -17,7 +17,7 @@ export function useSignOut() {
     mutationFn: signOut,
     async onSuccess() {
       await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData<Visit>(queryKey, { state: 'signedOut' });
+      queryClient.setQueryData<AccountState>(queryKey, { state: 'signedOut' });
     },
   });
 }
