@@ -1,10 +1,12 @@
 import { SIGN_IN } from '@logbook/core/api/signIn';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 
-// The sign-in popup ends on a page of this app. It only hands the code to the tab that opened it, which holds the database.
-const endsSignIn =
-  window.location.pathname === SIGN_IN.webRedirectPath &&
-  maybeCompleteAuthSession().type === 'success';
+export function startRouter(): void {
+  // The sign-in popup ends on a page of this app. It only hands the code to the tab that opened it, which holds the database.
+  const endsSignIn =
+    window.location.pathname === SIGN_IN.webRedirectPath &&
+    maybeCompleteAuthSession().type === 'success';
 
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would run in the popup too.
-if (!endsSignIn) require('expo-router/entry');
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would run in the popup too.
+  if (!endsSignIn) require('expo-router/entry');
+}

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import type { Fix } from '../model/fix';
 import type { FaultType, TripDetails } from '../model/trip';
 import { OpenTrip } from './OpenTrip';
@@ -27,7 +28,7 @@ export class Recorder {
   private readonly alerts: TripAlerts;
   private loaded = false;
   private undelivered: Fix[] = [];
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly lock = new Mutex();
 
   constructor(private readonly parts: RecorderParts) {
     this.sources = new SourceKeeper(parts.phone.clock, parts.phone.source);
@@ -152,7 +153,7 @@ export class Recorder {
   }
 
   private inTurn(work: () => void | Promise<void>): Promise<void> {
-    const turn = this.queue.then(async () => {
+    return this.lock.runExclusive(async () => {
       if (!this.loaded) await this.load();
       const wasRunning = this.running;
       const fixes = this.undelivered.splice(0);
@@ -163,8 +164,6 @@ export class Recorder {
         await this.settle(wasRunning);
       }
     });
-    this.queue = turn.catch(() => undefined);
-    return turn;
   }
 
   private async load(): Promise<void> {

@@ -1,7 +1,9 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { expect, test } from 'vitest';
 import { announceChange } from './logbook/changes';
-import { logbookKey, queryClient } from './queryClient';
+import { logbookKey, queryClient, refreshQueriesOnChange } from './queryClient';
+
+refreshQueriesOnChange();
 
 function totalQuery(accountId: string) {
   const logbook = { totalKm: 10 };

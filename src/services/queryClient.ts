@@ -17,4 +17,6 @@ async function readAgain(accountId: string): Promise<void> {
   await queryClient.invalidateQueries({ queryKey });
 }
 
-onLogbookChange(({ accountId }) => void readAgain(accountId));
+export function refreshQueriesOnChange(): void {
+  onLogbookChange(({ accountId }) => void readAgain(accountId));
+}

@@ -72,4 +72,6 @@ async function advanceStage(accountId: string): Promise<void> {
   if (isWaiting()) useSessionStore.setState({ stage });
 }
 
-onLogbookChange(({ accountId }) => void advanceStage(accountId));
+export function advanceStageOnChange(): void {
+  onLogbookChange(({ accountId }) => void advanceStage(accountId));
+}

@@ -70,7 +70,8 @@ export function nativePhone(serverUrl: string) {
     const database = await (await import('../services/database/appDatabase')).appDatabase();
     const rig = new RecorderRig(database);
     vi.doMock('../services/recorder', () => ({ recorder: rig.recorder }));
-    await import('../services/sync/triggers');
+    (await import('../services/session')).advanceStageOnChange();
+    (await import('../services/sync/triggers')).startSync();
     const { signIn } = await import('../services/account/signIn');
     const { useSessionStore } = await import('../stores/sessionStore');
     // A retry that is still waiting would otherwise run during a later test.

@@ -5,6 +5,7 @@ const sdk = { loaded: false, sent: [] as string[] };
 
 /** The React Native SDK is this same client with a native transport, which is replaced by one that keeps what it is given. */
 async function launch(dsn: string) {
+  Object.assign(sdk, { loaded: false, sent: [] });
   vi.resetModules();
   vi.stubEnv('EXPO_PUBLIC_SENTRY_DSN', dsn);
   vi.doMock('@sentry/react-native', () => {
@@ -17,6 +18,7 @@ async function launch(dsn: string) {
     };
   });
   const service = await import('./index');
+  service.startCrashReports();
   await vi.dynamicImportSettled();
   return service;
 }

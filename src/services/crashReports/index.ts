@@ -19,10 +19,13 @@ async function startSentry(dsn: string): Promise<typeof Sentry> {
   return sentry;
 }
 
-const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
+let reporter: Promise<typeof Sentry | null> | undefined;
 
 /** Without a DSN the SDK is not even loaded. */
-const reporter = dsn ? startSentry(dsn).catch(() => null) : null;
+export function startCrashReports(): void {
+  const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
+  if (dsn) reporter = startSentry(dsn).catch(() => null);
+}
 
 /** For an error that was caught but points to a bug in the app. Uncaught ones are reported by themselves. */
 export function reportError(error: unknown): void {

@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 export type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's database that behaves alike on phones and in browsers. */
@@ -19,7 +21,7 @@ export interface Transaction extends Sql {
 
 /** Runs one piece of work at a time: on a single connection, any other statement would join an open transaction. */
 export class Database implements Sql {
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly lock = new Mutex();
   private readonly direct: Transaction;
 
   constructor(connection: Connection) {
@@ -31,16 +33,16 @@ export class Database implements Sql {
   }
 
   run(sql: string, ...values: SqlValue[]): Promise<number> {
-    return this.inTurn(() => this.direct.run(sql, ...values));
+    return this.lock.runExclusive(() => this.direct.run(sql, ...values));
   }
 
   all<Row>(sql: string, ...values: SqlValue[]): Promise<Row[]> {
-    return this.inTurn(() => this.direct.all<Row>(sql, ...values));
+    return this.lock.runExclusive(() => this.direct.all<Row>(sql, ...values));
   }
 
   /** `work` must use the handle it is given; a call on the database itself would wait for ever. */
   transaction<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
-    return this.inTurn(async () => {
+    return this.lock.runExclusive(async () => {
       await this.direct.exec('BEGIN IMMEDIATE');
       try {
         const result = await work(this.direct);
@@ -52,11 +54,5 @@ export class Database implements Sql {
         throw error;
       }
     });
-  }
-
-  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = this.queue.then(work);
-    this.queue = result.catch(() => undefined);
-    return result;
   }
 }

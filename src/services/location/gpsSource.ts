@@ -4,6 +4,7 @@ import { palettes } from '@logbook/core/theme/tokens';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { translators } from '@/i18n';
+import { reportError } from '../crashReports';
 import { languagePreference } from '../preferences';
 import { fixFrom } from './fixFrom';
 
@@ -11,39 +12,39 @@ import { fixFrom } from './fixFrom';
 const TASK = 'record-trip';
 
 /**
- * The phone's GPS, through a background task. Call this while the bundle loads:
+ * Defines the background task. Call this while the bundle loads:
  * the system may start the app for a delivery alone, and unregisters a task that it does not find then.
  */
-export function gpsSource(deliver: (fixes: Fix[]) => Promise<void>): LocationSource {
+export function listenForFixes(deliver: (fixes: Fix[]) => Promise<void>): void {
   defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, async ({ data }) => {
     // An error comes without locations and needs no answer: the screens explain a silence, and the recorder restarts after one.
     // A rejection would be logged by the task manager; the recorder keeps these fixes for its next turn.
-    if (data?.locations) await deliver(data.locations.map(fixFrom)).catch(() => undefined);
+    if (data?.locations) await deliver(data.locations.map(fixFrom)).catch(reportError);
   });
-
-  return {
-    async start() {
-      const t = translators[await languagePreference.read()];
-      await Location.startLocationUpdatesAsync(TASK, {
-        accuracy: Location.Accuracy.BestForNavigation,
-        timeInterval: 1000,
-        // Android's default is a fix per 100 m, so a parked car would look like a dead receiver.
-        distanceInterval: 0,
-        activityType: Location.ActivityType.AutomotiveNavigation,
-        // iOS pauses unless told not to, whatever the documentation says, and does not resume by itself.
-        pausesUpdatesAutomatically: false,
-        showsBackgroundLocationIndicator: true,
-        foregroundService: {
-          notificationTitle: t('liveTrip.notifications.recordingTitle'),
-          notificationBody: t('liveTrip.notifications.recordingBody'),
-          notificationColor: palettes.light.brand,
-          killServiceOnDestroy: false,
-        },
-      });
-    },
-    async stop() {
-      if (await Location.hasStartedLocationUpdatesAsync(TASK))
-        await Location.stopLocationUpdatesAsync(TASK);
-    },
-  };
 }
+
+export const gpsSource: LocationSource = {
+  async start() {
+    const t = translators[await languagePreference.read()];
+    await Location.startLocationUpdatesAsync(TASK, {
+      accuracy: Location.Accuracy.BestForNavigation,
+      timeInterval: 1000,
+      // Android's default is a fix per 100 m, so a parked car would look like a dead receiver.
+      distanceInterval: 0,
+      activityType: Location.ActivityType.AutomotiveNavigation,
+      // iOS pauses unless told not to, whatever the documentation says, and does not resume by itself.
+      pausesUpdatesAutomatically: false,
+      showsBackgroundLocationIndicator: true,
+      foregroundService: {
+        notificationTitle: t('liveTrip.notifications.recordingTitle'),
+        notificationBody: t('liveTrip.notifications.recordingBody'),
+        notificationColor: palettes.light.brand,
+        killServiceOnDestroy: false,
+      },
+    });
+  },
+  async stop() {
+    if (await Location.hasStartedLocationUpdatesAsync(TASK))
+      await Location.stopLocationUpdatesAsync(TASK);
+  },
+};

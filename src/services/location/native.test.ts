@@ -49,7 +49,8 @@ vi.doMock('expo-notifications', () => ({
 async function launch() {
   phone.killProcess();
   vi.resetModules();
-  const { recorder } = await import('../recorder');
+  const { recorder, startRecorder } = await import('../recorder');
+  startRecorder();
   const { useOpenTripStore } = await import('@/stores/openTripStore');
   const { openLogbook } = await import('../logbook/openLogbook');
   const { obtainAccess } = await import('./obtainAccess');

@@ -6,16 +6,18 @@ import type { SystemNotice } from './notice';
 
 const CHANNEL_ID = 'logbook';
 
-// Without a handler, a notification that arrives while the app is in front is dropped.
-Notifications.setNotificationHandler({
-  handleNotification: () =>
-    Promise.resolve({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
-});
+/** Without a handler, a notification that arrives while the app is in front is dropped. */
+export function showNotificationsInFront(): void {
+  Notifications.setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+  });
+}
 
 async function createChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;

@@ -5,3 +5,4 @@ export const mayNotify: typeof Native.mayNotify = () => Promise.resolve(true);
 export const askToNotify: typeof Native.askToNotify = () => Promise.resolve(true);
 export const notify: typeof Native.notify = () => Promise.resolve();
 export const withdraw: typeof Native.withdraw = () => Promise.resolve();
+export const showNotificationsInFront: typeof Native.showNotificationsInFront = () => undefined;

@@ -1,2 +1,2 @@
-// A browser prints the protocol without a file, so there is none to remove at sign-out.
-export {};
+/** A browser prints the protocol without a file. */
+export const removeProtocolAtSignOut = (): void => undefined;

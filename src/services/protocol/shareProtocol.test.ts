@@ -1,5 +1,6 @@
 import { beforeEach, expect, it, vi } from 'vitest';
 import { SIGNED_OUT, useSessionStore } from '@/stores/sessionStore';
+import { removeProtocolAtSignOut } from './protocolFile';
 import { shareProtocol } from './shareProtocol';
 
 const phone = vi.hoisted(() => ({ files: new Map<string, object>(), shared: [] as object[] }));
@@ -36,6 +37,7 @@ vi.mock('expo-file-system', () => ({
   },
 }));
 
+removeProtocolAtSignOut();
 beforeEach(() => useSessionStore.setState({ accountId: 'account-1' }));
 
 it('shares the latest protocol as an A4 landscape PDF with a telling name', async () => {

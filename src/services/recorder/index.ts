@@ -5,7 +5,7 @@ import { deviceUtcOffset } from '@logbook/core/time/wallTime';
 import { randomUUID } from 'expo-crypto';
 import { anyTripRunning, useOpenTripStore } from '@/stores/openTripStore';
 import { appDatabase } from '../database/appDatabase';
-import { gpsSource } from '../location/gpsSource';
+import { gpsSource, listenForFixes } from '../location/gpsSource';
 import { roundsEnded } from '../sync/rounds';
 import { alerter } from './alerter';
 import { recordingStore } from './recordingStore';
@@ -22,7 +22,7 @@ async function deliver(fixes: Fix[]): Promise<void> {
 /** The app's one recorder. It lives outside React: screens watch it through `useOpenTripStore`. */
 export const recorder: Recorder = new Recorder({
   phone: {
-    source: gpsSource(deliver),
+    source: gpsSource,
     clock: { now: () => Date.now(), steady: () => performance.now(), utcOffset: deviceUtcOffset },
   },
   store: recordingStore(appDatabase),
@@ -30,3 +30,5 @@ export const recorder: Recorder = new Recorder({
   newId: randomUUID,
   publish: (views) => useOpenTripStore.setState({ views }),
 });
+
+export const startRecorder = (): void => listenForFixes(deliver);

@@ -81,7 +81,7 @@ const waiting = () =>
 /** Loads the entry file's module afresh, with no screen and no session resumed. */
 async function startApp() {
   vi.resetModules();
-  await import('./triggers');
+  (await import('./triggers')).startReminders();
   const session = await import('../session');
   const { announceChange } = await import('../logbook/changes');
   const logbook = await (await import('../logbook/openLogbook')).openLogbook(ACCOUNT);

@@ -28,22 +28,24 @@ function registerDevice(): void {
     .catch((error: unknown) => error instanceof RequestError || reportError(error));
 }
 
-// The entry file imports this module, so a trip that the background task saves counts too.
-onLogbookChange(({ origin }) => {
-  if (signedInAccount() !== null) return void service.refresh(origin);
-  // No screen has resumed the session in that case. Doing so calls the listener below.
-  if (origin === 'phone') restoreSession().catch(reportError);
-});
+/** Follows the logbook with or without a screen, so a trip that saves itself counts too. */
+export function startReminders(): void {
+  onLogbookChange(({ origin }) => {
+    if (signedInAccount() !== null) return void service.refresh(origin);
+    // No screen has resumed the session in that case. Doing so calls the listener below.
+    if (origin === 'phone') restoreSession().catch(reportError);
+  });
 
-useSessionStore.subscribe(({ accountId }, before) => {
-  // A session begins by catching up on what this phone saved while nobody was looking.
-  void service.refresh(accountId === before.accountId ? 'server' : 'phone');
-  registerDevice();
-});
+  useSessionStore.subscribe(({ accountId }, before) => {
+    // A session begins by catching up on what this phone saved while nobody was looking.
+    void service.refresh(accountId === before.accountId ? 'server' : 'phone');
+    registerDevice();
+  });
 
-// The permission or the time zone may have changed in the meantime.
-AppState.addEventListener('change', (state) => {
-  if (state !== 'active' || signedInAccount() === null) return;
-  void service.refresh('server');
-  registerDevice();
-});
+  // The permission or the time zone may have changed in the meantime.
+  AppState.addEventListener('change', (state) => {
+    if (state !== 'active' || signedInAccount() === null) return;
+    void service.refresh('server');
+    registerDevice();
+  });
+}

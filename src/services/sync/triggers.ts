@@ -34,20 +34,22 @@ function afterRound(succeeded: boolean): void {
   retry = setTimeout(syncSignedIn, delay);
 }
 
-// The entry file imports this module, so these also work when only the background task is running.
-onLogbookChange(({ accountId, origin }) => {
-  if (origin === 'phone') void syncAccount(accountId).then(afterRound);
-});
+/** Syncs after an edit, a sign-in, a reconnection and on coming to the front. */
+export function startSync(): void {
+  onLogbookChange(({ accountId, origin }) => {
+    if (origin === 'phone') void syncAccount(accountId).then(afterRound);
+  });
 
-useSessionStore.subscribe(({ accountId }, before) => {
-  if (accountId !== null && accountId !== before.accountId)
-    void syncEverything(accountId).then(afterRound);
-});
+  useSessionStore.subscribe(({ accountId }, before) => {
+    if (accountId !== null && accountId !== before.accountId)
+      void syncEverything(accountId).then(afterRound);
+  });
 
-addNetworkStateListener(({ isConnected }) => {
-  if (isConnected) syncAfresh();
-});
+  addNetworkStateListener(({ isConnected }) => {
+    if (isConnected) syncAfresh();
+  });
 
-AppState.addEventListener('change', (state) => {
-  if (state === 'active') syncAfresh();
-});
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') syncAfresh();
+  });
+}
