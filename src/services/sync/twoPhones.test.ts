@@ -1,6 +1,7 @@
 import { tripListSchema } from '@logbook/core/api/resources';
 import { totalKm } from '@logbook/core/distance/total';
 import type { Trip } from '@logbook/core/model/trip';
+import { seededRuns } from '@logbook/core/test/seededRuns';
 import { sampleTrip } from '@logbook/core/test/samples';
 import { DAY, MINUTE } from '@logbook/core/time/units';
 import fc from 'fast-check';
@@ -12,7 +13,7 @@ import { RequestError } from '../api/client';
 import { countUnsynced } from './outbox';
 import { loadTrack } from './tracks';
 
-const SCHEDULES = 1000;
+const SCHEDULES = seededRuns(100, 1000);
 const TRACK = straightTrack(3);
 
 const side = fc.constantFrom(0, 1);
