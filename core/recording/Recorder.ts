@@ -14,6 +14,8 @@ export interface RecorderParts {
   store: RecordingStore;
   alerter: Alerter;
   newId: () => string;
+  /** Told of the first of a run of failed writes. */
+  onError: (error: unknown) => void;
   /** Each account's open trip, after it has been stored. */
   publish: (views: Record<string, TripView>) => void;
 }
@@ -205,7 +207,8 @@ export class Recorder {
         await this.alerts.announceEnd({ kind: 'saved', endedBy, km });
       }
       stored.storageFailed = false;
-    } catch {
+    } catch (error) {
+      if (!stored.storageFailed) this.parts.onError(error);
       stored.storageFailed = true;
     }
   }

@@ -66,3 +66,6 @@ export const typeSize = {
 
 /** The smallest control that a thumb hits in a moving car. */
 export const TOUCH_TARGET = 48;
+
+export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
+export type ThemeChoice = (typeof THEME_CHOICES)[number];

@@ -1,5 +1,4 @@
-import type { ThemeChoice } from '@logbook/core/theme/choices';
-import { palettes, type Palette, type Scheme } from '@logbook/core/theme/tokens';
+import { palettes, type Palette, type Scheme, type ThemeChoice } from '@logbook/core/theme/tokens';
 import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { themePreference } from '@/services/preferences';

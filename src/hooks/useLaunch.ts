@@ -1,10 +1,14 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { useQuery } from '@tanstack/react-query';
 import { loadAsync as loadFonts } from 'expo-font';
 import { languagePreference, themePreference } from '@/services/preferences';
 import { queryClient } from '@/services/queryClient';
 import { recorder } from '@/services/recorder';
 import { restoreSession } from '@/services/session';
-import { fontAssets } from '@/theme/fontAssets';
+import { typeface } from '@/theme';
+
+const FONTS = { [typeface.regular]: Inter_400Regular, [typeface.strong]: Inter_600SemiBold };
 
 async function launch() {
   const [theme, language] = await Promise.all([
@@ -13,7 +17,7 @@ async function launch() {
     restoreSession(),
     recorder.pulse(),
     // The system's typeface is better than no logbook.
-    loadFonts(fontAssets).catch(() => undefined),
+    loadFonts(FONTS).catch(() => undefined),
   ]);
   return { theme, language };
 }

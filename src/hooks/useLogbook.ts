@@ -1,10 +1,9 @@
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
-import { useTexts } from '@/contexts/TextsContext';
 import type { Logbook } from '@/services/logbook/Logbook';
 import { openLogbook } from '@/services/logbook/openLogbook';
 import { logbookKey } from '@/services/queryClient';
 import { useSessionStore } from '@/stores/sessionStore';
-import { showToast } from '@/stores/toastStore';
+import { useFailureToast } from './useFailureToast';
 
 /** Reads from the signed-in account's logbook, with or without a connection, and again whenever it changes. */
 export function useLogbookQuery<Result>(
@@ -24,14 +23,14 @@ export function useLogbookQuery<Result>(
 export function useLogbookEdit<Input = void, Result = void>(
   write: (logbook: Logbook, input: Input) => Promise<Result>,
 ) {
-  const { t } = useTexts();
+  const onError = useFailureToast();
   const accountId = useSessionStore((session) => session.accountId);
   return useMutation({
     mutationFn: async (input: Input) => {
       if (accountId === null) throw new Error('Nobody is signed in');
       return write(await openLogbook(accountId), input);
     },
-    onError: () => showToast(t('common.saveFailed'), 'danger'),
+    onError,
   });
 }
 

@@ -1,9 +1,8 @@
 import type { TripView } from '@logbook/core/recording/tripView';
-import { useTexts } from '@/contexts/TextsContext';
 import { recorder } from '@/services/recorder';
 import { useOpenTripStore } from '@/stores/openTripStore';
 import { useSessionStore } from '@/stores/sessionStore';
-import { showToast } from '@/stores/toastStore';
+import { useFailureToast } from './useFailureToast';
 
 /** Picks from the signed-in account's open trip. The trip changes every second, so pick no more than is shown. */
 export function useOpenTrip<Picked>(pick: (view: TripView | undefined) => Picked): Picked {
@@ -32,7 +31,7 @@ const commands: {
 
 /** Gives the recorder a command for the signed-in account. It resolves to whether that worked; a failure shows a toast. */
 export function useRecorder() {
-  const { t } = useTexts();
+  const onError = useFailureToast();
   const accountId = useSessionStore((session) => session.accountId);
   return async <Name extends Command>(
     name: Name,
@@ -42,8 +41,8 @@ export function useRecorder() {
     try {
       await commands[name](accountId, ...values);
       return true;
-    } catch {
-      showToast(t('common.saveFailed'), 'danger');
+    } catch (error) {
+      onError(error);
       return false;
     }
   };

@@ -2,13 +2,12 @@ import type { Fix } from '@logbook/core/model/fix';
 import type { TripPlan } from '@logbook/core/recording/recording';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTexts } from '@/contexts/TextsContext';
 import { canRecord } from '@/services/location/accessLevel';
 import { obtainAccess, type AccessReason } from '@/services/location/obtainAccess';
 import { askToNotify } from '@/services/notifications';
 import { recorder } from '@/services/recorder';
 import { replaySensors } from '@/services/recorder/replay';
-import { showToast } from '@/stores/toastStore';
+import { useFailureToast } from './useFailureToast';
 import { ACCESS_KEY } from './useLocationAccess';
 import { useRecorder } from './useOpenTrip';
 
@@ -19,7 +18,7 @@ interface Question {
 
 /** From the tap on Start to a running trip, with the questions on the way. A replay needs no permission. */
 export function useTripStart() {
-  const { t } = useTexts();
+  const onError = useFailureToast('liveTrip.startFailed');
   const sendCommand = useRecorder();
   const queryClient = useQueryClient();
   const [question, setQuestion] = useState<Question | null>(null);
@@ -45,7 +44,7 @@ export function useTripStart() {
       if (started) await askToNotify().catch(() => false);
       return started;
     },
-    onError: () => showToast(t('liveTrip.startFailed'), 'danger'),
+    onError,
   });
 
   return { start: starting.mutate, isStarting: starting.isPending, question };

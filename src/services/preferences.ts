@@ -1,5 +1,5 @@
 import { LANGUAGES, type Language } from '@logbook/core/model/fields';
-import { THEME_CHOICES, type ThemeChoice } from '@logbook/core/theme/choices';
+import { THEME_CHOICES, type ThemeChoice } from '@logbook/core/theme/tokens';
 import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 import { appDatabase } from './database/appDatabase';

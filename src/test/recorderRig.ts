@@ -20,6 +20,7 @@ export class RecorderRig {
   clockErrorMs = 0;
   utcOffset = (_instant: number) => 120;
   gps = { running: false, starts: 0, failing: false };
+  readonly errors: unknown[] = [];
   alerts: (TripAlert | null)[] = [];
   views: Record<string, TripView> = {};
   readonly recorder: Recorder;
@@ -49,6 +50,7 @@ export class RecorderRig {
       phone: { source, clock },
       store: recordingStore(async () => database),
       alerter: async (alert) => void this.alerts.push(alert),
+      onError: (error) => void this.errors.push(error),
       newId: () => `trip-${++tripsStarted}`,
       publish: (views) => void (this.views = views),
     });

@@ -1,13 +1,13 @@
 import { LANGUAGES } from '@logbook/core/model/fields';
 import type { Profile } from '@logbook/core/model/profile';
-import { THEME_CHOICES } from '@logbook/core/theme/choices';
+import { THEME_CHOICES } from '@logbook/core/theme/tokens';
 import { LANGUAGE_NAMES } from '@logbook/core/vocabulary';
 import { Linking } from 'react-native';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { useTexts } from '@/contexts/TextsContext';
+import { useFailureToast } from '@/hooks/useFailureToast';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useProfileEdit } from '@/hooks/useProfileEdit';
-import { showToast } from '@/stores/toastStore';
 import { Button, Chips, Notice, Section } from '../ui';
 
 interface ChoiceProps<Value> {
@@ -42,6 +42,7 @@ function Choice<Value extends string>({
 export function PreferencesSections({ profile }: { profile: Profile }) {
   const { t } = useTexts();
   const appearance = useAppearance();
+  const onError = useFailureToast();
   const edit = useProfileEdit();
   const permission = useNotificationPermission();
 
@@ -86,9 +87,7 @@ export function PreferencesSections({ profile }: { profile: Profile }) {
         values={THEME_CHOICES}
         nameOf={(theme) => t(`settings.theme.${theme}`)}
         chosen={appearance.choice}
-        onChoose={(theme) =>
-          void appearance.choose(theme).catch(() => showToast(t('common.saveFailed'), 'danger'))
-        }
+        onChoose={(theme) => void appearance.choose(theme).catch(onError)}
       />
     </>
   );

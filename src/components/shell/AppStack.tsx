@@ -1,27 +1,24 @@
-import { Stack } from 'expo-router';
+import { Stack, useSitemap } from 'expo-router';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { useProfileLanguage } from '@/hooks/useProfileLanguage';
 import { useSessionStore } from '@/stores/sessionStore';
 
-/** Home comes first, since a route that is closed leads to the first open one. A route missing here would be open to anyone. */
-const LOGBOOK_ROUTES = [
-  'index',
-  'drive',
-  'replay',
-  'manual-trip',
-  'history',
-  'trip/[id]',
-  'edit-trip/[id]',
-  'deadlines',
-  'export',
-  'exam-routes',
-  'practice/[id]',
-  'settings',
-];
+const OUTSIDE_THE_LOGBOOK = ['sign-in', 'onboarding', '+not-found'];
+
+/** Every other file in `app/`, so that a new screen is closed to the signed-out by default. */
+function useLogbookRoutes(): string[] {
+  const names = (useSitemap()?.children ?? [])
+    .filter(({ isInternal }) => !isInternal)
+    .map(({ contextKey }) => contextKey.replace(/^\.\/|\.tsx?$/g, ''))
+    .filter((name) => !OUTSIDE_THE_LOGBOOK.includes(name));
+  // A closed route leads to the first open one.
+  return [...new Set(['index', ...names])];
+}
 
 export function AppStack() {
   const { palette } = useAppearance();
   const stage = useSessionStore((session) => session.stage);
+  const logbookRoutes = useLogbookRoutes();
   useProfileLanguage();
   return (
     <Stack
@@ -32,7 +29,7 @@ export function AppStack() {
       }}
     >
       <Stack.Protected guard={stage === 'ready'}>
-        {LOGBOOK_ROUTES.map((name) => (
+        {logbookRoutes.map((name) => (
           <Stack.Screen key={name} name={name} />
         ))}
       </Stack.Protected>

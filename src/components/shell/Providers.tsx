@@ -1,5 +1,5 @@
 import type { Language } from '@logbook/core/model/fields';
-import type { ThemeChoice } from '@logbook/core/theme/choices';
+import type { ThemeChoice } from '@logbook/core/theme/tokens';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';

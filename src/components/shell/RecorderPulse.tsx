@@ -2,11 +2,10 @@ import { SECOND } from '@logbook/core/time/units';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { useLocationAccess } from '@/hooks/useLocationAccess';
+import { reportError } from '@/services/crashReports';
 import { canRecord } from '@/services/location/accessLevel';
 import { recorder } from '@/services/recorder';
 import { useOpenTripStore } from '@/stores/openTripStore';
-
-const ignore = () => undefined;
 
 /** While the app is open, lets the recorder notice time, and what the learner changes in the phone's settings. */
 export function RecorderPulse() {
@@ -19,12 +18,12 @@ export function RecorderPulse() {
 
   useEffect(() => {
     if (!anyOpen) return;
-    const timer = setInterval(() => void recorder.pulse().catch(ignore), SECOND);
+    const timer = setInterval(() => void recorder.pulse().catch(reportError), SECOND);
     return () => clearInterval(timer);
   }, [anyOpen]);
 
   useEffect(
-    () => (blocked ? () => void recorder.restartSource().catch(ignore) : undefined),
+    () => (blocked ? () => void recorder.restartSource().catch(reportError) : undefined),
     [blocked],
   );
 

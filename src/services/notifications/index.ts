@@ -2,7 +2,13 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { translators } from '@/i18n';
 import { languagePreference } from '../preferences';
-import type { SystemNotice } from './notice';
+
+export interface SystemNotice {
+  /** A notice replaces an earlier one with the same id. */
+  id: string;
+  title: string;
+  body: string;
+}
 
 const CHANNEL_ID = 'logbook';
 

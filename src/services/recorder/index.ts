@@ -4,6 +4,7 @@ import { SECOND } from '@logbook/core/time/units';
 import { deviceUtcOffset } from '@logbook/core/time/wallTime';
 import { randomUUID } from 'expo-crypto';
 import { anyTripRunning, useOpenTripStore } from '@/stores/openTripStore';
+import { reportError } from '../crashReports';
 import { appDatabase } from '../database/appDatabase';
 import { gpsSource, listenForFixes } from '../location/gpsSource';
 import { roundsEnded } from '../sync/rounds';
@@ -27,6 +28,7 @@ export const recorder: Recorder = new Recorder({
   },
   store: recordingStore(appDatabase),
   alerter,
+  onError: reportError,
   newId: randomUUID,
   publish: (views) => useOpenTripStore.setState({ views }),
 });

@@ -317,6 +317,7 @@ describe('a full disk', () => {
     await rig.drive(fiveKm);
     expect(rig.view).toMatchObject({ km: 5, storageFailed: true });
     expect(rig.alerts.at(-1)).toEqual({ kind: 'storageFailed' });
+    expect(rig.errors).toMatchObject([{ code: 'SQLITE_FULL' }]);
 
     await expect(rig.recorder.save(ACCOUNT)).rejects.toThrow('full');
     expect([await rig.logbook.trips(), rig.view.km]).toEqual([[], 5]);

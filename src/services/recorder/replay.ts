@@ -2,6 +2,7 @@ import type { Fix } from '@logbook/core/model/fix';
 import type { Sensors } from '@logbook/core/recording/ports';
 import { deviceUtcOffset } from '@logbook/core/time/wallTime';
 import { useReplayStore } from '@/stores/replayStore';
+import { reportError } from '../crashReports';
 
 const STEP_MS = 100;
 
@@ -30,7 +31,7 @@ export function replaySensors(
     const from = played;
     while (played < fixes.length && (now >= endAt || (fixes[played]?.t ?? 0) <= now)) played++;
     delivering = true;
-    await deliver(fixes.slice(from, played)).catch(() => undefined);
+    await deliver(fixes.slice(from, played)).catch(reportError);
     delivering = false;
     if (played < fixes.length) return;
     await stop();

@@ -1,4 +1,4 @@
-import type { SystemNotice } from '../notifications/notice';
+import type { SystemNotice } from '../notifications';
 
 export interface Reminder extends Omit<SystemNotice, 'id'> {
   /** Names this reminder among those of its deadline. */

@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@logbook/core/model/fields';
-import { THEME_CHOICES } from '@logbook/core/theme/choices';
+import { THEME_CHOICES } from '@logbook/core/theme/tokens';
 import { LANGUAGE_NAMES } from '@logbook/core/vocabulary';
 import { useLayoutEffect } from 'react';
 import { useTexts } from '../contexts/TextsContext';
