@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { corner, space, TOUCH_TARGET, type Palette } from '@/theme';
+import { oncePerTap } from './doubleTap';
 import { Icon, type IconName } from './Icon';
 import { Label, type Ink } from './Label';
 
@@ -53,7 +54,7 @@ export function Button({
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={oncePerTap(onPress)}
       style={({ pressed }) => [
         styles.button,
         styles[size],

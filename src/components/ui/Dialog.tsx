@@ -4,6 +4,7 @@ import { useAppearance } from '@/contexts/AppearanceContext';
 import { useTexts } from '@/contexts/TextsContext';
 import { corner, space } from '@/theme';
 import { Button } from './Button';
+import { DoubleTapShield } from './doubleTap';
 import { Label } from './Label';
 
 interface DialogProps {
@@ -37,6 +38,7 @@ export function Dialog({
   return (
     <Modal
       isVisible
+      style={styles.screen}
       aria-label={title}
       animationIn="fadeIn"
       animationInTiming={120}
@@ -64,11 +66,13 @@ export function Dialog({
           <Button variant="raised" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
         </ScrollView>
       </View>
+      <DoubleTapShield />
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
+  screen: { margin: 0, padding: space.normal },
   dialog: {
     alignSelf: 'center',
     width: '100%',

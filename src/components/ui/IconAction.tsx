@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { corner, TOUCH_TARGET } from '@/theme';
+import { oncePerTap } from './doubleTap';
 import { Icon, type IconName } from './Icon';
 
 interface IconActionProps {
@@ -15,7 +16,7 @@ export function IconAction({ icon, label, onPress }: IconActionProps) {
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={oncePerTap(onPress)}
       style={({ pressed }) => [styles.action, pressed && { backgroundColor: palette.raised }]}
     >
       <Icon name={icon} size={24} ink="ink" />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { corner, space, TOUCH_TARGET } from '@/theme';
+import { oncePerTap } from './doubleTap';
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
 
@@ -55,7 +56,7 @@ export function ListRow({
     <Pressable
       role="button"
       testID={testID}
-      onPress={() => onPress()}
+      onPress={oncePerTap(onPress)}
       style={({ pressed }) => rowStyle(pressed)}
     >
       {content}

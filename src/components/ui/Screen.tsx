@@ -1,10 +1,11 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { useTexts } from '@/contexts/TextsContext';
 import { useGoBack } from '@/hooks/useGoBack';
 import { COLUMN_WIDTH, space, TOUCH_TARGET } from '@/theme';
+import { DoubleTapShield } from './doubleTap';
 import { IconAction } from './IconAction';
 import { Label } from './Label';
 import { Mark } from './Mark';
@@ -67,27 +68,11 @@ export function Screen({ title, first, actions, footer, scrollsItself, children 
           </ScrollView>
         )}
         <View style={[footer ? [styles.footer, bar] : null, { paddingBottom: insets.bottom }]}>
-          {footer ? <MainButtons>{footer}</MainButtons> : null}
+          {footer ? <View style={[styles.column, styles.buttons]}>{footer}</View> : null}
         </View>
       </View>
+      <DoubleTapShield />
     </KeyboardAvoidingView>
-  );
-}
-
-const DOUBLE_TAP_MS = 500;
-
-/** Every screen has its main button in the same place, so the second half of a double tap on Start would land on Stop. */
-function MainButtons({ children }: { children: ReactNode }) {
-  const [isFresh, setFresh] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setFresh(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return (
-    <View style={[styles.column, styles.buttons]}>
-      {children}
-      {isFresh && <View style={StyleSheet.absoluteFill} collapsable={false} />}
-    </View>
   );
 }
 
