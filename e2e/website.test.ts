@@ -1,3 +1,4 @@
+import { LISTED_KINDS } from '@logbook/core/api/kinds';
 import { simulateDrive } from '@logbook/core/test/drives';
 import { sampleCompanion, sampleTrip } from '@logbook/core/test/samples';
 import { DAY } from '@logbook/core/time/units';
@@ -128,7 +129,9 @@ it('shows the total, the next deadline and each chart with its figures, and down
       /^7 Mar 2026, 10:00\s+850.3 km\s+Krems an der Donau – Melk · 1 h 00 min · Test Companion · Motorway, Night$/,
     ),
   ]);
-  expect([...new Set(requested)].sort()).toEqual(['/companions', '/deadlines', '/me', '/trips']);
+  expect([...new Set(requested)].sort()).toEqual(
+    ['/me', ...LISTED_KINDS.map(({ list }) => `/${list}`)].sort(),
+  );
 });
 
 it('keeps the session from scripts, and shows nothing after signing out', async () => {

@@ -1,57 +1,61 @@
 import { z } from 'zod';
-import { deadlineSchema } from '../model/deadline';
-import { idSchema, instantSchema } from '../model/fields';
-import { companionSchema, profileSchema } from '../model/profile';
-import { tripSchema, type Trip } from '../model/trip';
-
-const version = { id: idSchema, updatedAt: instantSchema };
+import { instantSchema } from '../model/fields';
+import { rulesOf, type BodyOf, type Fields, type RecordKind } from './kinds';
 
 /**
- * One version of anything that syncs. `id` and `updatedAt` repeat the body's, and a profile's id is the account's.
- * A null body is a tombstone. Only trips and deadlines can be deleted.
+ * One version of anything that syncs, also of a kind or with fields that only a later release
+ * knows. `id` and `updatedAt` repeat the body's, and a profile's id is the account's.
+ * A null body is a tombstone.
  */
-export const syncRecordSchema = z
-  .discriminatedUnion('kind', [
-    z.object({ kind: z.literal('profile'), ...version, body: profileSchema }),
-    z.object({ kind: z.literal('companion'), ...version, body: companionSchema }),
-    z.object({ kind: z.literal('deadline'), ...version, body: deadlineSchema.nullable() }),
-    z.object({ kind: z.literal('trip'), ...version, body: tripSchema.nullable() }),
-  ])
-  .refine(({ id, body }) => !body || body.id === id, {
-    path: ['id'],
-    message: "must be the body's id",
-  })
-  .refine(({ updatedAt, body }) => !body || body.updatedAt === updatedAt, {
-    path: ['updatedAt'],
-    message: "must be the body's updatedAt",
-  });
+export const syncRecordSchema = z.object({
+  kind: z.string(),
+  id: z.string(),
+  updatedAt: instantSchema,
+  body: z.record(z.string(), z.unknown()).nullable(),
+});
 export type SyncRecord = z.infer<typeof syncRecordSchema>;
-export type SyncKind = SyncRecord['kind'];
-export type BodyOf<Kind extends SyncKind> = NonNullable<
-  Extract<SyncRecord, { kind: Kind }>['body']
->;
+export type RecordKey = Pick<SyncRecord, 'kind' | 'id'>;
 
 /** A record as phone and server store it, with its body as JSON. */
-export interface StoredRecord {
-  kind: string;
-  id: string;
-  updatedAt: number;
-  body: string | null;
-}
+export type StoredRecord = Omit<SyncRecord, 'body'> & { body: string | null };
 
-/** Bodies are checked before they are stored, so reading need not check them again. */
-export const fromStored = ({ kind, id, updatedAt, body }: StoredRecord) =>
-  ({
-    kind,
-    id,
-    updatedAt,
-    body: body === null ? null : (JSON.parse(body) as unknown),
-  }) as SyncRecord;
+export const fromStored = ({ kind, id, updatedAt, body }: StoredRecord): SyncRecord => ({
+  kind,
+  id,
+  updatedAt,
+  body: body === null ? null : (JSON.parse(body) as Fields),
+});
 
-export const recordKey = ({ kind, id }: Pick<StoredRecord, 'kind' | 'id'>) => `${kind} ${id}`;
-
-export const tripOf = (record: SyncRecord | undefined): Trip | null =>
-  record?.kind === 'trip' ? record.body : null;
+export const recordKey = ({ kind, id }: RecordKey) => `${kind} ${id}`;
 
 export const pointCountOf = (record: SyncRecord | undefined): number =>
-  tripOf(record)?.pointCount ?? 0;
+  record?.kind === 'trip' ? Number(record.body?.pointCount ?? 0) : 0;
+
+/** A list loses the items that cannot be read. Any other field gives way to its stand-in or default. */
+function withoutUnreadable(kind: RecordKind, body: Fields, { issues }: z.ZodError): Fields {
+  const readable = { ...body };
+  for (const field of new Set(issues.map(({ path }) => String(path[0])))) {
+    const value = body[field];
+    const items = issues.filter(({ path }) => path[0] === field).map(({ path }) => path[1]);
+    readable[field] =
+      Array.isArray(value) && items.some((index) => index !== undefined)
+        ? value.filter((_, index) => !items.includes(index))
+        : rulesOf(kind).standIns?.[field];
+  }
+  return readable;
+}
+
+/**
+ * What this release understands of a stored body, with defaults for the fields that it lacks.
+ * Null for a tombstone, and for a body that makes no sense here. The stored body stays as it is.
+ */
+export function readBody<Kind extends RecordKind>(
+  kind: Kind,
+  body: Fields | null | undefined,
+): BodyOf<Kind> | null {
+  if (!body) return null;
+  const { schema } = rulesOf(kind);
+  const { data, error } = schema.safeParse(body);
+  const read = error ? schema.safeParse(withoutUnreadable(kind, body, error)).data : data;
+  return (read ?? null) as BodyOf<Kind> | null;
+}

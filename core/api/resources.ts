@@ -8,7 +8,7 @@ import { tripSchema } from '../model/trip';
 /*
  * The plain routes, for the website and for use by hand. They read and write the same records as `/sync`.
  * The API owns these paths, so no page of the website can have one:
- * /auth, /me, /sync, /trips, /companions, /deadlines, /exam-routes, /places, /health.
+ * /auth, /me, /sync, /exam-routes, /places, /health, and each `list` of `RECORD_KINDS`.
  *
  * `GET /me` answers `userSchema`, and `PUT /me` takes the profile's fields and answers the same.
  * `DELETE /me` removes the account with every row, and answers 204.

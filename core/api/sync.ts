@@ -9,10 +9,16 @@ import { syncRecordSchema, type SyncRecord } from './records';
  * The pulls on both sides of a push give the phone a cursor that vouches for what the server acknowledged.
  */
 
+/**
+ * A phone says with this that it keeps what it does not understand, and stamps each field.
+ * One that names no format is answered as release 0.1.0 needs it.
+ */
+export const SYNC_FORMAT = 2;
+
 export const MAX_PUSH_RECORDS = 100;
 export const PULL_PAGE_RECORDS = 500;
 
-/** `GET /sync?cursor=`, with no cursor or an empty one the first time. It carries no points. */
+/** `GET /sync?format=&cursor=`, with no cursor or an empty one the first time. It carries no points. */
 export const pullSchema = z.object({
   /** The current version of each record that changed after the cursor, the phone's own pushes included. */
   records: z.array(syncRecordSchema),
@@ -30,15 +36,19 @@ export const pullSchema = z.object({
 export type Pull = z.infer<typeof pullSchema>;
 
 /** `POST /sync`. Each record is checked alone, so a bad one is refused without blocking the others. */
-export const pushRequestSchema = z.object({ records: z.array(z.unknown()).max(MAX_PUSH_RECORDS) });
+export const pushRequestSchema = z.object({
+  format: z.int().optional(),
+  records: z.array(z.unknown()).max(MAX_PUSH_RECORDS),
+});
 export interface PushRequest {
+  format: typeof SYNC_FORMAT;
   records: SyncRecord[];
 }
 
 export const pushResultSchema = z.discriminatedUnion('outcome', [
   z.object({
     outcome: z.literal('merged'),
-    /** The winner, now safely stored. It is the pushed version if `compareVersions` gives 0. */
+    /** The pushed version merged with the server's, now safely stored. */
     record: syncRecordSchema,
     /**
      * Indexes of the trip's chunks that the server lacks; empty once it holds every point, and for other records.

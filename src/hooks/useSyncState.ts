@@ -1,13 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { syncAccount, syncEverything, syncQuery } from '@/services/sync';
-import { countUnsynced } from '@/services/sync/outbox';
+import { countUnsynced } from '@/services/logbook/records';
+import { syncAccount, syncEverything } from '@/services/sync';
+import { useRounds } from '@/services/sync/rounds';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useLogbookQuery } from './useLogbook';
 
 export function useSyncState() {
   const { accountId, stage } = useSessionStore();
-  const round = useQuery({ ...syncQuery(accountId ?? ''), enabled: false });
+  const round = useRounds((rounds) => rounds[accountId ?? '']);
   const { data: pending } = useLogbookQuery(['unsynced'], (logbook) =>
     countUnsynced(logbook.database, logbook.accountId),
   );
@@ -19,9 +19,9 @@ export function useSyncState() {
     refused: pending?.refused ?? 0,
     /** The account's logbook has not reached this phone yet. Sign-in stays on screen until it has. */
     restoring: stage === 'restoring',
-    syncing: round.isFetching,
+    syncing: round?.syncing ?? false,
     /** The latest round failed, so the server may hold something newer. */
-    failed: round.data === false,
+    failed: round?.failed ?? false,
     /** Resolves to whether the round succeeded. */
     syncNow: async (): Promise<boolean> => accountId !== null && syncEverything(accountId),
   };

@@ -15,11 +15,18 @@ export interface TripFormOptions {
   original?: Trip;
 }
 
+interface HeldTrip {
+  draft: TripDraft;
+  /** The version that `draft` was made from. */
+  original?: Trip;
+  warnings: TripWarning[];
+}
+
 /** A trip's form and its saving. A trip with warnings is `held` until the learner decides. */
 export function useTripForm({ initial, courseDate, original }: TripFormOptions) {
   // One id for the life of the form, so that a second tap on Save cannot make a second trip.
   const [id] = useState(() => original?.id ?? randomUUID());
-  const [held, setHeld] = useState<{ draft: TripDraft; warnings: TripWarning[] } | null>(null);
+  const [held, setHeld] = useState<HeldTrip | null>(null);
   const today = useToday();
   const form = useForm({
     defaultValues: initial,
@@ -33,8 +40,8 @@ export function useTripForm({ initial, courseDate, original }: TripFormOptions) 
     async (logbook, { draft, anyway }: { draft: TripDraft; anyway?: boolean }) => {
       const warnings = anyway ? [] : warningsAbout(draft, await logbook.trips(), original);
       const saved = warnings.length === 0;
-      setHeld(saved ? null : { draft, warnings });
-      if (saved) await logbook.save('trip', draft);
+      setHeld(saved ? null : { draft, original, warnings });
+      if (saved) await logbook.save('trip', draft, anyway && held ? held.original : original);
       return { saved };
     },
   );

@@ -148,7 +148,7 @@ describe('when sync runs', () => {
       const { phone, app, account, id, logbook } = await signedInPhone();
       vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'] });
       const tries: number[] = [];
-      phone.network = () => (tries.push(Date.now()), offline());
+      phone.network = (request) => (request === 'GET /sync' && tries.push(Date.now()), offline());
       await logbook.save('trip', sampleTrip());
       await vi.advanceTimersByTimeAsync(60 * MINUTE);
       const waits = tries.slice(1).map((time, index) => time - tries[index]!);

@@ -1,4 +1,3 @@
-import type { SyncKind } from '@logbook/core/api/records';
 import type { Kysely } from 'kysely';
 
 /** ISO text from SQLite, a Date from PostgreSQL. Both take the text. */
@@ -28,7 +27,7 @@ export interface Tables extends AuthTables {
   /** `body` is JSON, or null for a tombstone. `revision` is that of the last change. */
   record: {
     userId: string;
-    kind: SyncKind;
+    kind: string;
     id: string;
     revision: number;
     updatedAt: number;

@@ -1,3 +1,4 @@
+import { LISTED_KINDS } from '@logbook/core/api/kinds';
 import { Hono, type MiddlewareHandler } from 'hono';
 import { compress } from 'hono/compress';
 import { secureHeaders } from 'hono/secure-headers';
@@ -87,9 +88,12 @@ export function createApp(services: Services, settings: AppSettings): Hono<Open>
   ];
   mount('/me', signedIn, meRoutes(services));
   mount('/sync', signedIn, syncRoutes(services));
-  mount('/trips', signedIn, tripRoutes(services));
-  mount('/companions', signedIn, listRoutes(services, 'companion'));
-  mount('/deadlines', signedIn, listRoutes(services, 'deadline'));
+  for (const { kind, list } of LISTED_KINDS)
+    mount(
+      `/${list}`,
+      signedIn,
+      kind === 'trip' ? tripRoutes(services) : listRoutes(services, kind),
+    );
   mount('/exam-routes', signedIn, examRouteRoutes(services));
 
   if (settings.publicDir) app.route('/', staticSites(settings.publicDir));

@@ -9,6 +9,7 @@ import { changeLogbook } from './changeLogbook';
 import { requireTrip } from './trips';
 
 export type ChunkKey = Omit<Tables['chunk'], 'body'>;
+type Track = Pick<Trip, 'id' | 'pointCount'>;
 
 /** Level 3 takes half the time of the default, for a few per cent more bytes. */
 const compress = (json: string) => promisify(gzip)(json, { level: 3 });
@@ -25,8 +26,8 @@ const findChunk = (db: Db, key: ChunkKey) =>
 export async function readMissingChunks(
   db: Db,
   userId: string,
-  trips: readonly Trip[],
-): Promise<(trip: Trip) => number[]> {
+  trips: readonly Track[],
+): Promise<(trip: Track) => number[]> {
   const ids = trips.filter((trip) => trip.pointCount > 0).map(({ id }) => id);
   const query = db
     .selectFrom('chunk')

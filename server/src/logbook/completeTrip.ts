@@ -1,3 +1,4 @@
+import type { Fields } from '@logbook/core/api/kinds';
 import { instantSchema } from '@logbook/core/model/fields';
 import {
   NO_DETAILS,
@@ -8,11 +9,10 @@ import {
   type Trip,
 } from '@logbook/core/model/trip';
 import { dayjs } from '@logbook/core/time/dayjs';
-import { MANUAL_KM } from '@logbook/core/tripForm/distance';
 import timezone from 'dayjs/plugin/timezone.js';
 import { z } from 'zod';
 import { validate } from '../ApiFailure';
-import { applyEdit, type Fields } from './edit';
+import { completeFields } from './edit';
 
 dayjs.extend(timezone);
 
@@ -40,17 +40,13 @@ const basisSchema = z.object({
   roadTypes: tripDetailsSchema.shape.roadTypes,
 });
 
-const manualRulesSchema = z.object({
-  distanceKm: z.number().min(MANUAL_KM.min).max(MANUAL_KM.max),
-});
-
 const austrianOffset = (instant: number) => dayjs(instant).tz('Europe/Vienna').utcOffset();
 
 /** A whole trip from the few fields that someone types. */
 export function completeTrip(given: Fields, held: Trip | null | undefined): Trip {
-  const fields = applyEdit(DEFAULTS, held, given);
+  const fields = completeFields(DEFAULTS, held, given);
   const { night, ...basis } = withNight(validate(basisSchema, fields));
-  const trip = validate(tripSchema, {
+  return validate(tripSchema, {
     ...fields,
     ...basis,
     night: given.night ?? night,
@@ -61,6 +57,4 @@ export function completeTrip(given: Fields, held: Trip | null | undefined): Trip
       given.endUtcOffset ??
       (held?.endAt === basis.endAt ? held.endUtcOffset : austrianOffset(basis.endAt)),
   });
-  if (trip.source === 'manual') validate(manualRulesSchema, trip);
-  return trip;
 }

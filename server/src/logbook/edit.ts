@@ -1,12 +1,18 @@
+import { editRecord } from '@logbook/core/api/edit';
+import type { Fields, RecordKind } from '@logbook/core/api/kinds';
 import { nextStamp } from '@logbook/core/api/merge';
 import { z } from 'zod';
+import { ApiFailure } from '../ApiFailure';
+import type { Limits } from '../limits';
+import type { LockedLogbook } from './changeLogbook';
+import { mergeRecords } from './mergeRecords';
+import { findRecord } from './records';
 
 /** A JSON object whose fields are checked once the missing ones have been filled in. */
 export const fieldsSchema = z.looseObject({});
-export type Fields = z.infer<typeof fieldsSchema>;
 
 /** A record written by hand: fields that it leaves out keep their stored value, or else take the default. */
-export const applyEdit = (
+export const completeFields = (
   defaults: object,
   held: { updatedAt: number } | null | undefined,
   given: Fields,
@@ -16,3 +22,18 @@ export const applyEdit = (
   updatedAt: nextStamp('edit', Date.now(), held?.updatedAt),
   ...given,
 });
+
+/** Stores the fields in which a checked body differs from the stored one. Throws a refusal. */
+export async function saveBody(
+  logbook: LockedLogbook,
+  limits: Limits,
+  kind: RecordKind,
+  body: Fields & { id: string; updatedAt: number },
+): Promise<void> {
+  const { id, updatedAt: stamp } = body;
+  const held = await findRecord(logbook.trx, logbook.userId, kind, id);
+  if (held?.body === null) return;
+  const next = editRecord(held, { kind, id, draft: body, stamp });
+  const [outcome] = await mergeRecords(logbook, limits, next ? [next] : []);
+  if (outcome instanceof ApiFailure) throw outcome;
+}

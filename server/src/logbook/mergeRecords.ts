@@ -1,54 +1,40 @@
-import { compareVersions } from '@logbook/core/api/merge';
-import {
-  fromStored,
-  pointCountOf,
-  recordKey,
-  tripOf,
-  type SyncRecord,
-} from '@logbook/core/api/records';
-import type { Trip } from '@logbook/core/model/trip';
+import { brokenRule } from '@logbook/core/api/edit';
+import { isKnownKind } from '@logbook/core/api/kinds';
+import { includesVersion } from '@logbook/core/api/merge';
+import { fromStored, pointCountOf, recordKey, type SyncRecord } from '@logbook/core/api/records';
 import { ApiFailure } from '../ApiFailure';
 import type { Tables } from '../database/tables';
 import type { Limits } from '../limits';
 import type { LockedLogbook } from './changeLogbook';
+import { CURRENT, type Dialect } from './dialects';
 import { selectRecords } from './records';
-
-function tripObjection(offered: Trip, held: Trip | null): ApiFailure | undefined {
-  if (offered.status !== 'saved')
-    return new ApiFailure('invalid', 'only saved trips are taken', 'status');
-  if (!held) return;
-  const fixed: (keyof Trip)[] =
-    held.source === 'manual' ? ['source', 'pointCount'] : ['source', 'pointCount', 'distanceKm'];
-  const changed = fixed.find((field) => offered[field] !== held[field]);
-  return (
-    changed &&
-    new ApiFailure('immutable', `cannot change once a ${held.source} trip is saved`, changed)
-  );
-}
 
 function objection(
   { userId, counters }: LockedLogbook,
   limits: Limits,
-  offered: SyncRecord,
+  next: SyncRecord,
   held: SyncRecord | undefined,
-) {
-  if (offered.kind === 'profile' && offered.id !== userId)
+): ApiFailure | undefined {
+  if (next.kind === 'profile' && next.id !== userId)
     return new ApiFailure('invalid', "must be the account's id", 'id');
+  if (next.kind === 'trip' && next.body?.status === 'recording')
+    return new ApiFailure('invalid', 'only saved trips are taken', 'status');
+  const broken = isKnownKind(next.kind) && brokenRule(next.kind, held, next);
+  if (broken) return new ApiFailure(broken.code, broken.reason, broken.field);
   if (!held && counters.recordCount >= limits.recordsPerAccount) {
     return new ApiFailure(
       'logbook_full',
       `An account holds at most ${limits.recordsPerAccount} records`,
     );
   }
-  if (!held && counters.pointCount + pointCountOf(offered) > limits.pointsPerAccount) {
+  const addedPoints = pointCountOf(next) - pointCountOf(held);
+  if (addedPoints > 0 && counters.pointCount + addedPoints > limits.pointsPerAccount) {
     return new ApiFailure(
       'logbook_full',
       `an account holds at most ${limits.pointsPerAccount} points`,
       'pointCount',
     );
   }
-  const trip = tripOf(offered);
-  return trip ? tripObjection(trip, tripOf(held)) : undefined;
 }
 
 async function readHeld(
@@ -67,7 +53,7 @@ async function readHeld(
   return new Map(rows.map((row) => [recordKey(row), fromStored(row)]));
 }
 
-async function store({ trx, userId }: LockedLogbook, rows: Tables['record'][]): Promise<void> {
+async function store({ trx }: LockedLogbook, rows: Tables['record'][]): Promise<void> {
   if (rows.length === 0) return;
   await trx
     .insertInto('record')
@@ -80,18 +66,18 @@ async function store({ trx, userId }: LockedLogbook, rows: Tables['record'][]): 
       })),
     )
     .execute();
-  const deletedTrips = rows
-    .filter(({ kind, body }) => kind === 'trip' && body === null)
-    .map(({ id }) => id);
-  if (deletedTrips.length > 0)
-    await trx
-      .deleteFrom('chunk')
-      .where('userId', '=', userId)
-      .where('tripId', 'in', deletedTrips)
-      .execute();
 }
 
-/** The winning version, or why the offered one was refused. */
+async function dropPoints({ trx, userId }: LockedLogbook, tripIds: string[]): Promise<void> {
+  if (tripIds.length === 0) return;
+  await trx
+    .deleteFrom('chunk')
+    .where('userId', '=', userId)
+    .where('tripId', 'in', tripIds)
+    .execute();
+}
+
+/** The merged version, or why the offered one was refused. */
 export type MergeOutcome = SyncRecord | ApiFailure;
 
 /** Merges each offer with what the logbook holds, and answers in the same order. A failure among the offers is passed on. */
@@ -99,6 +85,7 @@ export async function mergeRecords(
   logbook: LockedLogbook,
   limits: Limits,
   offers: readonly MergeOutcome[],
+  dialect: Dialect = CURRENT,
 ): Promise<MergeOutcome[]> {
   const { userId, counters } = logbook;
   const current = await readHeld(
@@ -106,39 +93,32 @@ export async function mergeRecords(
     offers.flatMap((offer) => (offer instanceof ApiFailure ? [] : offer)),
   );
   const changed = new Map<string, Tables['record']>();
+  const tripsWithOtherPoints: string[] = [];
 
   const outcomes = offers.map((offered) => {
     if (offered instanceof ApiFailure) return offered;
     const key = recordKey(offered);
     const held = current.get(key);
-    if (held && compareVersions(offered, held) <= 0) return held;
-    const refusal = objection(logbook, limits, offered, held);
+    const next = held ? dialect.merge(held, offered) : offered;
+    if (held && includesVersion(held, next)) return held;
+    const refusal = objection(logbook, limits, next, held);
     if (refusal) return refusal;
 
+    const addedPoints = pointCountOf(next) - pointCountOf(held);
+    if (held && addedPoints !== 0) tripsWithOtherPoints.push(next.id);
     counters.revision += 1;
     counters.recordCount += held ? 0 : 1;
-    counters.pointCount += pointCountOf(offered) - pointCountOf(held);
-    current.set(key, offered);
+    counters.pointCount += addedPoints;
+    current.set(key, next);
     changed.set(key, {
-      ...offered,
+      ...next,
       userId,
       revision: counters.revision,
-      body: offered.body && JSON.stringify(offered.body),
+      body: next.body && JSON.stringify(next.body),
     });
-    return offered;
+    return next;
   });
   await store(logbook, [...changed.values()]);
+  await dropPoints(logbook, tripsWithOtherPoints);
   return outcomes;
-}
-
-/** All or nothing: the first refusal is thrown, which rolls the transaction back. */
-export async function mergeAll(
-  logbook: LockedLogbook,
-  limits: Limits,
-  offers: readonly SyncRecord[],
-): Promise<void> {
-  const refusal = (await mergeRecords(logbook, limits, offers)).find(
-    (outcome) => outcome instanceof ApiFailure,
-  );
-  if (refusal) throw refusal;
 }

@@ -3,6 +3,7 @@ import { fromStored } from '@logbook/core/api/records';
 import { PULL_PAGE_RECORDS, type Pull } from '@logbook/core/api/sync';
 import { z } from 'zod';
 import type { Db } from '../database/tables';
+import type { Dialect } from './dialects';
 import { selectRecords } from './records';
 
 interface Checkpoint {
@@ -13,17 +14,20 @@ interface Checkpoint {
 /** How far the phone has read, and the state of the logbook when it last asked. */
 interface Cursor extends Checkpoint {
   position: number;
+  mark: string;
 }
 
-const writeCursor = ({ position, revision, name }: Cursor) => `${position}.${revision}.${name}`;
+const writeCursor = ({ position, revision, name, mark }: Cursor) =>
+  `${position}.${revision}.${name}${mark}`;
 
 export const cursorSchema = z
   .string()
-  .regex(/^(\d{1,15}\.\d{1,15}\.[\w-]{16})?$/, 'must come from an earlier pull')
+  .regex(/^(\d{1,15}\.\d{1,15}\.[\w-]{16}(\.\d)?)?$/, 'must come from an earlier pull')
   .optional()
   .transform((text): Cursor | null => {
-    const [position, revision, name] = (text ?? '').split('.');
-    return name ? { position: Number(position), revision: Number(revision), name } : null;
+    const [position, revision, name, format] = (text ?? '').split('.');
+    const mark = format ? `.${format}` : '';
+    return name ? { position: Number(position), revision: Number(revision), name, mark } : null;
   });
 
 /** A phone that has missed this many changes starts again, as after a restore. */
@@ -66,7 +70,12 @@ async function latestCheckpoint(db: Db, userId: string): Promise<Checkpoint> {
  * One page of the changes after the cursor. A revision alone would not reveal a restore, since other phones may
  * have counted past it again. The checkpoint's random name does, by whatever means the database was put back.
  */
-export async function pull(db: Db, userId: string, cursor: Cursor | null): Promise<Pull> {
+export async function pull(
+  db: Db,
+  userId: string,
+  cursor: Cursor | null,
+  dialect: Dialect,
+): Promise<Pull> {
   const latest = await latestCheckpoint(db, userId);
   const known =
     cursor &&
@@ -74,16 +83,17 @@ export async function pull(db: Db, userId: string, cursor: Cursor | null): Promi
       ? latest
       : await findCheckpoint(db, userId, cursor.revision));
   const reset = cursor !== null && known?.name !== cursor.name;
+  const mark = dialect.cursorMark;
   const rows = await selectRecords(db, userId)
-    .where('revision', '>', cursor && !reset ? cursor.position : 0)
+    .where('revision', '>', cursor?.mark === mark && !reset ? cursor.position : 0)
     .where('revision', '<=', latest.revision)
     .orderBy('revision')
     .limit(PULL_PAGE_RECORDS + 1)
     .execute();
   const next = rows[PULL_PAGE_RECORDS];
   return {
-    records: rows.slice(0, PULL_PAGE_RECORDS).map(fromStored),
-    cursor: writeCursor({ ...latest, position: next ? next.revision - 1 : latest.revision }),
+    records: rows.slice(0, PULL_PAGE_RECORDS).flatMap((row) => dialect.show(fromStored(row)) ?? []),
+    cursor: writeCursor({ ...latest, mark, position: next ? next.revision - 1 : latest.revision }),
     more: next !== undefined,
     reset,
   };

@@ -1,40 +1,90 @@
-import { syncRecordSchema, tripOf } from '@logbook/core/api/records';
+import { isFields, isKnownKind, rulesOf, type Fields } from '@logbook/core/api/kinds';
+import { editedAtSchema, fromParts, partsOf } from '@logbook/core/api/merge';
+import { pointCountOf, syncRecordSchema, type SyncRecord } from '@logbook/core/api/records';
 import type { Push } from '@logbook/core/api/sync';
-import { ApiFailure, invalidInput } from '../ApiFailure';
+import { idSchema } from '@logbook/core/model/fields';
+import { z } from 'zod';
+import { ApiFailure, validate } from '../ApiFailure';
 import type { Db } from '../database/tables';
 import type { Limits } from '../limits';
 import { changeLogbook } from './changeLogbook';
 import { readMissingChunks } from './chunks';
+import type { Dialect } from './dialects';
 import { mergeRecords, type MergeOutcome } from './mergeRecords';
 
-function check(input: unknown): MergeOutcome {
-  const { data, error } = syncRecordSchema.safeParse(input);
-  return error ? invalidInput(error) : data;
+const envelopeSchema = syncRecordSchema.extend({ id: idSchema });
+const stampsSchema = z.object({ body: z.object({ editedAt: editedAtSchema }) });
+
+/** A default is not the sender's word, and must not beat what another phone has entered. */
+function withoutDefaults(read: unknown, sent: unknown): unknown {
+  if (!isFields(read) || !isFields(sent)) return read;
+  if (Array.isArray(read)) return read.map((item, index) => withoutDefaults(item, sent[index]));
+  const given = Object.keys(read).filter((field) => field in sent);
+  return Object.fromEntries(
+    given.map((field) => [field, withoutDefaults(read[field], sent[field])]),
+  );
 }
+
+function checkedRecord(input: unknown): SyncRecord {
+  const refuse = (field: string, reason: string) => new ApiFailure('invalid', reason, field);
+  const record = validate(envelopeSchema, input);
+  const { kind, id, updatedAt, body: sent } = record;
+  if (!isKnownKind(kind)) throw refuse('kind', 'is not known to this server');
+  const { schema, deletable } = rulesOf(kind);
+  if (!sent && !deletable) throw refuse('body', `a ${kind} cannot be deleted`);
+  if (!sent) return record;
+
+  const { data: fields, error } = schema.safeParse(sent);
+  if (error) {
+    const [{ path = [], message = 'Invalid input' } = {}] = error.issues;
+    throw refuse(['body', ...path].join('.'), message);
+  }
+  if (fields.id !== id) throw refuse('id', "must be the body's id");
+  if (fields.updatedAt !== updatedAt) throw refuse('updatedAt', "must be the body's updatedAt");
+  const body = withoutDefaults(fields, sent) as Fields;
+  const { editedAt } = validate(stampsSchema, record).body;
+  if (!editedAt) return { ...record, body };
+  if (Object.values(editedAt).some((stamp) => stamp > updatedAt))
+    throw refuse('body.editedAt', 'must not be after updatedAt');
+  const stamped = { ...record, body: { ...body, editedAt } };
+  return fromParts(stamped, partsOf(stamped));
+}
+
+function check(input: unknown): MergeOutcome {
+  try {
+    return checkedRecord(input);
+  } catch (error) {
+    if (error instanceof ApiFailure) return error;
+    throw error;
+  }
+}
+
+const trackOf = (record: SyncRecord) => ({ id: record.id, pointCount: pointCountOf(record) });
 
 export function push(
   db: Db,
   limits: Limits,
   userId: string,
   inputs: readonly unknown[],
+  dialect: Dialect,
 ): Promise<Push> {
   const offers = inputs.map(check);
   return changeLogbook(db, userId, async (logbook) => {
-    const outcomes = await mergeRecords(logbook, limits, offers);
-    const trips = outcomes.flatMap((outcome) =>
-      outcome instanceof ApiFailure ? [] : (tripOf(outcome) ?? []),
+    const outcomes = await mergeRecords(logbook, limits, offers, dialect);
+    const tracks = outcomes.flatMap((outcome) =>
+      outcome instanceof ApiFailure ? [] : trackOf(outcome),
     );
-    const missingChunksOf = await readMissingChunks(logbook.trx, userId, trips);
+    const missingChunksOf = await readMissingChunks(logbook.trx, userId, tracks);
     return {
-      results: outcomes.map((outcome) => {
-        if (outcome instanceof ApiFailure) return { outcome: 'refused', error: outcome.toJSON() };
-        const trip = tripOf(outcome);
-        return {
-          outcome: 'merged',
-          record: outcome,
-          missingChunks: trip ? missingChunksOf(trip) : [],
-        };
-      }),
+      results: outcomes.map((outcome) =>
+        outcome instanceof ApiFailure
+          ? { outcome: 'refused', error: outcome.toJSON() }
+          : {
+              outcome: 'merged',
+              record: dialect.show(outcome) ?? outcome,
+              missingChunks: missingChunksOf(trackOf(outcome)),
+            },
+      ),
     };
   });
 }

@@ -1,32 +1,39 @@
-import { fromStored, type BodyOf, type SyncKind } from '@logbook/core/api/records';
+import type { BodyOf, RecordKind } from '@logbook/core/api/kinds';
+import { fromStored, readBody, type SyncRecord } from '@logbook/core/api/records';
 import type { Db } from '../database/tables';
 
 export const selectRecords = (db: Db, userId: string) =>
   db.selectFrom('record').selectAll().where('userId', '=', userId);
 
-/** Null for a deleted record, and undefined for one that never was. */
-export async function findBody<Kind extends SyncKind>(
+export async function findRecord(
   db: Db,
   userId: string,
-  kind: Kind,
+  kind: RecordKind,
   id: string,
-) {
+): Promise<SyncRecord | undefined> {
   const row = await selectRecords(db, userId)
     .where('kind', '=', kind)
     .where('id', '=', id)
     .executeTakeFirst();
-  return row && (fromStored(row).body as BodyOf<Kind> | null);
+  return row && fromStored(row);
 }
 
-export async function listBodies<Kind extends SyncKind>(
+/** Null for a deleted record, and undefined for one that never was. */
+export async function findBody<Kind extends RecordKind>(
+  db: Db,
+  userId: string,
+  kind: Kind,
+  id: string,
+): Promise<BodyOf<Kind> | null | undefined> {
+  const record = await findRecord(db, userId, kind, id);
+  return record && readBody(kind, record.body);
+}
+
+export async function listBodies<Kind extends RecordKind>(
   db: Db,
   userId: string,
   kind: Kind,
 ): Promise<BodyOf<Kind>[]> {
-  const rows = await selectRecords(db, userId)
-    .where('kind', '=', kind)
-    .where('body', 'is not', null)
-    .orderBy('id')
-    .execute();
-  return rows.map((row) => fromStored(row).body as BodyOf<Kind>);
+  const rows = await selectRecords(db, userId).where('kind', '=', kind).orderBy('id').execute();
+  return rows.map((row) => readBody(kind, fromStored(row).body)).filter((body) => body !== null);
 }

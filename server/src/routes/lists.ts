@@ -1,16 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import type { SyncRecord } from '@logbook/core/api/records';
+import { RECORD_KINDS, type Fields, type RecordKind } from '@logbook/core/api/kinds';
 import { MAX_PUSH_RECORDS } from '@logbook/core/api/sync';
 import { builtInKind, deadlineSchema } from '@logbook/core/model/deadline';
-import { companionSchema } from '@logbook/core/model/profile';
 import { Hono, type Context } from 'hono';
 import { z } from 'zod';
 import { validate } from '../ApiFailure';
 import type { Guarded, Services } from '../http/context';
 import { readJson } from '../http/input';
 import { changeLogbook } from '../logbook/changeLogbook';
-import { applyEdit, fieldsSchema, type Fields } from '../logbook/edit';
-import { mergeAll } from '../logbook/mergeRecords';
+import { completeFields, fieldsSchema, saveBody } from '../logbook/edit';
 import { listBodies } from '../logbook/records';
 
 const consistentDeadlineSchema = deadlineSchema.refine(
@@ -21,17 +19,20 @@ const consistentDeadlineSchema = deadlineSchema.refine(
   },
 );
 
-/** `identify` gives what a member's id and kind are if it leaves them out. */
-const LISTS = {
-  companion: {
-    schema: z.array(companionSchema),
-    defaults: { relation: '', active: true },
-    identify: () => ({ id: randomUUID() }),
-  },
+interface ByHand {
+  schema: z.ZodType<Fields & { id: string; updatedAt: number }>;
+  defaults: Fields;
+  /** What a member's id and kind are if it leaves them out. */
+  identify: (given: Fields) => Fields;
+}
+
+/** What a kind offers or asks on top of its schema when it is typed by hand. */
+const BY_HAND: Partial<Record<RecordKind, Partial<ByHand>>> = {
+  companion: { defaults: { relation: '', active: true } },
   deadline: {
-    schema: z.array(consistentDeadlineSchema),
+    schema: consistentDeadlineSchema,
     defaults: { title: '', dueAt: null, remindAt: [], done: false },
-    identify: ({ id, kind }: Fields) => ({
+    identify: ({ id, kind }) => ({
       id: builtInKind(kind) ?? randomUUID(),
       kind: builtInKind(id) ?? 'custom',
     }),
@@ -40,9 +41,15 @@ const LISTS = {
 
 const editsSchema = z.array(fieldsSchema).max(MAX_PUSH_RECORDS);
 
-/** Companions and deadlines. `PUT` adds to the list and changes its members, but removes none. */
-export function listRoutes({ db, limits }: Services, kind: keyof typeof LISTS): Hono<Guarded> {
-  const { schema, defaults, identify } = LISTS[kind];
+/** The records of one kind. `PUT` adds to the list and changes its members, but removes none. */
+export function listRoutes({ db, limits }: Services, kind: RecordKind): Hono<Guarded> {
+  const { schema, defaults, identify }: ByHand = {
+    schema: RECORD_KINDS[kind].schema,
+    defaults: {},
+    identify: () => ({ id: randomUUID() }),
+    ...BY_HAND[kind],
+  };
+  const bodiesSchema = z.array(schema);
 
   async function answerList(c: Context<Guarded>) {
     const { userId } = c.var;
@@ -57,16 +64,14 @@ export function listRoutes({ db, limits }: Services, kind: keyof typeof LISTS): 
     await changeLogbook(db, c.var.userId, async (logbook) => {
       const held = await listBodies(logbook.trx, logbook.userId, kind);
       const completed = edits.map((given) =>
-        applyEdit(
+        completeFields(
           defaults,
           held.find(({ id }) => id === given.id),
           given,
         ),
       );
-      const records = validate(schema, completed).map(
-        (body) => ({ kind, id: body.id, updatedAt: body.updatedAt, body }) as SyncRecord,
-      );
-      await mergeAll(logbook, limits, records);
+      for (const body of validate(bodiesSchema, completed))
+        await saveBody(logbook, limits, kind, body);
     });
     return answerList(c);
   });

@@ -1,4 +1,6 @@
+import { nextStamp } from '@logbook/core/api/merge';
 import { deviceSchema } from '@logbook/core/api/resources';
+import { deadlinesAfterProfileEdit } from '@logbook/core/deadlines/afterProfileEdit';
 import { L17 } from '@logbook/core/l17';
 import { profileSchema, type Profile } from '@logbook/core/model/profile';
 import { profileFormSchema } from '@logbook/core/profile/rules';
@@ -8,10 +10,9 @@ import { validate } from '../ApiFailure';
 import type { Guarded, Services } from '../http/context';
 import { readJson } from '../http/input';
 import { changeLogbook } from '../logbook/changeLogbook';
-import { applyEdit, fieldsSchema } from '../logbook/edit';
-import { mergeAll } from '../logbook/mergeRecords';
+import { completeFields, fieldsSchema, saveBody } from '../logbook/edit';
 import { readUser } from '../logbook/readUser';
-import { findBody } from '../logbook/records';
+import { findBody, listBodies } from '../logbook/records';
 
 const DEFAULTS = {
   regionLat: null,
@@ -36,12 +37,18 @@ export const meRoutes = ({ db, accounts, limits }: Services): Hono<Guarded> =>
       const given = await readJson(c, fieldsSchema);
       const id = c.var.userId;
       await changeLogbook(db, id, async (logbook) => {
-        const body = validate(profileSchema, {
-          ...applyEdit(DEFAULTS, await findBody(logbook.trx, id, 'profile', id), given),
-          id,
-        });
+        const readProfile = () => findBody(logbook.trx, id, 'profile', id);
+        const before = await readProfile();
+        const body = validate(profileSchema, { ...completeFields(DEFAULTS, before, given), id });
         checkDates(body);
-        await mergeAll(logbook, limits, [{ kind: 'profile', id, updatedAt: body.updatedAt, body }]);
+        await saveBody(logbook, limits, 'profile', body);
+
+        const stored = await listBodies(logbook.trx, id, 'deadline');
+        for (const deadline of deadlinesAfterProfileEdit(before, await readProfile(), stored)) {
+          const held = stored.find((other) => other.id === deadline.id);
+          const updatedAt = nextStamp('edit', Date.now(), held?.updatedAt);
+          await saveBody(logbook, limits, 'deadline', { ...deadline, updatedAt });
+        }
       });
       return c.json(await readUser(db, c.var.session));
     })

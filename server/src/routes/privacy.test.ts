@@ -87,14 +87,14 @@ describe.each(ENGINES)('privacy on %s', (engine) => {
     ).toBe(404);
     expect((await other.call('DELETE', '/trips/drive')).status).toBe(404);
 
+    await other.must('PUT', '/companions', [{ id: 'c', name: 'Other', userId: owner.id }]);
     await other.must('PUT', '/trips/drive', {
-      ...sampleTrip({ id: 'drive', source: 'tracked', pointCount: 3 }),
+      ...sampleTrip({ id: 'drive', companionId: 'c', source: 'tracked', pointCount: 3 }),
       userId: owner.id,
     });
     expect(await other.push(tripRecord({ id: 'drive', updatedAt: 0 }))).toMatchObject([
       { missingChunks: [0] },
     ]);
-    await other.must('PUT', '/companions', [{ id: 'c', name: 'Other', userId: owner.id }]);
     await other.must('PUT', '/me', sampleProfile({ id: owner.id }));
     await other.push(tombstone('drive'));
 
@@ -118,6 +118,7 @@ describe.each(ENGINES)('privacy on %s', (engine) => {
   it('answers writes that race the deletion of their account with success or 401', async () => {
     for (let race = 0; race < 8; race++) {
       const learner = await server.learner();
+      await learner.must('PUT', '/companions', [{ id: 'c', name: 'Mum' }]);
       const writeUntilRefused = async (write: (n: number) => ReturnType<Client['call']>) => {
         for (let n = 0; n < 500; n++) {
           const { status } = await write(n);
@@ -128,7 +129,9 @@ describe.each(ENGINES)('privacy on %s', (engine) => {
         writeUntilRefused((n) =>
           learner.call('POST', '/sync', { records: [tripRecord({ id: `a${n}` })] }),
         ),
-        writeUntilRefused((n) => learner.call('POST', '/trips', sampleTrip({ id: `b${n}` }))),
+        writeUntilRefused((n) =>
+          learner.call('POST', '/trips', sampleTrip({ id: `b${n}`, companionId: 'c' })),
+        ),
         writeUntilRefused(() =>
           learner.call('PUT', '/me/device', { platform: 'ios', pushToken: 'token' }),
         ),

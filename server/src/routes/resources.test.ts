@@ -83,6 +83,16 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
       expect(await learner.must('GET', '/me')).toMatchObject({ hasProfile: false });
     });
 
+    it('recalculates the deadlines together with a new birth date', async () => {
+      const learner = await server.learner();
+      await learner.must('PUT', '/me', TYPED_PROFILE);
+      await learner.must('PUT', '/deadlines', [{ id: 'examEarliest', dueAt: '2026-06-20' }]);
+      await learner.must('PUT', '/me', { displayName: 'Renamed' });
+      expect(await learner.must('GET', '/deadlines')).toMatchObject([{ dueAt: '2026-06-20' }]);
+      await learner.must('PUT', '/me', { birthDate: '2009-07-15' });
+      expect(await learner.must('GET', '/deadlines')).toMatchObject([{ dueAt: null }]);
+    });
+
     it('keeps one device for each platform', async () => {
       const learner = await server.learner();
       await learner.must('PUT', '/me/device', { platform: 'ios', pushToken: 'old' });
@@ -95,8 +105,17 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
   });
 
   describe('/trips', () => {
-    it('makes a whole trip from four fields, in Austrian time', async () => {
+    async function learnerWithCompanions() {
       const learner = await server.learner();
+      const companions = ['mum', 'companion-1'].map((id) => ({ id, name: id }));
+      await learner.must('PUT', '/companions', companions);
+      return learner;
+    }
+    const pulledTrips = async (learner: Learner) =>
+      (await learner.pull()).records.filter(({ kind }) => kind === 'trip');
+
+    it('makes a whole trip from four fields, in Austrian time', async () => {
+      const learner = await learnerWithCompanions();
       const acrossClockChange = {
         ...TYPED_TRIP,
         startAt: '2026-10-25T00:30:00Z',
@@ -117,7 +136,7 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
     });
 
     it('lists saved trips newest first, and takes a repeated POST once', async () => {
-      const learner = await server.learner();
+      const learner = await learnerWithCompanions();
       for (const [id, day] of [
         ['a', 1],
         ['b', 3],
@@ -134,7 +153,7 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
     });
 
     it('lets an edit by hand win over a phone whose clock is ahead, and reach that phone', async () => {
-      const learner = await server.learner();
+      const learner = await learnerWithCompanions();
       const ahead = Date.UTC(2100, 0, 1);
       await learner.push(tripRecord({ id: 'a', updatedAt: ahead, startUtcOffset: 0 }));
       const { cursor } = await learner.pull();
@@ -147,11 +166,19 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
         note: 'Rain',
         distanceKm: 7,
       });
-      expect((await learner.pull(cursor)).records).toEqual([edited]);
+      const editedAt = {
+        '*': ahead,
+        note: ahead + 1,
+        distanceKm: ahead + 2,
+        pointCount: ahead + 2,
+      };
+      expect((await learner.pull(cursor)).records).toEqual([
+        { ...edited, body: { ...edited.body, editedAt } },
+      ]);
     });
 
     it("keeps a tracked trip's km", async () => {
-      const learner = await server.learner();
+      const learner = await learnerWithCompanions();
       await learner.upload('a', 1);
       expect(await learner.call('PUT', '/trips/a', { distanceKm: 1000 })).toMatchObject(
         problem(409, 'distanceKm'),
@@ -160,7 +187,7 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
     });
 
     it('deletes for good', async () => {
-      const learner = await server.learner();
+      const learner = await learnerWithCompanions();
       await learner.push(tripRecord({ id: 'a' }));
       const statuses = [];
       for (const route of [
@@ -175,22 +202,22 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
       }
       expect(statuses).toEqual([204, 204, 410, 404, 400]);
       expect((await learner.call('PUT', '/trips/a', TYPED_TRIP)).status).toBe(410);
-      expect((await learner.pull()).records).toEqual([tombstone('a', expect.any(Number))]);
+      expect(await pulledTrips(learner)).toEqual([tombstone('a', expect.any(Number))]);
     });
 
     it('deletes a trip with the last possible stamp, and refuses an edit that could not win', async () => {
-      const learner = await server.learner();
+      const learner = await learnerWithCompanions();
       const updatedAt = Date.UTC(2200, 0, 1);
       await learner.must('POST', '/trips', { ...TYPED_TRIP, id: 'a', updatedAt });
       expect(await learner.call('PUT', '/trips/a', { note: 'Rain' })).toMatchObject(
         problem(400, 'updatedAt'),
       );
       await learner.must('DELETE', '/trips/a');
-      expect((await learner.pull()).records).toEqual([tombstone('a', updatedAt)]);
+      expect(await pulledTrips(learner)).toEqual([tombstone('a', updatedAt)]);
     });
 
     it("holds a new manual trip and changed times to the form's rules", async () => {
-      const learner = await server.learner();
+      const learner = await learnerWithCompanions();
       const inSeconds = { startAt: 1_778_313_600, endAt: 1_778_317_200 };
       expect(await learner.call('POST', '/trips', { ...TYPED_TRIP, ...inSeconds })).toMatchObject(
         problem(400, 'startAt'),
@@ -226,7 +253,7 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
     });
 
     it('keeps a trip editable after the course date has moved past it, and takes a recorded one as it was', async () => {
-      const learner = await server.learner();
+      const learner = await learnerWithCompanions();
       await learner.must('PUT', '/trips/a', TYPED_TRIP);
       await learner.must('PUT', '/me', { ...TYPED_PROFILE, courseDate: '2026-06-01' });
       await learner.must('PUT', '/trips/a', { note: 'Rain', startAt: '2026-05-09T09:00:00+02:00' });
@@ -241,7 +268,7 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
     });
 
     it('names the field of bad input and stores nothing', async () => {
-      const learner = await server.learner();
+      const learner = await learnerWithCompanions();
       const faults: [string, unknown][] = [
         ['distanceKm', '42,5'],
         ['distanceKm', 1.25],
@@ -254,6 +281,7 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
         ['id', '../x'],
         ['night', true],
         ['status', 'recording'],
+        ['companionId', 'nobody'],
       ];
       for (const [field, value] of faults) {
         expect(
@@ -265,7 +293,7 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
         problem(400, 'id'),
       );
       expect(await learner.call('GET', '/trips/%00')).toMatchObject(problem(400, 'id'));
-      expect((await learner.pull()).records).toEqual([]);
+      expect(await pulledTrips(learner)).toEqual([]);
     });
   });
 

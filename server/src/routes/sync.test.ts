@@ -207,6 +207,28 @@ describe.each(ENGINES)('sync on %s', (engine) => {
       expect(results.slice(1)).toEqual([merged(edit), refused('immutable', 'source')]);
     });
 
+    it('holds a manual trip to the rules of the plain routes, in what an edit changes', async () => {
+      const learner = await server.learner();
+      const startAt = Date.UTC(2026, 4, 9);
+      expect(
+        await learner.push(
+          tripRecord({ distanceKm: 5000 }),
+          tripRecord({ startAt, endAt: startAt }),
+        ),
+      ).toEqual([refused('invalid', 'distanceKm'), refused('invalid', 'endAt')]);
+
+      // Release 0.1.0 took such a trip.
+      const old = { startAt, endAt: startAt, distanceKm: 5000, updatedAt: 1 };
+      await learner.push(tripRecord({ updatedAt: 1 }));
+      await server.db
+        .updateTable('record')
+        .set({ body: JSON.stringify(tripRecord(old).body) })
+        .where('userId', '=', learner.id)
+        .execute();
+      const edit = tripRecord({ ...old, note: 'Rain', updatedAt: 2 });
+      expect(await learner.push(edit)).toEqual([merged(edit)]);
+    });
+
     it('keeps any text as it is', async () => {
       const learner = await server.learner();
       const record = tripRecord({ note: `'; DROP TABLE record; -- <b>\u0000\ud83d 🚗 ß\n` });

@@ -11,8 +11,8 @@ import { readJson } from '../http/input';
 import { changeLogbook } from '../logbook/changeLogbook';
 import { checkTimes } from '../logbook/checkTimes';
 import { completeTrip } from '../logbook/completeTrip';
-import { fieldsSchema } from '../logbook/edit';
-import { mergeAll } from '../logbook/mergeRecords';
+import { fieldsSchema, saveBody } from '../logbook/edit';
+import { mergeRecords } from '../logbook/mergeRecords';
 import { findBody, listBodies } from '../logbook/records';
 import { noSuchTrip, requireTrip } from '../logbook/trips';
 import { chunkRoutes } from './chunks';
@@ -36,7 +36,13 @@ export function tripRoutes(services: Services): Hono<Guarded> {
       const held = isNew ? null : await requireTrip(trx, userId, id);
       const body = completeTrip({ ...given, id }, held);
       checkTimes(body, held, (await findBody(trx, userId, 'profile', userId))?.courseDate);
-      await mergeAll(logbook, limits, [{ kind: 'trip', id, updatedAt: body.updatedAt, body }]);
+      await saveBody(logbook, limits, 'trip', body);
+      const { companionId } = body;
+      if (
+        companionId !== held?.companionId &&
+        !(await findBody(trx, userId, 'companion', companionId))
+      )
+        throw new ApiFailure('invalid', 'must be one of the companions', 'companionId');
       return c.json(owned(userId, await requireTrip(trx, userId, id)), isNew ? 201 : 200);
     });
   }
@@ -59,7 +65,7 @@ export function tripRoutes(services: Services): Hono<Guarded> {
         const held = await findBody(logbook.trx, logbook.userId, 'trip', id);
         if (held === undefined) throw noSuchTrip();
         if (held)
-          await mergeAll(logbook, limits, [
+          await mergeRecords(logbook, limits, [
             {
               kind: 'trip',
               id,

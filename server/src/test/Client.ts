@@ -3,6 +3,7 @@ import {
   chunkPath,
   pullSchema,
   pushSchema,
+  SYNC_FORMAT,
   type Pull,
   type PushResult,
 } from '@logbook/core/api/sync';
@@ -77,11 +78,12 @@ export class Client {
   }
 
   async push(...records: unknown[]): Promise<PushResult[]> {
-    return pushSchema.parse(await this.must('POST', '/sync', { records })).results;
+    return pushSchema.parse(await this.must('POST', '/sync', { format: SYNC_FORMAT, records }))
+      .results;
   }
 
   async pull(cursor = ''): Promise<Pull> {
-    return pullSchema.parse(await this.must('GET', `/sync?cursor=${cursor}`));
+    return pullSchema.parse(await this.must('GET', `/sync?format=${SYNC_FORMAT}&cursor=${cursor}`));
   }
 
   /** Every page as one. */

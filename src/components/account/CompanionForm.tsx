@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { Companion } from '@logbook/core/model/profile';
 import { companionFormSchema, type CompanionFormValues } from '@logbook/core/profile/rules';
 import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '@/contexts/TextsContext';
@@ -20,6 +21,7 @@ interface CompanionFormProps {
 
 export function CompanionForm({ companion, onSaved, onCancel }: CompanionFormProps) {
   const { t } = useTexts();
+  const [shown] = useState(companion);
   const form = useForm({
     resolver: zodResolver(companionFormSchema),
     defaultValues: { name: companion?.name ?? '', relation: companion?.relation ?? '' },
@@ -27,7 +29,7 @@ export function CompanionForm({ companion, onSaved, onCancel }: CompanionFormPro
   const guard = useLeaveGuard(form.formState.isDirty);
   const save = useLogbookEdit(async (logbook, values: CompanionFormValues) => {
     const id = companion?.id ?? randomUUID();
-    await logbook.save('companion', { id, active: companion?.active ?? true, ...values });
+    await logbook.save('companion', { active: true, ...shown, id, ...values }, shown);
     // Not in the mutation's callback, which is skipped if the new companion has already replaced this form.
     onSaved(id);
   });

@@ -10,7 +10,7 @@ export function CompanionsSection({ companions }: { companions: readonly Compani
   const { t } = useTexts();
   const [editing, setEditing] = useState<{ id?: string } | null>(null);
   const toggle = useLogbookEdit((logbook, companion: Companion) =>
-    logbook.save('companion', { ...companion, active: !companion.active }),
+    logbook.update('companion', companion.id, { active: !companion.active }),
   );
   const activeCount = companions.filter(({ active }) => active).length;
   const close = () => setEditing(null);

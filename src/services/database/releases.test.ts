@@ -5,7 +5,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { RecorderRig } from '@/test/recorderRig';
 import { connect } from '@/test/sqlite';
 import { Logbook } from '../logbook/Logbook';
-import { readOutbox } from '../sync/outbox';
+import { readOutbox } from '../logbook/records';
 import { prepareDatabase } from './migrations';
 
 vi.mock('expo-localization', () => ({}));

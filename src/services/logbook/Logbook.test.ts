@@ -2,8 +2,7 @@ import { sampleCompanion, sampleTrip } from '@logbook/core/test/samples';
 import { expect, test } from 'vitest';
 import { connect, testDatabase } from '@/test/sqlite';
 import { NewerDatabaseError, prepareDatabase } from '../database/migrations';
-import { Logbook } from './Logbook';
-import { RecordDeletedError } from './records';
+import { Logbook, RecordDeletedError } from './Logbook';
 import { appendFixes } from './tracks';
 
 const fixes = (count: number) =>

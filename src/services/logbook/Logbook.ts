@@ -1,21 +1,37 @@
-import { totalKm, type Countable } from '@logbook/core/distance/total';
+import { brokenRule, editRecord, type Edit } from '@logbook/core/api/edit';
+import type { BodyOf, DeletableKind, Draft, RecordKind } from '@logbook/core/api/kinds';
+import { nextStamp } from '@logbook/core/api/merge';
+import { readBody, recordKey, type RecordKey, type SyncRecord } from '@logbook/core/api/records';
+import { deadlinesAfterProfileEdit } from '@logbook/core/deadlines/afterProfileEdit';
+import { totalKm } from '@logbook/core/distance/total';
 import type { Fix } from '@logbook/core/model/fix';
 import type { Profile } from '@logbook/core/model/profile';
 import type { Trip } from '@logbook/core/model/trip';
-import type { Database, Sql, SqlValue } from '../database/Database';
+import type { Database, Sql } from '../database/Database';
 import { announceChange } from './changes';
 import {
-  fromRow,
-  writeEdit,
-  type Draft,
-  type RecordKind,
-  type RecordRow,
-  type RecordTypes,
+  findRecord,
+  listRecords,
+  newestTrips,
+  readDistances,
+  readHeld,
+  writeHeld,
   type Stored,
 } from './records';
 import { deleteTrack, readTrack } from './tracks';
 
-export type SaveRecord = <Kind extends RecordKind>(kind: Kind, draft: Draft<Kind>) => Promise<void>;
+/**
+ * Saves a new record, or the fields in which `draft` differs from the stored one.
+ * A form passes the record as it was `shown`. Then only what the learner changed is saved, and
+ * what another phone has changed in the meantime stays.
+ */
+export type SaveRecord = <Kind extends RecordKind>(
+  kind: Kind,
+  draft: Draft<Kind>,
+  shown?: Draft<Kind>,
+) => Promise<void>;
+
+export class RecordDeletedError extends Error {}
 
 /** One account's records on this phone. Nothing here can see another account's. */
 export class Logbook {
@@ -30,30 +46,21 @@ export class Logbook {
   }
 
   /** In the order in which they came to this phone. */
-  list<Kind extends 'companion' | 'deadline'>(kind: Kind): Promise<Stored<RecordTypes[Kind]>[]> {
-    return this.select(kind, 'ORDER BY rowid');
+  list<Kind extends RecordKind>(kind: Kind): Promise<Stored<BodyOf<Kind>>[]> {
+    return listRecords(this.database, this.accountId, kind);
   }
 
-  async find<Kind extends RecordKind>(
-    kind: Kind,
-    id: string,
-  ): Promise<Stored<RecordTypes[Kind]> | null> {
-    const [record] = await this.select(kind, 'AND id = ?', id);
-    return record ?? null;
+  find<Kind extends RecordKind>(kind: Kind, id: string): Promise<Stored<BodyOf<Kind>> | null> {
+    return findRecord(this.database, this.accountId, kind, id);
   }
 
   /** Newest first; all of them unless limited. */
   trips(limit = -1): Promise<Stored<Trip>[]> {
-    return this.select('trip', 'ORDER BY start_at DESC LIMIT ?', limit);
+    return newestTrips(this.database, this.accountId, limit);
   }
 
   async totalKm(): Promise<number> {
-    const [row] = await this.database.all<{ trips: string }>(
-      `SELECT json_group_array(json_object('distanceKm', distance_km, 'status', status)) AS trips
-       FROM records WHERE account_id = ? AND kind = 'trip' AND start_at IS NOT NULL`,
-      this.accountId,
-    );
-    return totalKm(JSON.parse(row?.trips ?? '[]') as Countable[]);
+    return totalKm(await readDistances(this.database, this.accountId));
   }
 
   /** Empty for a manual trip, and for a restored one until its track has been fetched. */
@@ -61,37 +68,59 @@ export class Logbook {
     return readTrack(this.database, { accountId: this.accountId, tripId });
   }
 
-  save<Kind extends RecordKind>(kind: Kind, draft: Draft<Kind>): Promise<void> {
-    return this.edit((save) => save(kind, draft));
+  readonly save: SaveRecord = (kind, draft, shown) => this.edit((save) => save(kind, draft, shown));
+
+  /** Changes some fields of a record as it is stored now. */
+  update<Kind extends RecordKind>(
+    kind: Kind,
+    id: string,
+    changes: Partial<Draft<Kind>>,
+  ): Promise<void> {
+    return this.edit((_, sql) => this.write(sql, { kind, id, draft: changes }));
+  }
+
+  delete(kind: DeletableKind, id: string): Promise<void> {
+    const { accountId } = this;
+    return this.edit(async (_, sql) => {
+      const held = await this.held(sql, { kind, id });
+      const updatedAt = nextStamp('deletion', this.now(), held?.updatedAt);
+      const record = { kind, id, updatedAt, body: null };
+      await writeHeld(sql, accountId, [{ record, pending: true }]);
+      if (kind === 'trip') await deleteTrack(sql, { accountId, tripId: id });
+    });
   }
 
   deleteTrip(tripId: string): Promise<void> {
-    const { accountId } = this;
-    return this.edit(async (_, sql) => {
-      await writeEdit(sql, { accountId, kind: 'trip', id: tripId }, null, this.now());
-      await deleteTrack(sql, { accountId, tripId });
-    });
+    return this.delete('trip', tripId);
   }
 
   /** Several writes that happen together or not at all. */
   async edit(work: (save: SaveRecord, sql: Sql) => Promise<void>): Promise<void> {
-    const { accountId } = this;
     await this.database.transaction((sql) =>
-      work(
-        (kind, draft) => writeEdit(sql, { accountId, kind, id: draft.id }, draft, this.now()),
-        sql,
-      ),
+      work((kind, draft, shown) => this.write(sql, { kind, id: draft.id, draft, shown }), sql),
     );
-    announceChange({ accountId, origin: 'phone' });
+    announceChange({ accountId: this.accountId, origin: 'phone' });
   }
 
-  private async select<Kind extends RecordKind>(kind: Kind, rest: string, ...values: SqlValue[]) {
-    const rows = await this.database.all<RecordRow>(
-      `SELECT body, pending, refusal FROM records WHERE account_id = ? AND kind = ? AND body IS NOT NULL ${rest}`,
-      this.accountId,
-      kind,
-      ...values,
-    );
-    return rows.map(fromRow<Kind>);
+  private async held(sql: Sql, key: RecordKey): Promise<SyncRecord | undefined> {
+    return (await readHeld(sql, this.accountId, [key])).get(recordKey(key))?.record;
+  }
+
+  private async write(sql: Sql, edit: Omit<Edit, 'stamp'>): Promise<void> {
+    const { kind } = edit;
+    const held = await this.held(sql, edit);
+    if (held?.body === null) throw new RecordDeletedError(`This ${kind} has been deleted`);
+    const stamp = nextStamp('edit', this.now(), held?.updatedAt);
+    const record = editRecord(held, { ...edit, stamp });
+    if (!record) return;
+    const broken = brokenRule(kind, held, record);
+    if (broken) throw broken;
+    await writeHeld(sql, this.accountId, [{ record, pending: true }]);
+
+    if (kind !== 'profile') return;
+    const stored = await listRecords(sql, this.accountId, 'deadline');
+    const [before, after] = [readBody(kind, held?.body), readBody(kind, record.body)];
+    for (const draft of deadlinesAfterProfileEdit(before, after, stored))
+      await this.write(sql, { kind: 'deadline', id: draft.id, draft });
   }
 }

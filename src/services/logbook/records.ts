@@ -1,74 +1,179 @@
-import { nextStamp } from '@logbook/core/api/merge';
-import { deadlineSchema, type Deadline } from '@logbook/core/model/deadline';
+import type { ApiError } from '@logbook/core/api/errors';
+import type { BodyOf, Fields, RecordKind } from '@logbook/core/api/kinds';
 import {
-  companionSchema,
-  profileSchema,
-  type Companion,
-  type Profile,
-} from '@logbook/core/model/profile';
-import { tripSchema, type Trip } from '@logbook/core/model/trip';
-import type { Sql } from '../database/Database';
+  fromStored,
+  readBody,
+  recordKey,
+  type RecordKey,
+  type StoredRecord,
+  type SyncRecord,
+} from '@logbook/core/api/records';
+import type { DatedDistance } from '@logbook/core/deadlines/derive';
+import type { Countable } from '@logbook/core/distance/total';
+import type { Sql, SqlValue } from '../database/Database';
 
-export interface RecordTypes {
-  profile: Profile;
-  companion: Companion;
-  deadline: Deadline;
-  trip: Trip;
-}
-export type RecordKind = keyof RecordTypes;
-
-/** A record as a screen hands it over. Its version is stamped on writing. */
-export type Draft<Kind extends RecordKind> = Omit<RecordTypes[Kind], 'updatedAt'>;
+// All SQL on the table `records`.
 
 /** `refusal` is the server's reason for not taking this version. */
 export type Stored<Body> = Body & { pendingSync: boolean; refusal: string | null };
 
-const SCHEMAS = {
-  profile: profileSchema,
-  companion: companionSchema,
-  deadline: deadlineSchema,
-  trip: tripSchema,
-};
-
-export interface RecordRow {
-  body: string;
-  pending: number;
-  refusal: string | null;
+/** A version with all that it holds, and whether the server still has to acknowledge it. */
+export interface Held {
+  record: SyncRecord;
+  pending: boolean;
 }
 
-/** Bodies are checked when they are written, so reading a long logbook need not check them again. */
-export const fromRow = <Kind extends RecordKind>(row: RecordRow): Stored<RecordTypes[Kind]> =>
-  Object.assign(JSON.parse(row.body) as RecordTypes[Kind], {
-    pendingSync: row.pending === 1,
-    refusal: row.refusal,
-  });
+const OF_KIND = 'FROM records WHERE account_id = ? AND kind = ?';
+const LIVE_TRIPS = "FROM records WHERE account_id = ? AND kind = 'trip' AND start_at IS NOT NULL";
+const PENDING = 'FROM records INDEXED BY pending_records WHERE account_id = ? AND pending = 1';
+/** A status of a later release counts as saved, as its stand-in does. */
+const COUNTABLE = `'distanceKm', distance_km, 'status', iif(status = 'recording', status, 'saved')`;
 
-export class RecordDeletedError extends Error {}
-
-/** Writes the learner's edit, or a tombstone for a null draft, as pending. Run it in a transaction. */
-export async function writeEdit<Kind extends RecordKind>(
+async function selectBodies<Kind extends RecordKind>(
   sql: Sql,
-  key: { accountId: string; kind: Kind; id: string },
-  draft: Draft<Kind> | null,
-  now: number,
-): Promise<void> {
-  const { accountId, kind, id } = key;
-  const [previous] = await sql.all<{ updated_at: number; deleted: number }>(
-    'SELECT updated_at, body IS NULL AS deleted FROM records WHERE account_id = ? AND kind = ? AND id = ?',
+  accountId: string,
+  kind: Kind,
+  rest: string,
+  ...values: SqlValue[]
+): Promise<Stored<BodyOf<Kind>>[]> {
+  const rows = await sql.all<{ body: string; pending: number; refusal: string | null }>(
+    `SELECT body, pending, refusal ${OF_KIND} AND body IS NOT NULL ${rest}`,
     accountId,
     kind,
-    id,
+    ...values,
   );
-  if (previous?.deleted && draft) throw new RecordDeletedError(`This ${kind} has been deleted`);
-  const updatedAt = nextStamp(draft ? 'edit' : 'deletion', now, previous?.updated_at);
-  const body = draft && JSON.stringify(SCHEMAS[kind].parse({ ...draft, updatedAt }));
+  return rows.flatMap(({ body, pending, refusal }) => {
+    const read = readBody(kind, JSON.parse(body) as Fields);
+    return read ? [Object.assign(read, { pendingSync: pending === 1, refusal })] : [];
+  });
+}
+
+export const listRecords = <Kind extends RecordKind>(sql: Sql, accountId: string, kind: Kind) =>
+  selectBodies(sql, accountId, kind, 'ORDER BY rowid');
+
+export const findRecord = async <Kind extends RecordKind>(
+  sql: Sql,
+  accountId: string,
+  kind: Kind,
+  id: string,
+) => (await selectBodies(sql, accountId, kind, 'AND id = ?', id))[0] ?? null;
+
+export const newestTrips = (sql: Sql, accountId: string, limit: number) =>
+  selectBodies(sql, accountId, 'trip', 'ORDER BY start_at DESC LIMIT ?', limit);
+
+/** A few numbers of each trip, in one row: whole trips would slow Home down as the logbook grows. */
+async function selectOfTrips<Figures>(sql: Sql, accountId: string, columns: string) {
+  const [row] = await sql.all<{ trips: string }>(
+    `SELECT json_group_array(json_object(${columns})) AS trips ${LIVE_TRIPS}`,
+    accountId,
+  );
+  return JSON.parse(row?.trips ?? '[]') as Figures[];
+}
+
+export const readDistances = (sql: Sql, accountId: string) =>
+  selectOfTrips<Countable>(sql, accountId, COUNTABLE);
+
+export const readDatedDistances = (sql: Sql, accountId: string) =>
+  selectOfTrips<DatedDistance>(
+    sql,
+    accountId,
+    `${COUNTABLE}, 'startAt', start_at, 'startUtcOffset', body ->> 'startUtcOffset'`,
+  );
+
+/** The plate of the newest trip that has one, or an empty text. */
+export async function readLastPlate(sql: Sql, accountId: string): Promise<string> {
+  const withPlate = "AND body ->> 'plate' <> '' ORDER BY start_at DESC LIMIT 1";
+  return (await selectBodies(sql, accountId, 'trip', withPlate))[0]?.plate ?? '';
+}
+
+/** By `recordKey`. Any number take one statement, since each crosses the bridge to SQLite. */
+export async function readHeld(
+  sql: Sql,
+  accountId: string,
+  keys: readonly RecordKey[],
+): Promise<Map<string, Held>> {
+  const rows = await sql.all<StoredRecord & { pending: number }>(
+    `SELECT kind, records.id, updated_at AS updatedAt, pending, body FROM json_each(?) AS wanted
+     CROSS JOIN records
+     ON account_id = ? AND kind = wanted.value ->> 0 AND records.id = wanted.value ->> 1`,
+    JSON.stringify(keys.map(({ kind, id }) => [kind, id])),
+    accountId,
+  );
+  return new Map(
+    rows.map((row) => [recordKey(row), { record: fromStored(row), pending: row.pending === 1 }]),
+  );
+}
+
+export async function writeHeld(sql: Sql, accountId: string, all: readonly Held[]): Promise<void> {
+  const rows = all.map(({ record: { kind, id, updatedAt, body }, pending }) => [
+    kind,
+    id,
+    updatedAt,
+    Number(pending),
+    body && JSON.stringify(body),
+  ]);
   await sql.run(
-    `INSERT INTO records (account_id, kind, id, updated_at, pending, body) VALUES (?, ?, ?, ?, 1, ?)
-     ON CONFLICT DO UPDATE SET updated_at = excluded.updated_at, pending = 1, refusal = NULL, body = excluded.body`,
+    `INSERT INTO records (account_id, kind, id, updated_at, pending, body)
+     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4
+     FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET updated_at = excluded.updated_at, pending = excluded.pending,
+       refusal = NULL, body = excluded.body`,
+    accountId,
+    JSON.stringify(rows),
+  );
+}
+
+/** What is pending and has not been refused, with trips last because they name other records. */
+export async function readOutbox(sql: Sql, accountId: string): Promise<SyncRecord[]> {
+  const rows = await sql.all<StoredRecord>(
+    `SELECT kind, id, updated_at AS updatedAt, body ${PENDING} AND refusal IS NULL
+     ORDER BY kind = 'trip', rowid`,
+    accountId,
+  );
+  return rows.map(fromStored);
+}
+
+export interface Unsynced {
+  /** Everything that the server has not acknowledged, of any kind. */
+  records: number;
+  trips: number;
+  refused: number;
+}
+
+export async function countUnsynced(sql: Sql, accountId: string): Promise<Unsynced> {
+  const [counts] = await sql.all<Unsynced>(
+    `SELECT count(*) AS records, count(*) FILTER (WHERE kind = 'trip' AND body IS NOT NULL) AS trips,
+       count(refusal) AS refused ${PENDING}`,
+    accountId,
+  );
+  return counts ?? { records: 0, trips: 0, refused: 0 };
+}
+
+/** Marks that very version. One that was edited meanwhile gets its own chance. */
+export async function markRefused(
+  sql: Sql,
+  accountId: string,
+  { kind, id, updatedAt }: SyncRecord,
+  reason: ApiError,
+): Promise<void> {
+  await sql.run(
+    'UPDATE records SET refusal = ? WHERE account_id = ? AND kind = ? AND id = ? AND updated_at = ?',
+    reason.field ? `${reason.field}: ${reason.message}` : reason.message,
     accountId,
     kind,
     id,
     updatedAt,
-    body,
   );
+}
+
+export async function offerRefusedAgain(sql: Sql, accountId: string): Promise<void> {
+  await sql.run(
+    'UPDATE records INDEXED BY pending_records SET refusal = NULL WHERE account_id = ? AND pending = 1 AND refusal IS NOT NULL',
+    accountId,
+  );
+}
+
+/** For a server that was restored from a backup and may have lost what it once acknowledged. */
+export async function offerEverythingAgain(sql: Sql, accountId: string): Promise<void> {
+  await sql.run('UPDATE records SET pending = 1, refusal = NULL WHERE account_id = ?', accountId);
 }

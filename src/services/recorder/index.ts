@@ -7,7 +7,7 @@ import { anyTripRunning, useOpenTripStore } from '@/stores/openTripStore';
 import { reportError } from '../crashReports';
 import { appDatabase } from '../database/appDatabase';
 import { gpsSource, listenForFixes } from '../location/gpsSource';
-import { roundsEnded } from '../sync/rounds';
+import { syncAtRest } from '../sync/rounds';
 import { alerter } from './alerter';
 import { recordingStore } from './recordingStore';
 
@@ -17,7 +17,7 @@ const UPLOAD_WAIT_MS = 10 * SECOND;
 async function deliver(fixes: Fix[]): Promise<void> {
   await recorder.receive(fixes);
   // A trip that has just saved itself is being uploaded, and the phone may suspend the app once the task returns.
-  if (!anyTripRunning(useOpenTripStore.getState())) await roundsEnded(UPLOAD_WAIT_MS);
+  if (!anyTripRunning(useOpenTripStore.getState())) await syncAtRest(undefined, UPLOAD_WAIT_MS);
 }
 
 /** The app's one recorder. It lives outside React: screens watch it through `useOpenTripStore`. */

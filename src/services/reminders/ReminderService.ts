@@ -1,4 +1,3 @@
-import { recalculated } from '@logbook/core/deadlines/form';
 import { trainingsToRemindOf } from '@logbook/core/deadlines/reminders';
 import { totalKm } from '@logbook/core/distance/total';
 import { deviceWallTime } from '@logbook/core/time/wallTime';
@@ -6,14 +5,12 @@ import { z } from 'zod';
 import { localValue } from '../database/localValues';
 import { readDeadlineSources } from '../deadlines/readDeadlineSources';
 import type { Logbook } from '../logbook/Logbook';
+import { SharedRun } from '../SharedRun';
 import { planReminders } from './plan';
 import type { RemindedDeadline, Reminders } from './Reminders';
 
 /** The logbook as it was last looked at. It is stored, so that what changed while the app was closed is still noticed. */
-const lastSeen = localValue(
-  'remindersLastSeen',
-  z.object({ totalKm: z.number(), dates: z.string() }),
-);
+const lastSeen = localValue('remindersLastSeen', z.object({ totalKm: z.number() }));
 
 export interface ReminderParts {
   reminders: Reminders;
@@ -23,10 +20,16 @@ export interface ReminderParts {
   onError: (error: unknown) => void;
 }
 
-/** Keeps the reminders in step with the signed-in account's logbook, and recalculates deadlines when the profile's dates change. */
+/** Keeps the reminders in step with the signed-in account's logbook. */
 export class ReminderService {
-  private queue = Promise.resolve();
-  private waiting = false;
+  private readonly runs = new SharedRun(async () => {
+    const { changedOnPhone } = this;
+    this.changedOnPhone = false;
+    await this.run(changedOnPhone).catch((error: unknown) => {
+      this.changedOnPhone ||= changedOnPhone;
+      this.parts.onError(error);
+    });
+  });
   private changedOnPhone = false;
   /** What was last handed to the system, so that an edit which moves no reminder makes no calls. */
   private scheduled: string | undefined;
@@ -35,20 +38,11 @@ export class ReminderService {
 
   /**
    * Runs one at a time, and calls that come during a run share the next. It never rejects.
-   * What the `server` brought, as in a restore, fires no km reminder and recalculates nothing: the phone that made it did that.
+   * What the `server` brought, as in a restore, fires no km reminder: the phone that made it did that.
    */
   refresh(origin: 'phone' | 'server'): Promise<void> {
     this.changedOnPhone ||= origin === 'phone';
-    if (this.waiting) return this.queue;
-    this.waiting = true;
-    return (this.queue = this.queue.then(async () => {
-      const { changedOnPhone } = this;
-      this.waiting = this.changedOnPhone = false;
-      await this.run(changedOnPhone).catch((error: unknown) => {
-        this.changedOnPhone ||= changedOnPhone;
-        this.parts.onError(error);
-      });
-    }));
+    return this.runs.run();
   }
 
   private async run(changedBefore: boolean): Promise<void> {
@@ -62,14 +56,11 @@ export class ReminderService {
       lastSeen.read(logbook.database, accountId),
     ]);
     if (!sources) return this.apply([]);
-    const { profile, trips, stored } = sources;
-    const seen = { totalKm: totalKm(trips), dates: `${profile.birthDate} ${profile.courseDate}` };
+    const { profile, trips } = sources;
+    const seen = { totalKm: totalKm(trips) };
     // An edit that was announced during the reading is already part of it.
     const since = before && (changedBefore || this.changedOnPhone) ? before : seen;
 
-    if (since.dates !== seen.dates) {
-      for (const deadline of recalculated(stored)) await logbook.save('deadline', deadline);
-    }
     const passedMarks = trainingsToRemindOf(since.totalKm, seen.totalKm);
     const today = deviceWallTime(Date.now()).date;
     const wanted = profile.notificationsOn && (await mayNotify());
@@ -78,7 +69,7 @@ export class ReminderService {
     );
 
     // Last, so that a km reminder that failed is tried again. Nothing is written for an account that may just have been erased.
-    const moved = before?.totalKm !== seen.totalKm || before.dates !== seen.dates;
+    const moved = before?.totalKm !== seen.totalKm;
     if (moved && signedInAccount() === accountId)
       await lastSeen.write(logbook.database, accountId, seen);
   }

@@ -5,7 +5,7 @@ import { inTimeZone } from '@logbook/core/test/timeZones';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { testDatabase } from '@/test/sqlite';
 import { Logbook } from '../logbook/Logbook';
-import { writeEdit } from '../logbook/records';
+import { writeHeld } from '../logbook/records';
 
 interface Request {
   identifier: string;
@@ -81,8 +81,9 @@ const waiting = () =>
 /** Loads the entry file's module afresh, with no screen and no session resumed. */
 async function startApp() {
   vi.resetModules();
-  (await import('./triggers')).startReminders();
   const session = await import('../session');
+  session.advanceStageOnChange();
+  (await import('./triggers')).startReminders();
   const { announceChange } = await import('../logbook/changes');
   const logbook = await (await import('../logbook/openLogbook')).openLogbook(ACCOUNT);
   const done = (work: Promise<void>) => work.then(settled);
@@ -115,9 +116,9 @@ async function startApp() {
         }),
       ),
     async pull(id: string, distanceKm: number) {
-      await logbook.database.transaction((sql) =>
-        writeEdit(sql, { accountId: ACCOUNT, kind: 'trip', id }, sampleTrip({ id, distanceKm }), 1),
-      );
+      const body = sampleTrip({ id, distanceKm });
+      const record = { kind: 'trip', id, updatedAt: body.updatedAt, body };
+      await writeHeld(logbook.database, ACCOUNT, [{ record, pending: false }]);
       announceChange({ accountId: ACCOUNT, origin: 'server' });
       await settled();
     },

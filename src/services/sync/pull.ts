@@ -1,11 +1,22 @@
-import { pullSchema, type Pull } from '@logbook/core/api/sync';
-import type { Api } from '../api/client';
+import { pullSchema, SYNC_FORMAT, type Pull } from '@logbook/core/api/sync';
+import { RequestError, type Api } from '../api/client';
 import { announceChange } from '../logbook/changes';
 import type { Logbook } from '../logbook/Logbook';
+import { markRefused, offerEverythingAgain } from '../logbook/records';
 import { pullCursor } from './cursor';
 import { mergeRecords } from './merge';
-import { markRefused, offerEverythingAgain } from './outbox';
 import type { Receipt } from './push';
+
+/** A cursor that the server cannot read vouches for nothing, like one that it has forgotten. */
+async function fetchPage(api: Api, cursor: string | undefined): Promise<Pull> {
+  try {
+    return await api.get('/sync', pullSchema, { format: SYNC_FORMAT, cursor });
+  } catch (error) {
+    if (!cursor || !(error instanceof RequestError) || error.reason?.field !== 'cursor')
+      throw error;
+    return { ...(await fetchPage(api, undefined)), reset: true };
+  }
+}
 
 /**
  * Brings what changed on the server. All pages are stored together, so that no screen or reminder sees half a logbook's total.
@@ -20,7 +31,7 @@ export async function pull(
   let pages: Pull[] = [];
   let page: Pull | undefined;
   do {
-    page = await api.get('/sync', pullSchema, { cursor: page?.cursor ?? since });
+    page = await fetchPage(api, page?.cursor ?? since);
     pages = page.reset ? [page] : [...pages, page];
   } while (page.more);
 

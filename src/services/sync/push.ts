@@ -3,6 +3,7 @@ import type { SyncRecord } from '@logbook/core/api/records';
 import {
   MAX_PUSH_RECORDS,
   pushSchema,
+  SYNC_FORMAT,
   type PushRequest,
   type PushResult,
 } from '@logbook/core/api/sync';
@@ -35,7 +36,8 @@ function refusalIn(error: unknown): ApiError {
 /** A batch that is turned down as a whole, for its size, is halved until the record at fault stands alone. */
 async function offer(api: Api, records: SyncRecord[]): Promise<PushResult[]> {
   try {
-    return (await api.post('/sync', pushSchema, { records } satisfies PushRequest)).results;
+    const request: PushRequest = { format: SYNC_FORMAT, records };
+    return (await api.post('/sync', pushSchema, request)).results;
   } catch (failure) {
     const error = refusalIn(failure);
     if (records.length === 1) return [{ outcome: 'refused', error }];
@@ -47,10 +49,12 @@ async function offer(api: Api, records: SyncRecord[]): Promise<PushResult[]> {
   }
 }
 
+export const stopsEveryRequest = (failure: unknown): boolean =>
+  failure instanceof RequestError && (failure.status === 401 || failure.status === 429);
+
 /** Throws unless the failure may be one track's own. A small request tells that from a dead connection or server. */
 async function checkOthersMayPass(api: Api, failure: unknown): Promise<void> {
-  if (failure instanceof RequestError && (failure.status === 401 || failure.status === 429))
-    throw failure;
+  if (stopsEveryRequest(failure)) throw failure;
   await api.get('/health', z.object({ status: z.literal('ok') }));
 }
 

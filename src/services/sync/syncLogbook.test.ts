@@ -1,14 +1,14 @@
 import { mkdtempSync, cpSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { ownedTripSchema, tripListSchema } from '@logbook/core/api/resources';
+import { companionListSchema, ownedTripSchema, tripListSchema } from '@logbook/core/api/resources';
 import { sampleCompanion, sampleProfile, sampleTrip } from '@logbook/core/test/samples';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { startServer, type RunningServer } from '../../../server/src/startServer';
 import { signUp } from '../../../server/src/test/signUp';
 import { openPhone, saveTracked, straightTrack } from '@/test/phone';
 import { onLogbookChange } from '../logbook/changes';
-import { countUnsynced, offerRefusedAgain } from './outbox';
+import { countUnsynced, offerRefusedAgain } from '../logbook/records';
 import { loadTrack } from './tracks';
 
 let server: RunningServer;
@@ -189,6 +189,7 @@ test('a track whose end has not reached the server is given as far as it goes, a
 
 test('a trip with the last possible stamp can be deleted, and an edit that could not win fails openly', async () => {
   const { logbook, api, sync } = await setUp();
+  await api.put('/companions', companionListSchema, [sampleCompanion()]);
   await api.post('/trips', ownedTripSchema, sampleTrip({ updatedAt: Date.UTC(2200, 0, 1) }));
   await sync();
   await expect(logbook.save('trip', sampleTrip({ note: 'Rain' }))).rejects.toThrow('updatedAt');

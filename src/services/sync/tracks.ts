@@ -14,6 +14,7 @@ import {
 import type { Trip } from '@logbook/core/model/trip';
 import { RequestError, type Api } from '../api/client';
 import type { Logbook } from '../logbook/Logbook';
+import { findRecord } from '../logbook/records';
 import { replaceTrack } from '../logbook/tracks';
 
 /** A phone that never had the track sends nothing, and leaves it to the one that recorded it. */
@@ -61,12 +62,9 @@ export async function loadTrack(
   const { accountId } = logbook;
   await logbook.database.transaction(async (sql) => {
     // The trip, or its whole account, may have been deleted during the download.
-    const kept = await sql.all(
-      "SELECT 1 FROM records WHERE account_id = ? AND kind = 'trip' AND id = ? AND body IS NOT NULL",
-      accountId,
-      trip.id,
-    );
-    if (kept.length > 0) await replaceTrack(sql, { accountId, tripId: trip.id }, fixes);
+    const kept = await findRecord(sql, accountId, 'trip', trip.id);
+    if (kept?.pointCount === fixes.length)
+      await replaceTrack(sql, { accountId, tripId: trip.id }, fixes);
   });
   return fixes;
 }

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { tripListSchema } from '@logbook/core/api/resources';
 import { totalKm } from '@logbook/core/distance/total';
 import type { Trip } from '@logbook/core/model/trip';
@@ -10,7 +11,7 @@ import { startServer, type RunningServer } from '../../../server/src/startServer
 import { signUp, type TestAccount } from '../../../server/src/test/signUp';
 import { openPhone, saveTracked, straightTrack, type Phone } from '@/test/phone';
 import { RequestError } from '../api/client';
-import { countUnsynced } from './outbox';
+import { countUnsynced } from '../logbook/records';
 import { loadTrack } from './tracks';
 
 const SCHEDULES = seededRuns(100, 1000);
@@ -18,9 +19,10 @@ const TRACK = straightTrack(3);
 
 const side = fc.constantFrom(0, 1);
 const change = fc.record({
-  type: fc.constantFrom('add', 'record', 'edit', 'edit', 'edit', 'delete'),
+  type: fc.constantFrom('add', 'record', 'edit', 'edit', 'edit', 'edit', 'delete'),
   side,
   pick: fc.nat(9),
+  field: fc.constantFrom('note', 'distanceKm', 'odometer'),
 });
 type Change = typeof change extends fc.Arbitrary<infer Value> ? Value : never;
 
@@ -45,7 +47,7 @@ type Schedule = typeof schedule extends fc.Arbitrary<infer Value> ? Value : neve
 
 let server: RunningServer;
 let account: TestAccount;
-const seen = { conflicts: 0, editsOfDeleted: 0, failedRounds: 0, lateRepeats: 0 };
+const seen = { conflicts: 0, mixed: 0, editsOfDeleted: 0, failedRounds: 0, lateRepeats: 0 };
 
 beforeAll(async () => {
   server = await startServer({
@@ -70,7 +72,7 @@ async function run({ skews, tick, steps }: Schedule): Promise<void> {
   let trouble: Mishap | undefined;
   const delayed: (() => Promise<unknown>)[] = [];
   /** The oracle: every version that a learner ever saved, and every trip that one deleted. */
-  const versions = new Map<string, Trip[]>();
+  const versions = new Map<string, { saved: Trip; touched: (keyof Trip)[] }[]>();
   const deleted = new Set<string>();
 
   const network: typeof fetch = async (address, request) => {
@@ -94,7 +96,7 @@ async function run({ skews, tick, steps }: Schedule): Promise<void> {
     skews.map((skew) => openPhone(server.url, account, { now: () => time + skew, fetch: network })),
   );
 
-  async function apply({ type, side, pick }: Change): Promise<void> {
+  async function apply({ type, side, pick, field }: Change): Promise<void> {
     const { logbook } = phones[side]!;
     const trips = byId(await logbook.trips());
     const old = type === 'edit' || type === 'delete' ? trips[pick % trips.length] : undefined;
@@ -103,15 +105,23 @@ async function run({ skews, tick, steps }: Schedule): Promise<void> {
       deleted.add(id);
       return logbook.deleteTrip(id);
     }
-    const distanceKm = old?.source === 'tracked' ? old.distanceKm : (++serial * 37 + pick) / 10;
-    const trip = { ...(old ?? sampleTrip({ id })), distanceKm, note: `${pick} ${++serial}` };
+    const values = {
+      note: { note: `${pick} ${++serial}` },
+      distanceKm: { distanceKm: (serial * 37 + pick) / 10 },
+      odometer: { odometerFrom: serial * 100, odometerTo: serial * 100 + pick + 1 },
+    };
+    const changes = old
+      ? values[old.source === 'tracked' && field === 'distanceKm' ? 'note' : field]
+      : { ...values.note, ...values.distanceKm };
+    const trip = { ...(old ?? sampleTrip({ id })), ...changes };
     await (type === 'record' ? saveTracked(logbook, trip, TRACK) : logbook.save('trip', trip));
     const { pendingSync, refusal, ...saved } = (await logbook.find('trip', id))!;
     const earlier = versions.get(id) ?? [];
     if (old) expect(saved.updatedAt).toBeGreaterThan(old.updatedAt);
-    if (old && earlier.at(-1)?.note !== old.note) seen.conflicts++;
+    if (old && earlier.at(-1)?.saved.updatedAt !== old.updatedAt) seen.conflicts++;
     if (deleted.has(id)) seen.editsOfDeleted++;
-    versions.set(id, [...earlier, saved]);
+    const touched = Object.keys(old ? changes : saved) as (keyof Trip)[];
+    versions.set(id, [...earlier, { saved, touched }]);
   }
 
   const everShown = phones.map(() => new Set<string>());
@@ -127,7 +137,7 @@ async function run({ skews, tick, steps }: Schedule): Promise<void> {
   }
 
   // Both phones start with a trip in common, so that most schedules have something to disagree on.
-  await apply({ type: 'add', side: 0, pick: 0 });
+  await apply({ type: 'add', side: 0, pick: 0, field: 'note' });
   for (const phone of phones) await phone.sync();
   for (const step of steps) {
     time += tick;
@@ -157,10 +167,19 @@ async function run({ skews, tick, steps }: Schedule): Promise<void> {
     [...versions.keys()].filter((id) => !deleted.has(id)).sort(),
   );
   for (const trip of onServer) {
-    const latest = Math.max(...versions.get(trip.id)!.map(({ updatedAt }) => updatedAt));
-    expect(versions.get(trip.id)!.filter(({ updatedAt }) => updatedAt === latest)).toContainEqual(
-      trip,
-    );
+    const { updatedAt, ...fields } = trip;
+    const all = versions.get(trip.id)!;
+    for (const field of Object.keys(fields) as (keyof Trip)[]) {
+      const edits = all.filter(({ touched }) => touched.includes(field)).map(({ saved }) => saved);
+      const latest = Math.max(...edits.map((edit) => edit.updatedAt));
+      expect(updatedAt).toBeGreaterThanOrEqual(latest);
+      expect(
+        edits.filter((edit) => edit.updatedAt === latest).map((edit) => edit[field]),
+      ).toContainEqual(trip[field]);
+    }
+    const readings = ({ odometerFrom, odometerTo }: Trip) => [odometerFrom, odometerTo];
+    expect(all.map(({ saved }) => readings(saved))).toContainEqual(readings(trip));
+    if (!all.some(({ saved }) => isDeepStrictEqual({ ...saved, updatedAt }, trip))) seen.mixed++;
   }
   for (const { logbook, api } of phones) {
     expect(byId(await logbook.trips())).toEqual(
@@ -180,6 +199,7 @@ test(
   async () => {
     await fc.assert(fc.asyncProperty(schedule, run), { seed: 17, numRuns: SCHEDULES });
     // The schedules are only worth running if they reach the hard cases.
-    for (const count of Object.values(seen)) expect(count).toBeGreaterThan(SCHEDULES / 10);
+    for (const count of Object.values(seen))
+      expect(count, JSON.stringify(seen)).toBeGreaterThan(SCHEDULES / 10);
   },
 );

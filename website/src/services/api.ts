@@ -1,20 +1,11 @@
-import {
-  companionListSchema,
-  deadlineListSchema,
-  tripListSchema,
-} from '@logbook/core/api/resources';
+import { LISTED_KINDS, type RecordLists } from '@logbook/core/api/kinds';
+import { readBody } from '@logbook/core/api/records';
 import { userSchema } from '@logbook/core/api/signIn';
-import type { Deadline } from '@logbook/core/model/deadline';
-import type { Companion, Profile } from '@logbook/core/model/profile';
-import type { Trip } from '@logbook/core/model/trip';
+import type { Profile } from '@logbook/core/model/profile';
+import { z } from 'zod';
 
-export interface Logbook {
-  profile: Profile;
-  /** Newest first. */
-  trips: Trip[];
-  companions: Companion[];
-  deadlines: Deadline[];
-}
+/** The profile and every list of records. Trips are newest first. */
+export type Logbook = RecordLists & { profile: Profile };
 
 export type AccountState =
   { state: 'signedOut' | 'noProfile' } | { state: 'ready'; logbook: Logbook };
@@ -34,17 +25,22 @@ async function request(method: 'GET' | 'DELETE', path: string): Promise<Response
 const read = async <Body>(path: string, schema: { parse(body: unknown): Body }) =>
   schema.parse(await (await request('GET', path)).json());
 
+const bodiesSchema = z.array(z.looseObject({}));
+
+async function readLists(): Promise<RecordLists> {
+  const lists = LISTED_KINDS.map(async ({ kind, list }) => {
+    const bodies = await read(`/${list}`, bodiesSchema);
+    return [list, bodies.flatMap((body) => readBody(kind, body) ?? [])];
+  });
+  return Object.fromEntries(await Promise.all(lists)) as RecordLists;
+}
+
 /** Everything that the pages show. None of it holds track points. */
 export async function loadAccount(): Promise<AccountState> {
   try {
     const profile = await read('/me', userSchema);
     if (!profile.hasProfile) return { state: 'noProfile' };
-    const [trips, companions, deadlines] = await Promise.all([
-      read('/trips', tripListSchema),
-      read('/companions', companionListSchema),
-      read('/deadlines', deadlineListSchema),
-    ]);
-    return { state: 'ready', logbook: { profile, trips, companions, deadlines } };
+    return { state: 'ready', logbook: { ...(await readLists()), profile } };
   } catch (failure) {
     if (failure instanceof SignedOut) return { state: 'signedOut' };
     throw failure;
