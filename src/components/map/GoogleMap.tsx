@@ -1,5 +1,6 @@
 import { METRES_PER_DEGREE } from '@logbook/core/distance/haversine';
 import type { Coordinate } from '@logbook/core/model/fields';
+import { Fragment } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import { useAppearance } from '@/contexts/AppearanceContext';
@@ -9,10 +10,46 @@ const MARGIN = 1.3;
 const DASH_POINTS = 8;
 const DASHES_ACROSS = 50;
 
+interface Line {
+  points: readonly Coordinate[];
+  colour: string;
+  width: number;
+  dashed?: boolean;
+}
+
+interface Pin {
+  at: Coordinate;
+  colour: string;
+}
+
 const latLng = ({ lat, lon }: Coordinate) => ({ latitude: lat, longitude: lon });
+
+/**
+ * Android's map overwrites the shape at whose index another is inserted, and never clears a dash
+ * pattern. So shapes only move, and all are drawn anew when their number or their look changes.
+ */
+const lookOf = (lines: Line[], pins: Pin[]) =>
+  JSON.stringify([
+    lines.map(({ colour, dashed }) => [colour, dashed]),
+    pins.map(({ colour }) => colour),
+  ]);
 
 export function GoogleMap({ extent, track = [], route, start, end, position }: MapDrawingProps) {
   const { palette, scheme } = useAppearance();
+  const lines: Line[] = [
+    ...(route ? [{ points: route, colour: palette.fieldEdge, width: 6 }] : []),
+    ...track.map(({ points, bridged }) => ({
+      points,
+      colour: palette.brand,
+      width: 4,
+      dashed: bridged,
+    })),
+  ];
+  const pins = [
+    { at: start, colour: palette.good },
+    { at: end, colour: palette.danger },
+    { at: position, colour: palette.brand },
+  ].filter((pin): pin is Pin => !!pin.at);
   // Google's map for iOS measures dashes in metres on the ground.
   const dash =
     Platform.OS === 'ios'
@@ -30,21 +67,20 @@ export function GoogleMap({ extent, track = [], route, start, end, position }: M
         longitudeDelta: extent.lonSpan * MARGIN,
       }}
     >
-      {route && (
-        <Polyline coordinates={route.map(latLng)} strokeColor={palette.fieldEdge} strokeWidth={6} />
-      )}
-      {track.map(({ points, bridged }, index) => (
-        <Polyline
-          key={`${index} ${bridged}`}
-          coordinates={points.map(latLng)}
-          strokeColor={palette.brand}
-          strokeWidth={4}
-          lineDashPattern={bridged ? [dash, dash] : undefined}
-        />
-      ))}
-      {start && <Marker coordinate={latLng(start)} pinColor={palette.good} />}
-      {end && <Marker coordinate={latLng(end)} pinColor={palette.danger} />}
-      {position && <Marker coordinate={latLng(position)} pinColor={palette.brand} />}
+      <Fragment key={lookOf(lines, pins)}>
+        {lines.map(({ points, colour, width, dashed }, index) => (
+          <Polyline
+            key={index}
+            coordinates={points.map(latLng)}
+            strokeColor={colour}
+            strokeWidth={width}
+            lineDashPattern={dashed ? [dash, dash] : undefined}
+          />
+        ))}
+        {pins.map(({ at, colour }, index) => (
+          <Marker key={index} coordinate={latLng(at)} pinColor={colour} />
+        ))}
+      </Fragment>
     </MapView>
   );
 }
