@@ -1,9 +1,9 @@
 import { MINUTE, SECOND } from '@logbook/core/time/units';
-import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { useSessionStore } from '@/stores/sessionStore';
 import { onLogbookChange } from '../logbook/changes';
 import { syncAccount, syncEverything } from '.';
+import { onReconnection } from './reconnection';
 
 const FIRST_RETRY_MS = 2 * SECOND;
 const LONGEST_RETRY_MS = 5 * MINUTE;
@@ -45,9 +45,7 @@ export function startSync(): void {
       void syncEverything(accountId).then(afterRound);
   });
 
-  addNetworkStateListener(({ isConnected }) => {
-    if (isConnected) syncAfresh();
-  });
+  onReconnection(syncAfresh);
 
   AppState.addEventListener('change', (state) => {
     if (state === 'active') syncAfresh();
