@@ -1,12 +1,20 @@
 import type { Fix } from '@logbook/core/model/fix';
+import { HOUR, MINUTE, SECOND } from '@logbook/core/time/units';
 
 export type PhonePlatform = 'ios' | 'android';
 type Status = 'undetermined' | 'granted' | 'denied';
-type Executor = (body: { data: unknown; error: unknown }) => Promise<unknown>;
+type TaskEvent = { data: unknown; error: unknown };
+type Executor = (event: TaskEvent) => Promise<unknown>;
+
+/** Android rations the running time of jobs. This count stands for it, and is an assumption. */
+export const JOBS_PER_HOUR = 720;
+/** Android's documentation grants a background app without a service "a few" fixes an hour. */
+const THROTTLED_TO_MS = 10 * MINUTE;
+const HEADLESS_LINGER_MS = 2 * SECOND;
 
 /**
- * A phone's location service behind expo-location and expo-task-manager, written after their native sources:
- * LocationModule and LocationTaskConsumer for each platform, and TaskManager.ts.
+ * A phone's location service behind expo-location and expo-task-manager, written after their native
+ * sources: LocationModule, LocationTaskConsumer and TaskService for each platform.
  */
 export class FakeLocation {
   servicesOn = true;
@@ -26,35 +34,83 @@ export class FakeLocation {
   updating = false;
   /** What the task manager would have written to the log. */
   logged: unknown[] = [];
-  private executors = new Map<string, Executor>();
+  /** Android's foreground service, and how many of its next starts the system refuses silently. */
+  hasService = false;
+  servicesToRefuse = 0;
+  /** When Android ran a job for the app in the background, and how many it refused. */
+  jobs: number[] = [];
+  refusedJobs = 0;
 
-  constructor(public platform: PhonePlatform) {}
+  private executors = new Map<string, Executor>();
+  /** The consumer's own view. One that Android has restored believes that the app is in front. */
+  private hostPaused = false;
+  private batch: Fix[] = [];
+  private reportedAt = -Infinity;
+  private receivedAt = -Infinity;
+  private headlessUntil = Infinity;
+  private backlog: TaskEvent[] = [];
+
+  /** `bundle` runs and ends the app's JavaScript, where a test leaves that to the phone. */
+  constructor(
+    public platform: PhonePlatform,
+    private readonly bundle = { load: async () => {}, unload: () => {} },
+  ) {}
 
   reset(platform: PhonePlatform): void {
-    const { location, taskManager, executors, ...fresh } = new FakeLocation(platform);
+    const { location, taskManager, executors, ...fresh } = new FakeLocation(platform, this.bundle);
     Object.assign(this, fresh);
   }
 
-  killProcess(): void {
-    this.executors.clear();
+  get runsJavaScript(): boolean {
+    return this.executors.size > 0;
   }
 
-  /** One delivery, in the platform's spelling of unknown values. */
+  lock(): void {
+    this.inFront = false;
+    this.hostPaused = true;
+  }
+
+  /** Resolves when the events that waited for the app have been handled. They come all at once. */
+  async comeToFront(): Promise<void> {
+    this.inFront = true;
+    this.hostPaused = false;
+    this.headlessUntil = Infinity;
+    if (!this.runsJavaScript) await this.bundle.load();
+    await Promise.all(this.backlog.splice(0).map((event) => this.execute(event)));
+    if (this.platform === 'android') await this.report();
+  }
+
+  /** Android destroys the activity, and the service keeps the process. */
+  destroyActivity(): void {
+    this.lock();
+    this.endJavaScript();
+  }
+
+  /** The task stays registered, and is restored in the next process. */
+  killProcess(): void {
+    this.endJavaScript();
+    Object.assign(this, { hasService: false, hostPaused: false, batch: [], backlog: [] });
+    this.receivedAt = -Infinity;
+  }
+
+  /** A fix from the receiver, which takes the whole native way: throttle, batch and job. */
+  async receive(fix: Fix): Promise<void> {
+    if (Date.now() > this.headlessUntil) this.endJavaScript();
+    if (!this.isReceiving) return;
+    const isAndroid = this.platform === 'android';
+    if (isAndroid && !this.inFront && !this.hasService) {
+      if (this.background !== 'granted' || fix.t - this.receivedAt < THROTTLED_TO_MS) return;
+    }
+    this.receivedAt = fix.t;
+    this.batch.push(fix);
+    const defers = isAndroid ? this.hostPaused : !this.inFront;
+    const interval = Number(this.registered?.options.deferredUpdatesInterval ?? 0);
+    if (!defers || fix.t - this.reportedAt >= interval) await this.report();
+  }
+
+  /** One delivery, straight to the task. */
   async deliver(fixes: readonly Fix[]): Promise<void> {
-    if (!this.updating || !this.servicesOn || this.foreground !== 'granted') return;
-    const isIos = this.platform === 'ios';
-    const unknown = isIos ? -1 : 0;
-    const locations = fixes.map(({ t, lat, lon, accuracyM, speedMs }) => ({
-      timestamp: isIos ? t + 0.3721 : t,
-      coords: {
-        latitude: lat,
-        longitude: lon,
-        accuracy: this.precise ? (accuracyM ?? unknown) : 2000,
-        speed: speedMs ?? unknown,
-        heading: unknown,
-      },
-    }));
-    await this.execute({ data: { locations }, error: null });
+    if (this.isReceiving) await this.execute(this.eventOf(fixes));
   }
 
   fail(): Promise<void> {
@@ -90,6 +146,8 @@ export class FakeLocation {
       this.registered = { name, options };
       // With location services off, Android only logs.
       this.updating = this.servicesOn;
+      if (this.platform === 'android' && options.foregroundService && !this.hasService)
+        this.hasService = this.servicesToRefuse-- <= 0;
     },
     stopLocationUpdatesAsync: async (name: string) => {
       if (this.registered?.name !== name) throw new Error(`Task '${name}' not found`);
@@ -97,15 +155,65 @@ export class FakeLocation {
     },
   };
 
-  private async execute(body: Parameters<Executor>[0]): Promise<void> {
+  private get isReceiving(): boolean {
+    return this.updating && this.servicesOn && this.foreground === 'granted';
+  }
+
+  private async report(): Promise<void> {
+    const fixes = this.batch.splice(0);
+    if (fixes.length === 0) return;
+    this.reportedAt = fixes.at(-1)!.t;
+    const event = this.eventOf(fixes);
+    if (this.platform === 'android') await this.runJob(event);
+    else if (this.runsJavaScript) await this.execute(event);
+    // With scenes, React Native starts only when the learner opens the app.
+    else this.backlog.push(event);
+  }
+
+  private async runJob(event: TaskEvent): Promise<void> {
+    if (!this.inFront) {
+      // The library ignores the refusal, and the job's fixes are gone.
+      if (Date.now() - (this.jobs.at(-JOBS_PER_HOUR) ?? -Infinity) < HOUR)
+        return void this.refusedJobs++;
+      this.jobs.push(Date.now());
+    }
+    const isHeadless = !this.runsJavaScript || this.headlessUntil < Infinity;
+    if (!this.runsJavaScript) await this.bundle.load();
+    await this.execute(event);
+    if (isHeadless) this.headlessUntil = Date.now() + HEADLESS_LINGER_MS;
+  }
+
+  private endJavaScript(): void {
+    this.executors.clear();
+    this.headlessUntil = Infinity;
+    this.bundle.unload();
+  }
+
+  /** In the platform's spelling of unknown values. */
+  private eventOf(fixes: readonly Fix[]): TaskEvent {
+    const isIos = this.platform === 'ios';
+    const unknown = isIos ? -1 : 0;
+    const locations = fixes.map(({ t, lat, lon, accuracyM, speedMs }) => ({
+      timestamp: isIos ? t + 0.3721 : t,
+      coords: {
+        latitude: lat,
+        longitude: lon,
+        accuracy: this.precise ? (accuracyM ?? unknown) : 2000,
+        speed: speedMs ?? unknown,
+        heading: unknown,
+      },
+    }));
+    return { data: { locations }, error: null };
+  }
+
+  private async execute(event: TaskEvent): Promise<void> {
     const executor = this.registered && this.executors.get(this.registered.name);
     if (!executor) return this.unregister();
-    await executor(body).catch((error: unknown) => this.logged.push(error));
+    await executor(event).catch((error: unknown) => this.logged.push(error));
   }
 
   private unregister(): void {
-    this.registered = null;
-    this.updating = false;
+    Object.assign(this, { registered: null, updating: false, hasService: false, batch: [] });
   }
 
   private ask(kind: 'foreground' | 'background'): void {

@@ -1,6 +1,7 @@
 import type { Fix } from '@logbook/core/model/fix';
 import type { LocationSource } from '@logbook/core/recording/ports';
 import { palettes } from '@logbook/core/theme/tokens';
+import { SECOND } from '@logbook/core/time/units';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { translators } from '@/i18n';
@@ -31,6 +32,9 @@ export const gpsSource: LocationSource = {
       timeInterval: 1000,
       // Android's default is a fix per 100 m, so a parked car would look like a dead receiver.
       distanceInterval: 0,
+      // In the background, fixes come in batches. Each delivery is a disk sync, and on Android one
+      // of a limited number of jobs. A batch waits in memory, so it must stay short.
+      deferredUpdatesInterval: 5 * SECOND,
       activityType: Location.ActivityType.AutomotiveNavigation,
       // iOS pauses unless told not to, whatever the documentation says, and does not resume by itself.
       pausesUpdatesAutomatically: false,

@@ -1,72 +1,28 @@
+import { setTimeout as realDelay } from 'node:timers/promises';
 import type { Fix } from '@logbook/core/model/fix';
 import { DRIVE_START, simulateDrive, type Leg } from '@logbook/core/test/drives';
 import { MINUTE } from '@logbook/core/time/units';
-import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { FakeLocation } from '@/test/fakeLocation';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
+import type { FakeLocation } from '@/test/fakeLocation';
+import { FakePhone } from '@/test/fakePhone';
 import { ACCOUNT, PLAN } from '@/test/recorderRig';
 import { connect } from '@/test/sqlite';
 
-const phone = new FakeLocation('ios');
-const notifications = new Map<string, { title: string; scheduled: boolean }>();
-let disk = connect();
-let diskLocked = false;
+let phone: FakePhone;
+let location: FakeLocation;
 
-vi.doMock('expo-location', () => phone.location);
-vi.doMock('expo-task-manager', () => phone.taskManager);
-vi.doMock('expo-sqlite', () => ({
-  openDatabaseAsync: async () => (diskLocked ? Promise.reject(new Error('unable to open')) : disk),
-}));
-vi.doMock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
-vi.doMock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'de' }] }));
-vi.doMock('react-native', () => ({
-  Platform: {
-    get OS() {
-      return phone.platform;
-    },
-  },
-}));
-vi.doMock('expo-notifications', () => ({
-  AndroidImportance: {},
-  SchedulableTriggerInputTypes: { DATE: 'date' },
-  setNotificationHandler: () => undefined,
-  setNotificationChannelAsync: async () => undefined,
-  scheduleNotificationAsync: async (request: {
-    identifier: string;
-    content: { title: string };
-    trigger: { date?: number } | null;
-  }) =>
-    notifications.set(request.identifier, {
-      title: request.content.title,
-      scheduled: request.trigger?.date !== undefined,
-    }),
-  cancelScheduledNotificationAsync: async (id: string) =>
-    notifications.get(id)?.scheduled && notifications.delete(id),
-  dismissNotificationAsync: async (id: string) =>
-    notifications.get(id)?.scheduled === false && notifications.delete(id),
-}));
-
-/** Loads the modules afresh, as a new process does, and mounts no screen. */
+/** A new process, with no screen mounted. */
 async function launch() {
-  phone.killProcess();
-  vi.resetModules();
-  const { recorder, startRecorder } = await import('../recorder');
-  startRecorder();
-  const { useOpenTripStore } = await import('@/stores/openTripStore');
-  const { openLogbook } = await import('../logbook/openLogbook');
-  const { obtainAccess } = await import('./obtainAccess');
-  return {
-    recorder,
-    obtainAccess,
-    view: () => useOpenTripStore.getState().views[ACCOUNT]!,
-    logbook: () => openLogbook(ACCOUNT),
-  };
+  phone.kill();
+  await phone.open();
+  return phone.app;
 }
 
 async function drive(fixes: readonly Fix[], perDelivery = 1) {
   for (let from = 0; from < fixes.length; from += perDelivery) {
     const delivery = fixes.slice(from, from + perDelivery);
     vi.advanceTimersByTime(Math.max(0, delivery.at(-1)!.t - Date.now()));
-    await phone.deliver(delivery);
+    await location.deliver(delivery);
   }
 }
 
@@ -75,14 +31,8 @@ const fiveKm = fixesOf([400, 12.5]);
 
 describe.each(['ios', 'android'] as const)('on %s', (platform) => {
   beforeEach(() => {
-    vi.useFakeTimers({ now: DRIVE_START, toFake: ['Date', 'performance'] });
-    phone.reset(platform);
-    notifications.clear();
-    [disk, diskLocked] = [connect(), false];
-  });
-  afterEach(() => {
-    vi.useRealTimers();
-    expect(phone.logged).toEqual([]);
+    phone = new FakePhone(platform);
+    location = phone.location;
   });
 
   async function started() {
@@ -93,10 +43,11 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
 
   test('Start asks for a fix a second, no pauses and a foreground service in the learner’s language', async () => {
     await started();
-    expect(phone.registered?.options).toEqual({
+    expect(location.registered?.options).toEqual({
       accuracy: 6,
       timeInterval: 1000,
       distanceInterval: 0,
+      deferredUpdatesInterval: 5000,
       activityType: 2,
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,
@@ -109,26 +60,29 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
 
   test('batches, repeats, swapped deliveries, errors and unknown speeds add up to the drive', async () => {
     const { recorder, logbook } = await started();
-    phone.inFront = false;
+    await phone.lock();
     const fixes = fiveKm.map((fix) => ({ ...fix, speedMs: null }));
     await drive(fixes.slice(0, 100), 7);
     await drive(fixes.slice(90, 150), 20);
-    await phone.fail();
+    await location.fail();
     await drive([...fixes.slice(170, 190), ...fixes.slice(150, 170)], 20);
     await drive([{ ...fixes[190]!, accuracyM: null }, ...fixes.slice(191)]);
     await recorder.save(ACCOUNT);
     expect(await (await logbook()).trips()).toMatchObject([{ distanceKm: 5, pointCount: 411 }]);
-    expect([phone.registered, notifications.size]).toEqual([null, 0]);
+    expect([location.registered, phone.notifications.waiting.size]).toEqual([null, 0]);
   });
 
   test('a cold headless start stores the delivery before the task finishes, and goes on recording', async () => {
     await started();
     await drive(fiveKm.slice(0, 200), 10);
-    phone.inFront = false;
     const { view } = await launch();
+    await phone.lock();
     await drive(fiveKm.slice(200, 210), 10);
     expect(
-      disk.sqlite.prepare('SELECT sum(json_array_length(points)) FROM track_chunks').pluck().get(),
+      phone.disk.sqlite
+        .prepare('SELECT sum(json_array_length(points)) FROM track_chunks')
+        .pluck()
+        .get(),
     ).toBe(210);
     await drive(fiveKm.slice(210), 10);
     expect(view()).toMatchObject({ km: 5, isInterrupted: false });
@@ -136,10 +90,10 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
 
   test('fixes that arrive while the database cannot be opened are stored once it can', async () => {
     await started();
-    diskLocked = true;
+    phone.diskLocked = true;
     const { view } = await launch();
     await drive(fiveKm.slice(0, 100), 10);
-    diskLocked = false;
+    phone.diskLocked = false;
     await drive(fiveKm.slice(100), 10);
     expect(view()).toMatchObject({ km: 5, fixCount: 401 });
   });
@@ -147,7 +101,7 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
   test('a task that is registered but deaf is restarted at launch', async () => {
     await started();
     await drive(fiveKm.slice(0, 200), 10);
-    phone.updating = false;
+    location.updating = false;
     const { recorder, view } = await launch();
     await recorder.pulse();
     await drive(fiveKm.slice(200), 10);
@@ -155,9 +109,9 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
   });
 
   test('updates resume when location services come back on', async () => {
-    phone.servicesOn = false;
+    location.servicesOn = false;
     const { recorder, view } = await started();
-    phone.servicesOn = true;
+    location.servicesOn = true;
     await recorder.restartSource();
     await drive(fiveKm, 10);
     expect(view().km).toBe(5);
@@ -165,21 +119,19 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
 
   test('with no screen, a standstill is announced and the trip saves itself', async () => {
     const { logbook } = await started();
-    phone.inFront = false;
+    await phone.lock();
     const fixes = fixesOf([400, 12.5], [35 * 60, 0]);
     await drive(fixes.slice(0, 900), 5);
-    expect([...notifications.values()]).toEqual([
-      { title: 'Läuft deine Fahrt noch?', scheduled: true },
-    ]);
+    const { notifications } = phone;
+    expect([notifications.waiting.size, notifications.shownTitles]).toEqual([1, []]);
     await drive(fixes.slice(900, 1100), 5);
-    expect([...notifications.values()]).toEqual([
-      { title: 'Bist du angekommen?', scheduled: false },
+    expect([notifications.waiting.size, notifications.shownTitles]).toEqual([
+      0,
+      ['Bist du angekommen?'],
     ]);
     await drive(fixes.slice(1100), 5);
-    expect([...notifications.values()]).toEqual([
-      { title: 'Fahrt gespeichert: 5,0 km', scheduled: false },
-    ]);
-    expect([await (await logbook()).totalKm(), phone.registered]).toEqual([5, null]);
+    expect(notifications.shownTitles).toEqual(['Fahrt gespeichert: 5,0 km']);
+    expect([await (await logbook()).totalKm(), location.registered]).toEqual([5, null]);
   });
 
   test('the delivery that ends a trip stays open until the upload is done', async () => {
@@ -187,7 +139,7 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     const { queryClient } = await import('../queryClient');
     const { onLogbookChange } = await import('../logbook/changes');
     let uploaded = false;
-    const upload = () => new Promise((resolve) => setTimeout(() => resolve((uploaded = true)), 50));
+    const upload = () => realDelay(50).then(() => (uploaded = true));
     onLogbookChange(
       () => void queryClient.prefetchQuery({ queryKey: ['sync', ACCOUNT], queryFn: upload }),
     );
@@ -198,27 +150,29 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
 
   test('a task left over with no trip to record stores nothing and ends itself', async () => {
     await started();
-    disk = connect();
+    phone.disk = connect();
     await launch();
     vi.advanceTimersByTime(MINUTE);
     await drive(fiveKm.slice(100, 101));
-    expect([phone.registered, disk.sqlite.prepare('SELECT * FROM track_chunks').all()]).toEqual([
-      null,
-      [],
-    ]);
+    expect([
+      location.registered,
+      phone.disk.sqlite.prepare('SELECT * FROM track_chunks').all(),
+    ]).toEqual([null, []]);
   });
 
   describe('asking for access', () => {
     async function ask(goAhead = (_reason: string) => true) {
-      const { obtainAccess } = await launch();
-      return obtainAccess(async (reason) => (phone.questions.push(reason), goAhead(reason)));
+      await launch();
+      const { obtainAccess } = await import('./obtainAccess');
+      return obtainAccess(async (reason) => (location.questions.push(reason), goAhead(reason)));
     }
     beforeEach(
-      () => void Object.assign(phone, { foreground: 'undetermined', background: 'undetermined' }),
+      () =>
+        void Object.assign(location, { foreground: 'undetermined', background: 'undetermined' }),
     );
 
     test('gives a reason before each question, "while using" first', async () => {
-      expect([await ask(), phone.questions]).toEqual([
+      expect([await ask(), location.questions]).toEqual([
         'full',
         ['reason', 'foreground', 'backgroundReason', 'background'],
       ]);
@@ -229,20 +183,20 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
         'foregroundOnly',
         'foregroundOnly',
       ]);
-      expect(phone.questions).toEqual(['reason', 'foreground', 'backgroundReason']);
+      expect(location.questions).toEqual(['reason', 'foreground', 'backgroundReason']);
     });
 
     test('asks the system nothing if the learner turns back at the reason', async () => {
-      expect([await ask(() => false), phone.questions]).toEqual(['unasked', ['reason']]);
+      expect([await ask(() => false), location.questions]).toEqual(['unasked', ['reason']]);
     });
 
     test('tells a refusal, approximate location and switched-off services apart', async () => {
-      phone.answers.foreground = 'denied';
+      location.answers.foreground = 'denied';
       expect([await ask(), await ask()]).toEqual(['refused', 'refused']);
-      Object.assign(phone, { foreground: 'granted', precise: false });
+      Object.assign(location, { foreground: 'granted', precise: false });
       expect(await ask()).toBe('approximate');
-      phone.servicesOn = false;
-      expect([await ask(), phone.questions]).toEqual(['servicesOff', ['reason', 'foreground']]);
+      location.servicesOn = false;
+      expect([await ask(), location.questions]).toEqual(['servicesOff', ['reason', 'foreground']]);
     });
   });
 });
