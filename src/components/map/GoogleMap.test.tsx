@@ -47,7 +47,6 @@ vi.mock('react-native-maps', async () => {
     // MapPolyline.java ignores a pattern that is taken away.
     Polyline: function Polyline({ lineDashPattern, ...props }: { lineDashPattern?: number[] }) {
       const dashes = useRef(lineDashPattern);
-      // eslint-disable-next-line react-hooks/refs -- Stands for the native view's state.
       return <i>{JSON.stringify({ ...props, dashes: (dashes.current ??= lineDashPattern) })}</i>;
     },
   };
