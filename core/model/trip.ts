@@ -24,6 +24,8 @@ export type Fault = z.infer<typeof faultSchema>;
 
 /** What the learner may add to any trip. */
 export const tripDetailsSchema = z.object({
+  /** The places between start and end. */
+  via: z.string().max(TEXT_LIMITS.place).default(''),
   roadTypes: z.array(z.enum(ROAD_TYPES)).max(ROAD_TYPES.length),
   note: z.string().max(TEXT_LIMITS.note),
   plate: z.string().max(TEXT_LIMITS.plate),
@@ -34,6 +36,7 @@ export const tripDetailsSchema = z.object({
 export type TripDetails = z.infer<typeof tripDetailsSchema>;
 
 export const NO_DETAILS: TripDetails = {
+  via: '',
   roadTypes: [],
   note: '',
   plate: '',

@@ -4,7 +4,7 @@ import { metresBetween } from '../distance/haversine';
 import { placeSchema } from '../model/fields';
 import { gazetteer } from './gazetteer';
 import { nearestPlace } from './nearestPlace';
-import { MAX_PLACE_RESULTS, searchPlaces } from './searchPlaces';
+import { MAX_PLACE_RESULTS, placeNamed, searchPlaces } from './searchPlaces';
 
 const places = gazetteer().map(({ place }) => place);
 const namesFor = (query: string) => searchPlaces(query).map(({ name }) => name);
@@ -31,6 +31,8 @@ describe('searchPlaces', () => {
     ['Zell See', 'Zell am See'],
     ['Favoriten', 'Wien-Favoriten'],
     ['München', 'München'],
+    ['Mallnitz', 'Mallnitz'],
+    ['Golling', 'Golling an der Salzach'],
     ['gmünd kärnten', 'Gmünd (Kärnten)'],
   ])('finds %s first as %s', (query, name) => {
     expect(namesFor(query)[0]).toBe(name);
@@ -54,6 +56,22 @@ describe('searchPlaces', () => {
 
   it('keeps the list short', () => {
     expect(searchPlaces('s')).toHaveLength(MAX_PLACE_RESULTS);
+  });
+});
+
+describe('placeNamed', () => {
+  it.each([
+    ['hallein ', 'Hallein'],
+    ['Salzburg', 'Salzburg'],
+    ['Klagenfurt', 'Klagenfurt am Wörthersee'],
+    ['St. Johann im Pongau', 'Sankt Johann im Pongau'],
+    ['Sankt Johann', undefined],
+    ['Golling', undefined],
+    ['Gmünd', undefined],
+    ['Hallei', undefined],
+    ['', undefined],
+  ])('takes "%s" for %s', (typed, name) => {
+    expect(placeNamed(typed)?.name).toBe(name);
   });
 });
 

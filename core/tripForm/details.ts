@@ -6,19 +6,26 @@ import { problem, refuse, textField, withoutUnit } from './fields';
 /** Whole km, with or without a mark between the thousands. */
 const READING = /^(\d+|\d{1,3}([.,'\s]\d{3})+)$/;
 
-const odometerField = z.string().transform((typed, context) => {
+export const odometerField = z.string().transform((typed, context) => {
   const reading = withoutUnit(typed);
   if (reading === '') return null;
   const km = Number(reading.replace(/\D/g, ''));
   return READING.test(reading) && km <= MAX_ODOMETER_KM ? km : refuse(context, 'notAnOdometer');
 });
 
+export const plateField = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .max(TEXT_LIMITS.plate, problem('tooLong'));
+
 /** Turns the optional fields, as typed, into `TripDetails`. */
 export const tripDetailsFormSchema = z
   .object({
+    via: textField(TEXT_LIMITS.place),
     roadTypes: tripDetailsSchema.shape.roadTypes,
     note: textField(TEXT_LIMITS.note),
-    plate: z.string().trim().toUpperCase().max(TEXT_LIMITS.plate, problem('tooLong')),
+    plate: plateField,
     odometerFrom: odometerField,
     odometerTo: odometerField,
     conditions: textField(TEXT_LIMITS.name),
@@ -34,6 +41,7 @@ export const tripDetailsFormSchema = z
 export type TripDetailsText = z.input<typeof tripDetailsFormSchema>;
 
 export const detailsAsText = ({
+  via,
   roadTypes,
   note,
   plate,
@@ -41,6 +49,7 @@ export const detailsAsText = ({
   odometerTo,
   conditions,
 }: TripDetails): TripDetailsText => ({
+  via,
   roadTypes,
   note,
   plate,
