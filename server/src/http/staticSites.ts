@@ -18,6 +18,8 @@ const siteHeaders: MiddlewareHandler = async (c, next) => {
     !c.res.headers.get('Content-Type')?.startsWith('text/html');
   c.header('Cache-Control', lasting ? 'public, max-age=31536000, immutable' : 'no-cache');
   c.header('Content-Security-Policy', CONTENT_POLICY);
+  // By default its scope would be `/app/`, which leaves out the app's first page.
+  if (c.req.path === '/app/sw.js') c.header('Service-Worker-Allowed', '/app');
 };
 
 /** A single-page build: its files, and its page for every other path that does not name a file. */
@@ -31,7 +33,11 @@ function singlePageSite(root: string, base: string): Hono {
   return site.get(
     '*',
     siteHeaders,
-    serveStatic({ root, rewriteRequestPath: (path) => path.slice(base.length) }),
+    serveStatic({
+      root,
+      precompressed: true,
+      rewriteRequestPath: (path) => path.slice(base.length),
+    }),
     async (c, next) => (extname(c.req.path) ? c.notFound() : page(c, next)),
   );
 }

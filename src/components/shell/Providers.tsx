@@ -2,11 +2,11 @@ import type { Language } from '@logbook/core/model/fields';
 import type { ThemeChoice } from '@logbook/core/theme/tokens';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AppearanceProvider } from '@/contexts/AppearanceContext';
 import { TextsProvider } from '@/contexts/TextsContext';
 import { deviceLanguage } from '@/services/preferences';
 import { queryClient } from '@/services/queryClient';
+import { GestureRoot } from './GestureRoot';
 
 interface ProvidersProps {
   theme?: ThemeChoice;
@@ -20,12 +20,12 @@ export function Providers({
   children,
 }: ProvidersProps) {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <QueryClientProvider client={queryClient}>
         <AppearanceProvider initial={theme}>
           <TextsProvider initial={language}>{children}</TextsProvider>
         </AppearanceProvider>
       </QueryClientProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
