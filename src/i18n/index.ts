@@ -7,6 +7,7 @@ import { examRoutes } from './locales/examRoutes';
 import { history } from './locales/history';
 import { home } from './locales/home';
 import { liveTrip } from './locales/liveTrip';
+import { map } from './locales/map';
 import { protocol } from './locales/protocol';
 import { settings } from './locales/settings';
 import { tripForm } from './locales/tripForm';
@@ -19,6 +20,7 @@ const groups = {
   history,
   home,
   liveTrip,
+  map,
   protocol,
   settings,
   tripForm,

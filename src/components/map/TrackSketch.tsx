@@ -9,12 +9,15 @@ import { useAppearance } from '@/contexts/AppearanceContext';
 import { useTexts } from '@/contexts/TextsContext';
 import { space } from '@/theme';
 import type { MapDrawingProps } from './mapContent';
+import { SketchLabels } from './SketchLabels';
 
 const MARGIN = space.wide;
 const PIN = 7;
+/** What the scale's text and margins take beside its bar. */
+const SCALE_ROOM = { width: 64, height: 20 };
 const ROUNDED = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
-/** The track and its pins to scale, with no map beneath and so no tile service. */
+/** The track, its pins and the nearby towns to scale, with no map beneath and so no tile service. */
 export function TrackSketch(props: MapDrawingProps) {
   const [size, setSize] = useState<LayoutRectangle | null>(null);
   return (
@@ -32,6 +35,8 @@ export function TrackSketch(props: MapDrawingProps) {
 function Sketch({
   extent,
   track = [],
+  leftOut = [],
+  doubtful = [],
   route,
   start,
   end,
@@ -50,39 +55,43 @@ function Sketch({
           `${index ? 'L' : 'M'}${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`,
       )
       .join('');
-  const trackPath = (bridged: boolean) =>
-    track
-      .flatMap((segment) => (segment.bridged === bridged ? pathOf(segment.points) : []))
-      .join('');
-  const [driven, gaps] = [trackPath(false), trackPath(true)];
+  const gaps = track.filter(({ bridged }) => bridged);
+  const driven = track.filter(({ bridged }) => !bridged);
+  // From the lowest to the topmost.
+  const lines = [
+    { id: 'route', parts: route ? [{ points: route }] : [], ink: palette.fieldEdge, weight: 6 },
+    { id: 'left-out', parts: leftOut, ink: palette.fieldEdge, weight: 3, dashes: '1 7' },
+    { id: 'doubtful', parts: doubtful, ink: palette.caution, weight: 4, dashes: '8 8' },
+    { id: 'track', parts: driven, ink: palette.brand, weight: 4 },
+    { id: 'gaps', parts: gaps, ink: palette.brand, weight: 3, dashes: '4 8' },
+  ].filter(({ parts }) => parts.length > 0);
   const [startPin, endPin, car] = [start, end, position].map((pin) => pin && project(pin));
   const rim = { stroke: palette.bar, strokeWidth: 2 };
   const barMetres = scaleBarMetres((metresPerPoint * width) / 4);
+  const scaleBox = {
+    x: 0,
+    y: height - SCALE_ROOM.height,
+    width: barMetres / metresPerPoint + SCALE_ROOM.width,
+    height: SCALE_ROOM.height,
+  };
   return (
     <>
       <Svg width={width} height={height}>
-        {route && (
+        {lines.map(({ id, parts, ink, weight, dashes }) => (
           <Path
-            testID="map-route"
-            d={pathOf(route)}
-            stroke={palette.fieldEdge}
-            strokeWidth={6}
+            key={id}
+            testID={`map-${id}`}
+            d={parts.map(({ points }) => pathOf(points)).join('')}
+            stroke={ink}
+            strokeWidth={weight}
+            strokeDasharray={dashes}
             {...ROUNDED}
           />
-        )}
-        {driven ? (
-          <Path testID="map-track" d={driven} stroke={palette.brand} strokeWidth={4} {...ROUNDED} />
-        ) : null}
-        {gaps ? (
-          <Path
-            testID="map-gaps"
-            d={gaps}
-            stroke={palette.brand}
-            strokeWidth={3}
-            strokeDasharray="4 8"
-            {...ROUNDED}
-          />
-        ) : null}
+        ))}
+        <SketchLabels
+          {...{ start, end, width, height, project, metresPerPoint }}
+          keepClear={[scaleBox]}
+        />
         {endPin && (
           <Rect
             testID="map-end"

@@ -5,6 +5,10 @@ import type { Coordinate } from '@logbook/core/model/fields';
 export interface MapContent {
   /** What was driven. */
   track?: readonly TrackSegment[];
+  /** What was recorded and does not count, such as a walk. */
+  leftOut?: readonly TrackSegment[];
+  /** What the learner has yet to decide on. */
+  doubtful?: readonly TrackSegment[];
   /** What is to be driven. */
   route?: readonly Coordinate[];
   start?: Coordinate | null;
@@ -19,13 +23,15 @@ export interface MapDrawingProps extends MapContent {
 
 export const extentOfContent = ({
   track = [],
+  leftOut = [],
+  doubtful = [],
   route = [],
   start,
   end,
   position,
 }: MapContent): Extent | null =>
   extentOf([
-    ...track.flatMap((segment) => segment.points),
+    ...[...track, ...leftOut, ...doubtful].flatMap((segment) => segment.points),
     ...route,
     ...[start, end, position].filter((pin) => !!pin),
   ]);
