@@ -1,17 +1,19 @@
 import { useRouter } from 'expo-router';
-import { NextDeadline } from '@/components/deadlines/NextDeadline';
 import { AutomaticSaveNotice } from '@/components/drive/AutomaticSaveNotice';
 import { OpenTripBanner } from '@/components/drive/OpenTripBanner';
 import { StartTripButton } from '@/components/drive/StartTripButton';
+import { ComingUp } from '@/components/home/ComingUp';
 import { Progress } from '@/components/home/Progress';
 import { RecentTrips } from '@/components/home/RecentTrips';
 import { Shortcuts } from '@/components/home/Shortcuts';
-import { IconAction, Screen, Section } from '@/components/ui';
+import { IconAction, Screen, Waiting } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
+import { useOutlook } from '@/hooks/useOutlook';
 
 export default function Home() {
   const { t } = useTexts();
   const router = useRouter();
+  const { outlook, query } = useOutlook();
   return (
     <Screen
       first
@@ -23,15 +25,23 @@ export default function Home() {
           onPress={() => router.navigate('/settings')}
         />
       }
-      footer={<StartTripButton />}
+      footer={
+        <>
+          <Shortcuts />
+          <StartTripButton />
+        </>
+      }
     >
       <OpenTripBanner />
       <AutomaticSaveNotice />
-      <Progress />
-      <Section title={t('home.nextDeadline')}>
-        <NextDeadline />
-      </Section>
-      <Shortcuts />
+      {outlook ? (
+        <>
+          <Progress outlook={outlook} />
+          <ComingUp outlook={outlook} />
+        </>
+      ) : (
+        <Waiting on={[query]} />
+      )}
       <RecentTrips />
     </Screen>
   );

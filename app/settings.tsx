@@ -1,3 +1,4 @@
+import { ReplayButton } from '@/components/replay/ReplayButton';
 import { AccountSection } from '@/components/settings/AccountSection';
 import { CompanionsSection } from '@/components/settings/CompanionsSection';
 import { PreferencesSections } from '@/components/settings/PreferencesSections';
@@ -17,6 +18,7 @@ export default function Settings() {
           <ProfileSection profile={profile.data} />
           <CompanionsSection companions={companions.data} />
           <PreferencesSections profile={profile.data} />
+          <ReplayButton />
           <AccountSection />
         </>
       ) : (

@@ -1,4 +1,3 @@
-import type { DeadlineKind } from './model/deadline';
 import type { Language } from './model/fields';
 import type { FaultType, RoadType, TripSource } from './model/trip';
 
@@ -6,7 +5,6 @@ interface Vocabulary {
   roadType: Record<RoadType, string>;
   fault: Record<FaultType, string>;
   source: Record<TripSource, string>;
-  deadline: Record<Exclude<DeadlineKind, 'custom'>, string>;
   simulated: string;
 }
 
@@ -22,11 +20,6 @@ export const vocabulary: Record<Language, Vocabulary> = {
       other: 'Other',
     },
     source: { tracked: 'Tracked', manual: 'Manual', practice: 'Route practice' },
-    deadline: {
-      trainingDrive1000: 'First training drive',
-      trainingDrive2000: 'Second training drive',
-      examEarliest: 'Earliest exam date',
-    },
     simulated: 'Simulated',
   },
   de: {
@@ -44,11 +37,6 @@ export const vocabulary: Record<Language, Vocabulary> = {
       other: 'Sonstiges',
     },
     source: { tracked: 'Aufgezeichnet', manual: 'Händisch', practice: 'Streckenübung' },
-    deadline: {
-      trainingDrive1000: 'Erste begleitende Schulung',
-      trainingDrive2000: 'Zweite begleitende Schulung',
-      examEarliest: 'Frühester Prüfungstermin',
-    },
     simulated: 'Simuliert',
   },
 };

@@ -1,20 +1,31 @@
-import { sampleTrip } from '@logbook/core/test/samples';
+import { doneOn, sampleDeadline, TODAY, tripOn } from '@logbook/core/test/deadlines';
+import { sampleCompanion, sampleTrip } from '@logbook/core/test/samples';
+import { addDays } from '@logbook/core/time/calendar';
 import type { Page } from 'playwright-core';
 import { expect, it } from 'vitest';
-import { startWith, type Seed } from './support/account';
+import { translators } from '../src/i18n';
+import { signIn, startWith, type Seed } from './support/account';
 import { shown, tap, textOf } from './support/page';
-import { runProduct } from './support/product';
+import { expectText, runProduct } from './support/product';
 import { enterTrip, fill } from './support/tripForm';
+import { signInToWebsite } from './support/website';
 
 const product = runProduct();
 
 const open = (page: Page, testId: string) =>
   page.getByTestId(testId).filter({ visible: true }).click();
 
-/** Home on 1 October 2026, with the clock running. */
-async function start(seed?: Seed): Promise<Page> {
+const choose = (page: Page, name: string) => page.getByRole('radio', { name }).click();
+
+/** On 1 October 2026, with the clock running. */
+async function newPhone(): Promise<Page> {
   const page = await product.newPhone();
-  await page.clock.install({ time: '2026-10-01T10:00:00+02:00' });
+  await page.clock.install({ time: `${TODAY}T10:00:00+02:00` });
+  return page;
+}
+
+async function start(seed?: Seed): Promise<Page> {
+  const page = await newPhone();
   await startWith(product, page, seed);
   return page;
 }
@@ -36,14 +47,20 @@ it('check 09: changing the birth date moves the earliest exam deadline to the ne
   await changeBirthDate('2010-03-20');
   await expect.poll(() => textOf(page, 'deadline-examEarliest')).toContain('20 Mar 2027');
 
-  // Also after the learner has given the deadline a date of their own.
+  // The learner's own date goes once it has become impossible, and the app says so.
   await open(page, 'deadline-examEarliest');
-  await fill(page, { Date: '2027-09-01' });
+  await fill(page, { Date: '2027-03-19' });
   await tap(page, 'Save');
-  await expect.poll(() => textOf(page, 'deadline-examEarliest')).toContain('1 Sep 2027');
+  await shown(page, 'The exam is possible only from your 17th birthday.').waitFor();
+  await fill(page, { Date: '2027-04-01' });
+  await tap(page, 'Save');
+  await expect.poll(() => textOf(page, 'deadline-examEarliest')).toContain('1 Apr 2027');
   await shown(page, 'Your profile is saved.').waitFor({ state: 'detached' });
-  await changeBirthDate('2010-01-05');
-  await expect.poll(() => textOf(page, 'deadline-examEarliest')).toContain('5 Jan 2027');
+  await Promise.all([
+    shown(page, /^Your exam date, 1 Apr 2027, is now before your 17th birthday/).waitFor(),
+    changeBirthDate('2010-05-05'),
+  ]);
+  await expect.poll(() => textOf(page, 'deadline-examEarliest')).toContain('5 May 2027');
 });
 
 it('check 10: adding 15 km to 890 km brings a reminder about the first training drive', async () => {
@@ -76,9 +93,106 @@ it('adds a custom deadline, reminds of it in the app, and moves on once it is do
 
   await open(page, 'next-deadline');
   await open(page, 'deadline-custom');
-  await page.getByRole('radio', { name: 'Done' }).click();
+  await choose(page, 'Done');
   await tap(page, 'Save');
   await expect.poll(() => textOf(page, 'deadline-custom')).toContain('Done');
   await tap(page, 'Back');
   await expect.poll(() => textOf(page, 'next-deadline')).toContain('First training drive');
+});
+
+it('keeps a booked training next on Home and the website, also with a new course date', async () => {
+  const page = await newPhone();
+  const weekly = Array.from({ length: 10 }, (_, week) => tripOn(addDays(TODAY, -7 * week - 1), 89));
+  const account = await startWith(product, page, { trips: weekly });
+  await open(page, 'next-deadline');
+  await open(page, 'deadline-trainingDrive1000');
+  await fill(page, { Date: '2026-11-01' });
+  await tap(page, 'Save');
+  await page.getByRole('heading', { name: 'Deadlines' }).waitFor();
+  await tap(page, 'Back');
+  await tap(page, 'Settings');
+  await fill(page, { 'Course date': '2026-02-15' });
+  await tap(page, 'Save');
+  await shown(page, 'Your profile is saved.').waitFor();
+  await tap(page, 'Back');
+
+  const status = '1 Nov 2026, in 31 days · 110.0 km to go';
+  const forecast =
+    'At 89 km a week, you reach 3,000 km around 16 Mar 2027. ' +
+    'To get there by your 17th birthday: 58 km a week.';
+  await expectText(page, 'next-deadline', new RegExp(`First training drive\\s+${status}`));
+  await expectText(page, 'forecast', forecast);
+  const website = await newPhone();
+  await signInToWebsite(website, account);
+  await expectText(website, 'forecast', forecast);
+  await expect
+    .poll(() => website.reload().then(() => website.getByRole('region').nth(1).innerText()))
+    .toMatch(new RegExp(`First training drive\\s+${status}`));
+});
+
+it('counts 1,000 km from the first training once that is done, until it is reopened', async () => {
+  const page = await start({ trips: [tripOn('2026-08-01', 1000), tripOn('2026-09-10', 174.5)] });
+  await expectText(page, 'next-deadline', /Due since 1 Aug 2026/);
+  await tap(page, 'Print your protocol');
+  await page.waitForURL('**/export');
+  await tap(page, 'Back');
+
+  async function setFirstTraining(state: string, fields: Record<string, string>): Promise<void> {
+    await open(page, 'next-deadline');
+    await open(page, 'deadline-trainingDrive1000');
+    await choose(page, state);
+    await fill(page, fields);
+    await tap(page, 'Save');
+    await page.getByRole('heading', { name: 'Deadlines' }).waitFor();
+    await tap(page, 'Back');
+  }
+  await setFirstTraining('Done', { 'Done on': '2026-09-20' });
+  await expectText(page, 'next-deadline', /Second training drive\s+1,000.0 km to go\s.*1,174.5 km/);
+  await expectText(page, 'milestone-trainingDrive2000', /2,174.5/);
+  await setFirstTraining('Open', {});
+  await expectText(page, 'next-deadline', /First training drive\s+Due since 1 Aug 2026/);
+});
+
+it('says when a late first training takes the learner past 3,000 km', async () => {
+  const page = await start({
+    trips: [tripOn('2026-08-01', 1100), tripOn('2026-08-02', 1100)],
+    deadlines: [doneOn('trainingDrive1000', '2026-09-01')],
+  });
+  await expectText(page, 'past-target', /^You need at least 3,200.0 km in all/);
+});
+
+it('takes a permit date and deletes a deadline, and a second phone sees both', async () => {
+  const page = await newPhone();
+  const account = await startWith(product, page, {
+    deadlines: [sampleDeadline('custom', { id: 'aid', title: 'First aid', dueAt: '2026-10-02' })],
+  });
+  await open(page, 'next-deadline');
+  await open(page, 'deadline-custom');
+  await tap(page, 'Delete');
+  await tap(page, 'Delete deadline');
+  await open(page, 'permit');
+  await fill(page, { 'Issued on': '2026-02-10' });
+  await tap(page, 'Save');
+  await expectText(page, 'deadline-permitEnd', /10 Aug 2027/);
+  expect(await page.getByTestId('deadline-custom').count()).toBe(0);
+  await tap(page, 'Back');
+  await tap(page, 'Settings');
+  await shown(page, translators.en('settings.sync.done')).waitFor();
+
+  const other = await newPhone();
+  await signIn(other, account);
+  await open(other, 'next-deadline');
+  await expectText(other, 'deadline-permitEnd', /10 Aug 2027/);
+  expect(await other.getByTestId('deadline-custom').count()).toBe(0);
+});
+
+it('notes a third active companion in Settings', async () => {
+  const companions = ['Mama', 'Papa', 'Oma'].map((name) => sampleCompanion({ id: name, name }));
+  const page = await start({ companions });
+  await tap(page, 'Settings');
+  const notice = shown(page, /^A permit names at most two companions, and 3 are active/);
+  await notice.waitFor();
+  await tap(page, translators.en('settings.companions.edit', { name: 'Oma' }));
+  await tap(page, translators.en('settings.companions.deactivate'));
+  await notice.waitFor({ state: 'detached' });
 });

@@ -103,12 +103,17 @@ test.each(LOOKS)(
     await signIn(page, account);
     await page.getByTestId('trip-row').first().waitFor();
     await inspect('home', 'home.startTrip');
-    await visit('manual-trip', 'liveTrip.addManually', 'tripForm.startTime');
+    await visit('manual-trip', 'home.addManually', 'tripForm.startTime');
     await visit('export', 'home.export', 'protocol.create');
-    await visit('settings', 'home.settings', 'settings.licences');
+    await press('home.settings');
+    await inspect('settings', 'settings.licences');
     await visit('replay', 'liveTrip.replay.title', 'liveTrip.replay.intro');
+    await press('common.back');
     await page.getByTestId('next-deadline').click();
     await inspect('deadlines', 'deadlines.add');
+    await page.getByTestId('deadline-trainingDrive1000').click();
+    await inspect('deadline', 'deadlines.trainingHint');
+    await press('common.back');
     await press('common.back');
 
     await press('home.startTrip');

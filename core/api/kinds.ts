@@ -39,7 +39,14 @@ export const RECORD_KINDS = {
     standIns: { language: 'de' },
   }),
   companion: kind(companionSchema, { list: 'companions' }),
-  deadline: kind(deadlineSchema, { list: 'deadlines', deletable: true }),
+  deadline: kind(deadlineSchema, {
+    list: 'deadlines',
+    deletable: true,
+    together: [
+      ['done', 'doneOn'],
+      ['dueAt', 'remindAt'],
+    ],
+  }),
   trip: kind(tripSchema, {
     list: 'trips',
     deletable: true,

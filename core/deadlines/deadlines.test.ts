@@ -1,39 +1,34 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { deadlineSchema, type Deadline } from '../model/deadline';
-import { sampleTrip } from '../test/samples';
+import { L17 } from '../l17';
+import { DEADLINE_KINDS } from '../model/deadline';
+import { doneOn, sampleDeadline, sampleSources, TODAY, tripOn } from '../test/deadlines';
+import { sampleProfile, sampleTrip } from '../test/samples';
+import { seededRuns } from '../test/seededRuns';
 import { inTimeZone, TIME_ZONES } from '../test/timeZones';
-import { deriveDeadlines, earliestExamDate, nextDeadline, type DeadlineSources } from './derive';
-import { deadlineStatus, deadlineTitle } from './describe';
-import { deadlineAsText, deadlineFormSchema, newDeadline, recalculated } from './form';
-import { reminderTimes, trainingsToRemindOf } from './reminders';
+import { addDays } from '../time/calendar';
+import { earliestExamDate, permitEndDate } from './dates';
+import { deriveDeadlines, type CurrentDeadline, type DeadlineSources } from './derive';
+import { deadlineNote, deadlineStatus, deadlineTitle } from './describe';
+import { isOverdue, needsProtocol } from './order';
+import { outlookOf } from './outlook';
+import { passedItsMark, reminderTimes } from './reminders';
 
-const TODAY = '2026-10-01';
-const derive = (changes: Partial<DeadlineSources> = {}) =>
-  deriveDeadlines({
-    profile: { birthDate: '2010-06-15' },
-    trips: [],
-    stored: [],
-    today: TODAY,
-    ...changes,
-  });
-const lines = (changes: Partial<DeadlineSources> = {}) =>
-  derive(changes).map(
-    (deadline) =>
-      `${deadlineTitle(deadline, 'en')}: ${deadlineStatus(deadline, changes.today ?? TODAY, 'en')}`,
-  );
-const record = (kind: Deadline['kind'], changes: Partial<Deadline> = {}): Deadline => ({
-  id: kind,
-  kind,
-  title: '',
-  dueAt: null,
-  remindAt: [],
-  done: false,
-  updatedAt: 1,
-  ...changes,
-});
-/** Half past midnight in Austria, when it is still the day before in UTC. */
-const tripOn = (dayOfMay: number, distanceKm: number) =>
-  sampleTrip({ distanceKm, startAt: Date.UTC(2026, 4, dayOfMay - 1, 22, 30) });
+type Changes = Partial<DeadlineSources>;
+const [FIRST, SECOND, FINAL] = L17.trainings.map(({ kind }) => kind) as [
+  'trainingDrive1000',
+  'trainingDrive2000',
+  'trainingDrive3000',
+];
+
+const derive = (changes?: Changes) => deriveDeadlines(sampleSources(changes));
+const find = (kind: CurrentDeadline['kind'], changes?: Changes) =>
+  derive(changes).find((deadline) => deadline.kind === kind)!;
+const inWords = (deadlines: CurrentDeadline[], today = TODAY) =>
+  deadlines.map((each) => `${deadlineTitle(each, 'en')}: ${deadlineStatus(each, today, 'en')}`);
+const lines = (changes: Changes = {}) => inWords(derive(changes), changes.today);
+const onHome = (changes: Changes = {}) =>
+  inWords(outlookOf(sampleSources(changes)).comingUp, changes.today);
 
 describe.each(TIME_ZONES)('on a phone in %s', (zone) => {
   inTimeZone(zone);
@@ -49,10 +44,23 @@ describe.each(TIME_ZONES)('on a phone in %s', (zone) => {
     expect(earliestExamDate(birthDate)).toBe(date);
   });
 
+  it.each([
+    ['2026-02-10', '2027-08-10'],
+    ['2026-08-31', '2028-02-29'],
+  ])('a permit of %s ends on %s', (permitDate, date) => {
+    expect(permitEndDate(permitDate)).toBe(date);
+  });
+
   it('dates a training by the trip that reached it', () => {
-    expect(lines({ trips: [tripOn(20, 50), tripOn(12, 0.1), tripOn(3, 999.9)] })).toEqual([
+    const trips = [
+      tripOn('2026-05-20', 50),
+      tripOn('2026-05-12', 0.1),
+      tripOn('2026-05-03', 999.9),
+    ];
+    expect(lines({ trips })).toEqual([
       'First training drive: Due since 12 May 2026',
       'Second training drive: 950.0 km to go',
+      'Final training (Perfektionsschulung): 1,950.0 km to go',
       'Earliest exam date: 15 Jun 2027, in 257 days',
     ]);
   });
@@ -61,90 +69,138 @@ describe.each(TIME_ZONES)('on a phone in %s', (zone) => {
     ['2028-03-01', ['2028-02-23 17:00:00', '2028-02-29 17:00:00']],
     ['2027-03-30', ['2027-03-23 17:00:00', '2027-03-29 17:00:00']],
   ])('reminds of %s at 17:00, a week and a day before', (dueAt, times) => {
-    expect(
-      reminderTimes(dueAt).map(({ at }) => new Date(at).toLocaleString('sv', { timeZone: zone })),
-    ).toEqual(times);
+    const onTheClock = (at: number) => new Date(at).toLocaleString('sv', { timeZone: zone });
+    expect(reminderTimes('custom', dueAt).map(({ at }) => onTheClock(at))).toEqual(times);
   });
 });
 
-describe('the next deadline', () => {
-  const nextId = (changes: Partial<DeadlineSources>) => nextDeadline(derive(changes))?.id;
+describe('the second training', () => {
+  const trips = [tripOn('2026-08-01', 1000), tripOn('2026-09-10', 174.5)];
+  const second = (changes: Changes) => find(SECOND, { trips, ...changes });
 
-  it('is the first training for a new learner', () => {
-    expect(lines()[0]).toBe('First training drive: 1,000.0 km to go');
+  it('is due at 2,000 km until the first is done', () => {
+    expect(second({}).training).toMatchObject({ dueAtKm: 2000, kmLeft: 825.5, waitsFor: FIRST });
   });
 
-  it('is a date once that is near', () => {
-    expect(lines({ today: '2027-06-14' })[0]).toBe('Earliest exam date: 15 Jun 2027, tomorrow');
-    expect(
-      nextId({ stored: [record('custom', { title: 'First aid', dueAt: '2026-10-20' })] }),
-    ).toBe('custom');
+  it('then needs 1,000 km more, and says why', () => {
+    const deadline = second({ stored: [doneOn(FIRST, '2026-09-10')] });
+    expect([deadlineStatus(deadline, TODAY, 'en'), deadlineNote(deadline, TODAY, 'en')]).toEqual([
+      '1,000.0 km to go',
+      'The law asks for 1,000 km after the first training. You had it at 1,174.5 km.',
+    ]);
+  });
+
+  it('counts the trips after the day of the first, whenever that was entered', () => {
+    expect(second({ stored: [doneOn(FIRST, '2026-09-09')] }).training?.kmLeft).toBe(825.5);
+  });
+
+  it('counts a trip of that very day only once the first was marked done', () => {
+    const at = (time: string) => Date.parse(`${TODAY}T${time}Z`);
+    const today = ['08:00', '15:00'].map((time) =>
+      sampleTrip({ distanceKm: 20, startAt: at(time) }),
+    );
+    const stored = [{ ...doneOn(FIRST, TODAY), updatedAt: at('12:00') }];
+    expect(second({ trips: [...trips, ...today], stored }).training?.kmLeft).toBe(980);
+  });
+
+  it('is never due before 2,000 km', () => {
+    expect(second({ stored: [doneOn(FIRST, '2026-07-01')] }).training?.dueAtKm).toBe(2000);
+  });
+
+  it('holds the final training back when it lies past 3,000 km', () => {
+    const late = { trips: [tripOn('2026-08-01', 2200)], stored: [doneOn(FIRST, '2026-09-01')] };
+    expect(find(FINAL, late).training).toMatchObject({ dueAtKm: 3200, waitsFor: SECOND });
+  });
+});
+
+describe('what comes next', () => {
+  it('is the first training for a new learner', () => {
+    expect(onHome()).toEqual(['First training drive: 1,000.0 km to go']);
+  });
+
+  it('is a date once that is near, and still shows the training', () => {
+    expect(onHome({ today: '2027-06-14' })).toEqual([
+      'Earliest exam date: 15 Jun 2027, tomorrow',
+      'First training drive: 1,000.0 km to go',
+    ]);
+  });
+
+  it('stays the first training when that is booked 31 days ahead', () => {
+    const stored = [sampleDeadline(FIRST, { dueAt: '2026-11-01' })];
+    expect(onHome({ trips: [tripOn('2026-05-03', 890)], stored })).toEqual([
+      'First training drive: 1 Nov 2026, in 31 days · 110.0 km to go',
+    ]);
   });
 
   it('stays the training after the 17th birthday', () => {
-    expect(lines({ today: '2027-07-01' })).toEqual([
+    const all = lines({ today: '2027-07-01' });
+    expect([all[0], all.at(-1)]).toEqual([
       'First training drive: 1,000.0 km to go',
-      'Second training drive: 2,000.0 km to go',
       'Earliest exam date: Possible since 15 Jun 2027',
     ]);
   });
 
-  it('skips what is done', () => {
-    const done = (['trainingDrive1000', 'trainingDrive2000', 'examEarliest'] as const).map((kind) =>
-      record(kind, { done: true }),
+  it('shows tomorrow’s appointment beside an overdue training, which needs the protocol', () => {
+    const changes = {
+      trips: [tripOn('2026-05-03', 2100)],
+      stored: [sampleDeadline('custom', { title: 'First aid', dueAt: '2026-10-02' })],
+    };
+    expect(onHome(changes)).toEqual([
+      'First training drive: Due since 3 May 2026',
+      'First aid: 2 Oct 2026, tomorrow',
+    ]);
+    for (const applies of [isOverdue, needsProtocol])
+      expect(derive(changes).filter((each) => applies(each, TODAY))).toEqual([
+        find(FIRST, changes),
+      ]);
+  });
+
+  it('is the final training after the second, and nothing once all is done', () => {
+    const stored = ([FIRST, SECOND, FINAL, 'examEarliest'] as const).map((kind) =>
+      doneOn(kind, '2026-09-01'),
     );
-    expect(nextId({ stored: done.slice(0, 1) })).toBe('trainingDrive2000');
-    expect(nextId({ stored: done })).toBeUndefined();
+    expect(onHome({ trips: [tripOn(TODAY, 3013)], stored: stored.slice(0, 2) })).toEqual([
+      'Final training (Perfektionsschulung): Due now',
+    ]);
+    const profile = sampleProfile({ permitDate: '2026-02-10' });
+    expect(onHome({ stored, profile })).toEqual([]);
+  });
+
+  it('names the permit’s end from 90 days before, and once it has passed', () => {
+    const profile = sampleProfile({ birthDate: '2009-06-15', permitDate: '2026-02-10' });
+    expect(
+      ['2027-05-11', '2027-05-12', '2027-08-11'].map((today) => onHome({ profile, today })[0]),
+    ).toEqual([
+      'First training drive: 1,000.0 km to go',
+      'End of your permit: 10 Aug 2027, in 90 days',
+      'End of your permit: Ended on 10 Aug 2027',
+    ]);
+    expect(reminderTimes('permitEnd', '2027-08-10')[0]?.date).toBe('2027-05-12');
   });
 
   it('shows a booked training with its date and its km', () => {
-    const [training] = derive({
-      trips: [tripOn(3, 905)],
-      stored: [record('trainingDrive1000', { dueAt: '2026-10-08' })],
+    const training = find(FIRST, {
+      trips: [tripOn('2026-05-03', 905)],
+      stored: [sampleDeadline(FIRST, { dueAt: '2026-10-08' })],
     });
-    expect(deadlineStatus(training!, TODAY, 'de')).toBe('08.10.2026, in 7 Tagen · Noch 95,0 km');
+    expect(deadlineStatus(training, TODAY, 'de')).toBe('08.10.2026, in 7 Tagen · Noch 95,0 km');
   });
 });
 
-describe('editing', () => {
-  const exam = (sources?: Partial<DeadlineSources>) =>
-    derive(sources).find(({ kind }) => kind === 'examEarliest')!;
-  const saved = (changes: object) =>
-    deadlineSchema.parse({
-      ...deadlineFormSchema(exam()).parse({ ...deadlineAsText(exam()), ...changes }),
-      updatedAt: 1,
-    });
-  const profile = { birthDate: '2010-08-01' };
-
-  it('leaves an unchanged deadline following the profile', () => {
-    expect(exam({ profile, stored: [saved({})] }).dueAt).toBe('2027-08-01');
-  });
-
-  it('keeps the date of a done deadline', () => {
-    expect(exam({ profile, stored: [saved({ done: true })] }).dueAt).toBe('2027-06-15');
-  });
-
-  it('keeps the learner’s own date, with its reminder times', () => {
-    const own = saved({ dueAt: '2027-07-01' });
-    expect([exam({ stored: [own] }).dueAt, own.remindAt.length]).toEqual(['2027-07-01', 2]);
-  });
-
-  it('recalculates only open built-in deadlines', () => {
-    const dueAt = '2027-07-01';
-    const stored = [
-      record('examEarliest', { dueAt }),
-      record('trainingDrive1000', { dueAt, done: true }),
-      record('custom', { dueAt }),
-    ];
-    expect(recalculated(stored)).toEqual([record('examEarliest')]);
-  });
-
+describe('records as 0.1.0 stored them', () => {
   it.each([
-    [{ title: ' ', dueAt: '' }, ['required', 'required']],
-    [{ title: 'First aid', dueAt: '0027-01-01' }, ['notADate']],
-  ])('refuses the custom deadline %j', (typed, expected) => {
-    const { error } = deadlineFormSchema(newDeadline('new')).safeParse({ ...typed, done: false });
-    expect(error?.issues.map(({ message }) => message)).toEqual(expected);
+    ['2026-09-20', 'Done on 20 Sep 2026'],
+    ['2026-11-20', 'Done on 1 Oct 2026'],
+    [null, 'Done on 1 Oct 2026'],
+  ])('reads a training that is done with the date %s', (dueAt, status) => {
+    const stored = [sampleDeadline(FIRST, { done: true, dueAt })];
+    expect(deadlineStatus(find(FIRST, { stored }), TODAY, 'en')).toBe(status);
+  });
+
+  it('ignores an exam date before the 17th birthday', () => {
+    expect(lines({ stored: [sampleDeadline('examEarliest', { dueAt: '2026-09-01' })] })).toContain(
+      'Earliest exam date: 15 Jun 2027, in 257 days',
+    );
   });
 });
 
@@ -154,7 +210,47 @@ it.each([
   [900, 950, []],
   [890, 1200, [1000]],
   [890, 1900, [1000, 2000]],
+  [2890, 2900, [3000]],
   [905, 890, []],
-])('from %d to %d km reminds of %j', (before, after, trainings) => {
-  expect(trainingsToRemindOf(before, after).map(({ dueAtKm }) => dueAtKm)).toEqual(trainings);
+])('from %d to %d km reminds of %j', (before, after, marks) => {
+  const reminded = derive({ trips: [tripOn('2026-05-03', after)] }).flatMap(({ training }) =>
+    training && passedItsMark(training, before) ? training.dueAtKm : [],
+  );
+  expect(reminded).toEqual(marks);
+});
+
+it('never names a later training before an open earlier one, nor a future day as done', () => {
+  const day = fc.integer({ min: -200, max: 100 }).map((days) => addDays(TODAY, days));
+  const maybeDay = fc.option(day, { freq: 2 });
+  const state = fc.record({ dueAt: maybeDay, doneOn: maybeDay, done: fc.boolean() });
+  const stored = fc
+    .uniqueArray(fc.tuple(fc.constantFrom(...DEADLINE_KINDS), state), {
+      selector: ([kind]) => kind,
+    })
+    .map((records) => records.map(([kind, changes]) => sampleDeadline(kind, changes)));
+  const trips = fc.array(
+    fc.tuple(day, fc.integer({ min: 1, max: 1500 })).map(([date, km]) => tripOn(date, km)),
+    { maxLength: 6 },
+  );
+  const profile = fc
+    .record({ birthDate: day.map((date) => addDays(date, -17 * 365)), permitDate: maybeDay })
+    .map((changes) => sampleProfile(changes));
+
+  fc.assert(
+    fc.property(fc.record({ stored, trips, profile }), (changes) => {
+      const { deadlines, comingUp } = outlookOf(sampleSources(changes));
+      const open = [FIRST, SECOND, FINAL].filter(
+        (kind) => !changes.stored.some((record) => record.kind === kind && record.done),
+      );
+      const named = (list: CurrentDeadline[]) =>
+        list.flatMap(({ kind, done, training }) => (training && !done ? kind : []));
+      expect(named(deadlines)).toEqual(open);
+      expect(named(comingUp)[0]).toBe(open[0]);
+      expect(named(comingUp)).toEqual(open.slice(0, named(comingUp).length));
+      const overdue = named(deadlines.filter((deadline) => isOverdue(deadline, TODAY)));
+      expect(overdue).toEqual(open.slice(0, Math.min(1, overdue.length)));
+      expect(deadlines.filter(({ doneOn }) => doneOn !== null && doneOn > TODAY)).toEqual([]);
+    }),
+    { seed: 17, numRuns: seededRuns(500, 20_000) },
+  );
 });

@@ -1,15 +1,17 @@
 import { kmLeft, totalKm, type Countable } from '../distance/total';
 import { L17 } from '../l17';
-import type { Deadline } from '../model/deadline';
+import type { Deadline, DeadlineKind } from '../model/deadline';
 import type { Profile } from '../model/profile';
 import type { Trip } from '../model/trip';
-import { dayjs } from '../time/dayjs';
-import { tripStart } from '../time/wallTime';
+import { addDays, startsFrom } from '../time/calendar';
+import { deviceWallTime, tripStart } from '../time/wallTime';
+import { earliestExamDate, permitEndDate } from './dates';
+import { inOrderOfUrgency } from './order';
 
-export type DatedDistance = Countable & Pick<Trip, 'startAt' | 'startUtcOffset'>;
+export type DatedDistance = Countable & Pick<Trip, 'startAt' | 'startUtcOffset' | 'source'>;
 
 export interface DeadlineSources {
-  profile: Pick<Profile, 'birthDate'>;
+  profile: Pick<Profile, 'birthDate' | 'permitDate' | 'targetKm'>;
   /** In any order. */
   trips: readonly DatedDistance[];
   /** The records that the learner has edited or added. A built-in deadline needs none. */
@@ -18,27 +20,29 @@ export interface DeadlineSources {
   today: string;
 }
 
-/** A deadline as it stands. `dueAt` is the learner's own date, or else `calculatedDueAt`. */
-export interface CurrentDeadline extends Pick<
-  Deadline,
-  'id' | 'kind' | 'title' | 'dueAt' | 'done'
-> {
-  calculatedDueAt: string | null;
-  /** Only a training has km left; 0 once it is reached. */
-  kmLeft: number | null;
+export type TrainingKind = (typeof L17.trainings)[number]['kind'];
+
+export interface TrainingProgress {
+  /** The total from which it may take place. */
+  dueAtKm: number;
+  kmLeft: number;
+  kmAfterPrevious: number;
+  /** The earliest training that has to come first and is still open. */
+  waitsFor: TrainingKind | null;
+  /** The total at the training before, where that has moved `dueAtKm`. */
+  countedFromKm: number | null;
 }
 
-/** A date this near comes before a training that is still km away. */
-const SOON_DAYS = 30;
-
-/** Someone born on 29 February comes of age on 1 March, the reading that is never too early. */
-export function earliestExamDate(birthDate: string): string {
-  const born = dayjs.utc(birthDate);
-  return born
-    .startOf('month')
-    .add(L17.examAgeYears, 'year')
-    .add(born.date() - 1, 'day')
-    .format('YYYY-MM-DD');
+/** A deadline as it stands. */
+export interface CurrentDeadline extends Pick<Deadline, 'id' | 'title' | 'done' | 'doneOn'> {
+  /** The permit's end follows from the profile alone, and has no record. */
+  kind: DeadlineKind | 'permitEnd';
+  /** The learner's own date, or else `calculatedDueAt`. */
+  dueAt: string | null;
+  ownDueAt: string | null;
+  /** For a training, the day on which its km were reached. */
+  calculatedDueAt: string | null;
+  training: TrainingProgress | null;
 }
 
 function dateOfReaching(km: number, oldestFirst: readonly DatedDistance[]): string | null {
@@ -47,60 +51,96 @@ function dateOfReaching(km: number, oldestFirst: readonly DatedDistance[]): stri
   return trip ? tripStart(trip).date : null;
 }
 
-/** Smaller is more pressing. A past earliest exam date is a permission, so it does not stand before a training. */
-function urgency({ kind, done, dueAt }: CurrentDeadline, today: string): number {
-  if (done) return 3;
-  if (dueAt === null) return 1;
-  const daysAway = dayjs.utc(dueAt).diff(dayjs.utc(today), 'day');
-  return daysAway > SOON_DAYS || (kind === 'examEarliest' && daysAway < 0) ? 2 : 0;
+/** A record from 0.1.0 or the plain routes may lack the day, or hold an appointment yet to come. */
+function dayDone({ done, doneOn, dueAt, updatedAt }: Deadline, today: string): string | null {
+  if (!done) return null;
+  const days = [doneOn, dueAt, deviceWallTime(updatedAt).date];
+  return days.find((day) => day !== null && day <= today) ?? today;
 }
 
-/** Every deadline, the most pressing first and those done last. */
-export function deriveDeadlines({
-  profile,
-  trips,
-  stored,
-  today,
-}: DeadlineSources): CurrentDeadline[] {
-  const oldestFirst = [...trips].sort((a, b) => a.startAt - b.startAt);
-  const total = totalKm(trips);
-  const builtIn = [
-    ...L17.trainings.map(({ kind, dueAtKm }) => ({
-      kind,
-      calculatedDueAt: dateOfReaching(dueAtKm, oldestFirst),
-      kmLeft: kmLeft(dueAtKm, total),
-    })),
-    {
-      kind: 'examEarliest' as const,
-      calculatedDueAt: earliestExamDate(profile.birthDate),
-      kmLeft: null,
-    },
-  ].map((calculated): CurrentDeadline => {
-    const { dueAt = null, done = false } = stored.find(({ id }) => id === calculated.kind) ?? {};
-    return {
-      ...calculated,
-      id: calculated.kind,
-      title: '',
-      done,
-      dueAt: done ? dueAt : (dueAt ?? calculated.calculatedDueAt),
-    };
-  });
-  const custom = stored
-    .filter(({ kind }) => kind === 'custom')
-    .map(({ id, kind, title, dueAt, done }) => ({
-      id,
-      kind,
-      title,
-      dueAt,
-      done,
-      calculatedDueAt: null,
-      kmLeft: null,
-    }));
-  return [...builtIn, ...custom].sort(
-    (a, b) => urgency(a, today) - urgency(b, today) || (a.dueAt ?? '').localeCompare(b.dueAt ?? ''),
+/** A trip of that very day follows the training only if it began once that was marked done. */
+function totalAtTraining(day: string, markedAt: number, trips: readonly DatedDistance[]) {
+  const [fromThatDay, fromNextDay] = [startsFrom(day), startsFrom(addDays(day, 1))];
+  return totalKm(
+    trips.filter((trip) => !fromNextDay(trip) && !(fromThatDay(trip) && trip.startAt > markedAt)),
   );
 }
 
-/** Takes the result of `deriveDeadlines`. Null once everything is done. */
-export const nextDeadline = (deadlines: readonly CurrentDeadline[]): CurrentDeadline | null =>
-  deadlines.find(({ done }) => !done) ?? null;
+function current(
+  kind: CurrentDeadline['kind'],
+  record: Deadline | undefined,
+  calculatedDueAt: string | null,
+  today: string,
+): CurrentDeadline {
+  const ownDueAt = record?.dueAt ?? null;
+  return {
+    id: record?.id ?? kind,
+    kind,
+    title: record?.title ?? '',
+    done: record?.done ?? false,
+    doneOn: record ? dayDone(record, today) : null,
+    dueAt: ownDueAt ?? calculatedDueAt,
+    ownDueAt,
+    calculatedDueAt,
+    training: null,
+  };
+}
+
+function trainingsOf({ trips, stored, today }: DeadlineSources): CurrentDeadline[] {
+  const oldestFirst = [...trips].sort((a, b) => a.startAt - b.startAt);
+  const total = totalKm(trips);
+  let waitsFor: TrainingKind | null = null;
+  let previous: { record?: Deadline; dueAtKm: number } = { dueAtKm: 0 };
+  return L17.trainings.map((rule) => {
+    const { record: before } = previous;
+    const day = before && rule.kmAfterPrevious > 0 ? dayDone(before, today) : null;
+    const fromKm = before && day ? totalAtTraining(day, before.updatedAt, trips) : 0;
+    const counted = totalKm([{ distanceKm: rule.kmAfterPrevious, status: 'saved' }], fromKm);
+    const dueAtKm = Math.max(rule.dueAtKm, counted, before?.done ? 0 : previous.dueAtKm);
+    const record = stored.find(({ id }) => id === rule.kind);
+    const training = {
+      dueAtKm,
+      kmLeft: kmLeft(dueAtKm, total),
+      kmAfterPrevious: rule.kmAfterPrevious,
+      waitsFor,
+      countedFromKm: counted > rule.dueAtKm ? fromKm : null,
+    };
+    if (!record?.done) waitsFor ??= rule.kind;
+    previous = { record, dueAtKm };
+    return { ...current(rule.kind, record, dateOfReaching(dueAtKm, oldestFirst), today), training };
+  });
+}
+
+function examOf({ profile, stored, today }: DeadlineSources): CurrentDeadline {
+  const birthday = earliestExamDate(profile.birthDate);
+  const record = stored.find(({ id }) => id === 'examEarliest');
+  const exam = current('examEarliest', record, birthday, today);
+  // An older phone, or one that has not seen the new date of birth, can store an impossible day.
+  const impossible = exam.ownDueAt !== null && exam.ownDueAt < birthday;
+  return impossible ? { ...exam, dueAt: birthday, ownDueAt: null } : exam;
+}
+
+/** Every deadline, the most pressing first and those done last. */
+export function deriveDeadlines(sources: DeadlineSources): CurrentDeadline[] {
+  const { profile, stored, today } = sources;
+  const exam = examOf(sources);
+  const permit =
+    profile.permitDate && !exam.done
+      ? [current('permitEnd', undefined, permitEndDate(profile.permitDate), today)]
+      : [];
+  const custom = stored
+    .filter(({ kind }) => kind === 'custom')
+    .map((record) => current('custom', record, null, today));
+  return inOrderOfUrgency([...trainingsOf(sources), exam, ...permit, ...custom], today);
+}
+
+/** The trainings among the result of `deriveDeadlines`, in the law's order. */
+export const trainingsIn = (deadlines: readonly CurrentDeadline[]) =>
+  L17.trainings.flatMap(({ kind }) => {
+    const {
+      done = false,
+      doneOn = null,
+      training,
+    } = deadlines.find((each) => each.kind === kind) ?? {};
+    return training ? [{ ...training, kind, done, doneOn }] : [];
+  });

@@ -1,62 +1,99 @@
-import { formatDate, formatKm } from '../format';
+import { formatDate, formatKm, formatWhole } from '../format';
+import { L17 } from '../l17';
 import type { Language } from '../model/fields';
-import { dayjs } from '../time/dayjs';
-import { createTranslators, inBothLanguages } from '../translations';
-import { vocabulary } from '../vocabulary';
+import { daysBetween } from '../time/calendar';
+import { createTranslators } from '../translations';
 import type { CurrentDeadline } from './derive';
+import type { Forecast } from './forecast';
+import { isOverdue } from './order';
+import { deadlineTexts } from './texts';
 
-const translators = createTranslators({
-  status: inBothLanguages(
-    {
-      done: 'Done',
-      kmLeft: '%{km} km to go',
-      today: 'today',
-      inDays: { one: 'tomorrow', other: 'in %{count} days' },
-      dueSince: 'Due since %{date}',
-      possibleSince: 'Possible since %{date}',
-    },
-    {
-      done: 'Erledigt',
-      kmLeft: 'Noch %{km} km',
-      today: 'heute',
-      inDays: { one: 'morgen', other: 'in %{count} Tagen' },
-      dueSince: 'Fällig seit %{date}',
-      possibleSince: 'Möglich seit %{date}',
-    },
-  ),
-});
+const translators = createTranslators(deadlineTexts);
+
+/** `2,000` or `2,174.5`: a round mark is written as the law writes it. */
+export const formatMark = (km: number, language: Language): string =>
+  Number.isInteger(km) ? formatWhole(km, language) : formatKm(km, language);
 
 export const deadlineTitle = (
   { kind, title }: Pick<CurrentDeadline, 'kind' | 'title'>,
   language: Language,
-): string => (kind === 'custom' ? title : vocabulary[language].deadline[kind]);
+): string => (kind === 'custom' ? title : translators[language](`title.${kind}`));
 
-function dateStatus(
-  kind: CurrentDeadline['kind'],
-  dueAt: string,
-  today: string,
-  language: Language,
-): string {
+/** `15 Jun 2027, in 12 days`, for today or later. */
+export function dateAhead(dueAt: string, today: string, language: Language): string {
   const t = translators[language];
+  const count = daysBetween(today, dueAt);
+  const distance = count === 0 ? t('status.today') : t('status.inDays', { count });
+  return `${formatDate(dueAt, language)}, ${distance}`;
+}
+
+function dateStatus(deadline: CurrentDeadline, today: string, language: Language): string | null {
+  const t = translators[language];
+  const { kind, dueAt, ownDueAt, calculatedDueAt, training } = deadline;
+  if (dueAt === null) return null;
   const date = formatDate(dueAt, language);
-  const count = dayjs.utc(dueAt).diff(dayjs.utc(today), 'day');
-  if (count < 0)
-    return t(kind === 'examEarliest' ? 'status.possibleSince' : 'status.dueSince', { date });
-  return `${date}, ${count === 0 ? t('status.today') : t('status.inDays', { count })}`;
+  if (isOverdue(deadline, today)) {
+    if (kind === 'permitEnd') return t('status.ended', { date });
+    if (training && ownDueAt) return t('status.wasBooked', { date });
+    return dueAt < today ? t('status.dueSince', { date }) : t('status.dueNow');
+  }
+  if (training && ownDueAt === null) return t('status.kmReached');
+  if (dueAt >= today) return dateAhead(dueAt, today, language);
+  return training
+    ? t('status.wasBooked', { date })
+    : t('status.possibleSince', { date: formatDate(calculatedDueAt ?? dueAt, language) });
 }
 
 /** The line under the title: `15 Jun 2027, in 12 days`, `95.0 km to go`, both, or `Done`. */
-export function deadlineStatus(
-  { kind, dueAt, kmLeft, done }: CurrentDeadline,
-  today: string,
+export function deadlineStatus(deadline: CurrentDeadline, today: string, language: Language) {
+  const t = translators[language];
+  const { doneOn, training } = deadline;
+  if (doneOn) return t('status.done', { date: formatDate(doneOn, language) });
+  return [
+    dateStatus(deadline, today, language),
+    training?.kmLeft && t('status.kmLeft', { km: formatKm(training.kmLeft, language) }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Why a deadline stands as it does, or what to do about it. Null if its status says it all. */
+export function deadlineNote(deadline: CurrentDeadline, today: string, language: Language) {
+  const t = translators[language];
+  const { kind, done, ownDueAt, calculatedDueAt, training } = deadline;
+  if (done) return null;
+  if (kind === 'permitEnd') return t(isOverdue(deadline, today) ? 'note.ended' : 'note.permit');
+  if (kind === 'examEarliest' && ownDueAt && ownDueAt >= today && calculatedDueAt)
+    return t('note.birthday', { date: formatDate(calculatedDueAt, language) });
+  if (!training) return null;
+  if (training.waitsFor) return t(`note.after.${training.waitsFor}`);
+  if (isOverdue(deadline, today)) return t(ownDueAt ? 'note.markDone' : 'note.book');
+  if (training.countedFromKm === null || training.kmLeft === 0) return null;
+  return t('note.countedFrom', {
+    further: formatWhole(training.kmAfterPrevious, language),
+    km: formatKm(training.countedFromKm, language),
+  });
+}
+
+/** Takes the result of `kmPastTarget`. */
+export const pastTargetText = (neededKm: number, language: Language): string =>
+  translators[language]('note.pastTarget', {
+    km: formatKm(neededKm, language),
+    target: formatWhole(L17.targetKm, language),
+  });
+
+/** A sentence on the recent pace, and one on the pace that is needed if there is a date to meet. */
+export function forecastText(
+  { goalKm, kmPerWeek, reachedOn, needed }: Forecast,
   language: Language,
 ): string {
   const t = translators[language];
-  const parts = done
-    ? [t('status.done'), dueAt && formatDate(dueAt, language)]
-    : [
-        dueAt && dateStatus(kind, dueAt, today, language),
-        kmLeft && t('status.kmLeft', { km: formatKm(kmLeft, language) }),
-      ];
-  return parts.filter(Boolean).join(' · ');
+  const pace = t('forecast.pace', {
+    pace: formatWhole(kmPerWeek, language),
+    goal: formatMark(goalKm, language),
+    date: formatDate(reachedOn, language),
+  });
+  if (!needed) return pace;
+  const neededPace = t(`forecast.${needed.by}`, { pace: formatWhole(needed.kmPerWeek, language) });
+  return `${pace} ${neededPace}`;
 }

@@ -1,13 +1,19 @@
+import { kmLeft } from '../distance/total';
 import { L17 } from '../l17';
+import { addDays } from '../time/calendar';
 import { dayjs } from '../time/dayjs';
+import type { CurrentDeadline, TrainingProgress } from './derive';
 
 /** When to remind of a date, on this device's clock, and the calendar date on which that falls. */
-export const reminderTimes = (dueAt: string): { at: number; date: string }[] =>
-  L17.remindDaysBefore.map((days) => {
-    const date = dayjs.utc(dueAt).subtract(days, 'day').format('YYYY-MM-DD');
+export const reminderTimes = (
+  kind: CurrentDeadline['kind'],
+  dueAt: string,
+): { at: number; date: string }[] =>
+  (kind === 'permitEnd' ? L17.remindDaysBeforePermitEnds : L17.remindDaysBefore).map((days) => {
+    const date = addDays(dueAt, -days);
     return { date, at: dayjs(date).hour(L17.remindAtHour).valueOf() };
   });
 
-/** The trainings whose reminder mark lies between two totals, however far past it the later one is. */
-export const trainingsToRemindOf = (beforeKm: number, afterKm: number) =>
-  L17.trainings.filter(({ remindAtKm }) => beforeKm < remindAtKm && remindAtKm <= afterKm);
+/** Whether its reminder mark lies between an earlier total and today's, however far back. */
+export const passedItsMark = (training: TrainingProgress, earlierKm: number): boolean =>
+  training.kmLeft <= L17.remindKmBefore && kmLeft(training.dueAtKm, earlierKm) > L17.remindKmBefore;

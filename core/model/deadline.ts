@@ -4,6 +4,7 @@ import { calendarDateSchema, idSchema, instantSchema, TEXT_LIMITS } from './fiel
 export const DEADLINE_KINDS = [
   'trainingDrive1000',
   'trainingDrive2000',
+  'trainingDrive3000',
   'examEarliest',
   'custom',
 ] as const;
@@ -14,10 +15,11 @@ export const deadlineSchema = z.object({
   id: idSchema,
   kind: z.enum(DEADLINE_KINDS),
   title: z.string().trim().max(TEXT_LIMITS.name),
-  /** Null while a km deadline has not been reached. */
+  /** The learner's own date. A built-in deadline without one is calculated. */
   dueAt: calendarDateSchema.nullable(),
   remindAt: z.array(instantSchema).max(10),
   done: z.boolean(),
+  doneOn: calendarDateSchema.nullable().default(null),
   updatedAt: instantSchema,
 });
 export type Deadline = z.infer<typeof deadlineSchema>;

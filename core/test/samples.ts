@@ -42,6 +42,7 @@ export const sampleProfile = (changes: Partial<Profile> = {}): Profile => ({
   displayName: 'Test Learner',
   birthDate: '2010-06-15',
   courseDate: '2026-02-01',
+  permitDate: null,
   regionName: 'Krems an der Donau',
   regionLat: 48.409,
   regionLon: 15.614,

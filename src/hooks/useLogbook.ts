@@ -37,7 +37,6 @@ export function useLogbookEdit<Input = void, Result = void>(
 export const useProfile = () => useLogbookQuery(['profile'], (logbook) => logbook.profile());
 export const useCompanions = () =>
   useLogbookQuery(['companions'], (logbook) => logbook.list('companion'));
-export const useTotalKm = () => useLogbookQuery(['total'], (logbook) => logbook.totalKm());
 export const useTrips = (limit = -1) =>
   useLogbookQuery(['trips', limit], (logbook) => logbook.trips(limit));
 export const useTrip = (id: string) =>

@@ -19,6 +19,7 @@ export function useOnboarding() {
         ...toProfileFields(learner),
         targetKm: L17.targetKm,
         notificationsOn: true,
+        permitDate: null,
         language,
       });
       await save('companion', { id: randomUUID(), name, relation, active: true });

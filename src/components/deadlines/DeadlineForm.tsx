@@ -1,84 +1,148 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { CurrentDeadline } from '@logbook/core/deadlines/derive';
-import { deadlineTitle } from '@logbook/core/deadlines/describe';
+import { deadlineStatus, deadlineTitle } from '@logbook/core/deadlines/describe';
 import {
   deadlineAsText,
   deadlineFormSchema,
+  deadlineFromText,
   type DeadlineDraft,
+  type DeadlineFormContext,
+  type EditableDeadline,
 } from '@logbook/core/deadlines/form';
-import { FormProvider, useController, useForm, useWatch } from 'react-hook-form';
+import { formatWhole } from '@logbook/core/format';
+import { L17 } from '@logbook/core/l17';
+import { useState } from 'react';
+import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTexts } from '@/contexts/TextsContext';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useLogbookEdit } from '@/hooks/useLogbook';
-import { FormDateTime } from '../form/FormDateTime';
 import { FormText } from '../form/FormText';
 import { useLeaveGuard } from '../form/useLeaveGuard';
-import { Button, Chips, Field, Screen } from '../ui';
+import { Button, Chips, Dialog, Field, Label, Screen } from '../ui';
+import { DeadlineDate } from './DeadlineDate';
 
 const STATES = ['open', 'done'] as const;
+const [FIRST_TRAINING, SECOND_TRAINING] = L17.trainings;
 
-export function DeadlineForm({ deadline }: { deadline: CurrentDeadline }) {
+interface DeadlineFormProps {
+  deadline: EditableDeadline;
+  context: DeadlineFormContext;
+}
+
+export function DeadlineForm({ deadline: latest, context }: DeadlineFormProps) {
   const { t, language } = useTexts();
   const goBack = useGoBack();
+  // As it was opened: saving, deleting or another phone changes it while this screen still shows.
+  const [deadline] = useState(latest);
+  const [shown] = useState(() => deadlineAsText(deadline, context.today));
   const form = useForm({
-    defaultValues: deadlineAsText(deadline),
-    resolver: zodResolver(deadlineFormSchema(deadline)),
+    defaultValues: shown,
+    resolver: zodResolver(deadlineFormSchema(deadline, context)),
   });
   const { field: done } = useController({ control: form.control, name: 'done' });
-  const dueAt = useWatch({ control: form.control, name: 'dueAt' });
   const guard = useLeaveGuard(form.formState.isDirty);
-  const saving = useLogbookEdit((logbook, draft: DeadlineDraft) => logbook.save('deadline', draft));
-  const save = (draft: DeadlineDraft) =>
-    saving.mutate(draft, {
-      onSuccess: () => {
-        guard.release();
-        goBack();
-      },
-    });
+  const leave = () => {
+    guard.release();
+    goBack();
+  };
 
-  const custom = deadline.kind === 'custom';
-  const calculated = deadline.calculatedDueAt ?? '';
-  const hint = custom
-    ? undefined
-    : t(deadline.kind === 'examEarliest' ? 'deadlines.examHint' : 'deadlines.trainingHint');
+  const { kind } = deadline;
+  const custom = kind === 'custom';
+  const isNew = custom && deadline.title === '' && deadline.dueAt === null;
+  const saving = useLogbookEdit((logbook, draft: DeadlineDraft) =>
+    logbook.save(
+      'deadline',
+      draft,
+      isNew ? undefined : { ...deadlineFromText(deadline, shown), dueAt: deadline.ownDueAt },
+    ),
+  );
+  const save = form.handleSubmit((draft) => saving.mutate(draft, { onSuccess: leave }));
+
   return (
     <Screen
       title={
-        custom
-          ? t(deadline.title ? 'deadlines.edit' : 'deadlines.add')
-          : deadlineTitle(deadline, language)
+        custom ? t(isNew ? 'deadlines.add' : 'deadlines.edit') : deadlineTitle(deadline, language)
       }
       footer={
-        <Button
-          label={t('common.save')}
-          busy={saving.isPending}
-          onPress={() => void form.handleSubmit(save)()}
-        />
+        <Button label={t('common.save')} busy={saving.isPending} onPress={() => void save()} />
       }
     >
       <FormProvider {...form}>
-        {custom && <FormText name="title" label={t('deadlines.name')} />}
-        <FormDateTime name="dueAt" mode="date" label={t('deadlines.date')} hint={hint} />
+        {custom ? (
+          <>
+            <FormText name="title" label={t('deadlines.name')} />
+            <DeadlineDate name="dueAt" label={t('deadlines.date')} />
+          </>
+        ) : (
+          <Label ink="quietInk">{deadlineStatus(deadline, context.today, language)}</Label>
+        )}
+        <Field label={t('deadlines.state.label')}>
+          <Chips
+            label={t('deadlines.state.label')}
+            role="radio"
+            options={STATES.map((value) => ({ value, label: t(`deadlines.state.${value}`) }))}
+            isChosen={(state) => (state === 'done') === done.value}
+            onPress={(state) => done.onChange(state === 'done')}
+          />
+        </Field>
+        {done.value && (
+          <DeadlineDate
+            name="doneOn"
+            label={t('deadlines.doneOn')}
+            hint={
+              kind === FIRST_TRAINING.kind
+                ? t('deadlines.countsFromHint', {
+                    km: formatWhole(SECOND_TRAINING.kmAfterPrevious, language),
+                  })
+                : undefined
+            }
+          />
+        )}
+        {!done.value && !custom && (
+          <DeadlineDate
+            optional
+            name="dueAt"
+            label={t('deadlines.date')}
+            hint={t(deadline.training ? 'deadlines.trainingHint' : 'deadlines.examHint')}
+            opensAt={deadline.training ? undefined : (deadline.calculatedDueAt ?? undefined)}
+          />
+        )}
       </FormProvider>
-      {!custom && dueAt !== calculated && (
-        <Button
-          variant="plain"
-          label={t('deadlines.resetDate')}
-          onPress={() =>
-            form.setValue('dueAt', calculated, { shouldDirty: true, shouldValidate: true })
-          }
-        />
-      )}
-      <Field label={t('deadlines.state.label')}>
-        <Chips
-          label={t('deadlines.state.label')}
-          role="radio"
-          options={STATES.map((value) => ({ value, label: t(`deadlines.state.${value}`) }))}
-          isChosen={(state) => (state === 'done') === done.value}
-          onPress={(state) => done.onChange(state === 'done')}
-        />
-      </Field>
+      {custom && !isNew && <DeleteButton deadline={deadline} onDeleted={leave} />}
       {guard.dialog}
     </Screen>
+  );
+}
+
+function DeleteButton({
+  deadline: { id, title },
+  onDeleted,
+}: {
+  deadline: EditableDeadline;
+  onDeleted: () => void;
+}) {
+  const { t } = useTexts();
+  const [asking, setAsking] = useState(false);
+  const deletion = useLogbookEdit((logbook) => logbook.delete('deadline', id));
+  return (
+    <>
+      <Button
+        variant="plainDestructive"
+        icon="trash-outline"
+        label={t('deadlines.delete.action')}
+        onPress={() => setAsking(true)}
+      />
+      <Dialog
+        visible={asking}
+        destructive
+        title={t('deadlines.delete.title')}
+        text={t('deadlines.delete.text', { title })}
+        confirmLabel={t('deadlines.delete.confirm')}
+        onConfirm={() => {
+          setAsking(false);
+          deletion.mutate(undefined, { onSuccess: onDeleted });
+        }}
+        onCancel={() => setAsking(false)}
+      />
+    </>
   );
 }

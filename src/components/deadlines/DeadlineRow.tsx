@@ -1,36 +1,51 @@
 import type { CurrentDeadline } from '@logbook/core/deadlines/derive';
-import { deadlineStatus, deadlineTitle } from '@logbook/core/deadlines/describe';
-import type { DeadlineKind } from '@logbook/core/model/deadline';
+import { deadlineNote, deadlineStatus, deadlineTitle } from '@logbook/core/deadlines/describe';
+import { isOverdue, needsProtocol } from '@logbook/core/deadlines/order';
+import { useRouter } from 'expo-router';
 import { useTexts } from '@/contexts/TextsContext';
-import { useToday } from '@/hooks/useToday';
-import { Icon, ListRow, type IconName } from '../ui';
+import { Button, Icon, ListRow, type IconName } from '../ui';
 
-const ICONS: Record<DeadlineKind, IconName> = {
+const ICONS: Record<CurrentDeadline['kind'], IconName> = {
   trainingDrive1000: 'school-outline',
   trainingDrive2000: 'school-outline',
+  trainingDrive3000: 'school-outline',
   examEarliest: 'ribbon-outline',
+  permitEnd: 'hourglass-outline',
   custom: 'calendar-outline',
 };
 
-export function DeadlineRow({
-  deadline,
-  onPress,
-  testID,
-}: {
+interface DeadlineRowProps {
   deadline: CurrentDeadline;
+  today: string;
   onPress: () => void;
   testID: string;
-}) {
-  const { language } = useTexts();
-  const today = useToday();
+}
+
+export function DeadlineRow({ deadline, today, onPress, testID }: DeadlineRowProps) {
+  const { t, language } = useTexts();
+  const router = useRouter();
+  const overdue = isOverdue(deadline, today);
+  const icon = overdue ? 'warning-outline' : ICONS[deadline.kind];
   return (
-    <ListRow
-      testID={testID}
-      icon={deadline.done ? 'checkmark-circle-outline' : ICONS[deadline.kind]}
-      title={deadlineTitle(deadline, language)}
-      detail={deadlineStatus(deadline, today, language)}
-      trailing={<Icon name="chevron-forward" />}
-      onPress={onPress}
-    />
+    <>
+      <ListRow
+        testID={testID}
+        tone={overdue ? 'caution' : undefined}
+        icon={deadline.done ? 'checkmark-circle-outline' : icon}
+        title={deadlineTitle(deadline, language)}
+        detail={deadlineStatus(deadline, today, language)}
+        note={deadlineNote(deadline, today, language) ?? undefined}
+        trailing={<Icon name="chevron-forward" />}
+        onPress={onPress}
+      />
+      {needsProtocol(deadline, today) && (
+        <Button
+          variant="raised"
+          icon="print-outline"
+          label={t('deadlines.printProtocol')}
+          onPress={() => router.navigate('/export')}
+        />
+      )}
+    </>
   );
 }

@@ -1,21 +1,27 @@
 import { useRouter } from 'expo-router';
+import { ReplayButton } from '@/components/replay/ReplayButton';
 import { TripRow } from '@/components/trip/TripRow';
 import { Button, Label, Section, Waiting } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useCompanionNames } from '@/hooks/useCompanionNames';
-import { useTrips } from '@/hooks/useLogbook';
+import { useLogbookQuery, useTrips } from '@/hooks/useLogbook';
+import { hasRealTrip } from '@/services/logbook/records';
 
 export function RecentTrips() {
   const { t } = useTexts();
   const router = useRouter();
   const trips = useTrips(3);
   const companionNames = useCompanionNames();
+  const real = useLogbookQuery(['hasRealTrip'], ({ database, accountId }) =>
+    hasRealTrip(database, accountId),
+  );
   return (
     <Section
       title={t('home.recentTrips')}
       aside={
         <Button
-          variant="plain"
+          variant="raised"
+          icon="list"
           label={t('home.allTrips')}
           onPress={() => router.navigate('/history')}
         />
@@ -26,6 +32,7 @@ export function RecentTrips() {
       {trips.data?.map((trip) => (
         <TripRow key={trip.id} trip={trip} companionName={companionNames.get(trip.companionId)} />
       ))}
+      {real.data === false && <ReplayButton />}
     </Section>
   );
 }

@@ -1,38 +1,56 @@
 import { useRouter } from 'expo-router';
-import { Platform, StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon, Label } from '@/components/ui';
+import { oncePerTap } from '@/components/ui/doubleTap';
+import { useAppearance } from '@/contexts/AppearanceContext';
 import { useTexts } from '@/contexts/TextsContext';
-import { space } from '@/theme';
+import { corner, space, TOUCH_TARGET } from '@/theme';
 
 const SHORTCUTS = [
-  { href: '/manual-trip', icon: 'create-outline', label: 'liveTrip.addManually' },
-  { href: '/exam-routes', icon: 'school-outline', label: 'home.examRoutes' },
+  { href: '/manual-trip', icon: 'create-outline', label: 'home.addManually' },
+  { href: '/exam-routes', icon: 'map-outline', label: 'home.examRoutes' },
   { href: '/export', icon: 'document-text-outline', label: 'home.export' },
-  { href: '/replay', icon: 'play-forward-outline', label: 'liveTrip.replay.title' },
 ] as const;
 
+/** A toolbar in Home's footer, quieter than Start trip. */
 export function Shortcuts() {
   const { t } = useTexts();
+  const { palette } = useAppearance();
   const router = useRouter();
   return (
     <View style={styles.shortcuts}>
-      {SHORTCUTS.filter(({ href }) => href !== '/replay' || Platform.OS === 'web').map(
-        ({ href, icon, label }) => (
-          <Button
-            key={href}
-            variant="raised"
-            icon={icon}
-            label={t(label)}
-            style={styles.shortcut}
-            onPress={() => router.navigate(href)}
-          />
-        ),
-      )}
+      {SHORTCUTS.map(({ href, icon, label }) => (
+        <Pressable
+          key={href}
+          role="button"
+          aria-label={t(label)}
+          onPress={oncePerTap(() => router.navigate(href))}
+          style={({ pressed }) => [styles.shortcut, pressed && { backgroundColor: palette.raised }]}
+        >
+          <Icon name={icon} size={22} ink="brandInk" />
+          <Label variant="caption" centred maxFontSizeMultiplier={1.2}>
+            {t(label)}
+          </Label>
+        </Pressable>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
-  shortcut: { flexGrow: 1, maxWidth: '100%' },
+  shortcuts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginTop: -space.hair,
+    marginHorizontal: -space.tight,
+  },
+  shortcut: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: '30%',
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.hair,
+    borderRadius: corner.control,
+  },
 });

@@ -4,6 +4,7 @@ import { useTexts } from '@/contexts/TextsContext';
 import { useLogbookEdit } from '@/hooks/useLogbook';
 import { CompanionForm } from '../account/CompanionForm';
 import { Button, Card, IconAction, ListRow, Section } from '../ui';
+import { CompanionLimitNotice } from './CompanionLimitNotice';
 
 /** A companion is deactivated and never erased, because old trips name them. The last active one has to stay. */
 export function CompanionsSection({ companions }: { companions: readonly Companion[] }) {
@@ -52,6 +53,7 @@ export function CompanionsSection({ companions }: { companions: readonly Compani
       {companions.map((companion) =>
         companion.id === editing?.id ? form(companion) : row(companion),
       )}
+      <CompanionLimitNotice />
       {editing && !editing.id && form()}
       {!editing && (
         <Button

@@ -1,17 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { impossibleExam } from '@logbook/core/deadlines/afterProfileEdit';
+import { formatDate } from '@logbook/core/format';
 import type { Profile } from '@logbook/core/model/profile';
 import { profileFormSchema, toProfileFields, toProfileForm } from '@logbook/core/profile/rules';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTexts } from '@/contexts/TextsContext';
+import { useLogbookQuery } from '@/hooks/useLogbook';
 import { useProfileEdit } from '@/hooks/useProfileEdit';
 import { useToday } from '@/hooks/useToday';
 import { showToast } from '@/stores/toastStore';
 import { ProfileFields } from '../account/ProfileFields';
+import { PermitRow } from '../deadlines/PermitRow';
 import { useLeaveGuard } from '../form/useLeaveGuard';
 import { Button, Section } from '../ui';
 
 export function ProfileSection({ profile }: { profile: Profile }) {
-  const { t } = useTexts();
+  const { t, language } = useTexts();
   const form = useForm({
     resolver: zodResolver(profileFormSchema(useToday())),
     values: toProfileForm(profile),
@@ -22,19 +26,28 @@ export function ProfileSection({ profile }: { profile: Profile }) {
   const { dirtyFields } = form.formState;
   const guard = useLeaveGuard(Object.keys(dirtyFields).length > 0);
   const edit = useProfileEdit();
-  const submit = form.handleSubmit((values) =>
+  const deadlines = useLogbookQuery(['deadlines'], (logbook) => logbook.list('deadline')).data;
+  const submit = form.handleSubmit((values) => {
+    const removed =
+      dirtyFields.birthDate && impossibleExam(values.birthDate, deadlines ?? [])?.dueAt;
     edit.mutate(toProfileFields(values), {
       onSuccess: () => {
         form.reset(values, { keepDirtyValues: false });
         showToast(t('settings.profile.saved'));
+        if (removed)
+          showToast(
+            t('deadlines.examDateRemoved', { date: formatDate(removed, language) }),
+            'danger',
+          );
       },
-    }),
-  );
+    });
+  });
   return (
     <FormProvider {...form}>
       <Section title={t('settings.profile.title')} />
       <ProfileFields />
       <Button label={t('common.save')} busy={edit.isPending} onPress={() => void submit()} />
+      <PermitRow permitDate={profile.permitDate} />
       {guard.dialog}
     </FormProvider>
   );

@@ -11,8 +11,14 @@ interface ListRowProps {
   iconLabel?: string;
   title: string;
   detail?: string;
+  /** A sentence under the detail. */
+  note?: string;
+  /** For a row that needs the learner now. */
+  tone?: 'caution';
   trailing?: ReactNode;
   onPress?: () => void;
+  /** For a row that opens and closes what is below it. */
+  expanded?: boolean;
   testID?: string;
 }
 
@@ -21,25 +27,36 @@ export function ListRow({
   iconLabel,
   title,
   detail,
+  note,
+  tone,
   trailing,
   onPress,
+  expanded,
   testID,
 }: ListRowProps) {
   const { palette } = useAppearance();
   const rowStyle = (pressed: boolean) => [
     styles.row,
-    { backgroundColor: pressed ? palette.raised : palette.card, borderColor: palette.hairline },
+    {
+      backgroundColor: pressed ? palette.raised : palette.card,
+      borderColor: palette[tone ?? 'hairline'],
+    },
   ];
   const content = (
     <>
-      <View style={[styles.tile, { backgroundColor: palette.brandTint }]}>
-        <Icon name={icon} ink="brandInk" label={iconLabel} />
+      <View style={[styles.tile, { backgroundColor: palette[`${tone ?? 'brand'}Tint`] }]}>
+        <Icon name={icon} ink={tone ?? 'brandInk'} label={iconLabel} />
       </View>
       <View style={styles.texts}>
         <Label variant="strong">{title}</Label>
         {detail ? (
-          <Label variant="small" ink="quietInk">
+          <Label variant={tone ? 'smallStrong' : 'small'} ink={tone ?? 'quietInk'}>
             {detail}
+          </Label>
+        ) : null}
+        {note ? (
+          <Label variant="small" ink="quietInk">
+            {note}
           </Label>
         ) : null}
       </View>
@@ -55,6 +72,7 @@ export function ListRow({
   return (
     <Pressable
       role="button"
+      aria-expanded={expanded}
       testID={testID}
       onPress={oncePerTap(onPress)}
       style={({ pressed }) => rowStyle(pressed)}

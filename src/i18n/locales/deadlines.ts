@@ -8,19 +8,49 @@ export const deadlines = inBothLanguages(
     edit: 'Edit deadline',
     name: 'Title',
     date: 'Date',
-    trainingHint:
-      'Enter your appointment to be reminded of it. Changing your date of birth or course date resets it.',
-    examHint:
-      'Calculated from your date of birth. Changing that or the course date calculates it again.',
-    resetDate: 'Reset the date',
+    doneOn: 'Done on',
+    printProtocol: 'Print your protocol',
+    trainingHint: 'Enter your appointment to be reminded of it.',
+    examHint: 'Once your exam is booked, enter its date to be reminded of it.',
+    countsFromHint: 'The %{km} km for the second training count from this day.',
+    removeDate: 'Remove the date',
     state: { label: 'Status', open: 'Open', done: 'Done' },
+    delete: {
+      action: 'Delete',
+      title: 'Delete this deadline?',
+      text: '“%{title}” and its reminders are removed.',
+      confirm: 'Delete deadline',
+    },
+    examDateRemoved:
+      'Your exam date, %{date}, is now before your 17th birthday, so it has been removed.',
+    permit: {
+      title: 'Your permit',
+      missing: 'Add its date to be reminded before it ends.',
+      issued: 'Issued on %{date}',
+      date: 'Issued on',
+      hint: 'The date on the authority’s permit for your accompanied drives. It holds for %{months} months at most, and in Austria only.',
+    },
+    companions:
+      'A permit names at most two companions, and %{count} are active here. Drive only with those on your permit.',
+    problems: {
+      required: 'Fill in this field.',
+      notADate: 'Enter a complete date.',
+      notYet: 'This day is still to come.',
+      beforeBirthday: 'The exam is possible only from your 17th birthday.',
+      beforeCourse: 'This is before your course date.',
+      beforeEarlierTraining: 'This is before the day of your previous training.',
+      earlierTrainingOpen: 'Mark the earlier training as done first.',
+      tooYoung: 'You were not yet 15 years and 6 months old on this day.',
+    },
     reminders: {
       how: 'You are reminded before each date, and before you reach a training’s kilometres.',
       refused:
         'Notifications are not allowed yet; see Settings. Your next deadline still shows on Home.',
       off: 'Reminders are switched off in Settings.',
-      kmAhead: 'Due in %{km} km. Book it with your driving school.',
-      kmReached: 'You have reached %{km} km. Book it with your driving school.',
+      kmAhead: 'Due in %{km} km.',
+      kmReached: 'You have reached %{km} km.',
+      book: 'Book it with your driving school.',
+      booked: 'Your appointment is on %{date}.',
     },
   },
   {
@@ -30,19 +60,49 @@ export const deadlines = inBothLanguages(
     edit: 'Termin bearbeiten',
     name: 'Titel',
     date: 'Datum',
-    trainingHint:
-      'Trag deinen Termin ein, um erinnert zu werden. Ein neues Geburts- oder Kursdatum setzt ihn zurück.',
-    examHint:
-      'Aus deinem Geburtsdatum berechnet. Änderst du dieses oder das Kursdatum, wird neu gerechnet.',
-    resetDate: 'Datum zurücksetzen',
+    doneOn: 'Erledigt am',
+    printProtocol: 'Fahrtenprotokoll drucken',
+    trainingHint: 'Trag deinen Termin ein, um erinnert zu werden.',
+    examHint: 'Sobald deine Prüfung feststeht, trag den Termin ein, um erinnert zu werden.',
+    countsFromHint: 'Ab diesem Tag zählen die %{km} km für die zweite Schulung.',
+    removeDate: 'Datum entfernen',
     state: { label: 'Status', open: 'Offen', done: 'Erledigt' },
+    delete: {
+      action: 'Löschen',
+      title: 'Diesen Termin löschen?',
+      text: '„%{title}“ wird samt Erinnerungen entfernt.',
+      confirm: 'Termin löschen',
+    },
+    examDateRemoved:
+      'Dein Prüfungstermin am %{date} liegt jetzt vor deinem 17. Geburtstag und wurde entfernt.',
+    permit: {
+      title: 'Deine Bewilligung',
+      missing: 'Trag ihr Datum ein, um vor dem Ablauf erinnert zu werden.',
+      issued: 'Ausgestellt am %{date}',
+      date: 'Ausgestellt am',
+      hint: 'Das Datum auf dem Bescheid für deine Ausbildungsfahrten. Die Bewilligung gilt höchstens %{months} Monate und nur in Österreich.',
+    },
+    companions:
+      'In der Bewilligung stehen höchstens zwei Begleitpersonen, hier sind %{count} aktiv. Fahr nur mit denen, die eingetragen sind.',
+    problems: {
+      required: 'Füll dieses Feld aus.',
+      notADate: 'Gib ein vollständiges Datum ein.',
+      notYet: 'Dieser Tag kommt erst.',
+      beforeBirthday: 'Die Prüfung ist erst ab deinem 17. Geburtstag möglich.',
+      beforeCourse: 'Das liegt vor deinem Kursdatum.',
+      beforeEarlierTraining: 'Das liegt vor dem Tag deiner vorigen Schulung.',
+      earlierTrainingOpen: 'Hak zuerst die frühere Schulung ab.',
+      tooYoung: 'An diesem Tag warst du noch keine 15 Jahre und 6 Monate alt.',
+    },
     reminders: {
       how: 'Du wirst vor jedem Datum erinnert, und bevor du die Kilometer für eine Schulung erreichst.',
       refused:
         'Mitteilungen sind noch nicht erlaubt, siehe Einstellungen. Deinen nächsten Termin siehst du trotzdem in der Übersicht.',
       off: 'Erinnerungen sind in den Einstellungen ausgeschaltet.',
-      kmAhead: 'In %{km} km fällig. Mach mit deiner Fahrschule einen Termin aus.',
-      kmReached: 'Du hast %{km} km erreicht. Mach mit deiner Fahrschule einen Termin aus.',
+      kmAhead: 'In %{km} km fällig.',
+      kmReached: 'Du hast %{km} km erreicht.',
+      book: 'Mach mit deiner Fahrschule einen Termin aus.',
+      booked: 'Dein Termin ist am %{date}.',
     },
   },
 );

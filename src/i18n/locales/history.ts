@@ -3,9 +3,16 @@ import { inBothLanguages } from '@logbook/core/translations';
 export const history = inBothLanguages(
   {
     title: 'History',
-    tripCount: { one: 'on one trip', other: 'on %{count} trips' },
+    tripCount: { one: 'in one trip', other: 'in %{count} trips' },
     empty: 'No trips yet',
     emptyText: 'Every trip that you record or enter is listed here.',
+    search: {
+      label: 'Search',
+      placeholder: 'Place, companion, note or date',
+      found: { one: 'One trip found: %{km}', other: '%{count} trips found: %{km}' },
+      none: 'No trip matches',
+      tip: 'Try fewer words, or only the beginning of a name.',
+    },
     unsynced: 'Not synced yet',
     refused: 'Refused by the server',
     detail: {
@@ -50,10 +57,17 @@ export const history = inBothLanguages(
     },
   },
   {
-    title: 'Verlauf',
-    tripCount: { one: 'auf einer Fahrt', other: 'auf %{count} Fahrten' },
+    title: 'Fahrten',
+    tripCount: { one: 'in einer Fahrt', other: 'in %{count} Fahrten' },
     empty: 'Noch keine Fahrten',
     emptyText: 'Hier steht jede Fahrt, die du aufzeichnest oder einträgst.',
+    search: {
+      label: 'Suche',
+      placeholder: 'Ort, Begleitperson, Notiz, Datum',
+      found: { one: 'Eine Fahrt gefunden: %{km}', other: '%{count} Fahrten gefunden: %{km}' },
+      none: 'Keine Fahrt passt',
+      tip: 'Versuch es mit weniger Wörtern oder nur mit dem Anfang eines Namens.',
+    },
     unsynced: 'Noch nicht synchronisiert',
     refused: 'Vom Server abgelehnt',
     detail: {

@@ -77,8 +77,18 @@ export const readDatedDistances = (sql: Sql, accountId: string) =>
   selectOfTrips<DatedDistance>(
     sql,
     accountId,
-    `${COUNTABLE}, 'startAt', start_at, 'startUtcOffset', body ->> 'startUtcOffset'`,
+    `${COUNTABLE}, 'startAt', start_at, 'startUtcOffset', body ->> 'startUtcOffset',
+     'source', body ->> 'source'`,
   );
+
+/** Whether any trip is not a simulated one. */
+export async function hasRealTrip(sql: Sql, accountId: string): Promise<boolean> {
+  const real = await sql.all(
+    `SELECT 1 ${LIVE_TRIPS} AND NOT body ->> 'simulated' LIMIT 1`,
+    accountId,
+  );
+  return real.length > 0;
+}
 
 /** The plate of the newest trip that has one, or an empty text. */
 export async function readLastPlate(sql: Sql, accountId: string): Promise<string> {

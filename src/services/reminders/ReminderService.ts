@@ -1,4 +1,3 @@
-import { trainingsToRemindOf } from '@logbook/core/deadlines/reminders';
 import { totalKm } from '@logbook/core/distance/total';
 import { deviceWallTime } from '@logbook/core/time/wallTime';
 import { z } from 'zod';
@@ -61,11 +60,10 @@ export class ReminderService {
     // An edit that was announced during the reading is already part of it.
     const since = before && (changedBefore || this.changedOnPhone) ? before : seen;
 
-    const passedMarks = trainingsToRemindOf(since.totalKm, seen.totalKm);
     const today = deviceWallTime(Date.now()).date;
     const wanted = profile.notificationsOn && (await mayNotify());
     await this.apply(
-      wanted ? planReminders({ ...sources, today }, passedMarks, profile.language) : [],
+      wanted ? planReminders({ ...sources, today }, since.totalKm, profile.language) : [],
     );
 
     // Last, so that a km reminder that failed is tried again. Nothing is written for an account that may just have been erased.

@@ -2,53 +2,66 @@ import {
   deriveDeadlines,
   type CurrentDeadline,
   type DeadlineSources,
+  type TrainingProgress,
 } from '@logbook/core/deadlines/derive';
-import { deadlineStatus, deadlineTitle } from '@logbook/core/deadlines/describe';
-import { reminderTimes, type trainingsToRemindOf } from '@logbook/core/deadlines/reminders';
-import { formatKm, formatWhole } from '@logbook/core/format';
+import {
+  dateAhead,
+  deadlineNote,
+  deadlineTitle,
+  formatMark,
+} from '@logbook/core/deadlines/describe';
+import { passedItsMark, reminderTimes } from '@logbook/core/deadlines/reminders';
+import { formatDate, formatKm } from '@logbook/core/format';
 import type { Language } from '@logbook/core/model/fields';
 import { translators } from '@/i18n';
 import type { RemindedDeadline, Reminder } from './Reminders';
 
-export type Trainings = ReturnType<typeof trainingsToRemindOf>;
-
-function remindersOf(
-  deadline: CurrentDeadline,
-  passedMarks: Trainings,
-  language: Language,
-): Reminder[] {
-  const t = translators[language];
-  const { kind, dueAt, kmLeft } = deadline;
+/** Each is worded for the day on which it appears. The km left by then are not known. */
+function dateReminders(deadline: CurrentDeadline, language: Language): Reminder[] {
+  const { kind, training, ownDueAt } = deadline;
+  const dueAt = training ? ownDueAt : deadline.dueAt;
+  if (dueAt === null) return [];
   const title = deadlineTitle(deadline, language);
-  const byDate = (dueAt === null ? [] : reminderTimes(dueAt)).map(({ at, date }) => {
-    // Worded for the day on which it appears. The km left by then are not known.
-    return {
-      key: date,
-      at,
-      title,
-      body: deadlineStatus({ ...deadline, kmLeft: null }, date, language),
-    };
-  });
-  const byKm = passedMarks
-    .filter((training) => training.kind === kind)
-    .map(({ dueAtKm }) => {
-      const body = kmLeft
-        ? t('deadlines.reminders.kmAhead', { km: formatKm(kmLeft, language) })
-        : t('deadlines.reminders.kmReached', { km: formatWhole(dueAtKm, language) });
-      return { key: 'km', title, body };
-    });
-  return [...byKm, ...byDate];
+  return reminderTimes(kind, dueAt).map(({ at, date }) => ({
+    key: date,
+    at,
+    title,
+    body: dateAhead(dueAt, date, language),
+  }));
 }
 
-/** Every open deadline with its reminders. `passedMarks` are the trainings whose km reminder is due now. */
+function kmReminder(
+  deadline: CurrentDeadline,
+  { kmLeft, dueAtKm, waitsFor }: TrainingProgress,
+  today: string,
+  language: Language,
+): Reminder {
+  const t = translators[language];
+  const { ownDueAt } = deadline;
+  const distance = kmLeft
+    ? t('deadlines.reminders.kmAhead', { km: formatKm(kmLeft, language) })
+    : t('deadlines.reminders.kmReached', { km: formatMark(dueAtKm, language) });
+  const booking =
+    ownDueAt !== null && ownDueAt >= today
+      ? t('deadlines.reminders.booked', { date: formatDate(ownDueAt, language) })
+      : t('deadlines.reminders.book');
+  const advice = waitsFor ? deadlineNote(deadline, today, language) : booking;
+  return { key: 'km', title: deadlineTitle(deadline, language), body: `${distance} ${advice}` };
+}
+
+/** Every open deadline with its reminders. A km reminder is due if its mark lies past `earlierKm`. */
 export const planReminders = (
   sources: DeadlineSources,
-  passedMarks: Trainings,
+  earlierKm: number,
   language: Language,
 ): RemindedDeadline[] =>
   deriveDeadlines(sources)
     .filter(({ done }) => !done)
-    .map((deadline) => ({
-      id: deadline.id,
-      reminders: remindersOf(deadline, passedMarks, language),
-    }));
+    .map((deadline) => {
+      const { id, training } = deadline;
+      const byKm =
+        training && passedItsMark(training, earlierKm)
+          ? [kmReminder(deadline, training, sources.today, language)]
+          : [];
+      return { id, reminders: [...byKm, ...dateReminders(deadline, language)] };
+    });

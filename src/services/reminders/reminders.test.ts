@@ -98,8 +98,8 @@ async function startApp() {
         }),
       ),
     signOut: () => done(session.endSession()),
-    drive: (id: string, distanceKm: number) =>
-      done(logbook.save('trip', sampleTrip({ id, distanceKm }))),
+    drive: (id: string, distanceKm: number, startAt = sampleTrip().startAt) =>
+      done(logbook.save('trip', sampleTrip({ id, distanceKm, startAt }))),
     deleteTrip: (id: string) => done(logbook.deleteTrip(id)),
     setProfile: (changes: Partial<Profile>) =>
       done(logbook.save('profile', sampleProfile(changes))),
@@ -169,7 +169,28 @@ describe('km reminders', () => {
     await app.drive('trip', 1015);
     expect(phone.delivered).toEqual([
       'First training drive: You have reached 1,000 km. Book it with your driving school.',
-      'Second training drive: Due in 95.0 km. Book it with your driving school.',
+      'Second training drive: Due in 95.0 km. Only after the first training.',
+    ]);
+  });
+
+  it('names the appointment of a training that is booked', async () => {
+    await app.setDeadline('trainingDrive1000', { dueAt: '2026-11-01' });
+    await app.drive('trip', 15);
+    expect(phone.delivered).toEqual([
+      'First training drive: Due in 95.0 km. Your appointment is on 1 Nov 2026.',
+    ]);
+  });
+
+  it('comes 900 km after a first training that was done late', async () => {
+    await app.drive('before', 284.5);
+    await app.setDeadline('trainingDrive1000', { done: true, doneOn: '2026-09-01' });
+    phone.delivered = [];
+    const driveLater = (id: string, km: number) => app.drive(id, km, Date.UTC(2026, 8, 20));
+    await driveLater('past-1900', 899.9);
+    expect(phone.delivered).toEqual([]);
+    await driveLater('last', 0.1);
+    expect(phone.delivered).toEqual([
+      'Second training drive: Due in 100.0 km. Book it with your driving school.',
     ]);
   });
 
@@ -233,14 +254,14 @@ describe('date reminders', () => {
     expect(waiting()).toEqual(EXAM);
   });
 
-  it('move with the birth date, even after the learner set another date', async () => {
+  it('move with the birth date once that makes the learner’s own date impossible', async () => {
     await app.setDeadline('examEarliest', { dueAt: '2027-09-01' });
-    await app.setProfile({ displayName: 'Renamed' });
+    await app.setProfile({ birthDate: '2010-07-20', courseDate: '2026-03-01' });
     expect(waiting()[1]).toContain('2027-08-31 17:00');
-    await app.setProfile({ birthDate: '2010-07-20', language: 'de' });
+    await app.setProfile({ birthDate: '2010-09-20', language: 'de' });
     expect(waiting()).toEqual([
-      '2027-07-13 17:00:00 Frühester Prüfungstermin: 20.07.2027, in 7 Tagen',
-      '2027-07-19 17:00:00 Frühester Prüfungstermin: 20.07.2027, morgen',
+      '2027-09-13 17:00:00 Frühester Prüfungstermin: 20.09.2027, in 7 Tagen',
+      '2027-09-19 17:00:00 Frühester Prüfungstermin: 20.09.2027, morgen',
     ]);
   });
 
@@ -250,6 +271,16 @@ describe('date reminders', () => {
     expect(waiting()).toEqual([...EXAM, '2026-10-03 17:00:00 First aid: 4 Oct 2026, tomorrow']);
     await app.setDeadline('custom', { ...firstAid, done: true });
     expect([waiting(), phone.delivered]).toEqual([EXAM, []]);
+  });
+
+  it('begin 90 days before the permit ends', async () => {
+    await app.setProfile({ permitDate: '2026-02-10' });
+    expect(waiting().filter((line) => !EXAM.includes(line))).toEqual([
+      '2027-05-12 17:00:00 End of your permit: 10 Aug 2027, in 90 days',
+      '2027-07-11 17:00:00 End of your permit: 10 Aug 2027, in 30 days',
+      '2027-08-03 17:00:00 End of your permit: 10 Aug 2027, in 7 days',
+      '2027-08-09 17:00:00 End of your permit: 10 Aug 2027, tomorrow',
+    ]);
   });
 
   it('follow the toggle and the permission', async () => {

@@ -1,5 +1,12 @@
-import { deriveDeadlines, nextDeadline } from '@logbook/core/deadlines/derive';
-import { deadlineStatus, deadlineTitle } from '@logbook/core/deadlines/describe';
+import {
+  deadlineNote,
+  deadlineStatus,
+  deadlineTitle,
+  forecastText,
+  pastTargetText,
+} from '@logbook/core/deadlines/describe';
+import { isOverdue } from '@logbook/core/deadlines/order';
+import { outlookOf } from '@logbook/core/deadlines/outlook';
 import { deviceWallTime } from '@logbook/core/time/wallTime';
 import { useTexts } from '../contexts/TextsContext';
 import { useLogbook, useAccount } from '../hooks/useAccount';
@@ -10,13 +17,35 @@ export function DeadlinePanel() {
   const { t, language } = useTexts();
   const { profile, trips, deadlines } = useLogbook();
   const today = deviceWallTime(useAccount().dataUpdatedAt).date;
-  const next = nextDeadline(deriveDeadlines({ profile, trips, stored: deadlines, today }));
+  const { comingUp, forecast, kmPastTarget } = outlookOf({
+    profile,
+    trips,
+    stored: deadlines,
+    today,
+  });
   return (
     <Panel title={t('progress.nextDeadline')}>
-      <p className={styles.title}>
-        {next ? deadlineTitle(next, language) : t('progress.noDeadline')}
-      </p>
-      {next && <p className={styles.status}>{deadlineStatus(next, today, language)}</p>}
+      {comingUp.length === 0 && <p className={styles.title}>{t('progress.noDeadline')}</p>}
+      {comingUp.map((deadline) => {
+        const note = deadlineNote(deadline, today, language);
+        return (
+          <div key={deadline.id} className={styles.deadline}>
+            <p className={styles.title}>{deadlineTitle(deadline, language)}</p>
+            <p className={isOverdue(deadline, today) ? styles.overdue : undefined}>
+              {deadlineStatus(deadline, today, language)}
+            </p>
+            {note && <p className={styles.note}>{note}</p>}
+          </div>
+        );
+      })}
+      {kmPastTarget !== null && (
+        <p className={styles.remark}>{pastTargetText(kmPastTarget, language)}</p>
+      )}
+      {forecast && (
+        <p data-testid="forecast" className={styles.remark}>
+          {forecastText(forecast, language)}
+        </p>
+      )}
     </Panel>
   );
 }

@@ -1,16 +1,16 @@
-import { deriveDeadlines } from '@logbook/core/deadlines/derive';
+import { outlookOf } from '@logbook/core/deadlines/outlook';
 import { useMemo } from 'react';
 import { readDeadlineSources } from '@/services/deadlines/readDeadlineSources';
 import { useLogbookQuery } from './useLogbook';
 import { useToday } from './useToday';
 
-/** `deadlines` is null until `query` has answered. */
-export function useDeadlines() {
+/** The total, the deadlines and the forecast. `outlook` is null until `query` has answered. */
+export function useOutlook() {
   const today = useToday();
   const query = useLogbookQuery(['deadlineSources'], readDeadlineSources);
-  const deadlines = useMemo(
-    () => (query.data ? deriveDeadlines({ ...query.data, today }) : null),
+  const outlook = useMemo(
+    () => (query.data ? outlookOf({ ...query.data, today }) : null),
     [query.data, today],
   );
-  return { deadlines, query };
+  return { outlook, query };
 }

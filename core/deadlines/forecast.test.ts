@@ -1,0 +1,68 @@
+import { describe, expect, it } from 'vitest';
+import { doneOn, sampleSources, TODAY, tripOn } from '../test/deadlines';
+import { sampleProfile } from '../test/samples';
+import { addDays } from '../time/calendar';
+import type { DeadlineSources } from './derive';
+import { forecastText } from './describe';
+import { outlookOf } from './outlook';
+
+const outlook = (changes: Partial<DeadlineSources>) => outlookOf(sampleSources(changes));
+/** 70 km every seventh day, the oldest of them `7 * weeks - 1` days ago. */
+const weekly = (weeks: number) =>
+  Array.from({ length: weeks }, (_, week) => tripOn(addDays(TODAY, -7 * week - 6), 70));
+
+describe('the forecast', () => {
+  it('follows the last eight weeks, and names the pace that the birthday needs', () => {
+    const { forecast } = outlook({ trips: [tripOn('2026-03-01', 440), ...weekly(8)] });
+    // 2,000 km are left: 200 days at 10 km a day, or 54.5 km a week for 257 days.
+    expect(forecastText(forecast!, 'en')).toBe(
+      'At 70 km a week, you reach 3,000 km around 19 Apr 2027. ' +
+        'To get there by your 17th birthday: 55 km a week.',
+    );
+  });
+
+  it('does not count the weeks before the first trip', () => {
+    expect(outlook({ trips: weekly(3) }).forecast?.kmPerWeek).toBe(70);
+  });
+
+  it('turns to the permit’s end once the birthday has passed, and needs no pace without one', () => {
+    const neededWith = (permitDate: string | null) =>
+      outlook({
+        trips: weekly(10),
+        profile: sampleProfile({ birthDate: '2009-06-15', permitDate }),
+      }).forecast?.needed;
+    expect(neededWith('2025-06-10')).toEqual({
+      by: 'permitEnd',
+      date: '2026-12-10',
+      kmPerWeek: 230,
+    });
+    expect(neededWith(null)).toBeNull();
+  });
+
+  it('aims at a second training that lies past the target', () => {
+    const trips = [tripOn('2026-03-01', 2200), ...weekly(4)];
+    const stored = [doneOn('trainingDrive1000', '2026-04-01')];
+    expect(outlook({ trips, stored }).forecast?.goalKm).toBe(3200);
+  });
+
+  it.each([
+    ['without trips', []],
+    ['after two trips', weekly(2)],
+    ['within the first two weeks', [12, 6, 0].map((days) => tripOn(addDays(TODAY, -days), 70))],
+    ['after a break of eight weeks', [70, 63, 56].map((days) => tripOn(addDays(TODAY, -days), 70))],
+    ['for a few metres', weekly(8).map((trip) => ({ ...trip, distanceKm: 0.3 }))],
+    ['once the target is reached', weekly(43)],
+  ])('is not given %s', (_, trips) => {
+    expect(outlook({ trips }).forecast).toBeNull();
+  });
+});
+
+it.each([
+  [1174.5, 'done', null],
+  [2000, 'open', null],
+  [2200, 'open', 3200],
+  [2200, 'done', 3200],
+])('at %d km with the first training %s, the km needed past 3,000 are %s', (km, first, needed) => {
+  const stored = first === 'done' ? [doneOn('trainingDrive1000', '2026-09-01')] : [];
+  expect(outlook({ trips: [tripOn('2026-08-01', km)], stored }).kmPastTarget).toBe(needed);
+});

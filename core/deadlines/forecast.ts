@@ -1,0 +1,84 @@
+import { kmLeft, totalKm } from '../distance/total';
+import { L17 } from '../l17';
+import type { TripSource } from '../model/trip';
+import { addDays, daysBetween, startsFrom } from '../time/calendar';
+import { tripStart } from '../time/wallTime';
+import {
+  trainingsIn,
+  type CurrentDeadline,
+  type DatedDistance,
+  type DeadlineSources,
+} from './derive';
+
+const WEEK = 7;
+const PACE = { days: 8 * WEEK, minDays: 2 * WEEK, minTrips: 3, minKm: 20 };
+/** Each of these was driven on the day that it bears. */
+const PACED_SOURCES: readonly TripSource[] = ['tracked', 'manual', 'practice'];
+
+export interface Forecast {
+  /** The target, or the km of an open training that lies beyond it. */
+  goalKm: number;
+  kmPerWeek: number;
+  reachedOn: string;
+  /** Null if neither date is a week or more away. */
+  needed: { by: 'examEarliest' | 'permitEnd'; date: string; kmPerWeek: number } | null;
+}
+
+/** Over the last eight weeks, or since the first trip if that is later. Null for too little data. */
+function kmPerDay(trips: readonly DatedDistance[], today: string): number | null {
+  const driven = trips.filter(
+    ({ source, status }) => status === 'saved' && PACED_SOURCES.includes(source),
+  );
+  if (driven.length === 0) return null;
+  const first = driven.reduce((oldest, trip) => (trip.startAt < oldest.startAt ? trip : oldest));
+  const days = Math.min(PACE.days, daysBetween(tripStart(first).date, today) + 1);
+  const recent = driven.filter(startsFrom(addDays(today, 1 - days)));
+  const km = totalKm(recent);
+  const enough = days >= PACE.minDays && recent.length >= PACE.minTrips && km >= PACE.minKm;
+  return enough ? km / days : null;
+}
+
+/** Takes the result of `deriveDeadlines`. Null once the goal is reached, and with too little data. */
+export function forecast(
+  { profile, trips, today }: DeadlineSources,
+  deadlines: readonly CurrentDeadline[],
+): Forecast | null {
+  const open = deadlines.filter(({ done }) => !done);
+  const goalKm = Math.max(profile.targetKm, ...open.map(({ training }) => training?.dueAtKm ?? 0));
+  const left = kmLeft(goalKm, totalKm(trips));
+  const pace = left > 0 ? kmPerDay(trips, today) : null;
+  if (pace === null) return null;
+
+  const [needed = null] = open
+    .flatMap(({ kind, calculatedDueAt: date }) => {
+      if (date === null || (kind !== 'examEarliest' && kind !== 'permitEnd')) return [];
+      const days = daysBetween(today, date);
+      return days < WEEK ? [] : [{ by: kind, date, kmPerWeek: Math.ceil((left * WEEK) / days) }];
+    })
+    .sort((a, b) => a.date.localeCompare(b.date));
+  return {
+    goalKm,
+    kmPerWeek: Math.round(pace * WEEK),
+    reachedOn: addDays(today, Math.ceil(left / pace)),
+    needed,
+  };
+}
+
+/**
+ * The least total with which the open trainings can be finished, if that lies past the target.
+ * A training that is still open cannot have taken place before today's total.
+ */
+export function kmPastTarget(
+  { profile, trips }: DeadlineSources,
+  deadlines: readonly CurrentDeadline[],
+): number | null {
+  const total = totalKm(trips);
+  let needed = 0;
+  for (const { done, dueAtKm, waitsFor, kmAfterPrevious } of trainingsIn(deadlines)) {
+    if (done) continue;
+    const afterOpenOne =
+      waitsFor && kmAfterPrevious ? Math.max(needed, total) + kmAfterPrevious : 0;
+    needed = Math.max(needed, dueAtKm, afterOpenOne);
+  }
+  return needed > Math.max(profile.targetKm, L17.targetKm) ? needed : null;
+}

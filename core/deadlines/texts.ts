@@ -1,0 +1,93 @@
+import { inBothLanguages } from '../translations';
+
+/** What the app and the website say about deadlines. */
+export const deadlineTexts = {
+  title: inBothLanguages(
+    {
+      trainingDrive1000: 'First training drive',
+      trainingDrive2000: 'Second training drive',
+      trainingDrive3000: 'Final training (Perfektionsschulung)',
+      examEarliest: 'Earliest exam date',
+      permitEnd: 'End of your permit',
+    },
+    {
+      trainingDrive1000: 'Erste begleitende Schulung',
+      trainingDrive2000: 'Zweite begleitende Schulung',
+      trainingDrive3000: 'Perfektionsschulung',
+      examEarliest: 'Frühester Prüfungstermin',
+      permitEnd: 'Ende deiner Bewilligung',
+    },
+  ),
+  status: inBothLanguages(
+    {
+      done: 'Done on %{date}',
+      kmLeft: '%{km} km to go',
+      kmReached: 'Kilometres reached',
+      today: 'today',
+      inDays: { one: 'tomorrow', other: 'in %{count} days' },
+      dueNow: 'Due now',
+      dueSince: 'Due since %{date}',
+      wasBooked: 'Was booked for %{date}',
+      possibleSince: 'Possible since %{date}',
+      ended: 'Ended on %{date}',
+    },
+    {
+      done: 'Erledigt am %{date}',
+      kmLeft: 'Noch %{km} km',
+      kmReached: 'Kilometer erreicht',
+      today: 'heute',
+      inDays: { one: 'morgen', other: 'in %{count} Tagen' },
+      dueNow: 'Jetzt fällig',
+      dueSince: 'Fällig seit %{date}',
+      wasBooked: 'War für %{date} ausgemacht',
+      possibleSince: 'Möglich seit %{date}',
+      ended: 'Abgelaufen am %{date}',
+    },
+  ),
+  note: inBothLanguages(
+    {
+      after: {
+        trainingDrive1000: 'Only after the first training.',
+        trainingDrive2000: 'Only after the second training.',
+        trainingDrive3000: 'Only after the final training.',
+      },
+      book: 'Book it with your driving school, and bring your protocol.',
+      markDone: 'Mark it as done if it took place, or enter the new date.',
+      countedFrom:
+        'The law asks for %{further} km after the first training. You had it at %{km} km.',
+      pastTarget:
+        'You need at least %{km} km in all, not %{target}: the kilometres for the second training count from the first.',
+      birthday: 'You turn 17 on %{date}.',
+      permit: 'Finish your kilometres by then.',
+      ended: 'Do not drive on it any more, and ask your driving school how to go on.',
+    },
+    {
+      after: {
+        trainingDrive1000: 'Erst nach der ersten Schulung.',
+        trainingDrive2000: 'Erst nach der zweiten Schulung.',
+        trainingDrive3000: 'Erst nach der Perfektionsschulung.',
+      },
+      book: 'Mach sie mit deiner Fahrschule aus und nimm dein Fahrtenprotokoll mit.',
+      markDone: 'Hak sie ab, wenn sie stattgefunden hat, oder trag den neuen Termin ein.',
+      countedFrom:
+        'Vorgeschrieben sind %{further} km nach der ersten Schulung. Die hattest du bei %{km} km.',
+      pastTarget:
+        'Du brauchst insgesamt mindestens %{km} km statt %{target}: Die Kilometer für die zweite Schulung zählen ab der ersten.',
+      birthday: 'Dein 17. Geburtstag: %{date}',
+      permit: 'Fahr deine Kilometer bis dahin fertig.',
+      ended: 'Fahr damit nicht mehr und frag deine Fahrschule, wie es weitergeht.',
+    },
+  ),
+  forecast: inBothLanguages(
+    {
+      pace: 'At %{pace} km a week, you reach %{goal} km around %{date}.',
+      examEarliest: 'To get there by your 17th birthday: %{pace} km a week.',
+      permitEnd: 'To get there before your permit ends: %{pace} km a week.',
+    },
+    {
+      pace: 'Mit %{pace} km pro Woche erreichst du %{goal} km um den %{date}.',
+      examEarliest: 'Bis zum 17. Geburtstag brauchst du %{pace} km pro Woche.',
+      permitEnd: 'Bis zum Ende der Bewilligung brauchst du %{pace} km pro Woche.',
+    },
+  ),
+};
