@@ -34,6 +34,10 @@ export const formatDate = (date: string, language: Language): string =>
 export const formatMonth = (date: string, language: Language): string =>
   calendarDay(date, language).format('MMMM YYYY');
 
+/** `Jän. 27` or `Jan 27`. */
+export const formatShortMonth = (date: string, language: Language): string =>
+  calendarDay(date, language).format('MMM YY');
+
 /** `42 min` or `1 h 05 min`. */
 export function formatDuration(ms: number): string {
   const minutes = Math.round(ms / MINUTE);

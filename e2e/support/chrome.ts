@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { chromium, type Browser } from 'playwright-core';
+import { PHONE } from './page';
 
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 const INSTALLED_APPS = [
@@ -24,5 +25,13 @@ export function findChrome(): string {
   return found;
 }
 
-export const launchChrome = (): Promise<Browser> =>
-  chromium.launch({ executablePath: findChrome(), args: ['--disable-gpu', '--disable-quic'] });
+const launchOptions = () => ({
+  executablePath: findChrome(),
+  args: ['--disable-gpu', '--disable-quic'],
+});
+
+export const launchChrome = (): Promise<Browser> => chromium.launch(launchOptions());
+
+/** A phone whose profile lies in `folder`, where the others are private windows. */
+export const launchProfile = (folder: string) =>
+  chromium.launchPersistentContext(folder, { ...launchOptions(), ...PHONE });

@@ -16,7 +16,7 @@ export interface Product {
 }
 
 /** Runs the real server and Chromium for one test file. A test fails if a page throws or contacts another host. */
-export function runProduct(): Product {
+export function runProduct({ publicDir = join(ROOT, 'dist') } = {}): Product {
   let browser: Browser;
   let server: RunningServer;
   const contexts: BrowserContext[] = [];
@@ -25,7 +25,7 @@ export function runProduct(): Product {
   beforeAll(async () => {
     [browser, server] = await Promise.all([
       launchChrome(),
-      startServer({ port: 0, dataDir: ':memory:', publicDir: join(ROOT, 'dist') }),
+      startServer({ port: 0, dataDir: ':memory:', publicDir }),
     ]);
   });
   afterEach(async () => {

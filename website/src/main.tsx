@@ -13,7 +13,7 @@ if (!root) throw new Error('index.html has no #root');
 // Without a connection the error page says so, where the default would wait in silence.
 const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { networkMode: 'always', retry: 1 },
+    queries: { networkMode: 'always', retry: false },
     mutations: { networkMode: 'always' },
   },
 });

@@ -12,7 +12,7 @@ export function SiteLayout() {
   const { t } = useTexts();
   const account = useAccount();
   const signOut = useSignOut();
-  const state = account.data?.state ?? 'signedOut';
+  const state = account.data?.state ?? (account.isError ? 'unknown' : 'signedOut');
   return (
     <div className={styles.site}>
       <header className={styles.bar}>

@@ -10,7 +10,7 @@ export type Logbook = RecordLists & { profile: Profile };
 export type AccountState =
   { state: 'signedOut' | 'noProfile' } | { state: 'ready'; logbook: Logbook };
 
-const TIMEOUT_MS = 20_000;
+const TIMEOUT_MS = 10_000;
 
 class SignedOut extends Error {}
 

@@ -1,4 +1,4 @@
-import { formatDate, formatMonth, formatWhole } from '@logbook/core/format';
+import { formatDate, formatMonth, formatShortMonth, formatWhole } from '@logbook/core/format';
 import { useTexts } from '../../contexts/TextsContext';
 import { useCompanionName } from '../../hooks/useCompanionName';
 import { useLogbook } from '../../hooks/useAccount';
@@ -41,6 +41,7 @@ export default function ProgressCharts() {
         chart={ColumnChart}
         rows={kmByMonth(trips).map((row) => ({
           label: formatMonth(row.month, language),
+          shortLabel: formatShortMonth(row.month, language),
           value: row.km,
         }))}
       />

@@ -1,13 +1,36 @@
-import { Bar, BarChart, XAxis, YAxis } from 'recharts';
+import { Bar, BarChart, Text, useChartWidth, XAxis, YAxis } from 'recharts';
 import { AXIS, FRAME, SHAPE } from './chartStyle';
 import type { SeriesProps } from './series';
 
 const ROW_HEIGHT = 40;
-const LONGEST_LABEL = 16;
 
-/** The table has the whole name. */
-const shortened = (label: string) =>
-  label.length > LONGEST_LABEL ? `${label.slice(0, LONGEST_LABEL - 1)}…` : label;
+/** Names take two lines and two fifths of the width at most. The table has the whole of any name. */
+function NameAxis() {
+  const width = 0.4 * (useChartWidth() ?? 0);
+  return (
+    <YAxis
+      {...AXIS}
+      tick={({ x, y, payload }) => (
+        <Text
+          x={x}
+          y={y}
+          width={width - 8}
+          maxLines={2}
+          textAnchor="end"
+          verticalAnchor="middle"
+          fill={AXIS.tick.fill}
+          style={{ fontSize: AXIS.tick.fontSize }}
+        >
+          {String(payload.value)}
+        </Text>
+      )}
+      type="category"
+      dataKey="label"
+      width={width}
+      interval={0}
+    />
+  );
+}
 
 export function RowChart({ rows, format }: SeriesProps) {
   const figureOf = (_: unknown, index: number) =>
@@ -21,14 +44,7 @@ export function RowChart({ rows, format }: SeriesProps) {
       margin={{}}
     >
       <XAxis hide type="number" domain={[0, 'dataMax']} />
-      <YAxis
-        {...AXIS}
-        type="category"
-        dataKey="label"
-        width={112}
-        interval={0}
-        tickFormatter={shortened}
-      />
+      <NameAxis />
       <YAxis
         {...AXIS}
         type="category"

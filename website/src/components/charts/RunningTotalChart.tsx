@@ -13,9 +13,9 @@ const DATE_TICKS = 5;
 export function RunningTotalChart({ rows, format }: SeriesProps<Datum & { date: string }>) {
   const { language } = useTexts();
   const days = rows.map(({ date, value }) => ({ day: Date.parse(date) / DAY, value }));
-  // A day is added at each end, so that the first and the last step can be seen.
-  const [first, last] = [(days[0]?.day ?? 0) - 1, (days.at(-1)?.day ?? 0) + 1];
-  const steps = [{ day: first, value: 0 }, ...days, { day: last, value: days.at(-1)?.value }];
+  // It starts a day early, so that the first step can be seen.
+  const [first, last] = [(days[0]?.day ?? 0) - 1, days.at(-1)?.day ?? 0];
+  const steps = [{ day: first, value: 0 }, ...days];
   const ticks = new Set(
     Array.from({ length: DATE_TICKS }, (_, step) =>
       Math.round(first + ((last - first) * step) / (DATE_TICKS - 1)),

@@ -1,6 +1,8 @@
 /** One bar or point, which is also one row of the chart's table. */
 export interface Datum {
   label: string;
+  /** For an axis, where the whole label has no room. */
+  shortLabel?: string;
   value: number;
 }
 
