@@ -52,7 +52,7 @@ export const RECORD_KINDS = {
     deletable: true,
     together: [
       ['startAt', 'endAt', 'startUtcOffset', 'endUtcOffset'],
-      ['distanceKm', 'pointCount'],
+      ['distanceKm', 'pointCount', 'countedSpans', 'unconfirmed'],
       ['roadTypes', 'night'],
       ['startPlace', 'startCoordinate'],
       ['endPlace', 'endCoordinate'],

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { coordinateSchema, idSchema, instantSchema, TEXT_LIMITS } from './fields';
 import { MAX_TRIP_POINTS } from './fix';
+import { MAX_SPANS, spanSchema, unconfirmedSchema } from './marks';
 
 export const ROAD_TYPES = ['town', 'countryRoad', 'motorway', 'night'] as const;
 export type RoadType = (typeof ROAD_TYPES)[number];
@@ -74,6 +75,10 @@ export const tripSchema = tripDetailsSchema
     faults: z.array(faultSchema).max(MAX_FAULTS),
     simulated: z.boolean(),
     pointCount: z.int().min(0).max(MAX_TRIP_POINTS),
+    /** The parts of the track that make up the km. Null means all of it. */
+    countedSpans: z.array(spanSchema).max(MAX_SPANS).nullable().default(null),
+    /** Set on a trip that saved itself, until the learner has reviewed it. */
+    unconfirmed: unconfirmedSchema.nullable().default(null),
     updatedAt: instantSchema,
   })
   .refine((trip) => trip.endAt >= trip.startAt, {
@@ -95,4 +100,6 @@ export const TYPED_BY_HAND = {
   faults: [],
   simulated: false,
   pointCount: 0,
+  countedSpans: null,
+  unconfirmed: null,
 } satisfies Partial<Trip>;

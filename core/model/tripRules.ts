@@ -15,8 +15,12 @@ export function brokenTripRules(trip: Trip): BrokenRule<Trip>[] {
   return broken;
 }
 
-/** What was measured is never typed over. When `pointCount` changes, the old points are dropped. */
+/**
+ * What was measured is never typed over, and is final once the learner has confirmed it.
+ * When a review changes `pointCount`, the old points are dropped.
+ */
 export function fixedTripFields(held: Trip): (keyof Trip)[] {
-  if (held.source === 'manual') return ['source', 'pointCount'];
-  return ['source', 'pointCount', 'distanceKm'];
+  if (held.source === 'manual') return ['source', 'pointCount', 'unconfirmed'];
+  if (held.unconfirmed) return ['source'];
+  return ['source', 'pointCount', 'distanceKm', 'countedSpans', 'unconfirmed'];
 }

@@ -37,6 +37,8 @@ export function finishedTrip(open: OpenTrip, clock: Clock): FinishedTrip {
     faults: recording.faults,
     simulated: recording.simulated,
     pointCount: fixes.length,
+    countedSpans: null,
+    unconfirmed: null,
   });
   return { trip, fixes };
 }

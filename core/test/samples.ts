@@ -24,6 +24,8 @@ export const sampleTrip = (changes: Partial<Trip> = {}): Trip =>
     faults: [],
     simulated: false,
     pointCount: 0,
+    countedSpans: null,
+    unconfirmed: null,
     updatedAt: START + HOUR,
     ...changes,
   });
