@@ -171,6 +171,8 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
         note: ahead + 1,
         distanceKm: ahead + 2,
         pointCount: ahead + 2,
+        countedSpans: ahead + 2,
+        unconfirmed: ahead + 2,
       };
       expect((await learner.pull(cursor)).records).toEqual([
         { ...edited, body: { ...edited.body, editedAt } },
