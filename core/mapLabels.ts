@@ -1,5 +1,6 @@
 import type { Coordinate } from './model/fields';
 import { gazetteer } from './places/gazetteer';
+import { shortName } from './places/shortName';
 
 interface Point {
   x: number;
@@ -87,7 +88,7 @@ export function mapLabels({
     const at = project(town);
     const dot = around(at, TOWN_REACH);
     if (!isFree(dot) || pins.some((pin) => pin.place === town.name)) continue;
-    const label = place(town.name, at, TOWN_REACH);
+    const label = place(shortName(town.name), at, TOWN_REACH);
     if (!label) continue;
     labels.push({ ...label, town: at });
     // Room around each town spreads them over the drawing.

@@ -2,10 +2,11 @@ import { totalKm } from '@logbook/core/distance/total';
 import { formatMonth } from '@logbook/core/format';
 import type { Trip } from '@logbook/core/model/trip';
 import { byMonth } from '@logbook/core/groupTrips';
-import { useMemo } from 'react';
+import { tripSearch } from '@logbook/core/searchTrips';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { TripRow } from '@/components/trip/TripRow';
-import { Card, Label, screenContent, Section } from '@/components/ui';
+import { Card, EmptyState, Label, screenContent, Section, TextField } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useCompanionNames } from '@/hooks/useCompanionNames';
 import type { Stored } from '@/services/logbook/records';
@@ -14,9 +15,16 @@ import { space } from '@/theme';
 export function TripList({ trips }: { trips: Stored<Trip>[] }) {
   const { t, km, language } = useTexts();
   const companionNames = useCompanionNames();
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed);
+  const search = useMemo(
+    () => tripSearch(trips, companionNames, language),
+    [trips, companionNames, language],
+  );
+  const found = useMemo(() => search(query), [search, query]);
   const sections = useMemo(
-    () => byMonth(trips).map((month) => ({ ...month, key: month.month, data: month.trips })),
-    [trips],
+    () => byMonth(found).map((month) => ({ ...month, key: month.month, data: month.trips })),
+    [found],
   );
   return (
     <SectionList
@@ -25,15 +33,35 @@ export function TripList({ trips }: { trips: Stored<Trip>[] }) {
       stickySectionHeadersEnabled={false}
       initialNumToRender={12}
       windowSize={7}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={screenContent}
       keyExtractor={(trip) => trip.id}
       ListHeaderComponent={
-        <Card style={styles.total}>
-          <Label testID="total-km" variant="figure">
-            {km(totalKm(trips))}
-          </Label>
-          <Label ink="quietInk">{t('history.tripCount', { count: trips.length })}</Label>
-        </Card>
+        <View style={styles.head}>
+          <Card style={styles.total}>
+            <Label testID="total-km" variant="figure">
+              {km(totalKm(trips))}
+            </Label>
+            <Label ink="quietInk">{t('history.tripCount', { count: trips.length })}</Label>
+          </Card>
+          <TextField
+            label={t('history.search.label')}
+            placeholder={t('history.search.placeholder')}
+            hint={
+              found !== trips && found.length > 0
+                ? t('history.search.found', { count: found.length, km: km(totalKm(found)) })
+                : undefined
+            }
+            value={typed}
+            onChangeText={setTyped}
+            inputMode="search"
+            autoCorrect={false}
+            clearButtonMode="while-editing"
+          />
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState icon="search" title={t('history.search.none')} text={t('history.search.tip')} />
       }
       renderSectionHeader={({ section }) => (
         <View style={styles.month}>
@@ -57,6 +85,7 @@ export function TripList({ trips }: { trips: Stored<Trip>[] }) {
 }
 
 const styles = StyleSheet.create({
+  head: { gap: space.normal },
   total: { gap: 0 },
   month: { paddingTop: space.wide },
   row: { paddingTop: space.tight },

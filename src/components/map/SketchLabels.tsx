@@ -2,6 +2,7 @@ import { metresBetween } from '@logbook/core/distance/haversine';
 import { mapLabels, type LabelledDrawing } from '@logbook/core/mapLabels';
 import type { Coordinate } from '@logbook/core/model/fields';
 import { nearestPlace } from '@logbook/core/places/nearestPlace';
+import { shortName } from '@logbook/core/places/shortName';
 import { Circle, G, Text } from 'react-native-svg';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { useTexts } from '@/contexts/TextsContext';
@@ -26,7 +27,7 @@ export function SketchLabels({ start, end, metresPerPoint, ...drawing }: SketchL
     if (!at) return [];
     const place = nearestPlace(at)?.name;
     const word = t(`map.${role}`);
-    return [{ at, place, text: place ? `${word}: ${place}` : word }];
+    return [{ at, place, text: place ? `${word}: ${shortName(place)}` : word }];
   };
   const isLoop = start && end && metresBetween(start, end) < SAME_SPOT * metresPerPoint;
   const pins = isLoop ? pin(start, 'startAndEnd') : [...pin(start, 'start'), ...pin(end, 'end')];

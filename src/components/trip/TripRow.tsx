@@ -1,5 +1,6 @@
 import { formatDate, formatDuration } from '@logbook/core/format';
 import type { Trip, TripSource } from '@logbook/core/model/trip';
+import { routeText } from '@logbook/core/places/routeText';
 import { tripStart } from '@logbook/core/time/wallTime';
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
@@ -23,7 +24,10 @@ export const TripRow = memo(function TripRow({
 }) {
   const { t, km, language } = useTexts();
   const router = useRouter();
+  const date = formatDate(tripStart(trip).date, language);
+  const route = routeText(trip);
   const details = [
+    route && date,
     formatDuration(trip.endAt - trip.startAt),
     companionName,
     trip.simulated && t('words.simulated'),
@@ -33,7 +37,7 @@ export const TripRow = memo(function TripRow({
       testID="trip-row"
       icon={SOURCE_ICONS[trip.source]}
       iconLabel={t(`words.source.${trip.source}`)}
-      title={formatDate(tripStart(trip).date, language)}
+      title={route || date}
       detail={details.filter(Boolean).join(' · ')}
       onPress={() => router.push(`/trip/${trip.id}`)}
       trailing={

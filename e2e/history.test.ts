@@ -1,0 +1,44 @@
+import { tripOn } from '@logbook/core/test/deadlines';
+import { addDays } from '@logbook/core/time/calendar';
+import { expect, it } from 'vitest';
+import { startWith } from './support/account';
+import { button, shown, tap, tripRows } from './support/page';
+import { expectText, runProduct } from './support/product';
+import { field } from './support/tripForm';
+
+const product = runProduct();
+
+it('finds one outing among forty school runs, keeps the total, and adds a trip', async () => {
+  const page = await product.newPhone();
+  const schoolRuns = Array.from({ length: 40 }, (_, day) => tripOn(addDays('2026-03-02', day), 5));
+  const outing = { startPlace: 'Hallein', via: 'Golling', endPlace: 'Hallein' };
+  await startWith(product, page, {
+    trips: [{ ...tripOn('2026-03-01', 31), ...outing }, ...schoolRuns],
+  });
+  await tap(page, 'History');
+  await field(page, 'Search').fill('golling');
+  await expect
+    .poll(() => tripRows(page).allInnerTexts())
+    .toEqual([expect.stringMatching(/Hallein – Golling – Hallein\s+1 Mar 2026/)]);
+  await shown(page, 'One trip found: 31.0 km').waitFor();
+  await expectText(page, 'total-km', '231.0 km');
+
+  await field(page, 'Search').fill('graz');
+  await shown(page, 'No trip matches').waitFor();
+  await tap(page, 'Add trip manually');
+  await field(page, 'Distance in km').waitFor();
+});
+
+it('offers a replay on Home until there is a real trip, and then in Settings', async () => {
+  const [newcomer, learner] = [await product.newPhone(), await product.newPhone()];
+  const trip = tripOn('2026-03-01', 5);
+  await startWith(product, newcomer, { trips: [{ ...trip, simulated: true }] });
+  await button(newcomer, 'Replay a drive').waitFor();
+
+  await startWith(product, learner, { trips: [trip] });
+  await tripRows(learner).waitFor();
+  expect(await button(learner, 'Replay a drive').count()).toBe(0);
+  await tap(learner, 'Settings');
+  await tap(learner, 'Replay a drive');
+  await learner.waitForURL('**/replay');
+});
