@@ -1,5 +1,5 @@
 import { execFileSync, spawn } from 'node:child_process';
-import { mkdirSync, readFileSync, symlinkSync } from 'node:fs';
+import { mkdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
 import { ROOT, runTool } from '../scripts/run';
@@ -18,13 +18,20 @@ it('packs an archive whose server and commands run outside the checkout', async 
     mkdirSync(dirname(link), { recursive: true });
     symlinkSync(join(ROOT, 'node_modules', name), link, 'junction');
   }
-  const options = { cwd: folder, env: { PORT: '0' } };
-  const programOf = (script: string): string => scripts[script].replace('node ', '');
+  // Started from another folder, as a service manager does, with a stranger's settings in it.
+  const { dataDir: elsewhere } = await storageForTest('sqlite');
+  writeFileSync(join(elsewhere, '.env'), 'DATA_DIR=wrong');
+  writeFileSync(join(folder, '.env'), 'PORT=0\nDATA_DIR=logbooks');
+  const options = { cwd: elsewhere, env: { PATH: process.env.PATH } };
+  const programOf = (script: string) => join(folder, scripts[script].split(' ').at(-1));
   const run = (script: string, ...args: string[]) =>
     String(execFileSync(process.execPath, [programOf(script), ...args], options));
 
   const server = await awaitListening(spawn(process.execPath, [programOf('start')], options));
   onTestFinished(async () => void (await server.stop('SIGKILL')));
+  expect(server.output).toContain(
+    `Created a new, empty database: ${join(folder, 'logbooks', 'logbook.sqlite')}`,
+  );
   await (await newLearner(server.url)).upload('drive', 10);
   for (const path of ['/', '/app']) {
     const script = /<script[^>]* src="(.*?)"/.exec(
@@ -40,4 +47,9 @@ it('packs an archive whose server and commands run outside the checkout', async 
   expect(run('restore', 'backup.sqlite', '--replace')).toContain(
     'accounts: 1, trips: 1, exam routes: 1',
   );
+
+  const underNpm = await awaitListening(spawn('npm', ['start'], { ...options, cwd: folder }));
+  expect(underNpm.output).not.toContain('Created');
+  await underNpm.stop('SIGTERM');
+  await expect(fetch(`${underNpm.url}/health`)).rejects.toThrow();
 });

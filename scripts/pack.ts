@@ -50,8 +50,9 @@ async function assemble(folder: string, { name, version, engines }: Manifest): P
     '# L17 Logbook\n\nRun `npm install`, then `npm start`. See [docs/server.md](docs/server.md).\n',
   );
 
+  // npm passes a signal on to the shell that runs a script. Without `exec`, Node would not get it.
   const scripts = Object.fromEntries(
-    Object.keys(PROGRAMS).map((program) => [program, `node server/lib/${program}.js`]),
+    Object.keys(PROGRAMS).map((program) => [program, `exec node server/lib/${program}.js`]),
   );
   const dependencies = Object.fromEntries(
     INSTALLED.map((module) => [module, readManifest(`node_modules/${module}`).version]),

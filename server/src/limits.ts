@@ -1,10 +1,18 @@
-import { MINUTE } from '@logbook/core/time/units';
+import { MINUTE, SECOND } from '@logbook/core/time/units';
+import type { DatabaseTimeouts } from './database/openDatabase';
 
 const KIB = 1024;
 
 export const MAX_FORM_BYTES = 16 * KIB;
 export const MAX_JSON_BYTES = 8 * KIB * KIB;
 export const MAX_JSON_DEPTH = 8;
+
+/** A lock is waited for longer than a frozen process can hold it. */
+export const DATABASE_TIMEOUTS: DatabaseTimeouts = {
+  idleTransactionMs: 10 * SECOND,
+  lockMs: 15 * SECOND,
+  statementMs: 30 * SECOND,
+};
 
 export interface Rate {
   limit: number;

@@ -1,5 +1,13 @@
 import { existsSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
+import { IN_MEMORY, sqlitePath } from './database/openDatabase';
+
+/** The checkout or the unpacked archive. */
+export const INSTALL_DIR = fileURLToPath(new URL('../..', import.meta.url));
+
+const DEFAULT_DATA_DIR = 'data';
 
 const wholeNumber = (max: number) =>
   z.coerce.number(`must be a whole number from 0 to ${max}`).int().min(0).max(max);
@@ -7,7 +15,7 @@ const wholeNumber = (max: number) =>
 const environmentSchema = z.object({
   PORT: wholeNumber(65_535).default(3000),
   HOST: z.string().optional(),
-  DATA_DIR: z.string().default('data'),
+  DATA_DIR: z.string().default(DEFAULT_DATA_DIR),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must begin with postgres://')
@@ -41,8 +49,19 @@ export function parseSettings(environment: NodeJS.ProcessEnv) {
   };
 }
 
-/** The settings of the server and of every command: the environment, and below it a `.env` in the current folder. */
+const isSetUp = (folder: string) =>
+  ['.env', sqlitePath(DEFAULT_DATA_DIR)].some((path) => existsSync(join(folder, path)));
+
+/**
+ * The settings of the server and of every command: the environment, and below it `.env`.
+ * A service manager starts a program in any folder, so the program's own one comes first.
+ */
 export function readSettings() {
-  if (existsSync('.env')) process.loadEnvFile();
-  return parseSettings(process.env);
+  const home = [INSTALL_DIR, process.cwd()].find(isSetUp) ?? INSTALL_DIR;
+  // A relative path counts from where it was written.
+  const base = process.env.DATA_DIR?.trim() ? process.cwd() : home;
+  const file = join(home, '.env');
+  if (existsSync(file)) process.loadEnvFile(file);
+  const { dataDir, ...settings } = parseSettings(process.env);
+  return { ...settings, dataDir: dataDir === IN_MEMORY ? dataDir : resolve(base, dataDir) };
 }

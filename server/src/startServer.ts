@@ -8,7 +8,7 @@ import { openDatabase, type DatabaseSettings } from './database/openDatabase';
 import type { Db } from './database/tables';
 import { keepLogEmpty } from './database/writeAheadLog';
 import { createApp, type AppSettings } from './http/createApp';
-import { DEFAULT_LIMITS, type Limits } from './limits';
+import { DATABASE_TIMEOUTS, DEFAULT_LIMITS, type Limits } from './limits';
 
 export interface ServerOptions extends DatabaseSettings, AppSettings {
   port: number;
@@ -30,7 +30,7 @@ const KEEP_ALIVE_MS = 310 * SECOND;
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { port, host = '127.0.0.1' } = options;
-  const database = await openDatabase(options);
+  const database = await openDatabase({ timeouts: DATABASE_TIMEOUTS, ...options });
   const { db } = database;
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS });
   try {
@@ -42,7 +42,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       },
       options,
     );
-    const listener = getRequestListener(app.fetch);
+    // Hono would cut off a refused body after half a second. A phone reads the answer only once it
+    // has sent everything, so on a slow line it would never learn of a 413. Node discards the rest.
+    const listener = getRequestListener(app.fetch, { autoCleanupIncoming: false });
     await once(
       server
         .on('request', (request, response) => void listener(request, response))

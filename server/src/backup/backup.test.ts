@@ -1,14 +1,23 @@
-import { copyFileSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { once } from 'node:events';
+import {
+  copyFileSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { chunkPath } from '@logbook/core/api/sync';
 import { sampleProfile } from '@logbook/core/test/samples';
 import Sqlite from 'better-sqlite3';
+import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
-import { sqlitePath } from '../database/openDatabase';
+import { sqlitePath, withDatabase } from '../database/openDatabase';
 import type { Engine } from '../database/tables';
 import { startServer } from '../startServer';
 import { Client, sampleChunk, tombstone, trackedRecord, tripRecord } from '../test/Client';
-import { runCommandLine } from '../test/processes';
+import { launch, runCommandLine } from '../test/processes';
 import { newLearner, serverForTest, storageForTest } from '../test/runServer';
 import { enter, signIn } from '../test/signUp';
 import { ENGINES } from '../test/storage';
@@ -105,6 +114,65 @@ describe.each(ENGINES)('a backup from %s', (engine) => {
     expect(await learner.pull(page.cursor)).toMatchObject({
       reset: false,
       records: [{ id: 'later' }],
+    });
+  });
+
+  it('says how many accounts it drops before it drops them', async () => {
+    const { storage, learner, file } = await serverWithLogbook(engine);
+    await backUp(storage, file);
+    await Promise.all([newLearner(learner.url), newLearner(learner.url)]);
+    const loss = 'drops 2 accounts that the backup lacks';
+    await expect(restore(storage, file)).rejects.toThrow(loss);
+    const { stdout } = await runCommandLine('restore', [file, '--replace'], storage);
+    expect(stdout).toMatch(new RegExp(`${loss}.\nRestored .*accounts: 1,`));
+  });
+
+  describe('that is interrupted', () => {
+    /** Enough rows that copying them takes a while. */
+    async function largeLogbook() {
+      const logbook = await serverWithLogbook(engine);
+      await withDatabase(logbook.storage, ({ db }) =>
+        sql`WITH RECURSIVE counted (n) AS
+              (SELECT 1 UNION ALL SELECT n + 1 FROM counted WHERE n < 30000)
+            INSERT INTO setting SELECT 'filler ' || n, '' FROM counted`.execute(db),
+      );
+      return logbook;
+    }
+
+    it('leaves no partial file, and the next one removes that of a kill', async () => {
+      const { storage, file } = await largeLogbook();
+      const folder = join(file, '..');
+      mkdirSync(folder);
+      async function interrupt(signal: NodeJS.Signals) {
+        const command = launch('commands/backup.ts', [file], storage);
+        await expect
+          .poll(() => readdirSync(folder), { interval: 2, timeout: 60_000 })
+          .toHaveLength(1);
+        command.kill(signal);
+        await once(command, 'exit');
+        return readdirSync(folder);
+      }
+      expect(await interrupt('SIGTERM')).toEqual([]);
+      expect(await interrupt('SIGKILL')).toEqual([expect.stringMatching(/\.partial$/)]);
+      await backUp(storage, file);
+      expect(readdirSync(folder)).toEqual(['monday.sqlite']);
+    });
+
+    it('while it is restored leaves no copy, and the database as it was', async () => {
+      const { storage, learner, file } = await largeLogbook();
+      await backUp(storage, file);
+      await learner.push(tripRecord({ id: 'later' }));
+      const TMPDIR = join(storage.dataDir, 'temporary');
+      mkdirSync(TMPDIR);
+      const environment = { TMPDIR, TSX_DISABLE_CACHE: '1' };
+      const command = launch('commands/restore.ts', [file, '--replace'], storage, environment);
+      command.stdout.on(
+        'data',
+        (line) => String(line).includes('drops') && command.kill('SIGKILL'),
+      );
+      await once(command, 'exit');
+      expect(readdirSync(TMPDIR).filter((name) => !name.startsWith('tsx'))).toEqual([]);
+      expect((await learner.call('GET', '/trips/later')).status).toBe(200);
     });
   });
 

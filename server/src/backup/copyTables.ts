@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { sql, type Kysely } from 'kysely';
 import type { Db, Tables } from '../database/tables';
 
@@ -43,6 +44,8 @@ async function copyTable(
       Object.fromEntries(Object.entries(row).map(([name, value]) => [name, portable(value)])),
     );
     await to.insertInto(table).values(converted).execute();
+    // SQLite's driver never waits, so without this a signal would be heard only at the end.
+    await setImmediate();
     const last = rows.at(-1);
     rows = await firstPage
       .where(sql<boolean>`(${columns}) > (${sql.join(key.map((column) => last?.[column]))})`)

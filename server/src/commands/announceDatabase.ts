@@ -1,9 +1,12 @@
 import { describeDatabase, type DatabaseSettings } from '../database/openDatabase';
 import { readSettings } from '../settings';
 
-/** The database that a command acts on. It is printed first, since a missing setting silently means another one. */
+export const announceCreation = (place: string): void =>
+  console.log(`Created a new, empty database: ${place}`);
+
+/** The database that a command acts on. Printed first, as a missing setting means another one. */
 export function announceDatabase(): DatabaseSettings {
   const settings = readSettings();
   console.log(`Database: ${describeDatabase(settings)}`);
-  return settings;
+  return { ...settings, onCreated: announceCreation };
 }

@@ -1,3 +1,4 @@
+import { constants } from 'node:os';
 import { parseArgs } from 'node:util';
 import { backUp } from '../backup/backUp';
 import { describeContents } from '../backup/copyTables';
@@ -5,6 +6,10 @@ import { announceDatabase } from './announceDatabase';
 import { runCommand } from './runCommand';
 
 const USAGE = 'Usage: backup FILE\nWrites the database to a new file. The server may keep running.';
+
+// By default a signal ends the process without its exit handlers, which remove the partial file.
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const)
+  process.on(signal, () => process.exit(128 + constants.signals[signal]));
 
 await runCommand(async () => {
   const {

@@ -15,10 +15,9 @@ await runCommand(async () => {
   } = parseArgs({ allowPositionals: true, options: { replace: flag, help: flag } });
   if (values.help) return console.log(USAGE);
   if (!file || rest.length > 0) throw new Error(USAGE);
-  const onMovedAside = (path: string) => console.log(`Moved the damaged database to ${path}`);
   const contents = await restore(announceDatabase(), file, {
     replace: values.replace,
-    onMovedAside,
+    report: console.log,
   });
   console.log(`Restored ${file} (${describeContents(contents)}).`);
 });

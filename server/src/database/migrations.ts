@@ -45,11 +45,17 @@ const MIGRATIONS: Migration[] = [
 
 const MIGRATION_LOCK = 17;
 
-/** One transaction on both engines. Kysely's own migrator uses none on SQLite, where a crash would leave half a schema. */
-export function migrate(db: Db, engine: Engine): Promise<void> {
+/**
+ * Resolves to whether the database was new. One transaction on both engines: Kysely's own migrator
+ * uses none on SQLite, where a crash would leave half a schema.
+ */
+export function migrate(db: Db, engine: Engine): Promise<boolean> {
   return db.transaction().execute(async (trx) => {
-    if (engine === 'postgres')
+    if (engine === 'postgres') {
+      // Migrating, or waiting for the process that does, may take longer than a request may.
+      await sql`SET LOCAL statement_timeout = 0; SET LOCAL lock_timeout = 0`.execute(trx);
       await sql`SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(trx);
+    }
     await sql`CREATE TABLE IF NOT EXISTS "schemaVersion" (version integer PRIMARY KEY)`.execute(
       trx,
     );
@@ -66,5 +72,6 @@ export function migrate(db: Db, engine: Engine): Promise<void> {
         .values({ version: applied + offset + 1 })
         .execute();
     }
+    return applied === 0;
   });
 }

@@ -1,10 +1,17 @@
 import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect, type Dialect } from 'kysely';
+import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
 import pg from 'pg';
 import { migrate } from './migrations';
 import type { Db, Engine, Tables } from './tables';
+
+export interface DatabaseTimeouts {
+  /** Ends the transaction of a process that has frozen, which frees its locks. */
+  idleTransactionMs: number;
+  lockMs: number;
+  statementMs: number;
+}
 
 export interface DatabaseSettings {
   /** The folder of the SQLite file, or `:memory:`. */
@@ -13,6 +20,10 @@ export interface DatabaseSettings {
   databaseUrl?: string;
   /** Refuses a database that has never been set up, in place of creating it. */
   mustExist?: boolean;
+  /** Told where a new database was made. */
+  onCreated?: (place: string) => void;
+  /** For PostgreSQL. Without them, a statement or transaction may take any time. */
+  timeouts?: DatabaseTimeouts;
 }
 
 export interface Database {
@@ -20,7 +31,7 @@ export interface Database {
   engine: Engine;
 }
 
-const IN_MEMORY = ':memory:';
+export const IN_MEMORY = ':memory:';
 
 export const sqlitePath = (dataDir: string): string =>
   dataDir === IN_MEMORY ? IN_MEMORY : join(dataDir, 'logbook.sqlite');
@@ -37,54 +48,62 @@ const noDatabase = () =>
     'There is no logbook database there. Check DATA_DIR and DATABASE_URL, in the environment or in .env.',
   );
 
-async function prepare(dialect: Dialect, engine: Engine, mustExist: boolean): Promise<Database> {
-  const db = new Kysely<Tables>({ dialect });
+/** For its owner's eyes only. SQLite gives its side files the same mode. */
+export function createPrivateFile(path: string): void {
+  mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
+  closeSync(openSync(path, 'a', 0o600));
+}
+
+export const onSqlite = (database: Sqlite.Database): Database => ({
+  db: new Kysely<Tables>({ dialect: new SqliteDialect({ database }) }),
+  engine: 'sqlite',
+});
+
+function connectToSqlite({ dataDir, mustExist }: DatabaseSettings): Database {
+  const path = sqlitePath(dataDir);
+  if (mustExist && !existsSync(path)) throw noDatabase();
+  if (path !== IN_MEMORY) createPrivateFile(path);
+  // secure_delete overwrites a deleted track instead of leaving it in free pages.
+  return onSqlite(
+    new Sqlite(path).exec(
+      `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
+       PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON`,
+    ),
+  );
+}
+
+function connectToPostgres({ databaseUrl, timeouts }: DatabaseSettings): Database {
+  // Our bigints are instants and counters, which a number holds exactly.
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    types,
+    connectionTimeoutMillis: 30_000,
+    idle_in_transaction_session_timeout: timeouts?.idleTransactionMs,
+    lock_timeout: timeouts?.lockMs,
+    statement_timeout: timeouts?.statementMs,
+  });
+  // Unheard, a dropped connection would end the process. Its query fails, and the pool opens another.
+  pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
+  return { db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }), engine: 'postgres' };
+}
+
+const isSetUp = async (db: Db) =>
+  (await db.introspection.getTables()).some(({ name }) => name === 'schemaVersion');
+
+/** Opens the database, creating and migrating it as needed. Close it with `db.destroy()`. */
+export async function openDatabase(settings: DatabaseSettings): Promise<Database> {
+  const { db, engine } = (settings.databaseUrl ? connectToPostgres : connectToSqlite)(settings);
   try {
-    if (
-      mustExist &&
-      !(await db.introspection.getTables()).some(({ name }) => name === 'schemaVersion')
-    )
-      throw noDatabase();
-    await migrate(db, engine);
+    if (settings.mustExist && !(await isSetUp(db))) throw noDatabase();
+    if (await migrate(db, engine)) settings.onCreated?.(describeDatabase(settings));
   } catch (error) {
     await db.destroy();
     throw error;
   }
   return { db, engine };
 }
-
-export async function openSqlite(path: string, mustExist = false): Promise<Database> {
-  if (mustExist && !existsSync(path)) throw noDatabase();
-  if (path !== IN_MEMORY) {
-    // For its owner's eyes only. SQLite gives its side files the same mode.
-    mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
-    closeSync(openSync(path, 'a', 0o600));
-  }
-  const database = new Sqlite(path);
-  // secure_delete overwrites a deleted track instead of leaving it in free pages.
-  database.exec(
-    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
-  );
-  return prepare(new SqliteDialect({ database }), 'sqlite', mustExist);
-}
-
-function openPostgres(connectionString: string, mustExist: boolean): Promise<Database> {
-  // Our bigints are instants and counters, which a number holds exactly.
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 30_000 });
-  // Unheard, a dropped connection would end the process. The query on it fails by itself, and the pool opens another.
-  pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
-  return prepare(new PostgresDialect({ pool }), 'postgres', mustExist);
-}
-
-/** Opens the database, creating it and bringing its schema up to date as needed. Close it with `db.destroy()`. */
-export const openDatabase = ({
-  dataDir,
-  databaseUrl,
-  mustExist = false,
-}: DatabaseSettings): Promise<Database> =>
-  databaseUrl ? openPostgres(databaseUrl, mustExist) : openSqlite(sqlitePath(dataDir), mustExist);
 
 /** For a command: opens the database, and closes it whether `work` succeeds or not. */
 export async function withDatabase<Result>(

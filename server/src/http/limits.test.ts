@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { setTimeout } from 'node:timers/promises';
 import { MAX_PUSH_RECORDS } from '@logbook/core/api/sync';
 import { TEXT_LIMITS } from '@logbook/core/model/fields';
 import { MAX_FAULTS } from '@logbook/core/model/trip';
@@ -6,10 +9,21 @@ import { sql } from 'kysely';
 import { beforeEach, describe, expect, it, vi, type MockInstance } from 'vitest';
 import { MAX_JSON_BYTES } from '../limits';
 import { tripRecord } from '../test/Client';
-import { newLearner, runServer, serverForTest } from '../test/runServer';
+import { newLearner, runServer, serverForTest, storageForTest } from '../test/runServer';
 import { enter, signIn, signUp } from '../test/signUp';
+import { ENGINES } from '../test/storage';
 
 const twice = { limit: 2, windowMs: HOUR };
+
+/** Sends only the head of a post, and leaves its body to the test. */
+async function beginPost(url: string, path: string, bytes: number, token = '') {
+  const { hostname, port, host } = new URL(url);
+  const socket = connect(Number(port), hostname);
+  await once(socket, 'connect');
+  const head = [`Host: ${host}`, `Authorization: Bearer ${token}`, `Content-Length: ${bytes}`];
+  socket.write([`POST ${path} HTTP/1.1`, ...head, '\r\n'].join('\r\n'));
+  return socket;
+}
 
 describe('bodies', () => {
   const server = runServer('sqlite');
@@ -52,6 +66,31 @@ describe('bodies', () => {
     const answer = await learner.call('POST', '/sync', body);
     expect([answer.status, answer.body.error.field]).toEqual([status, field]);
     expect((await learner.pull()).records).toEqual([]);
+  });
+
+  it('refuses a large body unread, and lets a slow phone finish sending it', async () => {
+    const { token } = await server.learner();
+    const socket = await beginPost(server.url, '/sync', 2 * MAX_JSON_BYTES, token);
+    expect(String(await once(socket, 'data'))).toMatch(/^HTTP\/1.1 413 /);
+    socket.write('['.repeat(MAX_JSON_BYTES));
+    await setTimeout(800);
+    socket.write('['.repeat(MAX_JSON_BYTES));
+    socket.write('GET /places?q=Wien HTTP/1.1\r\nHost: localhost\r\n\r\n');
+    let answers = '';
+    socket.on('data', (data) => (answers += String(data)));
+    await expect.poll(() => answers).toContain('HTTP/1.1 200 ');
+    socket.destroy();
+  });
+
+  it('logs nothing for a form post that is dropped half-way', async () => {
+    const log = vi.spyOn(console, 'error');
+    const socket = await beginPost(server.url, '/auth/sign-in', 100);
+    socket.write('email=');
+    await setTimeout(50);
+    socket.destroy();
+    await server.learner();
+    expect(log.mock.calls).toEqual([]);
+    log.mockRestore();
   });
 
   it('counts the bytes of a form that states no length', async () => {
@@ -129,6 +168,22 @@ describe('a failing database', () => {
   beforeEach(() => {
     log = vi.spyOn(console, 'error').mockImplementation(() => {});
     return () => log.mockRestore();
+  });
+
+  it.each(ENGINES)('fails the health check on %s while it can only be read', async (engine) => {
+    const { url, db } = await serverForTest(await storageForTest(engine));
+    const health = async () => (await fetch(`${url}/health`)).status;
+    const [refuseWrites, allowWrites] = {
+      sqlite: ['PRAGMA query_only = ON', 'PRAGMA query_only = OFF'] as const,
+      postgres: [
+        'ALTER TABLE setting ADD CONSTRAINT no_room CHECK (false) NOT VALID',
+        'ALTER TABLE setting DROP CONSTRAINT no_room',
+      ] as const,
+    }[engine];
+    await sql.raw(refuseWrites).execute(db);
+    expect(await health()).toBe(503);
+    await sql.raw(allowWrites).execute(db);
+    await expect.poll(health, { timeout: 20_000 }).toBe(200);
   });
 
   it('is not reported as an e-mail that is taken', async () => {

@@ -1,15 +1,19 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
-import { tmpdir } from 'node:os';
 import { text } from 'node:stream/consumers';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import type { DatabaseSettings } from '../database/openDatabase';
 
 const TSX = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
 
-/** One process, so that a signal reaches the program itself. It runs outside the checkout, away from a developer's `.env`. */
-function launch(script: string, args: string[], { dataDir, databaseUrl = '' }: DatabaseSettings) {
+/** One process, so that a signal reaches the program itself. Empty settings hide a `.env`'s. */
+export function launch(
+  script: string,
+  args: string[],
+  { dataDir, databaseUrl = '' }: DatabaseSettings,
+  environment: NodeJS.ProcessEnv = {},
+) {
   const env = {
     ...process.env,
     PORT: '0',
@@ -17,11 +21,12 @@ function launch(script: string, args: string[], { dataDir, databaseUrl = '' }: D
     PUBLIC_URL: '',
     DATA_DIR: dataDir,
     DATABASE_URL: databaseUrl,
+    ...environment,
   };
   return spawn(
     process.execPath,
     ['--import', TSX, fileURLToPath(new URL(`../${script}`, import.meta.url)), ...args],
-    { env, cwd: tmpdir() },
+    { env },
   );
 }
 
@@ -37,6 +42,8 @@ export async function runCommandLine(name: string, args: string[], settings: Dat
 
 export interface ServerProcess {
   url: string;
+  /** All that it printed up to its address. */
+  output: string;
   /** Resolves with the exit code, which is null after a kill. */
   stop(signal: NodeJS.Signals): Promise<number | null>;
 }
@@ -45,15 +52,18 @@ export interface ServerProcess {
 export async function awaitListening(child: ChildProcess): Promise<ServerProcess> {
   const exit = once(child, 'exit').then(([code]) => code as number | null);
   child.stderr?.pipe(process.stderr, { end: false });
+  let output = '';
   const url = await new Promise<string>((resolve, reject) => {
-    child.stdout?.on('data', (output) => {
-      const address = /Listening on (\S+)/.exec(String(output))?.[1];
+    child.stdout?.on('data', (data) => {
+      output += String(data);
+      const address = /Listening on (\S+)/.exec(output)?.[1];
       if (address) resolve(address);
     });
     void exit.then((code) => reject(new Error(`The server ended with ${code} before it listened`)));
   });
   return {
     url,
+    output,
     stop(signal) {
       child.kill(signal);
       return exit;
