@@ -10,6 +10,7 @@ const PROGRAMS = {
   start: 'main',
   backup: 'commands/backup',
   restore: 'commands/restore',
+  'recovery-code': 'commands/recoveryCode',
   routes: 'commands/routes',
 };
 

@@ -27,6 +27,8 @@ export const apiErrorSchema = z.object({
   message: z.string(),
   /** A dotted path such as `distanceKm` or `faults.0.type`. */
   field: z.string().optional(),
+  /** With a 401, a `SessionEnd` if someone else ended the session. */
+  endedBy: z.string().optional(),
 });
 export type ApiError = z.infer<typeof apiErrorSchema>;
 

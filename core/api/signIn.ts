@@ -12,17 +12,20 @@ export const SIGN_IN = {
   authorizePath: '/auth/authorize',
   scope: 'logbook',
   languageParameter: 'lang',
+  returnParameter: 'next',
   nativeRedirectUri: 'l17logbook://signed-in',
   /** The browser build's redirect URI is its own origin with this path. */
   webRedirectPath: '/app/signed-in',
 } as const;
 
 /**
- * The website navigates here. The page sets an HttpOnly cookie and returns to `/`, and the cookie then stands in for
- * the bearer token on same-origin requests. A 401 from `GET /me` means signed out; `DELETE /auth/session` signs out.
+ * The website navigates here. The page sets an HttpOnly cookie and goes to `returnTo`, a path on
+ * this server. The cookie then stands in for the bearer token on same-origin requests.
+ * A 401 from `GET /me` means signed out; `DELETE /auth/session` signs out.
  */
-export const websiteSignInPath = (language: Language): string =>
-  `/auth/sign-in?${SIGN_IN.languageParameter}=${language}`;
+export const websiteSignInPath = (language: Language, returnTo = '/'): string =>
+  `/auth/sign-in?${SIGN_IN.languageParameter}=${language}` +
+  (returnTo === '/' ? '' : `&${SIGN_IN.returnParameter}=${encodeURIComponent(returnTo)}`);
 
 const account = { id: idSchema, email: z.string(), createdAt: instantSchema };
 

@@ -1,3 +1,4 @@
+import type { SessionEnd } from '@logbook/core/api/account';
 import type { ApiError, ErrorCode } from '@logbook/core/api/errors';
 import type { z } from 'zod';
 
@@ -7,16 +8,18 @@ export class ApiFailure extends Error {
     readonly code: ErrorCode,
     message: string,
     readonly field?: string,
+    readonly endedBy?: SessionEnd,
   ) {
     super(field ? `${field}: ${message}` : message);
   }
 
   toJSON(): ApiError {
-    return { code: this.code, message: this.message, field: this.field };
+    return { code: this.code, message: this.message, field: this.field, endedBy: this.endedBy };
   }
 }
 
-export const signedOut = () => new ApiFailure('unauthorized', 'Sign in first');
+export const signedOut = (endedBy?: SessionEnd) =>
+  new ApiFailure('unauthorized', 'Sign in first', undefined, endedBy);
 
 export function invalidInput({ issues: [issue] }: z.ZodError): ApiFailure {
   return new ApiFailure(

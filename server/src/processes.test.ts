@@ -2,9 +2,10 @@ import { chunkPath } from '@logbook/core/api/sync';
 import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { withDatabase, type DatabaseSettings } from './database/openDatabase';
+import { DATABASE_TIMEOUTS } from './limits';
 import { Client, sampleChunk, tripRecord } from './test/Client';
 import { spawnServer } from './test/processes';
-import { newLearner, storageForTest } from './test/runServer';
+import { newLearner, serverForTest, storageForTest } from './test/runServer';
 import { codeIn, newAuthorization, newCredentials, sendForm } from './test/signUp';
 import { ENGINES } from './test/storage';
 
@@ -119,6 +120,35 @@ describe.runIf(ENGINES.includes('postgres'))('two processes on one PostgreSQL da
     while (writing) await readOn();
     await writers.then(readOn);
     expect(seen.sort()).toEqual(written.sort());
+  });
+
+  it("serve others while one is frozen in a write, and then take over its account's lock", async () => {
+    const storage = await storageForTest('postgres');
+    const timeouts = { ...DATABASE_TIMEOUTS, idleTransactionMs: 3000 };
+    const [frozen, { url }] = await Promise.all([
+      serverForTest({ ...storage, timeouts }),
+      start(storage),
+    ]);
+    const [learner, bystander] = await Promise.all([newLearner(url), newLearner(url)]);
+    await learner.push(tripRecord());
+    // To the database, a frozen process is a transaction that sends nothing more.
+    const stuck = await frozen.db.startTransaction().execute();
+    onTestFinished(() =>
+      stuck
+        .rollback()
+        .execute()
+        .catch(() => undefined),
+    );
+    await stuck.selectFrom('logbook').selectAll().forUpdate().execute();
+
+    let written = 0;
+    const writes = Array.from({ length: 30 }, (_, n) =>
+      learner.push(tripRecord({ id: `t${n}` })).then(() => written++),
+    );
+    await bystander.upload('drive', 3);
+    expect(written).toBe(0);
+    await Promise.all(writes);
+    expect(await learner.must('GET', '/trips')).toHaveLength(31);
   });
 
   it('carry on after the database has dropped their connections', async () => {

@@ -16,6 +16,7 @@ describe('parseSettings', () => {
     ['PUBLIC_URL', 'https://example.org/logbook'],
     ['DATABASE_URL', 'mysql://localhost/logbook'],
     ['PROXY_HOPS', '-1'],
+    ['SIGN_UP_CODE', 'true'],
   ])('names %s when it is %s', (name, value) => {
     expect(() => parseSettings({ [name]: value })).toThrow(new RegExp(`^${name} must`));
   });

@@ -29,6 +29,11 @@ const environmentSchema = z.object({
     .refine((url) => new URL(url).pathname === '/', 'must have no path')
     .optional(),
   PROXY_HOPS: wholeNumber(10).optional(),
+  SIGN_UP_CODE: z
+    .string()
+    .trim()
+    .regex(/^.{8,60}$/, 'must have 8 to 60 characters')
+    .optional(),
 });
 
 export function parseSettings(environment: NodeJS.ProcessEnv) {
@@ -38,7 +43,7 @@ export function parseSettings(environment: NodeJS.ProcessEnv) {
     throw new Error(
       error.issues.map(({ path, message }) => `${path.join('.')} ${message}`).join('\n'),
     );
-  const { PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL, PROXY_HOPS } = data;
+  const { PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL, PROXY_HOPS, SIGN_UP_CODE } = data;
   return {
     port: PORT,
     host: HOST,
@@ -46,6 +51,7 @@ export function parseSettings(environment: NodeJS.ProcessEnv) {
     databaseUrl: DATABASE_URL,
     publicUrl: PUBLIC_URL,
     proxyHops: PROXY_HOPS,
+    signUpCode: SIGN_UP_CODE,
   };
 }
 

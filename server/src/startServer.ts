@@ -13,6 +13,8 @@ import { DATABASE_TIMEOUTS, DEFAULT_LIMITS, type Limits } from './limits';
 export interface ServerOptions extends DatabaseSettings, AppSettings {
   port: number;
   host?: string;
+  /** With it, only those who know it can create an account. */
+  signUpCode?: string;
   limits?: Partial<Limits>;
 }
 
@@ -34,14 +36,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { db } = database;
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS });
   try {
-    const app = createApp(
-      {
-        db,
-        accounts: await Accounts.open(database),
-        limits: { ...DEFAULT_LIMITS, ...options.limits },
-      },
-      options,
-    );
+    const limits = { ...DEFAULT_LIMITS, ...options.limits };
+    const accounts = await Accounts.open(database, limits, options.signUpCode);
+    const app = createApp({ db, accounts, limits }, options);
     // Hono would cut off a refused body after half a second. A phone reads the answer only once it
     // has sent everything, so on a slow line it would never learn of a 413. Node discards the rest.
     const listener = getRequestListener(app.fetch, { autoCleanupIncoming: false });

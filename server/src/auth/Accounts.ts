@@ -1,15 +1,13 @@
-import { DAY, SECOND } from '@logbook/core/time/units';
-import { betterAuth } from 'better-auth';
-import { isAPIError } from 'better-auth/api';
-import { hashPassword } from 'better-auth/crypto';
+import type { AccountState } from '@logbook/core/api/account';
 import type { Database } from '../database/openDatabase';
 import { tryEmptyingLog } from '../database/writeAheadLog';
+import type { Limits } from '../limits';
 import { changeLogbook } from '../logbook/changeLogbook';
-import { hashSecret, newSecret } from './secrets';
-
-const SESSION_MS = 365 * DAY;
-export const SESSION_SECONDS = SESSION_MS / SECOND;
-export const PASSWORD_LENGTH = { min: 8, max: 128 };
+import { openAuthStore, type AuthStore } from './authStore';
+import { Passwords } from './Passwords';
+import { Refusal } from './Refusal';
+import { deriveRecoveryCode, hashSecret, newSecret } from './secrets';
+import { Sessions, type NewSession, type SessionDevice, type SignedIn } from './Sessions';
 
 export interface Credentials {
   /** In lower case. */
@@ -17,144 +15,190 @@ export interface Credentials {
   password: string;
 }
 
-export interface SignedIn {
-  token: string;
-  account: { id: string; email: string; createdAt: number };
+/** Who is sending a form, and which copy of it. */
+export interface Visitor {
+  address: string;
+  device: SessionDevice;
+  formId: string;
 }
 
-/** better-auth is only ever called in-process. None of its HTTP routes is served, so its address is never used. */
-const createAuth = ({ db, engine }: Database, secret: string) =>
-  betterAuth({
-    baseURL: 'http://localhost',
-    secret,
-    database: { db, type: engine, transaction: true },
-    emailAndPassword: {
-      enabled: true,
-      minPasswordLength: PASSWORD_LENGTH.min,
-      maxPasswordLength: PASSWORD_LENGTH.max,
-    },
-    user: {
-      additionalFields: { recoveryHash: { type: 'string', required: true, returned: false } },
-    },
-    session: { expiresIn: SESSION_SECONDS },
-    telemetry: { enabled: false },
-    // It would log e-mail addresses.
-    logger: { disabled: true },
-  });
+export interface Admission {
+  session: NewSession;
+  /** A new one, to be shown. */
+  recoveryCode?: string;
+}
 
-const nullOn = (status: number) => (error: unknown) => {
-  if (isAPIError(error) && error.statusCode === status) return null;
-  throw error;
-};
-
-/** Passwords, recovery codes and sessions. Signing in in any way gives a session token, or null if it is refused. */
+/**
+ * Passwords and recovery codes. Each method throws a `Refusal` if it is not let through.
+ *
+ * Hashing is slow, so it happens before the transaction. That then locks the account and checks
+ * that what was proved still holds: a sign-in with the old password either commits before a reset,
+ * which ends it, or comes after and is refused.
+ */
 export class Accounts {
+  readonly sessions: Sessions;
+  private readonly passwords: Passwords;
+
   private constructor(
     private readonly database: Database,
-    private readonly auth: ReturnType<typeof createAuth>,
-  ) {}
-
-  /** The secret is made on first start and kept in the database, where every process finds the same one. */
-  static async open(database: Database): Promise<Accounts> {
-    const { db } = database;
-    await db
-      .insertInto('setting')
-      .values({ name: 'secret', value: newSecret() })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    const secret = await db
-      .selectFrom('setting')
-      .select('value')
-      .where('name', '=', 'secret')
-      .executeTakeFirstOrThrow();
-    const auth = createAuth(database, secret.value);
-    await auth.$context;
-    return new Accounts(database, auth);
+    private readonly store: AuthStore,
+    limits: Limits,
+    private readonly invitationCode: string | undefined,
+  ) {
+    this.sessions = new Sessions(database.db, store);
+    this.passwords = new Passwords(limits);
   }
 
-  async signIn({ email, password }: Credentials): Promise<string | null> {
-    const session = await this.auth.api
-      .signInEmail({ body: { email, password } })
-      .catch(nullOn(401));
-    return session?.token ?? null;
+  static async open(database: Database, limits: Limits, invitationCode?: string) {
+    return new Accounts(database, await openAuthStore(database), limits, invitationCode);
   }
 
-  /** With the right password it can be repeated, so that a double tap or a reload still shows the recovery code. */
-  async signUp({ email, password }: Credentials, recoveryCode: string): Promise<string | null> {
-    const recoveryHash = hashSecret(recoveryCode);
-    const created = await this.auth.api
-      .signUpEmail({ body: { name: '', email, password, recoveryHash } })
-      .catch(nullOn(422));
-    if (created) return created.token;
-    const { db } = this.database;
-    // A failed insert is a 422 too. Without an account behind it, the fault is ours and not the e-mail's.
-    await db.selectFrom('user').select('id').where('email', '=', email).executeTakeFirstOrThrow();
-    const token = await this.signIn({ email, password });
-    if (token)
-      await db.updateTable('user').set({ recoveryHash }).where('email', '=', email).execute();
-    return token;
+  get needsInvitation(): boolean {
+    return this.invitationCode !== undefined;
   }
 
-  /** Sets a new password and recovery code, and ends every session. A repeat finds the new code in place, and passes too. */
-  async recover(
-    credentials: Credentials,
-    recoveryCode: string,
-    newRecoveryCode: string,
-  ): Promise<string | null> {
-    const password = await hashPassword(credentials.password);
-    const recoveryHash = hashSecret(newRecoveryCode);
-    const recovered = await this.database.db.transaction().execute(async (trx) => {
-      const user = await trx
-        .updateTable('user')
-        .set({ recoveryHash })
-        .where('email', '=', credentials.email)
-        .where('recoveryHash', 'in', [hashSecret(recoveryCode), recoveryHash])
-        .returning('id')
-        .executeTakeFirst();
-      if (!user) return false;
-      await trx.updateTable('account').set({ password }).where('userId', '=', user.id).execute();
-      await trx.deleteFrom('session').where('userId', '=', user.id).execute();
-      return true;
-    });
-    return recovered ? this.signIn(credentials) : null;
-  }
-
-  /** Also extends the session, at most once a day. One query, since better-auth's own check costs more than most requests do. */
-  async findSession(token: string): Promise<SignedIn | null> {
-    if (!/^\w+$/.test(token)) return null;
-    const { db } = this.database;
-    const found = await db
-      .selectFrom('session')
-      .innerJoin('user', 'user.id', 'session.userId')
-      .select(['user.id', 'user.email', 'user.createdAt', 'session.expiresAt'])
-      .where('token', '=', token)
+  private find(email: string) {
+    return this.database.db
+      .selectFrom('user')
+      .innerJoin('account', 'account.userId', 'user.id')
+      .select(['user.id', 'recoveryHash', 'password'])
+      .where('email', '=', email)
       .executeTakeFirst();
-    if (!found) return null;
-    const timeLeft = new Date(found.expiresAt).getTime() - Date.now();
-    if (timeLeft <= 0) return null;
-    if (timeLeft < SESSION_MS - DAY) {
-      await db
-        .updateTable('session')
-        .set({ expiresAt: new Date(Date.now() + SESSION_MS).toISOString() })
-        .where('token', '=', token)
-        .execute();
-    }
-    return {
-      token,
-      account: { id: found.id, email: found.email, createdAt: new Date(found.createdAt).getTime() },
-    };
   }
 
-  async signOut(token: string): Promise<void> {
-    await this.database.db.deleteFrom('session').where('token', '=', token).execute();
+  /** Holds the account's row until the transaction ends. Null if the account is gone. */
+  private lock(userId: string): Promise<{ recoveryHash: string } | null> {
+    return this.store.updateUser<{ recoveryHash: string }>(userId, { updatedAt: new Date() });
+  }
+
+  /** Checks the password, and returns a function that runs work while it is still the same. */
+  private async prove({ email, password }: Credentials, address: string) {
+    const { id = '', password: hash } = (await this.find(email)) ?? {};
+    await this.passwords.check(email, password, hash, address);
+    return <Result>(work: (userId: string) => Promise<Result>) =>
+      this.store.transaction(async () => {
+        await this.lock(id);
+        if ((await this.store.findCredentialAccount(id))?.password !== hash)
+          throw new Refusal('wrongPassword');
+        return work(id);
+      });
+  }
+
+  async signIn(credentials: Credentials, { address, device }: Visitor): Promise<Admission> {
+    const asOwner = await this.prove(credentials, address);
+    return { session: await asOwner((id) => this.sessions.open(id, device)) };
+  }
+
+  /** A double tap sends a form twice. Both get the same code, which tells the second of the first. */
+  private codeOf({ formId }: Visitor, email: string): string {
+    return deriveRecoveryCode(this.store.secret, `${formId} ${email}`);
+  }
+
+  async signUp(
+    values: Credentials & { invitation?: string },
+    visitor: Visitor,
+  ): Promise<Admission> {
+    const { email, invitation = '' } = values;
+    if (this.invitationCode !== undefined)
+      this.passwords.checkInvitation(invitation, this.invitationCode, visitor.address);
+    const recoveryCode = this.codeOf(visitor, email);
+    const recoveryHash = hashSecret(recoveryCode);
+    if (!(await this.find(email))) {
+      const password = await this.passwords.hash(values.password, visitor.address);
+      try {
+        const session = await this.store.transaction(async () => {
+          const user = { name: '', email, emailVerified: false, recoveryHash };
+          const { id: userId } = await this.store.createUser(user, { method: 'email-password' });
+          await this.store.linkAccount({
+            userId,
+            accountId: userId,
+            providerId: 'credential',
+            password,
+          });
+          return this.sessions.open(userId, visitor.device);
+        });
+        return { session, recoveryCode };
+      } catch (error) {
+        // Only if another form was quicker is the e-mail to blame.
+        if (!(await this.find(email))) throw error;
+      }
+    }
+    if ((await this.find(email))?.recoveryHash !== recoveryHash) throw new Refusal('emailTaken');
+    return { ...(await this.signIn(values, visitor)), recoveryCode };
+  }
+
+  /** Sets a new password and recovery code, and ends every session. */
+  async recover(
+    values: Credentials & { recoveryCode: string },
+    visitor: Visitor,
+  ): Promise<Admission> {
+    const recoveryCode = this.codeOf(visitor, values.email);
+    const [typedHash, recoveryHash] = [hashSecret(values.recoveryCode), hashSecret(recoveryCode)];
+    const user = await this.find(values.email);
+    if (user?.recoveryHash === typedHash && typedHash !== recoveryHash) {
+      const password = await this.passwords.hash(values.password, visitor.address);
+      const session = await this.store.transaction(async () => {
+        if ((await this.lock(user.id))?.recoveryHash !== typedHash) return null;
+        await this.store.updateUser(user.id, { recoveryHash });
+        await this.store.updatePassword(user.id, password);
+        await this.sessions.end(user.id, 'newPassword');
+        return this.sessions.open(user.id, visitor.device);
+      });
+      if (session) return { session, recoveryCode };
+    }
+    if ((await this.find(values.email))?.recoveryHash !== recoveryHash)
+      throw new Refusal('wrongCode');
+    return { ...(await this.signIn(values, visitor)), recoveryCode };
+  }
+
+  /** Ends every other session. */
+  async changePassword(own: SignedIn, password: string, newPassword: string, address: string) {
+    const asOwner = await this.prove({ email: own.account.email, password }, address);
+    const hash = await this.passwords.hash(newPassword, address);
+    await asOwner(async (id) => {
+      await this.store.updatePassword(id, hash);
+      await this.sessions.end(id, 'newPassword', { except: own.id });
+    });
+  }
+
+  private async replaceRecoveryCode(userId: string): Promise<string> {
+    const code = deriveRecoveryCode(this.store.secret, newSecret());
+    await this.store.updateUser(userId, { recoveryHash: hashSecret(code) });
+    return code;
+  }
+
+  async renewRecoveryCode(credentials: Credentials, address: string): Promise<string> {
+    const asOwner = await this.prove(credentials, address);
+    return asOwner((id) => this.replaceRecoveryCode(id));
+  }
+
+  /** For the operator, who needs no password. Undefined if there is no such account. */
+  async issueRecoveryCode(email: string): Promise<string | undefined> {
+    const user = await this.find(email);
+    return user && this.replaceRecoveryCode(user.id);
   }
 
   /** Every other row of the account goes with it, by cascade. */
   async delete(userId: string): Promise<void> {
     // Locks in the order in which a write does, or PostgreSQL would find the two in a deadlock.
-    await changeLogbook(this.database.db, userId, ({ trx }) =>
-      trx.deleteFrom('user').where('id', '=', userId).execute(),
-    );
+    await changeLogbook(this.database.db, userId, async ({ trx }) => {
+      await trx.deleteFrom('user').where('id', '=', userId).execute();
+      await trx
+        .insertInto('deletedAccount')
+        .values({ idHash: hashSecret(userId) })
+        .execute();
+    });
     await tryEmptyingLog(this.database);
+  }
+
+  /** The user is read first: a deletion between the two reads must not come out as unknown. */
+  async stateOf(userId: string): Promise<AccountState> {
+    if (await this.store.findUserById(userId)) return 'active';
+    const deleted = await this.database.db
+      .selectFrom('deletedAccount')
+      .select('idHash')
+      .where('idHash', '=', hashSecret(userId))
+      .executeTakeFirst();
+    return deleted ? 'deleted' : 'unknown';
   }
 }

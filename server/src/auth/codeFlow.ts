@@ -1,11 +1,8 @@
 import { SIGN_IN, type SessionRequest } from '@logbook/core/api/signIn';
-import { MINUTE } from '@logbook/core/time/units';
 import { z } from 'zod';
 import type { Db } from '../database/tables';
 import { hashSecret, newSecret } from './secrets';
-
-/** Long enough to find a pen for the recovery code. Without the app's verifier a code is of no use. */
-const CODE_LIFETIME_MS = 30 * MINUTE;
+import { PICK_UP_MS } from './Sessions';
 
 /** The one client's request. It can only be sent back to the phone app or to this server's own browser build. */
 export const authorizationSchema = (origin: string) =>
@@ -19,7 +16,11 @@ export const authorizationSchema = (origin: string) =>
   });
 export type Authorization = z.infer<ReturnType<typeof authorizationSchema>>;
 
-/** Puts the session behind a code, and returns the address that hands the code to the app. */
+/** The address that hands a code to the app. */
+export const handOverAddress = ({ redirect_uri, state }: Authorization, code: string): string =>
+  `${redirect_uri}?${new URLSearchParams({ code, state }).toString()}`;
+
+/** Puts the session behind a code, which is of no use without the app's verifier. */
 export async function issueCode(
   db: Db,
   request: Authorization,
@@ -33,7 +34,7 @@ export async function issueCode(
   await db.deleteFrom('session').where('token', 'in', neverFetched).execute();
 
   const code = newSecret();
-  const { redirect_uri: redirectUri, code_challenge: challenge, state } = request;
+  const { redirect_uri: redirectUri, code_challenge: challenge } = request;
   await db
     .insertInto('signInCode')
     .values({
@@ -41,10 +42,10 @@ export async function issueCode(
       sessionToken,
       challenge,
       redirectUri,
-      expiresAt: now + CODE_LIFETIME_MS,
+      expiresAt: now + PICK_UP_MS,
     })
     .execute();
-  return `${redirectUri}?${new URLSearchParams({ code, state }).toString()}`;
+  return code;
 }
 
 /** The session token behind a code, once. */

@@ -1,5 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
-import { generateRandomString } from 'better-auth/crypto';
+import { createHash, createHmac, randomBytes } from 'node:crypto';
 import { z } from 'zod';
 
 export const newSecret = (): string => randomBytes(32).toString('base64url');
@@ -11,9 +10,10 @@ export const hashSecret = (secret: string): string =>
 const RECOVERY_DIGITS = 24;
 
 /** Digits only, which no handwriting can confuse with letters. 24 of them are almost 80 bits. */
-export const newRecoveryCode = (): string => generateRandomString(RECOVERY_DIGITS, '0-9');
-
-export const groupRecoveryCode = (code: string): string[] => code.match(/\d{4}/g) ?? [];
+export function deriveRecoveryCode(serverSecret: string, seed: string): string {
+  const digest = createHmac('sha256', serverSecret).update(seed).digest('hex');
+  return BigInt(`0x${digest}`).toString().slice(-RECOVERY_DIGITS);
+}
 
 /** Takes a code with whatever someone put between its digits. */
 export const recoveryCodeSchema = (error: string) =>

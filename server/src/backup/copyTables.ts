@@ -7,13 +7,14 @@ import type { Db, Tables } from '../database/tables';
  * sees its cursor refused, and offers its records again.
  */
 const TABLE_KEYS: Record<
-  Exclude<keyof Tables, 'schemaVersion' | 'checkpoint' | 'signInCode'>,
+  Exclude<keyof Tables, 'schemaVersion' | 'checkpoint' | 'signInCode' | 'sentForm'>,
   string[]
 > = {
   setting: ['name'],
   user: ['id'],
   account: ['id'],
   session: ['id'],
+  deletedAccount: ['idHash'],
   logbook: ['userId'],
   record: ['userId', 'kind', 'id'],
   chunk: ['userId', 'tripId', 'chunkIndex'],

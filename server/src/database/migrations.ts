@@ -41,6 +41,16 @@ const MIGRATIONS: Migration[] = [
         "startLat" double precision NOT NULL, "startLon" double precision NOT NULL, body text NOT NULL)`,
     ];
   },
+  () => [
+    'ALTER TABLE session ADD COLUMN client text',
+    'ALTER TABLE session ADD COLUMN "endedBy" text',
+    `CREATE TABLE "sentForm" ("formHash" text NOT NULL, "sessionId" text NOT NULL,
+      "expiresAt" bigint NOT NULL, PRIMARY KEY ("formHash", "sessionId"))`,
+    'CREATE TABLE "deletedAccount" ("idHash" text PRIMARY KEY)',
+    'ALTER TABLE logbook ADD COLUMN "byteCount" bigint NOT NULL DEFAULT 0',
+    `UPDATE logbook SET "byteCount" =
+      (SELECT coalesce(sum(octet_length(body)), 0) FROM record WHERE "userId" = logbook."userId")`,
+  ],
 ];
 
 const MIGRATION_LOCK = 17;

@@ -24,7 +24,11 @@ describe.each(releases)('the database of release %s', (release) => {
   async function expectWhole(storage: DatabaseSettings, { reset }: { reset: boolean }) {
     // Within the year that its session lasts.
     vi.setSystemTime(writtenAt);
-    const { url } = await serverForTest(storage);
+    const { url, db } = await serverForTest(storage);
+    const bodies = await db.selectFrom('record').select('body').execute();
+    expect(await db.selectFrom('logbook').select('byteCount').execute()).toEqual([
+      { byteCount: Buffer.byteLength(bodies.map(({ body }) => body).join('')) },
+    ]);
     const phone = new Client(url, account.token);
     for (const [path, answer] of Object.entries<object>(answers))
       expect(await phone.must('GET', path), path).toMatchObject(answer);

@@ -1,3 +1,4 @@
+import type { SessionEnd } from '@logbook/core/api/account';
 import type { Kysely } from 'kysely';
 
 /** ISO text from SQLite, a Date from PostgreSQL. Both take the text. */
@@ -7,7 +8,17 @@ type Moment = string | Date;
 interface AuthTables {
   user: { id: string; email: string; recoveryHash: string; createdAt: Moment };
   account: { id: string; userId: string; password: string };
-  session: { id: string; userId: string; token: string; expiresAt: Moment };
+  session: {
+    id: string;
+    userId: string;
+    token: string;
+    createdAt: Moment;
+    expiresAt: Moment;
+    client: string | null;
+    /** Only the name of the system. */
+    userAgent: string | null;
+    endedBy: SessionEnd | null;
+  };
 }
 
 export interface Tables extends AuthTables {
@@ -20,8 +31,18 @@ export interface Tables extends AuthTables {
     redirectUri: string;
     expiresAt: number;
   };
+  /** It outlasts its session, so that the form cannot be sent again after signing out. */
+  sentForm: { formHash: string; sessionId: string; expiresAt: number };
+  /** Tells a phone to erase its copy, where it would keep that of a lost account. */
+  deletedAccount: { idHash: string };
   /** `revision` counts the account's changes. Every write locks this row first. */
-  logbook: { userId: string; revision: number; recordCount: number; pointCount: number };
+  logbook: {
+    userId: string;
+    revision: number;
+    recordCount: number;
+    pointCount: number;
+    byteCount: number;
+  };
   /** A random name for each revision that a cursor was issued at. A restored database does not know the later ones. */
   checkpoint: { userId: string; revision: number; name: string };
   /** `body` is JSON, or null for a tombstone. `revision` is that of the last change. */

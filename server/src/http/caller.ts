@@ -1,3 +1,4 @@
+import { normalizeIP } from '@better-auth/core/utils/ip';
 import type { Context, MiddlewareHandler } from 'hono';
 import { ApiFailure } from '../ApiFailure';
 import type { Open } from './context';
@@ -16,7 +17,8 @@ export function identifyCaller({ publicUrl, proxyHops }: ProxySettings): Middlew
     // Counted from the end, because the caller can write anything at the start.
     const forwarded =
       hops > 0 ? c.req.header('X-Forwarded-For')?.split(',').at(-hops)?.trim() : undefined;
-    c.set('address', forwarded ?? c.env.incoming.socket.remoteAddress ?? '');
+    // Whoever has one IPv6 address has its whole /64, which therefore counts as one.
+    c.set('address', normalizeIP(forwarded ?? c.env.incoming.socket.remoteAddress ?? ''));
     c.set('origin', publicOrigin ?? new URL(c.req.url).origin);
     return next();
   };

@@ -1,5 +1,6 @@
 import type { HttpBindings } from '@hono/node-server';
-import type { Accounts, SignedIn } from '../auth/Accounts';
+import type { Accounts } from '../auth/Accounts';
+import type { SignedIn } from '../auth/Sessions';
 import type { Db } from '../database/tables';
 import type { Limits } from '../limits';
 

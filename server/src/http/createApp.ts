@@ -7,6 +7,7 @@ import { pageAssets } from '../auth/pages/assets';
 import { signInPages } from '../auth/pages/signInPages';
 import { requireSession } from '../auth/requireSession';
 import { MAX_FORM_BYTES, MAX_JSON_BYTES } from '../limits';
+import { accountRoutes } from '../routes/account';
 import { examRouteRoutes } from '../routes/examRoutes';
 import { healthRoutes } from '../routes/health';
 import { listRoutes } from '../routes/lists';
@@ -64,15 +65,20 @@ export function createApp(services: Services, settings: AppSettings): Hono<Open>
     );
   }
 
+  const signedIn = [
+    requireSession(services),
+    limitRate<Guarded>(limits.requestsPerAccount, (c) => c.var.userId),
+    limitBody(MAX_JSON_BYTES),
+  ];
+
   app.route('/', pageAssets);
-  app.post(
-    '/auth/*',
-    limitRate<Open>(limits.signInsPerAddress, (c) => c.var.address),
-  );
   mount(
     '/auth',
     [limitBody(MAX_FORM_BYTES)],
-    new Hono<Open>().route('/', signInPages(services)).route('/session', sessionRoutes(services)),
+    new Hono<Open>()
+      .route('/', signInPages(services))
+      .route('/', accountRoutes(services, signedIn))
+      .route('/session', sessionRoutes(services)),
   );
   mount('/health', [], healthRoutes(services));
   mount(
@@ -81,11 +87,6 @@ export function createApp(services: Services, settings: AppSettings): Hono<Open>
     placeRoutes,
   );
 
-  const signedIn = [
-    requireSession(services),
-    limitRate<Guarded>(limits.requestsPerAccount, (c) => c.var.userId),
-    limitBody(MAX_JSON_BYTES),
-  ];
   mount('/me', signedIn, meRoutes(services));
   mount('/sync', signedIn, syncRoutes(services));
   for (const { kind, list } of LISTED_KINDS)

@@ -3,7 +3,6 @@ import { connect } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 import { MAX_PUSH_RECORDS } from '@logbook/core/api/sync';
 import { TEXT_LIMITS } from '@logbook/core/model/fields';
-import { MAX_FAULTS } from '@logbook/core/model/trip';
 import { HOUR } from '@logbook/core/time/units';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, it, vi, type MockInstance } from 'vitest';
@@ -28,9 +27,9 @@ async function beginPost(url: string, path: string, bytes: number, token = '') {
 describe('bodies', () => {
   const server = runServer('sqlite');
 
-  it('takes a full push of the largest trips', async () => {
-    const faults = Array(MAX_FAULTS).fill({ type: 'signalling', at: Date.now() });
-    const note = '\u0001'.repeat(TEXT_LIMITS.note);
+  it('takes a full push of trips with the longest notes and many faults', async () => {
+    const faults = Array(100).fill({ type: 'signalling', at: Date.now() });
+    const note = 'ä'.repeat(TEXT_LIMITS.note);
     const trips = Array.from({ length: MAX_PUSH_RECORDS }, (_, n) =>
       tripRecord({ id: `t${n}`, faults, note }),
     );
@@ -119,24 +118,41 @@ describe('rates', () => {
     expect((await neighbour.call('GET', '/sync')).status).toBe(200);
   });
 
-  it('stops password guessing on both forms, and lets the owner in by recovery', async () => {
-    const { url } = await serverForTest({ limits: { wrongPasswordsPerEmail: twice } });
+  const from = (address: string) => ({ 'X-Forwarded-For': address });
+
+  it('stops the guesses of one address, and lets the owner in from another', async () => {
+    const limits = { wrongPasswordsPerEmailAndAddress: twice };
+    const { url } = await serverForTest({ proxyHops: 1, limits });
     const account = await signUp(url);
-    for (let n = 0; n < 3; n++) await signIn(url, account);
-    await expect(signIn(url, { email: account.email, password: 'first guess' })).rejects.toThrow(
-      '422',
-    );
-    await expect(
-      signUp(url, { email: account.email.toUpperCase(), password: 'second guess' }),
-    ).rejects.toThrow('422');
-    await expect(signIn(url, account)).rejects.toThrow('429');
-    expect((await enter(url, 'recover', account)).user.id).toBe(account.user.id);
+    const guess = { email: account.email.toUpperCase(), password: 'a guess' };
+    for (let n = 0; n < 3; n++) await enter(url, 'sign-in', account, from('2001:db8::1'));
+    for (const address of ['2001:db8::1', '2001:db8::2'])
+      await expect(enter(url, 'sign-in', guess, from(address))).rejects.toThrow('is wrong');
+    await expect(enter(url, 'sign-in', account, from('2001:db8::3'))).rejects.toThrow('Too many');
+    expect((await enter(url, 'sign-in', account, from('192.0.2.2'))).user).toEqual(account.user);
   });
 
-  it('limits sign-ins from one address', async () => {
+  it('stops guesses from many addresses, and starts afresh after a reset', async () => {
+    const limits = { wrongPasswordsPerEmail: twice, wrongPasswordsPerEmailAndAddress: twice };
+    const { url } = await serverForTest({ proxyHops: 1, limits });
+    const account = await signUp(url);
+    const guess = { ...account, password: 'a guess' };
+    for (const address of ['192.0.2.1', '192.0.2.1'])
+      await expect(enter(url, 'sign-in', guess, from(address))).rejects.toThrow('is wrong');
+    await expect(enter(url, 'sign-in', guess, from('192.0.2.3'))).rejects.toThrow('Too many');
+    await enter(url, 'recover', account);
+    expect((await enter(url, 'sign-in', account, from('192.0.2.1'))).user).toEqual(account.user);
+  });
+
+  it('limits sign-ins from one address, counting no post that costs no hash', async () => {
     const { url } = await serverForTest({ limits: { signInsPerAddress: twice } });
-    await signUp(url);
-    await expect(signUp(url)).rejects.toThrow('429');
+    const account = await signUp(url);
+    for (const path of ['sign-in', 'sign-up', 'recover', 'session'])
+      await fetch(`${url}/auth/${path}`, { method: 'POST', body: '' });
+    const wrongCode = { ...account, recoveryCode: '1'.repeat(24) };
+    await expect(enter(url, 'recover', wrongCode)).rejects.toThrow('code is wrong');
+    await signIn(url, account);
+    await expect(signUp(url)).rejects.toThrow('Too many attempts');
   });
 
   it.each([
@@ -191,7 +207,7 @@ describe('a failing database', () => {
     await sql`CREATE TRIGGER full BEFORE INSERT ON user BEGIN SELECT RAISE(FAIL, 'disk full'); END`.execute(
       db,
     );
-    await expect(signUp(url)).rejects.toThrow('500');
+    await expect(signUp(url)).rejects.toThrow('Something went wrong on the server');
   });
 
   it('answers 500 and not 401, so that nobody is signed out', async () => {

@@ -1,4 +1,5 @@
 import type { Db, Tables } from '../database/tables';
+import { accountTurns } from './accountTurns';
 
 /** An account's logbook inside a transaction. Whoever changes it keeps `counters` up to date. */
 export interface LockedLogbook {
@@ -6,6 +7,9 @@ export interface LockedLogbook {
   userId: string;
   counters: Omit<Tables['logbook'], 'userId'>;
 }
+
+/** Waiting for the row holds a connection, so only one of an account's writes may do so. */
+const inTurn = accountTurns();
 
 /**
  * Runs `work` in a transaction that holds the account's row until it commits. An account's revisions therefore become
@@ -16,19 +20,20 @@ export function changeLogbook<Result>(
   userId: string,
   work: (logbook: LockedLogbook) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction().execute(async (trx) => {
+  const transaction = async (trx: Db) => {
     const counters = await trx
       .insertInto('logbook')
-      .values({ userId, revision: 0, recordCount: 0, pointCount: 0 })
+      .values({ userId, revision: 0, recordCount: 0, pointCount: 0, byteCount: 0 })
       .onConflict((conflict) =>
         conflict.column('userId').doUpdateSet((row) => ({ revision: row.ref('logbook.revision') })),
       )
-      .returning(['revision', 'recordCount', 'pointCount'])
+      .returning(['revision', 'recordCount', 'pointCount', 'byteCount'])
       .executeTakeFirstOrThrow();
     const before = counters.revision;
     const result = await work({ trx, userId, counters });
     if (counters.revision !== before)
       await trx.updateTable('logbook').set(counters).where('userId', '=', userId).execute();
     return result;
-  });
+  };
+  return inTurn(userId, () => db.transaction().execute(transaction));
 }

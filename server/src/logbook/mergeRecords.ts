@@ -9,11 +9,15 @@ import type { LockedLogbook } from './changeLogbook';
 import { CURRENT, type Dialect } from './dialects';
 import { selectRecords } from './records';
 
+const bytesOf = (record: SyncRecord | undefined) =>
+  record?.body ? Buffer.byteLength(JSON.stringify(record.body)) : 0;
+
 function objection(
   { userId, counters }: LockedLogbook,
   limits: Limits,
   next: SyncRecord,
   held: SyncRecord | undefined,
+  addedBytes: number,
 ): ApiFailure | undefined {
   if (next.kind === 'profile' && next.id !== userId)
     return new ApiFailure('invalid', "must be the account's id", 'id');
@@ -25,6 +29,12 @@ function objection(
     return new ApiFailure(
       'logbook_full',
       `An account holds at most ${limits.recordsPerAccount} records`,
+    );
+  }
+  if (addedBytes > 0 && counters.byteCount + addedBytes > limits.bytesPerAccount) {
+    return new ApiFailure(
+      'logbook_full',
+      `An account's records hold at most ${limits.bytesPerAccount} bytes`,
     );
   }
   const addedPoints = pointCountOf(next) - pointCountOf(held);
@@ -101,7 +111,8 @@ export async function mergeRecords(
     const held = current.get(key);
     const next = held ? dialect.merge(held, offered) : offered;
     if (held && includesVersion(held, next)) return held;
-    const refusal = objection(logbook, limits, next, held);
+    const addedBytes = bytesOf(next) - bytesOf(held);
+    const refusal = objection(logbook, limits, next, held, addedBytes);
     if (refusal) return refusal;
 
     const addedPoints = pointCountOf(next) - pointCountOf(held);
@@ -109,6 +120,7 @@ export async function mergeRecords(
     counters.revision += 1;
     counters.recordCount += held ? 0 : 1;
     counters.pointCount += addedPoints;
+    counters.byteCount += addedBytes;
     current.set(key, next);
     changed.set(key, {
       ...next,

@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
+import { inBatches, MAX_BODY_BYTES } from '@logbook/core/api/batches';
 import { fromStored } from '@logbook/core/api/records';
 import { PULL_PAGE_RECORDS, type Pull } from '@logbook/core/api/sync';
 import { z } from 'zod';
 import type { Db } from '../database/tables';
 import type { Dialect } from './dialects';
-import { selectRecords } from './records';
+import { BODY_BYTES, selectRecords } from './records';
 
 interface Checkpoint {
   revision: number;
@@ -29,6 +30,8 @@ export const cursorSchema = z
     const mark = format ? `.${format}` : '';
     return name ? { position: Number(position), revision: Number(revision), name, mark } : null;
   });
+
+const PAGE = { count: PULL_PAGE_RECORDS, size: MAX_BODY_BYTES };
 
 /** A phone that has missed this many changes starts again, as after a restore. */
 const REVISIONS_REMEMBERED = 100_000;
@@ -84,16 +87,21 @@ export async function pull(
       : await findCheckpoint(db, userId, cursor.revision));
   const reset = cursor !== null && known?.name !== cursor.name;
   const mark = dialect.cursorMark;
-  const rows = await selectRecords(db, userId)
+  const changed = selectRecords(db, userId)
     .where('revision', '>', cursor?.mark === mark && !reset ? cursor.position : 0)
+    .orderBy('revision');
+  const sizes = await changed
+    .clearSelect()
+    .select(['revision', BODY_BYTES])
     .where('revision', '<=', latest.revision)
-    .orderBy('revision')
-    .limit(PULL_PAGE_RECORDS + 1)
+    .limit(PAGE.count + 1)
     .execute();
-  const next = rows[PULL_PAGE_RECORDS];
+  const [page, [next] = []] = inBatches(sizes, ({ bytes }) => bytes, PAGE);
+  const position = next ? next.revision - 1 : latest.revision;
+  const rows = page ? await changed.where('revision', '<=', position).execute() : [];
   return {
-    records: rows.slice(0, PULL_PAGE_RECORDS).flatMap((row) => dialect.show(fromStored(row)) ?? []),
-    cursor: writeCursor({ ...latest, mark, position: next ? next.revision - 1 : latest.revision }),
+    records: rows.flatMap((row) => dialect.show(fromStored(row)) ?? []),
+    cursor: writeCursor({ ...latest, mark, position }),
     more: next !== undefined,
     reset,
   };

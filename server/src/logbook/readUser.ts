@@ -1,5 +1,5 @@
 import type { User } from '@logbook/core/api/signIn';
-import type { SignedIn } from '../auth/Accounts';
+import type { SignedIn } from '../auth/Sessions';
 import type { Db } from '../database/tables';
 import { findBody } from './records';
 

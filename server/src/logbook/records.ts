@@ -1,6 +1,10 @@
 import type { BodyOf, RecordKind } from '@logbook/core/api/kinds';
 import { fromStored, readBody, type SyncRecord } from '@logbook/core/api/records';
+import { sql } from 'kysely';
 import type { Db } from '../database/tables';
+
+/** Both engines know it without reading the body. */
+export const BODY_BYTES = sql<number>`coalesce(octet_length(body), 0)`.as('bytes');
 
 export const selectRecords = (db: Db, userId: string) =>
   db.selectFrom('record').selectAll().where('userId', '=', userId);

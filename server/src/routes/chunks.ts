@@ -1,9 +1,9 @@
 import { chunkBodySchema, type ChunkReceipt } from '@logbook/core/api/sync';
 import { idSchema } from '@logbook/core/model/fields';
 import { Hono, type Context } from 'hono';
-import { accepts } from 'hono/accepts';
 import { z } from 'zod';
 import { validate } from '../ApiFailure';
+import { acceptsGzip } from '../http/answerList';
 import type { Guarded, Services } from '../http/context';
 import { readJson } from '../http/input';
 import { decompress, readChunk, storeChunk, type ChunkKey } from '../logbook/chunks';
@@ -29,9 +29,7 @@ export const chunkRoutes = ({ db }: Services): Hono<Guarded> =>
     })
     .get('/:index', async (c) => {
       const stored = await readChunk(db, keyOf(c));
-      const asStored =
-        accepts(c, { header: 'Accept-Encoding', supports: ['gzip'], default: 'identity' }) ===
-        'gzip';
+      const asStored = acceptsGzip(c);
       if (asStored) c.header('Content-Encoding', 'gzip');
       return c.body(new Uint8Array(asStored ? stored : await decompress(stored)), 200, {
         'Content-Type': 'application/json',

@@ -2,14 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { RECORD_KINDS, type Fields, type RecordKind } from '@logbook/core/api/kinds';
 import { MAX_PUSH_RECORDS } from '@logbook/core/api/sync';
 import { builtInKind, deadlineSchema } from '@logbook/core/model/deadline';
+import { idSchema } from '@logbook/core/model/fields';
 import { Hono, type Context } from 'hono';
 import { z } from 'zod';
 import { validate } from '../ApiFailure';
+import { answerList } from '../http/answerList';
 import type { Guarded, Services } from '../http/context';
 import { readJson } from '../http/input';
 import { changeLogbook } from '../logbook/changeLogbook';
 import { completeFields, fieldsSchema, saveBody } from '../logbook/edit';
-import { listBodies } from '../logbook/records';
+import { readList } from '../logbook/readList';
+import { findBody } from '../logbook/records';
 
 const consistentDeadlineSchema = deadlineSchema.refine(
   ({ id, kind }) => kind === (builtInKind(id) ?? 'custom'),
@@ -51,28 +54,24 @@ export function listRoutes({ db, limits }: Services, kind: RecordKind): Hono<Gua
   };
   const bodiesSchema = z.array(schema);
 
-  async function answerList(c: Context<Guarded>) {
-    const { userId } = c.var;
-    return c.json((await listBodies(db, userId, kind)).map((body) => ({ ...body, userId })));
-  }
+  const list = (c: Context<Guarded>) =>
+    answerList(c, limits, () => readList(db, c.var.userId, kind), { userId: c.var.userId });
 
-  return new Hono<Guarded>().get('/', answerList).put('/', async (c) => {
+  return new Hono<Guarded>().get('/', list).put('/', async (c) => {
     const edits = (await readJson(c, editsSchema)).map((given) => ({
       ...identify(given),
       ...given,
     }));
     await changeLogbook(db, c.var.userId, async (logbook) => {
-      const held = await listBodies(logbook.trx, logbook.userId, kind);
-      const completed = edits.map((given) =>
-        completeFields(
-          defaults,
-          held.find(({ id }) => id === given.id),
-          given,
-        ),
-      );
+      const completed = [];
+      for (const given of edits) {
+        const id = idSchema.safeParse(given.id).data;
+        const held = id && (await findBody(logbook.trx, logbook.userId, kind, id));
+        completed.push(completeFields(defaults, held || undefined, given));
+      }
       for (const body of validate(bodiesSchema, completed))
         await saveBody(logbook, limits, kind, body);
     });
-    return answerList(c);
+    return list(c);
   });
 }

@@ -110,9 +110,12 @@ describe.each(ENGINES)('privacy on %s', (engine) => {
     await sendForm(`${server.url}/auth/sign-in${newAuthorization().search}`, { email, password });
 
     await leaving.must('DELETE', '/me');
-    expect(await rowCounts()).toEqual(before);
+    // What stays are hashes of random ids: that the account is deleted, and that a form was used.
+    const hashes = { deletedAccount: expect.anything(), sentForm: expect.anything() };
+    expect(await rowCounts()).toEqual({ ...before, ...hashes });
     expect((await leaving.call('GET', '/me')).status).toBe(401);
-    if (engine === 'sqlite') expect(onDisk('Stays', 'Leaves for good', email)).toEqual(['Stays']);
+    if (engine === 'sqlite')
+      expect(onDisk('Stays', 'Leaves for good', email, leaving.id)).toEqual(['Stays']);
   });
 
   it('answers writes that race the deletion of their account with success or 401', async () => {

@@ -2,8 +2,8 @@ import { sessionRequestSchema, type Session } from '@logbook/core/api/signIn';
 import { Hono } from 'hono';
 import { ApiFailure } from '../ApiFailure';
 import { redeemCode } from '../auth/codeFlow';
+import { sessionCookie } from '../auth/cookies';
 import { requireSession } from '../auth/requireSession';
-import { clearSessionCookie, readSessionCookie } from '../auth/sessionCookie';
 import type { Open, Services } from '../http/context';
 import { readJson } from '../http/input';
 import { readUser } from '../logbook/readUser';
@@ -13,7 +13,7 @@ export function sessionRoutes(services: Services): Hono<Open> {
   return new Hono<Open>()
     .post('/', async (c) => {
       const token = await redeemCode(db, await readJson(c, sessionRequestSchema));
-      const session = token && (await accounts.findSession(token));
+      const session = token && (await accounts.sessions.find(token));
       if (!session)
         throw new ApiFailure(
           'invalid',
@@ -24,8 +24,8 @@ export function sessionRoutes(services: Services): Hono<Open> {
     })
     .delete('/', requireSession(services), async (c) => {
       const { token } = c.var.session;
-      await accounts.signOut(token);
-      if (readSessionCookie(c) === token) clearSessionCookie(c);
+      await accounts.sessions.signOut(token);
+      if (sessionCookie.read(c) === token) sessionCookie.clear(c);
       return c.body(null, 204);
     });
 }

@@ -6,6 +6,7 @@ import type { Trip } from '@logbook/core/model/trip';
 import { Hono, type Context } from 'hono';
 import { z } from 'zod';
 import { ApiFailure, validate } from '../ApiFailure';
+import { answerList } from '../http/answerList';
 import type { Guarded, Services } from '../http/context';
 import { readJson } from '../http/input';
 import { changeLogbook } from '../logbook/changeLogbook';
@@ -13,14 +14,16 @@ import { checkTimes } from '../logbook/checkTimes';
 import { completeTrip } from '../logbook/completeTrip';
 import { fieldsSchema, saveBody } from '../logbook/edit';
 import { mergeRecords } from '../logbook/mergeRecords';
-import { findBody, listBodies } from '../logbook/records';
+import { readList } from '../logbook/readList';
+import { findBody } from '../logbook/records';
 import { noSuchTrip, requireTrip } from '../logbook/trips';
 import { chunkRoutes } from './chunks';
 
 const withIdSchema = z.object({ id: idSchema });
 const checkId = (id: unknown) => validate(withIdSchema, { id }).id;
 
-const owned = (userId: string, trip: Trip): OwnedTrip => ({ ...trip, userId, pendingSync: false });
+const ownership = (userId: string) => ({ userId, pendingSync: false }) as const;
+const owned = (userId: string, trip: Trip): OwnedTrip => ({ ...trip, ...ownership(userId) });
 
 export function tripRoutes(services: Services): Hono<Guarded> {
   const { db, limits } = services;
@@ -48,11 +51,9 @@ export function tripRoutes(services: Services): Hono<Guarded> {
   }
 
   return new Hono<Guarded>()
-    .get('/', async (c) => {
-      const trips = await listBodies(db, c.var.userId, 'trip');
-      return c.json(
-        trips.sort((a, b) => b.startAt - a.startAt).map((trip) => owned(c.var.userId, trip)),
-      );
+    .get('/', (c) => {
+      const newestFirst = () => readList(db, c.var.userId, 'trip', (trip) => -Number(trip.startAt));
+      return answerList(c, limits, newestFirst, ownership(c.var.userId));
     })
     .get('/:id', async (c) =>
       c.json(owned(c.var.userId, await requireTrip(db, c.var.userId, checkId(c.req.param('id'))))),

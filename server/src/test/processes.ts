@@ -19,6 +19,7 @@ export function launch(
     PORT: '0',
     HOST: '',
     PUBLIC_URL: '',
+    SIGN_UP_CODE: '',
     DATA_DIR: dataDir,
     DATABASE_URL: databaseUrl,
     ...environment,

@@ -33,27 +33,38 @@ export function newAuthorization(changes: Record<string, string> = {}) {
   };
 }
 
-/** Opens a page and sends its form, as a browser would. `next` is where the answer leads. */
+export const formIdOf = async (address: string): Promise<string> =>
+  /name="formId" value="(.*?)"/.exec(await (await fetch(address)).text())?.[1] ?? '';
+
+export const cookiesOf = (response: Response): string =>
+  response.headers
+    .getSetCookie()
+    .map((cookie) => cookie.split(';')[0])
+    .join('; ');
+
+/**
+ * Opens a page and sends its form, as a browser would. `page` is the sign-in page that the answer
+ * redirects to, `problem` the first that it names, and `next` where a visitor who got in goes on to.
+ */
 export async function sendForm(
   address: string,
   fields: object,
   headers: Record<string, string> = {},
 ) {
-  const nextCode =
-    /name="nextCode" value="(\d+)"/.exec(await (await fetch(address)).text())?.[1] ?? '';
-  const response = await fetch(address, {
-    method: 'POST',
-    body: new URLSearchParams({ nextCode, ...fields }),
-    headers,
-    redirect: 'manual',
-  });
-  const page = await response.text();
+  const body = new URLSearchParams({ formId: await formIdOf(address), ...fields });
+  const response = await fetch(address, { method: 'POST', body, headers, redirect: 'manual' });
+  const location = response.headers.get('Location') ?? undefined;
+  const staysHere = location?.startsWith('/auth/');
+  const shown = staysHere
+    ? await fetch(new URL(location!, address), { headers: { Cookie: cookiesOf(response) } })
+    : response;
+  const page = await shown.text();
+  const link = /<a class="action primary" href="(.*?)"/.exec(page)?.[1]?.replaceAll('&amp;', '&');
   return {
     response,
     page,
-    next:
-      response.headers.get('Location') ??
-      /<a class="action primary" href="(.*?)"/.exec(page)?.[1]?.replaceAll('&amp;', '&'),
+    next: staysHere ? link : location,
+    problem: /role="alert">(.*?)</.exec(page)?.[1],
     recoveryCode: /data-testid="recovery-code">(.*?)</.exec(page)?.[1] ?? '',
   };
 }
@@ -65,11 +76,16 @@ export const codeIn = (redirect: string): string =>
 export async function enter(
   url: string,
   form: 'sign-in' | 'sign-up' | 'recover',
-  fields: Credentials,
+  fields: Credentials & { recoveryCode?: string; invitation?: string; formId?: string },
+  headers?: Record<string, string>,
 ): Promise<TestAccount> {
   const { search, codeVerifier, redirectUri } = newAuthorization();
-  const { response, next, recoveryCode } = await sendForm(`${url}/auth/${form}${search}`, fields);
-  if (!next) throw new Error(`The ${form} form answered ${response.status}`);
+  const { response, next, problem, recoveryCode } = await sendForm(
+    `${url}/auth/${form}${search}`,
+    fields,
+    headers,
+  );
+  if (!next) throw new Error(`The ${form} form answered: ${problem ?? response.status}`);
   const body = JSON.stringify({ code: codeIn(next), codeVerifier, redirectUri });
   const exchange = await fetch(`${url}/auth/session`, { method: 'POST', body });
   return {

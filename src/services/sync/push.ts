@@ -1,3 +1,4 @@
+import { inBatches, MAX_BODY_BYTES } from '@logbook/core/api/batches';
 import type { ApiError, ErrorCode } from '@logbook/core/api/errors';
 import type { SyncRecord } from '@logbook/core/api/records';
 import {
@@ -17,6 +18,9 @@ export interface Receipt {
   record: SyncRecord;
   refusal?: ApiError;
 }
+
+/** In characters, of which each takes at most three bytes. */
+const BATCH = { count: MAX_PUSH_RECORDS, size: MAX_BODY_BYTES / 4 };
 
 const REFUSALS: readonly string[] = [
   'invalid',
@@ -66,8 +70,7 @@ export async function push(
   onReceipt: (receipt: Receipt) => void,
 ): Promise<void> {
   const lackingPoints = [];
-  for (let start = 0; start < outbox.length; start += MAX_PUSH_RECORDS) {
-    const batch = outbox.slice(start, start + MAX_PUSH_RECORDS);
+  for (const batch of inBatches(outbox, (record) => JSON.stringify(record).length, BATCH)) {
     const results = await offer(api, batch);
     for (const [index, record] of batch.entries()) {
       const result = results[index];

@@ -1,7 +1,7 @@
+import { newPasswordSchema, passwordSchema } from '@logbook/core/api/account';
 import { z } from 'zod';
-import { PASSWORD_LENGTH } from '../Accounts';
 import { recoveryCodeSchema } from '../secrets';
-import type { Problem } from './texts';
+import { isProblem, type Problem } from './texts';
 
 export const FORM_PATHS = { signIn: '/sign-in', signUp: '/sign-up', recover: '/recover' } as const;
 export type FormName = keyof typeof FORM_PATHS;
@@ -20,17 +20,40 @@ const email = z
   .string(problem('email'))
   .transform(normalEmail)
   .pipe(z.email(problem('email')).max(254, problem('email')));
-const password = (min: number, ifShorter: Problem) =>
-  z.string(ifShorter).min(min, ifShorter).max(PASSWORD_LENGTH.max, problem('longPassword'));
-const recoveryCode = recoveryCodeSchema(problem('recoveryCode'));
 
-export const signInSchema = z.object({ email, password: password(1, 'noPassword') });
+export const signInSchema = z.object({ email, password: passwordSchema });
 
-/** `nextCode` is a hidden field, so that a form that is sent twice sets the same recovery code twice. */
 export const signUpSchema = z.object({
   email,
-  password: password(PASSWORD_LENGTH.min, 'shortPassword'),
-  nextCode: recoveryCode,
+  password: newPasswordSchema,
+  invitation: z.string().optional(),
 });
 
-export const recoverSchema = signUpSchema.extend({ recoveryCode });
+export const recoverSchema = z.object({
+  email,
+  password: newPasswordSchema,
+  recoveryCode: recoveryCodeSchema(problem('recoveryCode')),
+});
+
+export interface FormState {
+  /** What was typed. A password is never sent back. */
+  typed: Partial<Record<string, string>>;
+  /** By field, or under `form` for the whole. */
+  problems: Partial<Record<string, Problem>>;
+}
+
+/** The fields that are filled in again, with as many characters as a cookie has room for. */
+const KEPT_LENGTHS = { email: 254, recoveryCode: 60, invitation: 60 };
+
+export const toFlash = ({ typed, problems }: FormState): Record<string, string> =>
+  Object.fromEntries([
+    ...Object.entries(KEPT_LENGTHS).map(([name, max]) => [name, typed[name]?.slice(0, max) ?? '']),
+    ...Object.entries(problems).map(([name, value]) => [`${name}.problem`, value]),
+  ]) as Record<string, string>;
+
+export function fromFlash(flash: Partial<Record<string, string>>): FormState {
+  const problems: FormState['problems'] = {};
+  for (const [key, value] of Object.entries(flash))
+    if (key.endsWith('.problem') && isProblem(value)) problems[key.replace('.problem', '')] = value;
+  return { typed: flash, problems };
+}

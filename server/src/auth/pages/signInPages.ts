@@ -1,37 +1,40 @@
 import { SIGN_IN } from '@logbook/core/api/signIn';
 import { LANGUAGES, type Language } from '@logbook/core/model/fields';
+import Bowser from 'bowser';
 import { Hono, type Context, type MiddlewareHandler } from 'hono';
-import { rateLimiter } from 'hono-rate-limiter';
 import { languageDetector } from 'hono/language';
-import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { z } from 'zod';
+import { logError } from '../../http/answerError';
 import { refuseCrossSiteWrite } from '../../http/caller';
 import type { Open, Services } from '../../http/context';
-import { authorizationSchema, issueCode, type Authorization } from '../codeFlow';
-import { hashSecret } from '../secrets';
-import { writeSessionCookie } from '../sessionCookie';
+import type { Admission, Visitor } from '../Accounts';
+import { authorizationSchema, handOverAddress, issueCode, type Authorization } from '../codeFlow';
+import { sessionCookie, takeFlash, writeFlash } from '../cookies';
+import { Refusal } from '../Refusal';
 import {
   FORM_PATHS,
-  normalEmail,
+  fromFlash,
   problemsByField,
   recoverSchema,
   signInSchema,
   signUpSchema,
+  toFlash,
   type FormName,
+  type FormState,
 } from './forms';
-import type { Problem } from './texts';
-import { badLinkPage, formPage, recoveryCodePage, type FormState } from './views';
+import { newFormId, noteSentForm, refuseStaleForm } from './sentForms';
+import { badLinkPage, formPage, recoveryCodePage } from './views';
 
 interface PageRequest extends Open {
   Variables: Open['Variables'] & {
     language: Language;
     /** The app's request. Without one, the visitor has come from the website. */
     authorization: Authorization | undefined;
-    typed: Partial<Record<string, string>>;
   };
 }
 
 const AUTHORIZE_PATH = SIGN_IN.authorizePath.replace('/auth', '');
+const KEEP_CODE_PATH = '/keep-code';
 
 /** The pages run no script. `form-action` also covers the redirect that answers a form, so it names the app's scheme. */
 const CONTENT_POLICY =
@@ -54,71 +57,96 @@ const readPageRequest: MiddlewareHandler<PageRequest> = async (c, next) => {
     if (error) return c.html(badLinkPage(c.var.language, String(error.issues[0]?.path[0])), 400);
     c.set('authorization', data);
   }
-  c.set('typed', Object.fromEntries(new URLSearchParams(await c.req.text())));
   return next();
 };
 
-function showForm(
-  c: Context<PageRequest>,
-  name: FormName,
-  problems: FormState['problems'] = {},
-  status: ContentfulStatusCode = 200,
-): Response {
-  return c.html(
-    formPage(c.var.language, new URL(c.req.url).search, name, { typed: c.var.typed, problems }),
-    status,
-  );
+const searchOf = (c: Context) => new URL(c.req.url).search;
+
+/** Where a signed-in visitor goes: to the app with its `code`, or back into the website. */
+function destinationOf(c: Context<PageRequest>, code = ''): string {
+  const { authorization, origin } = c.var;
+  if (authorization) return handOverAddress(authorization, code);
+  const asked = c.req.query(SIGN_IN.returnParameter) ?? '/';
+  const url = URL.canParse(asked, origin) ? new URL(asked, origin) : undefined;
+  // A browser reads a path that begins with two slashes as another host.
+  return url?.origin === origin && !url.pathname.startsWith('//') ? url.pathname + url.search : '/';
 }
 
-/** The server's own sign-in, sign-up and recovery pages, for the app and the website alike. */
-export function signInPages({ db, accounts, limits }: Services): Hono<PageRequest> {
+function visitorOf(c: Context<PageRequest>, formId: string): Visitor {
+  const userAgent = c.req.header('User-Agent')?.slice(0, 300);
+  const system = (userAgent && Bowser.getParser(userAgent, true).getOSName()) || null;
+  const client = c.var.authorization ? 'app' : 'website';
+  return { address: c.var.address, device: { client, system }, formId };
+}
+
+/**
+ * The server's own sign-in, sign-up and recovery pages, for the app and the website alike.
+ * Every form is answered with a redirect, so no browser keeps a password to send again on Reload.
+ */
+export function signInPages({ db, accounts }: Services): Hono<PageRequest> {
   const pages = new Hono<PageRequest>();
 
+  const showForm = (name: FormName) => (c: Context<PageRequest>) =>
+    c.html(
+      formPage(
+        c.var.language,
+        searchOf(c),
+        name,
+        fromFlash(takeFlash(c)),
+        accounts.needsInvitation,
+      ),
+    );
+
   /** Hands the session to whoever asked for it, and returns where to go next. */
-  async function deliver(c: Context<PageRequest>, token: string): Promise<string> {
-    if (c.var.authorization) return issueCode(db, c.var.authorization, token);
-    writeSessionCookie(c, token);
-    return '/';
+  async function deliver(c: Context<PageRequest>, { session, recoveryCode }: Admission) {
+    const { authorization } = c.var;
+    const code = authorization && (await issueCode(db, authorization, session.token));
+    if (!code) sessionCookie.write(c, session.token);
+    if (!recoveryCode) return destinationOf(c, code);
+    writeFlash(c, { token: session.token, newCode: recoveryCode });
+    const query = new URLSearchParams({ ...c.req.query(), ...(code && { code }) });
+    return `/auth${KEEP_CODE_PATH}?${query.toString()}`;
   }
 
-  function addForm<Values extends { email: string; nextCode?: string }>(
+  function addForm<Values>(
     name: FormName,
     schema: z.ZodType<Values>,
-    refusal: Problem,
-    enter: (values: Values) => Promise<string | null>,
+    admit: (values: Values, visitor: Visitor) => Promise<Admission>,
   ) {
-    pages.get(FORM_PATHS[name], (c) => showForm(c, name));
+    pages.get(FORM_PATHS[name], showForm(name));
     pages.post(FORM_PATHS[name], async (c) => {
-      const { data, error } = schema.safeParse(c.var.typed);
-      if (error) return showForm(c, name, problemsByField(error), 400);
-      const token = await enter(data);
-      if (!token) return showForm(c, name, { form: refusal }, 422);
-      const destination = await deliver(c, token);
-      return data.nextCode
-        ? c.html(recoveryCodePage(c.var.language, data.nextCode, destination))
-        : c.redirect(destination, 303);
+      const typed = Object.fromEntries(new URLSearchParams(await c.req.text()));
+      const backToForm = (problems: FormState['problems']) => {
+        writeFlash(c, toFlash({ typed, problems }));
+        return c.redirect(`/auth${FORM_PATHS[name]}${searchOf(c)}`, 303);
+      };
+      const { data, error } = schema.safeParse(typed);
+      if (error) return backToForm(problemsByField(error));
+      // A call by hand has opened no form.
+      const { formId = newFormId() } = typed;
+      try {
+        await refuseStaleForm(db, formId);
+        const admission = await admit(data, visitorOf(c, formId));
+        await noteSentForm(db, formId, admission.session.id);
+        return c.redirect(await deliver(c, admission), 303);
+      } catch (error) {
+        if (error instanceof Refusal) return backToForm({ form: error.reason });
+        logError(error as Error, c);
+        return backToForm({ form: 'serverFailed' });
+      }
     });
   }
 
-  // Recovery is left out: its code cannot be guessed, and it lets the owner in while someone else uses up the attempts.
-  const limitGuessing = rateLimiter<PageRequest>({
-    ...limits.wrongPasswordsPerEmail,
-    keyGenerator: (c) => hashSecret(normalEmail(c.var.typed.email ?? '')),
-    skipSuccessfulRequests: true,
-    requestWasSuccessful: (c) => c.res.status !== 422,
-    handler: (c) => showForm(c, 'signIn', { form: 'tooManyTries' }, 429),
-  });
-
-  for (const path of [AUTHORIZE_PATH, ...Object.values(FORM_PATHS)])
+  for (const path of [AUTHORIZE_PATH, KEEP_CODE_PATH, ...Object.values(FORM_PATHS)])
     pages.use(path, detectLanguage, readPageRequest);
-  pages.on('POST', [FORM_PATHS.signIn, FORM_PATHS.signUp], limitGuessing);
-  pages.get(AUTHORIZE_PATH, (c) => showForm(c, 'signIn'));
-  addForm('signIn', signInSchema, 'wrongPassword', (values) => accounts.signIn(values));
-  addForm('signUp', signUpSchema, 'emailTaken', (values) =>
-    accounts.signUp(values, values.nextCode),
-  );
-  addForm('recover', recoverSchema, 'wrongCode', (values) =>
-    accounts.recover(values, values.recoveryCode, values.nextCode),
-  );
+  pages.get(AUTHORIZE_PATH, showForm('signIn'));
+  addForm('signIn', signInSchema, (values, visitor) => accounts.signIn(values, visitor));
+  addForm('signUp', signUpSchema, (values, visitor) => accounts.signUp(values, visitor));
+  addForm('recover', recoverSchema, (values, visitor) => accounts.recover(values, visitor));
+  pages.get(KEEP_CODE_PATH, async (c) => {
+    const { token = '', newCode } = takeFlash(c);
+    const shown = (await accounts.sessions.find(token))?.isFirstUse ? newCode : undefined;
+    return c.html(recoveryCodePage(c.var.language, destinationOf(c, c.req.query('code')), shown));
+  });
   return pages;
 }

@@ -8,6 +8,8 @@ const page = inBothLanguages(
     newPassword: 'New password',
     passwordHint: 'At least %{min} characters.',
     recoveryCode: 'Recovery code',
+    invitation: 'Invitation code',
+    invitationHint: 'You get it from whoever runs this server, such as your driving school.',
     signIn: {
       title: 'Sign in',
       lead: 'One account for the app and the website.',
@@ -32,6 +34,10 @@ const page = inBothLanguages(
       once: 'It is shown only now, and replaces any earlier code.',
       next: 'Continue',
     },
+    codeGone: {
+      title: 'Your recovery code',
+      lead: 'The code is shown only once. If you did not write it down, get a new one in the app, under Settings.',
+    },
     badLink: {
       title: 'This link does not work',
       lead: 'Close this page and start signing in again from the app.',
@@ -45,6 +51,9 @@ const page = inBothLanguages(
       wrongPassword: 'The email or password is wrong.',
       emailTaken: 'There is already an account with this email. Sign in instead.',
       wrongCode: 'The email or recovery code is wrong.',
+      wrongInvitation: 'The invitation code is wrong.',
+      staleForm: 'This form has already been sent, or was open for too long. Fill it in again.',
+      serverFailed: 'Something went wrong on the server. Try again later.',
       tooManyTries: 'Too many attempts. Wait a quarter of an hour, then try again.',
     },
   },
@@ -55,6 +64,9 @@ const page = inBothLanguages(
     newPassword: 'Neues Passwort',
     passwordHint: 'Mindestens %{min} Zeichen.',
     recoveryCode: 'Wiederherstellungscode',
+    invitation: 'Einladungscode',
+    invitationHint:
+      'Du bekommst ihn von der Stelle, die diesen Server betreibt, etwa deiner Fahrschule.',
     signIn: {
       title: 'Anmelden',
       lead: 'Ein Konto für die App und die Website.',
@@ -79,6 +91,10 @@ const page = inBothLanguages(
       once: 'Er wird nur jetzt angezeigt und ersetzt jeden früheren Code.',
       next: 'Weiter',
     },
+    codeGone: {
+      title: 'Dein Code zur Wiederherstellung',
+      lead: 'Der Code wird nur einmal angezeigt. Wenn du ihn nicht aufgeschrieben hast, hol dir in den Einstellungen der App einen neuen.',
+    },
     badLink: {
       title: 'Dieser Link funktioniert nicht',
       lead: 'Schließ diese Seite und starte die Anmeldung noch einmal in der App.',
@@ -92,6 +108,10 @@ const page = inBothLanguages(
       wrongPassword: 'E-Mail oder Passwort ist falsch.',
       emailTaken: 'Mit dieser E-Mail gibt es schon ein Konto. Melde dich damit an.',
       wrongCode: 'E-Mail oder Wiederherstellungscode ist falsch.',
+      wrongInvitation: 'Der Einladungscode ist falsch.',
+      staleForm:
+        'Dieses Formular wurde schon gesendet oder war zu lange offen. Füll es noch einmal aus.',
+      serverFailed: 'Am Server ist etwas schiefgegangen. Versuch es später noch einmal.',
       tooManyTries: 'Zu viele Versuche. Warte eine Viertelstunde und versuch es dann noch einmal.',
     },
   },
@@ -99,5 +119,8 @@ const page = inBothLanguages(
 
 export type PageText = TextKey<typeof page.en>;
 export type Problem = keyof typeof page.en.problem;
+
+export const isProblem = (name: string | undefined): name is Problem =>
+  Object.hasOwn(page.en.problem, name ?? '');
 
 export const translators = createTranslators({ page });

@@ -1,24 +1,17 @@
+import { formatRecoveryCode, PASSWORD_LENGTH } from '@logbook/core/api/account';
 import type { Language } from '@logbook/core/model/fields';
 import { html as escapeValues } from 'hono/html';
 import type { HtmlEscapedString } from 'hono/utils/html';
-import { PASSWORD_LENGTH } from '../Accounts';
-import { groupRecoveryCode, newRecoveryCode } from '../secrets';
 import { ASSETS } from './assets';
-import { FORM_PATHS, type FormName } from './forms';
-import { translators, type PageText, type Problem } from './texts';
+import { FORM_PATHS, type FormName, type FormState } from './forms';
+import { newFormId } from './sentForms';
+import { translators, type PageText } from './texts';
 
 type Html = HtmlEscapedString;
 
 /** Escapes every value. Hono's tag returns a promise only if it is given one. */
 const html = (strings: TemplateStringsArray, ...values: unknown[]) =>
   escapeValues(strings, ...values) as Html;
-
-export interface FormState {
-  /** What was typed. A password is never sent back. */
-  typed?: Partial<Record<string, string>>;
-  /** By field, or under `form` for the whole. */
-  problems?: Partial<Record<string, Problem>>;
-}
 
 interface Field {
   name: string;
@@ -47,10 +40,16 @@ const recoveryCode: Field = {
   label: 'recoveryCode',
   attributes: html`inputmode="numeric" autocomplete="off"`,
 };
+const invitation: Field = {
+  name: 'invitation',
+  label: 'invitation',
+  hint: 'invitationHint',
+  attributes: html`autocomplete="off" autocapitalize="none"`,
+};
 
 const FORMS: Record<FormName, { fields: Field[]; links: FormName[] }> = {
   signIn: { fields: [email, password], links: ['signUp', 'recover'] },
-  signUp: { fields: [email, newPassword], links: ['signIn'] },
+  signUp: { fields: [invitation, email, newPassword], links: ['signIn'] },
   recover: {
     fields: [email, recoveryCode, { ...newPassword, label: 'newPassword' }],
     links: ['signIn'],
@@ -60,7 +59,11 @@ const FORMS: Record<FormName, { fields: Field[]; links: FormName[] }> = {
 const textsIn = (language: Language) => (key: PageText) =>
   translators[language](`page.${key}`, PASSWORD_LENGTH);
 
-function layout(language: Language, name: FormName | 'keepCode' | 'badLink', content: Html): Html {
+function layout(
+  language: Language,
+  name: FormName | 'keepCode' | 'codeGone' | 'badLink',
+  content: Html,
+): Html {
   const t = textsIn(language);
   return html`<!doctype html>
     <html lang="${language}">
@@ -87,11 +90,11 @@ function fieldView(
   { typed, problems }: FormState,
 ): Html {
   const t = textsIn(language);
-  const problem = problems?.[name];
+  const problem = problems[name];
   const note = problem ? (`problem.${problem}` as const) : hint;
   return html`<div class="field">
     <label for="${name}">${t(label)}</label>
-    <input id="${name}" name="${name}" ${attributes} value="${name === 'password' ? '' : typed?.[name]}" required
+    <input id="${name}" name="${name}" ${attributes} value="${name === 'password' ? '' : typed[name]}" required
       aria-invalid="${String(problem !== undefined)}" ${note && html`aria-describedby="${name}-note"`} />
     ${note && html`<p id="${name}-note" ${problem ? html`class="note problem" role="alert"` : html`class="note quiet"`}>${t(note)}</p>`}
   </div>`;
@@ -102,35 +105,39 @@ export function formPage(
   language: Language,
   search: string,
   name: FormName,
-  state: FormState = {},
+  state: FormState,
+  needsInvitation: boolean,
 ): Html {
   const t = textsIn(language);
-  const { fields, links } = FORMS[name];
+  const fields = FORMS[name].fields.filter((field) => needsInvitation || field !== invitation);
   const addressOf = (form: FormName) => `/auth${FORM_PATHS[form]}${search}`;
   const linkTo = (form: FormName) =>
     html`<a class="action ${form === 'signUp' ? 'secondary' : ''}" href="${addressOf(form)}">${t(`${form}.link`)}</a>`;
-  const problem = state.problems?.form;
+  const problem = state.problems.form;
   return layout(
     language,
     name,
     html`${problem && html`<p class="notice" role="alert">${t(`problem.${problem}`)}</p>`}
       <form method="post" action="${addressOf(name)}" novalidate>
         ${fields.map((field) => fieldView(language, field, state))}
-        ${name !== 'signIn' && html`<input type="hidden" name="nextCode" value="${newRecoveryCode()}" />`}
+        <input type="hidden" name="formId" value="${newFormId()}" />
         <button class="action primary">${t(`${name}.submit`)}</button>
       </form>
-      <nav>${links.map(linkTo)}</nav>`,
+      <nav>${FORMS[name].links.map(linkTo)}</nav>`,
   );
 }
 
-export function recoveryCodePage(language: Language, code: string, destination: string): Html {
+/** Without a code, it says that the code has been shown already. */
+export function recoveryCodePage(language: Language, destination: string, code?: string): Html {
   const t = textsIn(language);
+  const next = html`<a class="action primary" href="${destination}">${t('keepCode.next')}</a>`;
+  if (!code) return layout(language, 'codeGone', next);
   return layout(
     language,
     'keepCode',
-    html`<p class="code" data-testid="recovery-code">${groupRecoveryCode(code).join(' ')}</p>
+    html`<p class="code" data-testid="recovery-code">${formatRecoveryCode(code)}</p>
       <p class="note quiet">${t('keepCode.once')}</p>
-      <a class="action primary" href="${destination}">${t('keepCode.next')}</a>`,
+      ${next}`,
   );
 }
 
