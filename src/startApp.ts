@@ -1,3 +1,4 @@
+import { whenInFront } from './services/appState';
 import { startCrashReports } from './services/crashReports';
 import { showNotificationsInFront } from './services/notifications';
 import { removeProtocolAtSignOut } from './services/protocol/protocolFile';
@@ -12,7 +13,7 @@ import { startRouter } from './startRouter';
 export function startApp(): void {
   startCrashReports();
   startRecorder();
-  refreshQueriesOnChange();
+  refreshQueriesOnChange(whenInFront);
   advanceStageOnChange();
   startSync();
   showNotificationsInFront();

@@ -17,6 +17,15 @@ async function readAgain(accountId: string): Promise<void> {
   await queryClient.invalidateQueries({ queryKey });
 }
 
-export function refreshQueriesOnChange(): void {
-  onLogbookChange(({ accountId }) => void readAgain(accountId));
+/** Screens read nothing until they can be seen: Android would queue each update until then. */
+export function refreshQueriesOnChange(whenInFront = (work: () => void) => work()): void {
+  const waiting = new Set<string>();
+  onLogbookChange(({ accountId }) => {
+    if (waiting.has(accountId)) return;
+    waiting.add(accountId);
+    whenInFront(() => {
+      waiting.delete(accountId);
+      void readAgain(accountId);
+    });
+  });
 }
