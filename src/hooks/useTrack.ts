@@ -12,8 +12,8 @@ import { useSessionStore } from '@/stores/sessionStore';
 export function useTrack(trip: Pick<Trip, 'id' | 'pointCount'>) {
   const accountId = useSessionStore((session) => session.accountId);
   return useQuery({
-    // Not under the logbook's key: a saved track never changes, so an edit need not read it again.
-    queryKey: ['track', accountId, trip.id],
+    // Not under the logbook's key: only a review changes a saved track, and then its length.
+    queryKey: ['track', accountId, trip.id, trip.pointCount],
     queryFn:
       accountId === null
         ? skipToken

@@ -10,6 +10,7 @@ import { liveTrip } from './locales/liveTrip';
 import { map } from './locales/map';
 import { protocol } from './locales/protocol';
 import { settings } from './locales/settings';
+import { stretches } from './locales/stretches';
 import { tripForm } from './locales/tripForm';
 
 const groups = {
@@ -23,6 +24,7 @@ const groups = {
   map,
   protocol,
   settings,
+  stretches,
   tripForm,
   words: vocabulary,
 };

@@ -43,6 +43,10 @@ const MIGRATIONS = [
     PRIMARY KEY (account_id, trip_id, first_point)
   );
   `,
+  `
+  CREATE INDEX unconfirmed_trips ON records (account_id, start_at)
+  WHERE kind = 'trip' AND body ->> 'unconfirmed' IS NOT NULL;
+  `,
 ];
 
 export class NewerDatabaseError extends Error {}

@@ -61,6 +61,14 @@ export const findRecord = async <Kind extends RecordKind>(
 export const newestTrips = (sql: Sql, accountId: string, limit: number) =>
   selectBodies(sql, accountId, 'trip', 'ORDER BY start_at DESC LIMIT ?', limit);
 
+/** Newest first, through the index `unconfirmed_trips`. */
+export async function readUnconfirmedTrips(sql: Sql, accountId: string) {
+  const ids = `SELECT id FROM records INDEXED BY unconfirmed_trips
+    WHERE account_id = ? AND kind = 'trip' AND body ->> 'unconfirmed' IS NOT NULL`;
+  const trips = await selectBodies(sql, accountId, 'trip', `AND id IN (${ids})`, accountId);
+  return trips.sort((a, b) => b.startAt - a.startAt);
+}
+
 /** A few numbers of each trip, in one row: whole trips would slow Home down as the logbook grows. */
 async function selectOfTrips<Figures>(sql: Sql, accountId: string, columns: string) {
   const [row] = await sql.all<{ trips: string }>(
