@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { carSchema } from '../model/car';
 import { deadlineSchema } from '../model/deadline';
 import { companionSchema, profileSchema } from '../model/profile';
 import { NO_DETAILS, tripSchema } from '../model/trip';
@@ -39,6 +40,7 @@ export const RECORD_KINDS = {
     standIns: { language: 'de' },
   }),
   companion: kind(companionSchema, { list: 'companions' }),
+  car: kind(carSchema, { list: 'cars' }),
   deadline: kind(deadlineSchema, {
     list: 'deadlines',
     deletable: true,
