@@ -1,9 +1,10 @@
-import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import type { ExamRoute, Waypoint } from '../model/examRoute';
+import { RADIANS_PER_DEGREE } from '../distance/haversine';
+import type { Waypoint } from '../model/examRoute';
 import type { Coordinate } from '../model/fields';
 import { shifted } from '../test/drives';
+import { generatedRoutes, routesFromFile, turnsOf } from '../test/routeSets';
 import { sampleRoute, scattered, waypointsAt, type Corner } from '../test/routes';
 import { driveAlong } from './driveAlong';
 import { RouteGuide, type Guidance } from './RouteGuide';
@@ -79,6 +80,33 @@ function expectEveryCardOnce(route: readonly Waypoint[]) {
   );
 }
 
+function expectApproachIgnored(route: readonly Waypoint[], metres: number) {
+  const line = new RouteLine(route);
+  const path = [...line.between(line.lengthM - metres, line.lengthM), ...route];
+  expect(cardsShown(route, scattered(driveAlong(path), 5, metres)), `from ${metres} m`).toEqual(
+    everyCard(route),
+  );
+}
+
+const instructionsOf = (guidance: Guidance) => [
+  'next' in guidance && guidance.next.instruction,
+  'current' in guidance && guidance.current?.instruction,
+];
+
+/** After the detour, the car is on the line from `beforeM` before the turn until 10 m before it. */
+function expectAnnouncedInTime(
+  route: readonly Waypoint[],
+  detour: readonly Coordinate[],
+  turnM: number,
+  beforeM: number,
+) {
+  const line = new RouteLine(route);
+  const turn = route.find((_, at) => Math.abs(line.alongOfPoint(at) - turnM) < 1)!;
+  const path = [...detour, ...line.between(turnM - beforeM, turnM - 10)];
+  const guidance = guidanceAfter(route, scattered(driveAlong(path, 7), 3, beforeM));
+  expect(instructionsOf(guidance), `${beforeM} m before ${turnM} m`).toContain(turn.instruction);
+}
+
 describe('on the route', () => {
   it('advances within 40 m of a waypoint, and keeps its instruction at hand until the turn is done', () => {
     expect(guidanceAfter(LOOP, drive([0, 0], [859, 0]))).toMatchObject({
@@ -145,6 +173,17 @@ describe('on the route', () => {
   it('does not finish a loop whose start is approached along its last stretch', () => {
     expect(cardsShown(LOOP, [...drive([0, 450], [0, 0]), ...driveAlong(LOOP)])).toEqual(
       everyCard(LOOP),
+    );
+  });
+
+  it.each([450, 700, 1400])('keeps the first card while the start is approached for %i m', (m) =>
+    expectApproachIgnored(LOOP, m),
+  );
+
+  it('offers the whole lap to a car that joined a loop early in it and drives on', () => {
+    const joined = drive([900, 100], [900, 600], [0, 600], [0, 0]);
+    expect(cardsShown(LOOP, [...joined, ...driveAlong(LOOP)]).slice(-5)).toEqual(
+      everyCard(LOOP).slice(1),
     );
   });
 
@@ -216,7 +255,30 @@ describe('off the route', () => {
       'First left',
       'offRoute',
       'rejoining',
+      'wrongWay',
     ]);
+  });
+
+  it('announces a turn that lies just after the place of rejoining, before the car is there', () => {
+    for (const beforeM of [30, 45, 60, 90]) {
+      const detour = waypointsAt([0, 0], [400, 0], [400, 300], [1200, 300], [1200, 600 - beforeM]);
+      expectAnnouncedInTime(LOOP, detour, 1500, beforeM);
+    }
+  });
+
+  it('never announces a turn that the car has already taken', () => {
+    const guide = new RouteGuide(LOOP);
+    for (const position of drive(
+      [0, 0],
+      [400, 0],
+      [400, 900],
+      [890, 900],
+      [890, 600],
+      [700, 600],
+    )) {
+      guide.add(position);
+      expect(instructionsOf(guide.guidance())).not.toContain('Second left');
+    }
   });
 
   it('rejoins the lap that the car is on', () => {
@@ -245,13 +307,62 @@ describe('off the route', () => {
   });
 });
 
-const { EXAM_ROUTES_FILE } = process.env;
+describe('the wrong way', () => {
+  it('is named after turning round, until the car has turned again', () => {
+    expect(cardsShown(LOOP, drive([0, 0], [900, 0], [900, 400], [900, 100], [900, 600]))).toEqual([
+      'Drive off',
+      'First left',
+      'Second left',
+      'wrongWay',
+      'rejoining',
+      'Second left',
+      'Third left',
+    ]);
+  });
 
-describe.runIf(EXAM_ROUTES_FILE)('the routes in EXAM_ROUTES_FILE', () => {
-  const routes = EXAM_ROUTES_FILE
-    ? (JSON.parse(readFileSync(EXAM_ROUTES_FILE, 'utf8')) as ExamRoute[])
-    : [];
+  it('is named on a loop that is begun backwards', () => {
+    expect(cardsShown(LOOP, drive([0, 0], [0, 300])).at(-1)).toBe('wrongWay');
+  });
 
+  it('is not named on the way to the start, or where the route itself comes back', () => {
+    expect(cardsShown(LOOP, drive([900, 400], [900, 100]))).toEqual(['Drive off']);
+    const turnsEarly = drive([0, 0], [600, 0], [600, 6], [0, 6]);
+    expect(cardsShown(THERE_AND_BACK, turnsEarly)).not.toContain('wrongWay');
+  });
+});
+
+describe.each([...generatedRoutes(3), ...routesFromFile()])('$id', ({ waypoints }) => {
+  const line = new RouteLine(waypoints);
+
+  it('keeps its first card on any approach along its second half', () => {
+    for (let metres = 100; metres < line.lengthM / 2; metres += 200)
+      expectApproachIgnored(waypoints, metres);
+  });
+
+  it('announces each turn in time to a car that rejoins 45 m before it', () => {
+    const turns = turnsOf(waypoints).filter(({ along }) => along > 600);
+    expect(turns.length).toBeGreaterThan(2);
+    for (const { along } of turns) {
+      const entry = line.pointAt(along - 45);
+      const side = (line.headingAt(along - 45) + 90) * RADIANS_PER_DEGREE;
+      const aside = (m: number) => shifted(entry, m * Math.cos(side), m * Math.sin(side));
+      const detour = [...line.between(0, along - 400), aside(3000), aside(200)];
+      expectAnnouncedInTime(waypoints, detour, along, 45);
+    }
+  });
+
+  it('says "wrong way" within 250 m of turning round, wherever that is', () => {
+    for (let along = 400; along < line.lengthM - 200; along += 200) {
+      const path = [...line.between(0, along), ...line.between(along - 250, along).reverse()];
+      const positions = scattered(driveAlong(path), 5, along);
+      expect(guidanceAfter(waypoints, positions).state, `at ${along} m`).toBe('wrongWay');
+    }
+  });
+});
+
+const routes = routesFromFile();
+
+describe.runIf(routes.length > 0)('the routes in EXAM_ROUTES_FILE', () => {
   it.each(routes)('$id shows every card once and in order', ({ waypoints }) =>
     expectEveryCardOnce(waypoints),
   );

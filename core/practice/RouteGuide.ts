@@ -1,82 +1,78 @@
 import { metresBetween } from '../distance/haversine';
 import type { Waypoint } from '../model/examRoute';
 import type { Coordinate } from '../model/fields';
-import { RouteLine, type Spot } from './RouteLine';
+import { heading, turnBetween } from './headings';
+import { Leads, type Lead } from './Leads';
+import { RouteLine } from './RouteLine';
 
 /** A waypoint is reached, and the car counts as on the line, within this distance. */
 const REACHED_M = 40;
 export const OFF_ROUTE_M = 150;
 
-/** To join elsewhere, the car has to keep this close to the line for this long in its direction. Crossing it is not enough. */
+/** A car follows a part of the line once it has kept this close for this long. Crossing is less. */
 const JOIN_WITHIN_M = 25;
 const JOIN_AFTER_M = 60;
-/** Before a loop is begun, a car on its last stretch is on its way to the start. */
-const APPROACH_M = 500;
-/** No more of the line is searched for one step, however far apart two fixes are. */
-const MAX_LOOK_AHEAD_M = 2000;
-/** Where the line runs beside itself, 10 m further ahead than the car has moved weigh as much as 3 m to the side. */
-const JUMP_WEIGHT = 0.3;
+/** With a turn just ahead there is no time for that, and the car's heading has to do. */
+const HEADING_OVER_M = 20;
+const SAME_HEADING_DEGREES = 30;
+/** Enough positions to span that distance at a crawl. */
+const RECENT_POSITIONS = 30;
 
 /** A waypoint that has an instruction, or the route's end, whose instruction may be empty. */
 interface Cue extends Waypoint {
   along: number;
 }
 
+type Astray = 'offRoute' | 'rejoining' | 'wrongWay';
+
 export type Guidance =
   | {
       state: 'guiding';
       next: Cue;
-      /** Along the line while the car is on it, otherwise direct. Null until there is a position. */
+      /** Along the line while the car is on it, otherwise direct. Null without a position. */
       metresToNext: number | null;
       /** The cue that has just been reached, until its manoeuvre lies behind the car. */
       current: Cue | null;
     }
-  | { state: 'offRoute' | 'rejoining' }
+  | { state: Astray }
   | { state: 'finished'; current: Cue | null };
 
-/** A part of the line that the car may be joining. */
-interface Lead {
-  firstAlong: number;
-  along: number;
-}
-
 /**
- * Follows a car along a route, one trusted position at a time. The same positions always give the same guidance.
- * Progress is a distance along the line and only the stretch just ahead is searched, so a loop or a crossing cannot pull it forward.
+ * Follows a car along a route, one trusted position at a time. The same positions always give the
+ * same guidance. Progress is a distance along the line and only the stretch just ahead is searched,
+ * so a loop or a crossing cannot pull it forward.
  */
 export class RouteGuide {
   private readonly cues: readonly Cue[];
   private readonly line: RouteLine;
-  private readonly isLoop: boolean;
-  private position: Coordinate | null = null;
+  private readonly leads: Leads;
+  private readonly leadsBackwards: Leads;
+  /** The latest first. */
+  private recent: Coordinate[] = [];
   private along = 0;
   private followedM = 0;
   private reached = 0;
+  private current: Cue | null = null;
   private begun = false;
-  private whereabouts: 'onLine' | 'nearby' | 'offRoute' | 'rejoining' = 'nearby';
-  private leads: Lead[] = [];
+  private hasPassedStart = false;
+  private whereabouts: 'onLine' | 'nearby' | Astray = 'nearby';
 
   constructor(waypoints: readonly Waypoint[]) {
     this.line = new RouteLine(waypoints);
-    this.isLoop =
-      metresBetween(this.line.pointAt(0), this.line.pointAt(this.line.lengthM)) <= OFF_ROUTE_M;
+    this.leads = new Leads(this.line, JOIN_WITHIN_M);
+    this.leadsBackwards = new Leads(new RouteLine([...waypoints].reverse()), JOIN_WITHIN_M);
     this.cues = waypoints
       .map((waypoint, index) => ({ ...waypoint, along: this.line.alongOfPoint(index) }))
       .filter(({ instruction }, index) => instruction !== '' || index === waypoints.length - 1);
   }
 
   add(position: Coordinate): void {
-    // An end that was reached by a short cut stays open, since the car may yet drive the rest.
-    if (this.reached === this.cues.length && this.followedM >= this.line.lengthM / 2) return;
-    const movedM = this.position ? metresBetween(this.position, position) : 0;
-    this.position = position;
+    if (this.isOver()) return;
+    const movedM = metresBetween(this.recent[0] ?? position, position);
+    this.recent = [position, ...this.recent.slice(0, RECENT_POSITIONS)];
 
-    const spot = this.follow(
-      this.along,
-      position,
-      this.whereabouts === 'onLine' ? movedM : 0,
-      REACHED_M,
-    );
+    const stepM = this.whereabouts === 'onLine' ? movedM : 0;
+    const spot = this.line.spotAhead(this.along, position, stepM, REACHED_M);
     if (spot) {
       this.followedM += spot.along - this.along;
       this.moveTo(spot.along, position);
@@ -86,80 +82,101 @@ export class RouteGuide {
   }
 
   guidance(): Guidance {
-    const { position, along, whereabouts } = this;
-    const [last, next] = [this.cues[this.reached - 1], this.cues[this.reached]];
+    const { along, whereabouts } = this;
+    if (whereabouts !== 'onLine' && whereabouts !== 'nearby') return { state: whereabouts };
+    const [position, next] = [this.recent[0], this.cues[this.reached]];
+    const isOnLine = whereabouts === 'onLine';
     const current =
-      last && whereabouts === 'onLine' && along <= last.along + REACHED_M ? last : null;
-    if (whereabouts === 'offRoute' || whereabouts === 'rejoining') return { state: whereabouts };
+      isOnLine && this.current && along <= this.current.along + REACHED_M ? this.current : null;
     if (!next) return { state: 'finished', current };
-    const metresToNext =
-      position &&
-      (whereabouts === 'onLine' ? Math.max(0, next.along - along) : metresBetween(position, next));
+    if (!position) return { state: 'guiding', next, metresToNext: null, current };
+    const metresToNext = isOnLine ? Math.max(0, next.along - along) : metresBetween(position, next);
     return { state: 'guiding', next, metresToNext, current };
   }
 
-  /** Where a car that was at `along` is now, if it is still within `radiusM` of the stretch ahead. */
-  private follow(
-    along: number,
-    position: Coordinate,
-    movedM: number,
-    radiusM: number,
-  ): Spot | undefined {
-    // A road that bends between two fixes is longer than the straight line between them.
-    const furthest = along + Math.min(2 * movedM + JOIN_AFTER_M, MAX_LOOK_AHEAD_M);
-    const cost = (spot: Spot) =>
-      spot.offset + JUMP_WEIGHT * Math.max(0, spot.along - along - movedM);
-    return this.line
-      .spotsNear(position, radiusM, along, furthest)
-      .sort((a, b) => cost(a) - cost(b))[0];
+  /** After a short cut, or a loop joined on the way, the car may yet drive the rest. */
+  private isOver(): boolean {
+    return (
+      this.reached === this.cues.length &&
+      this.followedM >= this.line.lengthM / 2 &&
+      (this.hasPassedStart || !this.line.isLoop)
+    );
   }
 
   private moveTo(along: number, position: Coordinate): void {
     this.along = along;
     this.whereabouts = 'onLine';
     this.begun = true;
-    this.leads = [];
+    this.hasPassedStart ||= along <= OFF_ROUTE_M;
+    this.leads.clear();
+    this.leadsBackwards.clear();
 
-    // One card per position, so that close waypoints are each shown. Only those left well behind in a gap are dropped.
+    // One card per position, so that close waypoints are each shown.
     const next = this.cues[this.reached];
     const isNear =
       next && next.along - along <= 2 * REACHED_M && metresBetween(position, next) <= REACHED_M;
-    if (next && (isNear || next.along <= along)) this.reached++;
+    if (next && (isNear || next.along <= along)) {
+      this.current = next;
+      this.reached++;
+    }
+    // Only those left well behind in a gap are dropped.
     while ((this.cues[this.reached]?.along ?? Infinity) < along - REACHED_M) this.reached++;
   }
 
   private search(position: Coordinate, movedM: number): void {
-    const nearby = this.line.spotsNear(position, OFF_ROUTE_M).sort((a, b) => a.offset - b.offset);
-    const offset = nearby[0]?.offset ?? Infinity;
-    if (offset > OFF_ROUTE_M) this.whereabouts = 'offRoute';
-    else if (this.whereabouts === 'onLine') this.whereabouts = 'nearby';
-    else if (this.whereabouts === 'offRoute' && offset <= REACHED_M)
-      this.whereabouts = this.begun ? 'rejoining' : 'nearby';
-
-    this.leads = this.leads.flatMap((lead) => {
-      const spot = this.follow(lead.along, position, movedM, JOIN_WITHIN_M);
-      return spot ? { ...lead, along: spot.along } : [];
-    });
-    const lastEntry = this.isLoop && !this.begun ? this.line.lengthM - APPROACH_M : Infinity;
-    for (const { along } of nearby.filter(
-      (spot) => spot.offset <= JOIN_WITHIN_M && spot.along <= lastEntry,
-    )) {
-      if (this.leads.every((lead) => Math.abs(lead.along - along) > JOIN_AFTER_M))
-        this.leads.push({ firstAlong: along, along });
+    this.leads.add(position, movedM);
+    this.leadsBackwards.add(position, movedM);
+    if (this.begun && this.goesBackwards()) {
+      this.whereabouts = 'wrongWay';
+      return;
     }
-    this.join(position);
+    const along = this.placeJoined(position);
+    if (along === undefined) {
+      this.whereabouts = this.whereaboutsBeside(position);
+      return;
+    }
+    this.reached = this.cues.filter((cue) => cue.along <= along).length;
+    this.current = null;
+    this.moveTo(along, position);
   }
 
-  private join(position: Coordinate): void {
-    const proven = this.leads.find((lead) => lead.along - lead.firstAlong >= JOIN_AFTER_M);
-    if (!proven) return;
-    // Where the route uses a street twice, the car is on the first pass that is still to come.
-    const passes = this.leads
-      .filter((lead) => lead.along - lead.firstAlong >= (proven.along - proven.firstAlong) / 2)
+  /** Where the route comes back along the same street, both directions are right. */
+  private goesBackwards(): boolean {
+    const backwardsM = this.leadsBackwards.longestM;
+    return backwardsM >= JOIN_AFTER_M && backwardsM > 1.5 * this.leads.longestM;
+  }
+
+  private placeJoined(position: Coordinate): number | undefined {
+    const leads = this.leads.all;
+    const joined =
+      leads.find((lead) => lead.followedM >= JOIN_AFTER_M) ??
+      leads.find((lead) => this.headsForTurn(lead, position));
+    if (!joined) return undefined;
+    const passes = leads
+      .filter((lead) => lead.followedM >= joined.followedM / 2)
       .map((lead) => lead.along)
       .sort((a, b) => a - b);
-    const along = passes.find((pass) => pass >= this.along) ?? Math.max(...passes);
-    this.reached = this.cues.filter((cue) => cue.along <= along).length;
-    this.moveTo(along, position);
+    const last = Math.max(...passes);
+    // Before a loop is begun, a car on its second half is on its way to the start.
+    if (!this.begun && this.line.isLoop && last > this.line.lengthM / 2) return undefined;
+    // Where the route uses a street twice, the car is on the first pass that is still to come.
+    return passes.find((pass) => pass >= this.along) ?? last;
+  }
+
+  private headsForTurn({ along, followedM }: Lead, position: Coordinate): boolean {
+    // The last cue is no turn, and ending the route needs the full proof.
+    const turn = this.cues.slice(0, -1).find((cue) => cue.along > along);
+    if (!turn || turn.along - along > JOIN_AFTER_M || followedM < HEADING_OVER_M / 2) return false;
+    const before = this.recent.find((past) => metresBetween(past, position) >= HEADING_OVER_M);
+    if (!before) return false;
+    const lineHeading = this.line.headingAt(along, HEADING_OVER_M);
+    return Math.abs(turnBetween(lineHeading, heading(before, position))) <= SAME_HEADING_DEGREES;
+  }
+
+  private whereaboutsBeside(position: Coordinate): 'nearby' | Astray {
+    const isWithin = (radiusM: number) => this.line.spotsNear(position, radiusM).length > 0;
+    const was = this.whereabouts;
+    if (!isWithin(OFF_ROUTE_M) || (was === 'offRoute' && !isWithin(REACHED_M))) return 'offRoute';
+    return !this.begun || was === 'onLine' || was === 'nearby' ? 'nearby' : 'rejoining';
   }
 }

@@ -1,5 +1,14 @@
 import { METRES_PER_DEGREE, metresBetween, RADIANS_PER_DEGREE } from '../distance/haversine';
 import type { Coordinate } from '../model/fields';
+import { heading } from './headings';
+
+const MIN_LOOK_AHEAD_M = 60;
+/** No more of the line is searched for one step, however far apart two fixes are. */
+const MAX_LOOK_AHEAD_M = 2000;
+/** Where the line runs beside itself, a jump of 10 m ahead weighs as much as 3 m to the side. */
+const JUMP_WEIGHT = 0.3;
+/** A line whose ends are this close is a loop. */
+const LOOP_GAP_M = 150;
 
 /** A place on the line, as seen from a position beside it. */
 export interface Spot {
@@ -31,6 +40,10 @@ export class RouteLine {
     }
   }
 
+  get isLoop(): boolean {
+    return metresBetween(this.pointAt(0), this.pointAt(this.lengthM)) <= LOOP_GAP_M;
+  }
+
   alongOfPoint(index: number): number {
     return this.legs[index]?.startM ?? this.lengthM;
   }
@@ -45,7 +58,20 @@ export class RouteLine {
     };
   }
 
-  /** The nearest spot of each leg that comes within `radiusM` of the position, from `fromM` up to about `toM` along the line. */
+  /** The part from `fromM` to `toM` along the line. */
+  between(fromM: number, toM: number): Coordinate[] {
+    const corners = this.legs
+      .slice(this.legAt(fromM), this.legAt(toM) + 1)
+      .filter(({ startM }) => startM > fromM && startM < toM);
+    return [this.pointAt(fromM), ...corners.map((leg) => leg.from), this.pointAt(toM)];
+  }
+
+  /** The direction in which the line has come over its last `overM` metres. */
+  headingAt(along: number, overM = 1): number {
+    return heading(this.pointAt(along - overM), this.pointAt(Math.max(along, overM)));
+  }
+
+  /** The nearest spot of each leg within `radiusM`, from `fromM` to about `toM` along the line. */
   spotsNear(position: Coordinate, radiusM: number, fromM = 0, toM = this.lengthM): Spot[] {
     const spots: Spot[] = [];
     let index = this.legAt(fromM);
@@ -56,6 +82,15 @@ export class RouteLine {
       index = Math.max(index + 1, this.legAt(spot.along + spot.offset - radiusM));
     }
     return spots;
+  }
+
+  /** Where a car that was at `along` is after `movedM`, if it is within `radiusM` of the line. */
+  spotAhead(along: number, position: Coordinate, movedM: number, radiusM: number) {
+    // A road that bends between two fixes is longer than the straight line between them.
+    const furthest = along + Math.min(2 * movedM + MIN_LOOK_AHEAD_M, MAX_LOOK_AHEAD_M);
+    const cost = (spot: Spot) =>
+      spot.offset + JUMP_WEIGHT * Math.max(0, spot.along - along - movedM);
+    return this.spotsNear(position, radiusM, along, furthest).sort((a, b) => cost(a) - cost(b))[0];
   }
 
   private legAt(along: number): number {
@@ -69,20 +104,20 @@ export class RouteLine {
   }
 }
 
-const between = (least: number, value: number, most: number) =>
+const clamp = (least: number, value: number, most: number) =>
   Math.min(most, Math.max(least, value));
 
 const shareOf = (leg: Leg, along: number) =>
-  leg.lengthM === 0 ? 0 : between(0, (along - leg.startM) / leg.lengthM, 1);
+  leg.lengthM === 0 ? 0 : clamp(0, (along - leg.startM) / leg.lengthM, 1);
 
-/** Works on a flat map around the position, which is exact to centimetres at the distances that matter here. */
+/** Works on a flat map around the position, which is exact to centimetres at these distances. */
 function nearestSpot(leg: Leg, position: Coordinate, fromM: number): Spot {
   const { from, to } = leg;
   const eastScale = Math.cos(position.lat * RADIANS_PER_DEGREE);
   const [legNorth, legEast] = [to.lat - from.lat, (to.lon - from.lon) * eastScale];
   const [north, east] = [position.lat - from.lat, (position.lon - from.lon) * eastScale];
   const projected = (north * legNorth + east * legEast) / (legNorth ** 2 + legEast ** 2) || 0;
-  const share = between(shareOf(leg, fromM), projected, 1);
+  const share = clamp(shareOf(leg, fromM), projected, 1);
   return {
     along: leg.startM + share * leg.lengthM,
     offset: Math.hypot(north - share * legNorth, east - share * legEast) * METRES_PER_DEGREE,
