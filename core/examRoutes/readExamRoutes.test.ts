@@ -25,7 +25,13 @@ describe('JSON', () => {
     expect([read?.regionName, read?.waypoints[1]?.instruction]).toEqual(['Sankt Pölten', '']);
   });
 
-  it('takes one route without a list, and fills in only what it lacks', () => {
+  it('lets the options win over the file', () => {
+    const options = { regionName: 'Melk', name: undefined, reportedCount: 0 };
+    expect(readExamRoutes(json(route), options)).toMatchObject([{ ...options, name: route.name }]);
+    expect(() => readExamRoutes(json(route, route), { name: 'Süd' })).toThrow(/One name/);
+  });
+
+  it('takes one route without a list, and leaves its count open', () => {
     const bare = {
       name: ' Bare ',
       waypoints: [
@@ -33,12 +39,11 @@ describe('JSON', () => {
         { lat: 48.01, lon: 15, instruction: ' Stop ' },
       ],
     };
-    expect(readExamRoutes(JSON.stringify(bare), { regionName: 'Melk', name: 'Unused' })).toEqual([
+    expect(readExamRoutes(JSON.stringify(bare), { regionName: 'Melk' })).toEqual([
       {
         regionName: 'Melk',
         name: 'Bare',
         lengthKm: 1.1,
-        reportedCount: 0,
         waypoints: [
           { lat: 48, lon: 15, instruction: '' },
           { lat: 48.01, lon: 15, instruction: 'Stop' },
@@ -79,6 +84,7 @@ describe('GPX', () => {
 it.each([
   ['', /neither GPX nor valid JSON/],
   ['[]', /holds no routes/],
+  [json({ ...route, id: 'mock-exam' }), /^Route 1, id: is reserved/],
   [json(route, null), /^Route 2: .*expected object/],
   [json(route, { ...route, name: undefined }), /^Route 2, name: missing/],
   [json(withSecondWaypoint({ lat: 98 })), /^Route 1, waypoint 2, lat: Too big/],

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { metresToKm } from '../distance/total';
-import { examRouteSchema, waypointSchema, MAX_WAYPOINTS, type ExamRoute } from '../model/examRoute';
+import {
+  examRouteSchema,
+  waypointSchema,
+  MAX_WAYPOINTS,
+  MOCK_EXAM_ID,
+  type ExamRoute,
+} from '../model/examRoute';
 import { RouteLine } from '../practice/RouteLine';
 import { looksLikeXml, readGpx } from '../traces/gpx';
 import { TraceError } from '../traces/TraceError';
@@ -13,10 +19,12 @@ export class RouteFileError extends Error {
   override readonly name = 'RouteFileError';
 }
 
-/** For routes that lack these values, as those in a GPX file always do. */
-export type RouteDefaults = Partial<Pick<ExamRoute, 'regionName' | 'name' | 'reportedCount'>>;
+/** These win over what the file says. */
+export type RouteOverrides = Partial<Pick<ExamRoute, 'regionName' | 'name' | 'reportedCount'>>;
 
-export type FileRoute = Omit<ExamRoute, 'id'> & { id?: string };
+/** Without a count, a route that is imported again keeps the one it has. */
+export type FileRoute = Omit<ExamRoute, 'id' | 'reportedCount'> &
+  Partial<Pick<ExamRoute, 'id' | 'reportedCount'>>;
 
 const { id, regionName, name, reportedCount } = examRouteSchema.shape;
 const instruction = waypointSchema.shape.instruction
@@ -28,11 +36,11 @@ const plainSpaces = (text: string) => text.replace(/\s+/g, ' ');
 
 /** Strict, because a misspelt `instruction` would otherwise import a route without its cards. */
 const fileRouteSchema = z.strictObject({
-  id: id.optional(),
+  id: id.refine((text) => text !== MOCK_EXAM_ID, 'is reserved').optional(),
   regionName: regionName.transform(plainSpaces),
   name: name.transform(plainSpaces),
   lengthKm: z.unknown().optional(),
-  reportedCount: reportedCount.default(0),
+  reportedCount: reportedCount.optional(),
   waypoints: z.array(waypointSchema.extend({ instruction }).strict()).min(2).max(MAX_WAYPOINTS),
 });
 
@@ -64,10 +72,11 @@ const placeOf = (index: number, path: readonly PropertyKey[] = []) =>
     .join(', ')
     .replace('waypoints, ', 'waypoint ');
 
-function checkRoute(entry: unknown, index: number, defaults: RouteDefaults): FileRoute {
+function checkRoute(entry: unknown, index: number, overrides: RouteOverrides): FileRoute {
+  const given = Object.entries(overrides).filter(([, value]) => value !== undefined);
   const filled =
     typeof entry === 'object' && entry !== null && !Array.isArray(entry)
-      ? { ...defaults, ...entry }
+      ? { ...entry, ...Object.fromEntries(given) }
       : entry;
   const { data: route, error } = fileRouteSchema.safeParse(filled, {
     error: (issue) => (issue.input === undefined ? 'missing' : undefined),
@@ -85,11 +94,13 @@ function checkRoute(entry: unknown, index: number, defaults: RouteDefaults): Fil
   return { ...route, lengthKm };
 }
 
-/** The routes of a JSON or GPX file, with their lengths computed. Throws `RouteFileError` at the first fault. */
-export function readExamRoutes(text: string, defaults: RouteDefaults = {}): FileRoute[] {
+/** The routes of a JSON or GPX file, with their lengths computed. Throws `RouteFileError`. */
+export function readExamRoutes(text: string, overrides: RouteOverrides = {}): FileRoute[] {
   const entries = looksLikeXml(text) ? gpxRoutes(text) : jsonRoutes(text);
   if (entries.length === 0) throw new RouteFileError('The file holds no routes.');
   if (entries.length > MAX_ROUTES)
     throw new RouteFileError(`The file holds more than ${MAX_ROUTES} routes. Split it.`);
-  return entries.map((entry, index) => checkRoute(entry, index, defaults));
+  if (overrides.name !== undefined && entries.length > 1)
+    throw new RouteFileError(`One name cannot stand for the file's ${entries.length} routes.`);
+  return entries.map((entry, index) => checkRoute(entry, index, overrides));
 }

@@ -16,3 +16,6 @@ export const examRouteSchema = z.object({
   waypoints: z.array(waypointSchema).min(2).max(MAX_WAYPOINTS),
 });
 export type ExamRoute = z.infer<typeof examRouteSchema>;
+
+/** Stands in a trip's `examRouteId` for a practice without a route. No route may have this id. */
+export const MOCK_EXAM_ID = 'mock-exam';

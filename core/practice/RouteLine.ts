@@ -58,12 +58,17 @@ export class RouteLine {
     };
   }
 
-  /** The part from `fromM` to `toM` along the line. */
-  between(fromM: number, toM: number): Coordinate[] {
-    const corners = this.legs
+  /** How far along the line each waypoint strictly between `fromM` and `toM` is. */
+  cornersBetween(fromM: number, toM: number): number[] {
+    return this.legs
       .slice(this.legAt(fromM), this.legAt(toM) + 1)
-      .filter(({ startM }) => startM > fromM && startM < toM);
-    return [this.pointAt(fromM), ...corners.map((leg) => leg.from), this.pointAt(toM)];
+      .map(({ startM }) => startM)
+      .filter((along) => along > fromM && along < toM);
+  }
+
+  /** A part of the line, or all of it. */
+  between(fromM = 0, toM = this.lengthM): Coordinate[] {
+    return [fromM, ...this.cornersBetween(fromM, toM), toM].map((along) => this.pointAt(along));
   }
 
   /** The direction in which the line has come over its last `overM` metres. */

@@ -1,0 +1,69 @@
+import simplify from 'simplify-js';
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../distance/haversine';
+import { Odometer } from '../distance/Odometer';
+import { OWN_ROUTE_LIMITS } from '../model/ownRoute';
+import type { Coordinate } from '../model/fields';
+import type { Fix } from '../model/fix';
+import { RouteLine } from '../practice/RouteLine';
+import { SECOND } from '../time/units';
+import { findTurns, type Turn } from './findTurns';
+import type { RouteDraft, Span } from './routeDraft';
+
+/** About a road's width. */
+const TOLERANCE_M = 6;
+/** Fixes that are further apart would cut corners when they are averaged. */
+const SMOOTHED_SPAN_MS = 4 * SECOND;
+
+export type ProposalWords = Record<Turn['side'] | 'start' | 'finish', string>;
+
+function simplified(points: readonly Coordinate[], toleranceM: number): Coordinate[] {
+  const eastScale = Math.cos((points[0]?.lat ?? 0) * RADIANS_PER_DEGREE);
+  const flat = points.map(({ lat, lon }) => ({ x: lon * eastScale, y: lat }));
+  return simplify(flat, toleranceM / METRES_PER_DEGREE).map(({ x, y }) => ({
+    lat: y,
+    lon: x / eastScale,
+  }));
+}
+
+/** Each fix as the mean of itself and its two neighbours in time. Jitter would read as turns. */
+const smoothed = (fixes: readonly Fix[]): Fix[] =>
+  fixes.map((fix, at) => {
+    const [before, after] = [fixes[at - 1], fixes[at + 1]];
+    if (!before || !after || after.t - before.t > SMOOTHED_SPAN_MS) return fix;
+    const mean = (key: keyof Coordinate) => (before[key] + fix[key] + after[key]) / 3;
+    return { ...fix, lat: mean('lat'), lon: mean('lon') };
+  });
+
+/** The way that a trip took, without its times. Null if it has fewer than two places. */
+export function drivenLine(fixes: readonly Fix[]): RouteLine | null {
+  const odometer = new Odometer();
+  const path: { position: Fix; metres: number }[] = [];
+  for (const fix of fixes) {
+    odometer.add(fix);
+    const { position, metres } = odometer.reading();
+    if (!position) continue;
+    // A later fix can show that earlier ones were false, and the odometer then steps back.
+    while ((path.at(-1)?.metres ?? 0) > metres) path.pop();
+    if (metres !== path.at(-1)?.metres) path.push({ position, metres });
+  }
+  const points = smoothed(path.map(({ position }) => position));
+  return points.length < 2 ? null : new RouteLine(simplified(points, TOLERANCE_M));
+}
+
+/** A part of a driven line as a route, with an instruction at each end and at each turn. */
+export function proposeRoute(driven: RouteLine, span: Span, words: ProposalWords): RouteDraft {
+  const { waypoints, instructions } = OWN_ROUTE_LIMITS;
+  let points = driven.between(span.fromM, span.toM);
+  for (let toleranceM = TOLERANCE_M; points.length > waypoints - instructions; toleranceM *= 1.5)
+    points = simplified(points, toleranceM);
+  const line = new RouteLine(points);
+  const turns = findTurns(line).slice(0, instructions - 2);
+  return {
+    line,
+    cues: [
+      { along: 0, instruction: words.start },
+      ...turns.map(({ along, side }) => ({ along, instruction: words[side] })),
+      { along: line.lengthM, instruction: words.finish },
+    ],
+  };
+}
