@@ -1,10 +1,10 @@
 import simplify from 'simplify-js';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../distance/haversine';
-import { Odometer } from '../distance/Odometer';
 import { OWN_ROUTE_LIMITS } from '../model/ownRoute';
 import type { Coordinate } from '../model/fields';
 import type { Fix } from '../model/fix';
 import { RouteLine } from '../practice/RouteLine';
+import { trustedPath } from '../practice/trustedPath';
 import { SECOND } from '../time/units';
 import { findTurns, type Turn } from './findTurns';
 import type { RouteDraft, Span } from './routeDraft';
@@ -14,7 +14,8 @@ const TOLERANCE_M = 6;
 /** Fixes that are further apart would cut corners when they are averaged. */
 const SMOOTHED_SPAN_MS = 4 * SECOND;
 
-export type ProposalWords = Record<Turn['side'] | 'start' | 'finish', string>;
+/** Puts a proposal into the learner's language. */
+type Wording = (proposal: Turn['side'] | 'start' | 'finish') => string;
 
 function simplified(points: readonly Coordinate[], toleranceM: number): Coordinate[] {
   const eastScale = Math.cos((points[0]?.lat ?? 0) * RADIANS_PER_DEGREE);
@@ -36,22 +37,12 @@ const smoothed = (fixes: readonly Fix[]): Fix[] =>
 
 /** The way that a trip took, without its times. Null if it has fewer than two places. */
 export function drivenLine(fixes: readonly Fix[]): RouteLine | null {
-  const odometer = new Odometer();
-  const path: { position: Fix; metres: number }[] = [];
-  for (const fix of fixes) {
-    odometer.add(fix);
-    const { position, metres } = odometer.reading();
-    if (!position) continue;
-    // A later fix can show that earlier ones were false, and the odometer then steps back.
-    while ((path.at(-1)?.metres ?? 0) > metres) path.pop();
-    if (metres !== path.at(-1)?.metres) path.push({ position, metres });
-  }
-  const points = smoothed(path.map(({ position }) => position));
+  const points = smoothed(trustedPath(fixes));
   return points.length < 2 ? null : new RouteLine(simplified(points, TOLERANCE_M));
 }
 
 /** A part of a driven line as a route, with an instruction at each end and at each turn. */
-export function proposeRoute(driven: RouteLine, span: Span, words: ProposalWords): RouteDraft {
+export function proposeRoute(driven: RouteLine, span: Span, word: Wording): RouteDraft {
   const { waypoints, instructions } = OWN_ROUTE_LIMITS;
   let points = driven.between(span.fromM, span.toM);
   for (let toleranceM = TOLERANCE_M; points.length > waypoints - instructions; toleranceM *= 1.5)
@@ -61,9 +52,9 @@ export function proposeRoute(driven: RouteLine, span: Span, words: ProposalWords
   return {
     line,
     cues: [
-      { along: 0, instruction: words.start },
-      ...turns.map(({ along, side }) => ({ along, instruction: words[side] })),
-      { along: line.lengthM, instruction: words.finish },
+      { along: 0, instruction: word('start') },
+      ...turns.map(({ along, side }) => ({ along, instruction: word(side) })),
+      { along: line.lengthM, instruction: word('finish') },
     ],
   };
 }

@@ -17,5 +17,10 @@ export const examRouteSchema = z.object({
 });
 export type ExamRoute = z.infer<typeof examRouteSchema>;
 
+/** All that a practice needs, of a region's route or the learner's own. */
+export const practiceRouteSchema = examRouteSchema.pick({ id: true, name: true, waypoints: true });
+export type PracticeRoute = z.infer<typeof practiceRouteSchema>;
+
 /** Stands in a trip's `examRouteId` for a practice without a route. No route may have this id. */
 export const MOCK_EXAM_ID = 'mock-exam';
+export const MOCK_EXAM_MINUTES = 25;

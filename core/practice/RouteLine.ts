@@ -109,7 +109,7 @@ export class RouteLine {
   }
 }
 
-const clamp = (least: number, value: number, most: number) =>
+export const clamp = (least: number, value: number, most: number) =>
   Math.min(most, Math.max(least, value));
 
 const shareOf = (leg: Leg, along: number) =>

@@ -83,16 +83,14 @@ export function townDrive(path: readonly Coordinate[], noiseM: number, seed: num
   });
 }
 
-const WORDS = { start: 'start', left: 'left', right: 'right', round: 'round', finish: 'finish' };
-
 export function proposalFrom(fixes: readonly Fix[], span?: Span): RouteDraft {
   const line = drivenLine(fixes)!;
-  return proposeRoute(line, span ?? { fromM: 0, toM: line.lengthM }, WORDS);
+  return proposeRoute(line, span ?? { fromM: 0, toM: line.lengthM }, (proposal) => proposal);
 }
 
 /**
  * Sums over several drives. A turn is `found` by a proposal of its side within 40 m. Of the other
- * proposals, those within 60 m of any other instruction are `elsewhere`, and the rest `invented`.
+ * proposals, those within 60 m of any other instruction are `atOthers`, and the rest `invented`.
  */
 export function scoreProposals({ waypoints }: ExamRoute, noiseM: number, drives: number) {
   const line = new RouteLine(waypoints);
@@ -101,7 +99,7 @@ export function scoreProposals({ waypoints }: ExamRoute, noiseM: number, drives:
     ({ instruction }, at) =>
       instruction !== '' && turns.every(({ along }) => along !== line.alongOfPoint(at)),
   );
-  const score = { drives, turns: turns.length * drives, found: 0, elsewhere: 0, invented: 0 };
+  const score = { drives, turns: turns.length * drives, found: 0, atOthers: 0, invented: 0 };
   for (let seed = 0; seed < drives; seed++) {
     const proposal = proposalFrom(townDrive(waypoints, noiseM, seed));
     const open = new Set(turns);
@@ -111,7 +109,7 @@ export function scoreProposals({ waypoints }: ExamRoute, noiseM: number, drives:
         (turn) => turn.side === instruction && metresTo(line.pointAt(turn.along)) <= 40,
       );
       if (turn && open.delete(turn)) score.found++;
-      else if (others.some((other) => metresTo(other) <= 60)) score.elsewhere++;
+      else if (others.some((other) => metresTo(other) <= 60)) score.atOthers++;
       else score.invented++;
     }
   }

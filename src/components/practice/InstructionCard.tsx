@@ -10,7 +10,7 @@ export function InstructionCard({ guidance }: { guidance: Guidance }) {
   const { t, km } = useTexts();
   const { palette } = useAppearance();
   const ground =
-    guidance.state === 'offRoute'
+    guidance.state === 'offRoute' || guidance.state === 'wrongWay'
       ? { backgroundColor: palette.cautionTint, borderColor: palette.caution }
       : { backgroundColor: palette.brandTint, borderColor: palette.brand };
   const current = 'current' in guidance && guidance.current?.instruction;

@@ -1,4 +1,5 @@
 import type { ExamRoute } from '@logbook/core/model/examRoute';
+import { routeLengthKm, type OwnRoute } from '@logbook/core/model/ownRoute';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { TripMap } from '@/components/map/TripMap';
 import { Card, Icon, Label } from '@/components/ui';
@@ -6,19 +7,25 @@ import { useTexts } from '@/contexts/TextsContext';
 import { space } from '@/theme';
 
 interface RouteCardProps {
-  route: ExamRoute;
+  route: ExamRoute | OwnRoute;
   onPress?: () => void;
 }
 
 export function RouteCard({ route, onPress }: RouteCardProps) {
   const { t, km } = useTexts();
+  const reports = (count: number) =>
+    count === 0 ? t('examRoutes.notReported') : t('examRoutes.reported', { count });
+  const details =
+    'reportedCount' in route
+      ? [km(route.lengthKm), reports(route.reportedCount)]
+      : [km(routeLengthKm(route.waypoints)), t('examRoutes.private')];
   const card = (
     <Card>
       <View style={styles.head}>
         <View style={styles.texts}>
           <Label variant="strong">{route.name}</Label>
           <Label variant="small" ink="quietInk">
-            {km(route.lengthKm)} · {t('examRoutes.reported', { count: route.reportedCount })}
+            {details.join(' · ')}
           </Label>
         </View>
         {onPress && <Icon name="chevron-forward" />}

@@ -4,10 +4,20 @@ export const examRoutes = inBothLanguages(
   {
     title: 'Exam routes',
     reported: { one: 'reported once', other: 'reported %{count} times' },
+    notReported: 'no reports yet',
+    private: 'only for you',
+    yours: 'Your routes',
+    mockExam: {
+      offer: 'Mock exam without a route',
+      howTo:
+        'Your companion plays the examiner for %{minutes} minutes: they hold the phone, choose the way and mark faults.',
+      left: 'left of %{minutes} minutes',
+      over: 'Time is up',
+    },
     map: 'Map of the route',
     none: {
       title: 'No routes known for your region yet.',
-      text: 'You can choose another region in Settings.',
+      text: 'Take a mock exam without a route, or open a recorded trip in History and save it as your own route.',
     },
     notLoaded: {
       title: 'The routes could not be loaded',
@@ -21,7 +31,7 @@ export const examRoutes = inBothLanguages(
     gone: { title: 'This route is not in your list', back: 'Show exam routes' },
     otherTrip: {
       title: 'Another trip is still open',
-      text: 'Save or discard it before you practise this route.',
+      text: 'Save or discard it before you practise.',
     },
     routeLost: 'The route cannot be shown. The trip is still being recorded.',
     toTheEnd: 'Follow the route to its end',
@@ -34,6 +44,10 @@ export const examRoutes = inBothLanguages(
       title: 'Back at the route',
       text: 'Follow it in its direction to get the next instruction.',
     },
+    wrongWay: {
+      title: 'Wrong way',
+      text: 'The route runs the other way. Turn round where it is safe and allowed.',
+    },
     finished: { title: 'Route complete', text: 'End the practice once the car is parked.' },
     markFault: 'Mark a fault',
     undo: 'Undo',
@@ -45,10 +59,20 @@ export const examRoutes = inBothLanguages(
   {
     title: 'Prüfungsstrecken',
     reported: { one: 'einmal gemeldet', other: '%{count}-mal gemeldet' },
+    notReported: 'noch keine Meldung',
+    private: 'nur für dich',
+    yours: 'Deine Strecken',
+    mockExam: {
+      offer: 'Probeprüfung ohne Strecke',
+      howTo:
+        'Deine Begleitperson übernimmt %{minutes} Minuten lang die Rolle des Prüfers: Sie hält das Handy, gibt den Weg vor und notiert Fehler.',
+      left: 'von %{minutes} Minuten übrig',
+      over: 'Die Zeit ist um',
+    },
     map: 'Karte der Strecke',
     none: {
       title: 'Für deine Region sind noch keine Strecken bekannt.',
-      text: 'In den Einstellungen kannst du eine andere Region wählen.',
+      text: 'Mach eine Probeprüfung ohne Strecke, oder öffne im Verlauf eine aufgezeichnete Fahrt und speichere sie als eigene Strecke.',
     },
     notLoaded: {
       title: 'Die Strecken konnten nicht geladen werden',
@@ -62,7 +86,7 @@ export const examRoutes = inBothLanguages(
     gone: { title: 'Diese Strecke ist nicht in deiner Liste', back: 'Prüfungsstrecken anzeigen' },
     otherTrip: {
       title: 'Eine andere Fahrt ist noch offen',
-      text: 'Speichere oder verwirf sie, bevor du diese Strecke übst.',
+      text: 'Speichere oder verwirf sie, bevor du übst.',
     },
     routeLost: 'Die Strecke kann nicht angezeigt werden. Die Fahrt wird weiter aufgezeichnet.',
     toTheEnd: 'Der Strecke bis zum Ziel folgen',
@@ -74,6 +98,10 @@ export const examRoutes = inBothLanguages(
     rejoining: {
       title: 'Wieder an der Strecke',
       text: 'Folgt der Strecke in Fahrtrichtung, dann kommt die nächste Anweisung.',
+    },
+    wrongWay: {
+      title: 'Falsche Richtung',
+      text: 'Die Strecke führt in die andere Richtung. Kehrt um, wo es sicher und erlaubt ist.',
     },
     finished: { title: 'Strecke geschafft', text: 'Beende die Übung, sobald das Auto steht.' },
     markFault: 'Fehler notieren',
