@@ -1,8 +1,7 @@
 import { driveAlong } from '@logbook/core/practice/driveAlong';
 import { sampleRoute, scattered, waypointsAt } from '@logbook/core/test/routes';
 import { beforeEach, expect, it } from 'vitest';
-import { removeExamRoute } from '../server/src/examRoutes/manage';
-import { upsertExamRoutes } from '../server/src/examRoutes/store';
+import { removeExamRoute, upsertExamRoutes } from '../server/src/examRoutes/store';
 import { startWith, type Seed } from './support/account';
 import { installGps } from './support/gps';
 import { shown, tap, textOf } from './support/page';

@@ -28,6 +28,7 @@ export const DEFAULT_LIMITS = {
   pointsPerAccount: 20_000_000,
   listsAtOncePerAccount: 32,
   requestsPerAccount: { limit: 20_000, windowMs: MINUTE },
+  routeReportsPerAccount: { limit: 30, windowMs: 60 * MINUTE },
   placeSearchesPerAddress: { limit: 10_000, windowMs: MINUTE },
   /** Only those that get as far as hashing a password, and wrong invitation codes. */
   signInsPerAddress: { limit: 600, windowMs: 10 * MINUTE },

@@ -20,6 +20,8 @@ const TABLE_KEYS: Record<
   chunk: ['userId', 'tripId', 'chunkIndex'],
   device: ['userId', 'platform'],
   examRoute: ['id'],
+  routeReport: ['id'],
+  routeReporter: ['userId', 'routeId'],
 };
 
 const PAGE_ROWS = 500;

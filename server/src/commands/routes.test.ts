@@ -3,10 +3,12 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { routeReportPath } from '@logbook/core/api/routeReports';
 import type { ExamRoute } from '@logbook/core/model/examRoute';
-import { sampleRoute } from '@logbook/core/test/routes';
+import { sampleRoute, waypointsAt } from '@logbook/core/test/routes';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import { startServer, type RunningServer } from '../startServer';
+import { Client } from '../test/Client';
 import { signUp } from '../test/signUp';
 
 const COMMAND = fileURLToPath(new URL('routes.ts', import.meta.url));
@@ -72,6 +74,36 @@ it('replaces a GPX route that is imported again', async () => {
   routes('import', gpx(48.01), '--region', 'Melk');
   routes('import', gpx(48.02), '--region', 'MELK', '--reported', '7');
   expect(await served('Melk')).toMatchObject([{ name: 'Süd', lengthKm: 2.2, reportedCount: 7 }]);
+  expect(routes('import', gpx(48.03), '--region', 'Melk').stdout).toContain('reported: 7');
+  expect(await served('Melk')).toMatchObject([{ lengthKm: 3.3, reportedCount: 7 }]);
+});
+
+it('lets --region and --reported win over the file, and refuses an option of another action', async () => {
+  const file = fileWith(JSON.stringify(sampleRoute()));
+  routes('import', file, '--region', 'Melk', '--reported', '9');
+  expect(await served('Melk')).toMatchObject([{ regionName: 'Melk', reportedCount: 9 }]);
+  expect(routes('list', '--region', 'Melk').stderr).toContain('routes list takes no --region');
+});
+
+it('lists waiting reports with their instructions, approves one and rejects the other', async () => {
+  const client = new Client(server.url, token);
+  const other = waypointsAt([0, 0, 'Past our house'], [0, -900]);
+  await client.must('PUT', routeReportPath('a'), { waypoints: sampleRoute().waypoints });
+  await client.must('PUT', routeReportPath('b'), { waypoints: other });
+
+  const { stdout } = routes('pending', '--geojson', 'lines.json');
+  expect(stdout).toContain('48.41020,15.60360  Past our house');
+  expect(JSON.parse(readFileSync(join(folder, 'lines.json'), 'utf8')).features).toHaveLength(2);
+  const idOf = (km: string) =>
+    new RegExp(`^(\\w+)  ${km} km, starts near Krems`, 'm').exec(stdout)![1]!;
+
+  expect(routes('approve', idOf('3.0'), '--name', 'Ring').stdout).toContain('Approved.');
+  expect(routes('reject', idOf('0.9')).status).toBe(0);
+  expect(await served()).toMatchObject([{ name: 'Ring', reportedCount: 1 }]);
+  expect(routes('approve', idOf('0.9'))).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('No waiting report has the id'),
+  });
 });
 
 it.each([

@@ -51,6 +51,14 @@ const MIGRATIONS: Migration[] = [
     `UPDATE logbook SET "byteCount" =
       (SELECT coalesce(sum(octet_length(body)), 0) FROM record WHERE "userId" = logbook."userId")`,
   ],
+  () => [
+    `CREATE TABLE "routeReport" (id text PRIMARY KEY, ${OWNER}, "phonesId" text NOT NULL,
+      body text NOT NULL)`,
+    'CREATE INDEX report_by_user ON "routeReport" ("userId")',
+    `CREATE TABLE "routeReporter" (${OWNER}, "routeId" text NOT NULL,
+      PRIMARY KEY ("userId", "routeId"))`,
+    'ALTER TABLE "examRoute" ADD COLUMN "learnerReports" integer NOT NULL DEFAULT 0',
+  ],
 ];
 
 const MIGRATION_LOCK = 17;

@@ -58,7 +58,18 @@ export interface Tables extends AuthTables {
   chunk: { userId: string; tripId: string; chunkIndex: number; body: Buffer };
   device: { userId: string; platform: string; pushToken: string };
   /** The start is kept beside the JSON `body`, so that a search reads only the routes it returns. */
-  examRoute: { id: string; regionKey: string; startLat: number; startLon: number; body: string };
+  examRoute: {
+    id: string;
+    regionKey: string;
+    startLat: number;
+    startLon: number;
+    body: string;
+    learnerReports: number;
+  };
+  /** A report that waits for the operator. `body` is the JSON of its waypoints. */
+  routeReport: { id: string; userId: string; phonesId: string; body: string };
+  /** The accounts that a route's `learnerReports` counts, as far as they still exist. */
+  routeReporter: { userId: string; routeId: string };
 }
 
 export type Db = Kysely<Tables>;

@@ -1,9 +1,13 @@
-import { coordinateSchema, TEXT_LIMITS } from '@logbook/core/model/fields';
+import { routeReportSchema } from '@logbook/core/api/routeReports';
+import { coordinateSchema, idSchema, TEXT_LIMITS } from '@logbook/core/model/fields';
 import { Hono } from 'hono';
 import { z } from 'zod';
 import { validate } from '../ApiFailure';
+import { reportRoute } from '../examRoutes/reports';
 import { findExamRoutes, regionKey } from '../examRoutes/store';
 import type { Guarded, Services } from '../http/context';
+import { readJson } from '../http/input';
+import { limitRate } from '../http/limitRate';
 import { findBody } from '../logbook/records';
 
 const degrees = z
@@ -17,18 +21,28 @@ const querySchema = z.object({
   lon: degrees,
 });
 
-export const examRouteRoutes = ({ db }: Services): Hono<Guarded> =>
-  new Hono<Guarded>().get('/', async (c) => {
-    const { region, lat, lon } = validate(querySchema, c.req.query());
-    const profile = await findBody(db, c.var.userId, 'profile', c.var.userId);
-    const name = region || (profile?.regionName ?? '');
-    const given =
-      lat === undefined && lon === undefined ? null : validate(coordinateSchema, { lat, lon });
-    // The profile's coordinates say nothing about another region.
-    const own = profile && regionKey(profile.regionName) === regionKey(name) ? profile : null;
-    const centre =
-      given ??
-      coordinateSchema.safeParse({ lat: own?.regionLat, lon: own?.regionLon }).data ??
-      null;
-    return c.json(await findExamRoutes(db, { name, centre }));
-  });
+export const examRouteRoutes = ({ db, limits }: Services): Hono<Guarded> =>
+  new Hono<Guarded>()
+    .get('/', async (c) => {
+      const { region, lat, lon } = validate(querySchema, c.req.query());
+      const profile = await findBody(db, c.var.userId, 'profile', c.var.userId);
+      const name = region || (profile?.regionName ?? '');
+      const given =
+        lat === undefined && lon === undefined ? null : validate(coordinateSchema, { lat, lon });
+      // The profile's coordinates say nothing about another region.
+      const own = profile && regionKey(profile.regionName) === regionKey(name) ? profile : null;
+      const centre =
+        given ??
+        coordinateSchema.safeParse({ lat: own?.regionLat, lon: own?.regionLon }).data ??
+        null;
+      return c.json(await findExamRoutes(db, { name, centre }));
+    })
+    .put(
+      '/reports/:id',
+      limitRate<Guarded>(limits.routeReportsPerAccount, (c) => c.var.userId),
+      async (c) => {
+        const { id } = validate(z.object({ id: idSchema }), c.req.param());
+        const { waypoints } = await readJson(c, routeReportSchema);
+        return c.json(await reportRoute(db, c.var.userId, id, waypoints));
+      },
+    );
