@@ -6,21 +6,36 @@ const { env } = process;
 const APP_ID = env.APP_ID || 'at.l17logbook.app';
 const BRAND = '#6366f1';
 const MAPS_KEYS = { ios: env.GOOGLE_MAPS_IOS_KEY, android: env.GOOGLE_MAPS_ANDROID_KEY };
+const SENTRY_SETTINGS = ['SENTRY_AUTH_TOKEN', 'SENTRY_ORG', 'SENTRY_PROJECT'];
+
+// The browser build talks to the server that it came from, whatever this setting says.
+const serverUrl = env.WEB_BASE_PATH ? '' : (env.EXPO_PUBLIC_SERVER_URL ?? '').trim();
+if (env.NODE_ENV === 'production' && serverUrl && !/^https:\/\//i.test(serverUrl)) {
+  throw new Error(
+    'EXPO_PUBLIC_SERVER_URL must begin with https:// in a release build. ' +
+      'Phones block plain HTTP there, so nobody could sign in. See docs/server.md.',
+  );
+}
+
+// Sentry's plugin only uploads source maps, and that step fails the build if a setting is missing.
+const missingForSentry = SENTRY_SETTINGS.filter((name) => !env[name]);
+if (env.SENTRY_AUTH_TOKEN && missingForSentry.length > 0)
+  console.warn(`No source maps are uploaded without ${missingForSentry.join(' and ')}.`);
 
 const IOS_TEXTS = {
   en: {
     CFBundleDisplayName: 'L17 Logbook',
     NSLocationWhenInUseUsageDescription:
-      'Your location measures the kilometres of a trip. It is read only between Start and Stop.',
+      'Your location measures the kilometres of your trips. It is read from Start until you save the trip, and for at most 30 minutes after Stop.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
-      'This keeps a trip recording while your phone is locked. Outside a trip, no location is read.',
+      'This keeps a trip recording while the phone is locked. Your location is read from Start until you save the trip, and for at most 30 minutes after Stop.',
   },
   de: {
     CFBundleDisplayName: 'L17-Fahrtenbuch',
     NSLocationWhenInUseUsageDescription:
-      'Dein Standort misst die Kilometer einer Fahrt. Er wird nur zwischen Start und Stopp gelesen.',
+      'Dein Standort misst die Kilometer deiner Fahrten. Er wird ab Start gelesen, bis du die Fahrt speicherst, und höchstens 30 Minuten nach Stopp.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
-      'So läuft die Aufzeichnung bei gesperrtem Handy weiter. Außerhalb einer Fahrt wird kein Standort gelesen.',
+      'So läuft die Aufzeichnung auch bei gesperrtem Handy weiter. Dein Standort wird ab Start gelesen, bis du die Fahrt speicherst, und höchstens 30 Minuten nach Stopp.',
   },
 };
 
@@ -56,6 +71,12 @@ const config: ExpoConfig = {
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     'expo-router',
+    // Built with the iOS 27 SDK, an app without the scene life cycle crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-splash-screen',
+      { image: './assets/adaptive-icon.png', imageWidth: 200, backgroundColor: BRAND },
+    ],
     ['expo-localization', { supportedLocales: Object.keys(IOS_TEXTS) }],
     [
       'expo-location',
@@ -77,8 +98,7 @@ const config: ExpoConfig = {
       'react-native-maps',
       { iosGoogleMapsApiKey: MAPS_KEYS.ios, androidGoogleMapsApiKey: MAPS_KEYS.android },
     ],
-    // The plugin only uploads source maps, and without a token that step fails the native build.
-    ...(env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
+    ...(missingForSentry.length === 0 ? ['@sentry/react-native/expo'] : []),
   ],
   extra: {
     googleMapsPlatforms: Object.entries(MAPS_KEYS).flatMap(([platform, key]) =>

@@ -1,38 +1,57 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import plists from '@expo/plist';
+import { SIGN_IN } from '@logbook/core/api/signIn';
+import { AndroidConfig } from 'expo/config-plugins';
+import { afterAll, expect, test } from 'vitest';
 import { ROOT } from './run';
 
-type Attributes = { $: Record<string, string> };
+type Settings = Record<string, string>;
 
-function introspect(env: Record<string, string> = {}) {
-  const output = execFileSync(
+// Prebuild writes into its project, so it gets a copy. Its template ships in the expo package.
+const project = mkdtempSync(join(tmpdir(), 'logbook-prebuild-'));
+afterAll(() => rmSync(project, { recursive: true }));
+for (const path of ['app.config.ts', 'package.json', 'assets'])
+  cpSync(join(ROOT, path), join(project, path), { recursive: true });
+symlinkSync(join(ROOT, 'node_modules'), join(project, 'node_modules'), 'junction');
+
+function expo(args: string[], settings: Settings) {
+  const { status, stdout, stderr } = spawnSync(
     process.execPath,
-    [join(ROOT, 'node_modules/expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
+    [join(ROOT, 'node_modules/expo/bin/cli'), ...args],
     {
-      cwd: ROOT,
+      cwd: project,
       encoding: 'utf8',
       env: {
         PATH: process.env.PATH,
+        CI: '1',
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
-        EXPO_NO_DOTENV: '1',
-        ...env,
+        ...settings,
       },
     },
   );
-  const config = JSON.parse(output);
-  const { ios, android } = config._internal.modResults;
-  return { config, plist: ios.infoPlist, manifest: android.manifest.manifest };
+  if (status !== 0) throw new Error(stderr);
+  return stdout;
 }
 
-const { config, plist, manifest } = introspect();
+const configWith = (settings: Settings) => JSON.parse(expo(['config', '--json'], settings));
+const generated = (path: string) => readFileSync(join(project, path), 'utf8');
+
+expo(['prebuild', '--no-install'], { GOOGLE_MAPS_ANDROID_KEY: 'test-key' });
+const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
+  join(project, 'android/app/src/main/AndroidManifest.xml'),
+);
+const application = manifest.application![0]!;
+const activity = application.activity![0]!;
+const plist = plists.parse(generated('ios/L17Logbook/Info.plist'));
 
 test('Android gets the permissions that recording needs, and no others', () => {
   const named = (removed: boolean) =>
-    (manifest['uses-permission'] as Attributes[])
-      .filter(({ $ }) => ($['tools:node'] === 'remove') === removed)
-      .map(({ $ }) => $['android:name']!.replace('android.permission.', ''))
+    manifest['uses-permission']!.filter(({ $ }) => ($['tools:node'] === 'remove') === removed)
+      .map(({ $ }) => $['android:name'].replace('android.permission.', ''))
       .sort();
   expect(named(false)).toEqual([
     'ACCESS_BACKGROUND_LOCATION',
@@ -50,7 +69,7 @@ test('Android gets the permissions that recording needs, and no others', () => {
     'SYSTEM_ALERT_WINDOW',
     'WRITE_EXTERNAL_STORAGE',
   ]);
-  expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+  expect(application.$['android:allowBackup']).toBe('false');
 });
 
 test('iOS gets the location background mode, and asks for location alone, in both languages', () => {
@@ -66,21 +85,69 @@ test('iOS gets the location background mode, and asks for location alone, in bot
       .sort(),
   ).toEqual(['NSLocalNetworkUsageDescription', ...locationTexts]);
   expect(plist.CFBundleLocalizations).toEqual(['en', 'de']);
+  const textsIn = (language: string) =>
+    generated(`ios/L17Logbook/Supporting/${language}.lproj/InfoPlist.strings`);
   for (const key of locationTexts) {
-    expect(plist[key]).toBe(config.locales.en.ios[key]);
-    expect(config.locales.de.ios[key]).toContain('Standort');
+    expect(textsIn('en')).toContain(`${key} = "${plist[key]}";`);
+    expect(textsIn('de')).toMatch(new RegExp(`${key} = ".*Standort`));
   }
 });
 
+test('iOS starts the app through a scene', () => {
+  expect(plist.UIApplicationSceneManifest).toMatchObject({
+    UISceneConfigurations: {
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    },
+  });
+  const delegate = generated('ios/L17Logbook/AppDelegate.swift');
+  expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+  expect(delegate).not.toContain('startReactNative');
+});
+
+test('both platforms show the splash screen', () => {
+  expect(activity.$['android:theme']).toBe('@style/Theme.App.SplashScreen');
+  expect(generated('android/app/src/main/res/values/styles.xml')).toContain(
+    '<item name="windowSplashScreenAnimatedIcon">@drawable/splashscreen_logo</item>',
+  );
+  expect(generated(`ios/L17Logbook/${plist.UILaunchStoryboardName}.storyboard`)).toContain(
+    '<image name="SplashScreenLogo"',
+  );
+});
+
+test('the link that ends a sign-in opens the app on both platforms', () => {
+  const scheme = new URL(SIGN_IN.nativeRedirectUri).protocol.slice(0, -1);
+  expect(AndroidConfig.Scheme.getSchemesFromManifest({ manifest })).toContain(scheme);
+  expect(plist.CFBundleURLTypes).toContainEqual({
+    CFBundleURLSchemes: expect.arrayContaining([scheme]),
+  });
+});
+
 test('Google Maps is used only on a platform that was built with a key', () => {
-  expect([config.extra.googleMapsPlatforms, plist.GMSApiKey, config.experiments.baseUrl]).toEqual([
-    [],
-    undefined,
-    undefined,
-  ]);
-  const keyed = introspect({ GOOGLE_MAPS_ANDROID_KEY: 'test-key' });
-  expect(keyed.config.extra.googleMapsPlatforms).toEqual(['android']);
-  expect(keyed.manifest.application[0]['meta-data']).toContainEqual({
+  expect(application['meta-data']).toContainEqual({
     $: { 'android:name': 'com.google.android.geo.API_KEY', 'android:value': 'test-key' },
   });
+  expect(plist.GMSApiKey).toBeUndefined();
+  const { extra, experiments } = configWith({ GOOGLE_MAPS_ANDROID_KEY: 'test-key' });
+  expect([extra.googleMapsPlatforms, experiments.baseUrl]).toEqual([['android'], undefined]);
+});
+
+test('a release for phones refuses a server without HTTPS, which it could not reach', () => {
+  expect(application.$['android:usesCleartextTraffic']).toBeUndefined();
+  expect(plist.NSAppTransportSecurity).toMatchObject({ NSAllowsArbitraryLoads: false });
+  const plain = { EXPO_PUBLIC_SERVER_URL: ' http://192.168.1.20:3000' };
+  const release = { NODE_ENV: 'production' };
+  expect(() => configWith({ ...plain, ...release })).toThrow(/must begin with https:.*plain HTTP/);
+  for (const allowed of [
+    plain,
+    { ...plain, ...release, WEB_BASE_PATH: '/app' },
+    { ...release, EXPO_PUBLIC_SERVER_URL: 'https://logbook.example.org' },
+  ])
+    expect(configWith(allowed).slug).toBe('l17-logbook');
+});
+
+test('source maps are uploaded only with all three of Sentry’s settings', () => {
+  const uploads = (settings: Settings) =>
+    configWith(settings).plugins.includes('@sentry/react-native/expo');
+  const two = { SENTRY_AUTH_TOKEN: 'token', SENTRY_ORG: 'school' };
+  expect([uploads(two), uploads({ ...two, SENTRY_PROJECT: 'logbook' })]).toEqual([false, true]);
 });
