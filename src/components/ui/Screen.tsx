@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { useTexts } from '@/contexts/TextsContext';
@@ -7,6 +7,7 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { COLUMN_WIDTH, space, TOUCH_TARGET } from '@/theme';
 import { DoubleTapShield } from './doubleTap';
 import { IconAction } from './IconAction';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { Label } from './Label';
 import { Mark } from './Mark';
 
@@ -23,17 +24,18 @@ interface ScreenProps {
   children: ReactNode;
 }
 
+/** Kept in view beneath the focused field, for its error or its first suggestions. */
+const UNDER_A_FIELD = 2 * TOUCH_TARGET;
+
 export function Screen({ title, first, actions, footer, scrollsItself, children }: ScreenProps) {
   const { t } = useTexts();
   const { palette } = useAppearance();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
+  const [footerHeight, setFooterHeight] = useState(0);
   const bar = { backgroundColor: palette.bar, borderColor: palette.hairline };
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.fill, { backgroundColor: palette.page }]}
-    >
+    <View style={[styles.fill, { backgroundColor: palette.page }]}>
       <View role="banner" style={[styles.topBar, bar, { paddingTop: insets.top }]}>
         <View style={[styles.column, styles.topRow]}>
           {first ? (
@@ -59,20 +61,31 @@ export function Screen({ title, first, actions, footer, scrollsItself, children 
         {scrollsItself ? (
           children
         ) : (
-          <ScrollView
+          <KeyboardAwareScrollView
+            bottomOffset={(footer ? footerHeight : 0) + UNDER_A_FIELD}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[screenContent, styles.stack]}
           >
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         )}
-        <View style={[footer ? [styles.footer, bar] : null, { paddingBottom: insets.bottom }]}>
-          {footer ? <View style={[styles.column, styles.buttons]}>{footer}</View> : null}
-        </View>
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={[footer ? [styles.footer, bar] : null, { paddingBottom: insets.bottom }]}
+        >
+          {footer ? (
+            <View
+              style={[styles.column, styles.buttons]}
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            >
+              {footer}
+            </View>
+          ) : null}
+        </KeyboardStickyView>
       </View>
       <DoubleTapShield />
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
