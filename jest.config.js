@@ -6,6 +6,7 @@ const project = (platform) => ({
   displayName: platform,
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.native.test.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/src/test/nativeModules.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   resolver: 'react-native-worklets/jest/resolver.js',
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>

@@ -1,122 +1,37 @@
 import { readdirSync } from 'node:fs';
-import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
-import { sampleRoute } from '@logbook/core/test/routes';
-import { sampleCompanion, sampleProfile, sampleTrip } from '@logbook/core/test/samples';
+import { expect, jest, test } from '@jest/globals';
 import { simulateDrive } from '@logbook/core/test/drives';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { sampleRoute } from '@logbook/core/test/routes';
+import { act, screen } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
-import '../index';
-import { openLogbook } from './services/logbook/openLogbook';
-import { queryClient } from './services/queryClient';
-import { beginSession, endSession } from './services/session';
-import { pullCursor } from './services/sync/cursor';
-import type { FakeLocation } from './test/fakeLocation';
+import { endSession } from './services/session';
+import {
+  flightMode,
+  isKeepingAwake,
+  open,
+  phone,
+  see,
+  signInAnew,
+  tap,
+  WAIT,
+} from './test/nativeScreens';
 
-jest.mock('expo-router/entry', () => ({}));
-jest.mock('expo-location', () => {
-  const { FakeLocation } =
-    jest.requireActual<typeof import('./test/fakeLocation')>('./test/fakeLocation');
-  const phone = new FakeLocation(process.env.EXPO_OS as 'ios' | 'android');
-  return { ...phone.location, phone };
-});
-jest.mock(
-  'expo-task-manager',
-  () => jest.requireMock<{ phone: FakeLocation }>('expo-location').phone.taskManager,
-);
-jest.mock('expo-sqlite', () => ({
-  openDatabaseAsync: async () =>
-    jest.requireActual<typeof import('./test/sqlite')>('./test/sqlite').connect(),
-}));
-jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
-jest.mock('expo-network', () => ({ addNetworkStateListener: () => undefined }));
-jest.mock('expo-secure-store', () => {
-  const items = new Map<string, string>();
-  return {
-    getItemAsync: async (key: string) => items.get(key) ?? null,
-    setItemAsync: async (key: string, value: string) => void items.set(key, value),
-    deleteItemAsync: async (key: string) => void items.delete(key),
-  };
-});
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: {},
-  SchedulableTriggerInputTypes: {},
-  setNotificationHandler: () => undefined,
-  setNotificationChannelAsync: async () => null,
-  getPermissionsAsync: async () => ({ granted: false }),
-  requestPermissionsAsync: async () => ({ granted: false }),
-  getAllScheduledNotificationsAsync: async () => [],
-  getPresentedNotificationsAsync: async () => [],
-  scheduleNotificationAsync: async () => '',
-  cancelScheduledNotificationAsync: async () => undefined,
-  dismissNotificationAsync: async () => undefined,
-}));
-jest.mock('expo-keep-awake', () => {
-  const { useEffect } = jest.requireActual<typeof import('react')>('react');
-  let holders = 0;
-  return {
-    useKeepAwake: () => useEffect(() => (holders++, () => void holders--), []),
-    isKeepingAwake: () => holders > 0,
-  };
-});
-// Android is built with a Maps key here and iOS without, so that both drawings are rendered.
-jest.mock('expo-constants', () => ({
-  __esModule: true,
-  default: { expoConfig: { scheme: 'l17logbook', extra: { googleMapsPlatforms: ['android'] } } },
-}));
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-}));
-jest.mock('react-native-maps', () => ({
-  __esModule: true,
-  default: 'MapView',
-  Marker: 'Marker',
-  Polyline: 'Polyline',
-  PROVIDER_GOOGLE: 'google',
-}));
-
-const { phone } = jest.requireMock<{ phone: FakeLocation }>('expo-location');
-const { isKeepingAwake } = jest.requireMock<{ isKeepingAwake: () => boolean }>('expo-keep-awake');
-const WAIT = { timeout: 20_000 };
-const opened = new Set<string>();
-
-const see = (text: string | RegExp) => screen.findAllByText(text, {}, WAIT);
-
-async function tap(name: string) {
-  const buttons = await screen.findAllByRole('button', { name }, WAIT);
-  await act(async () => fireEvent.press(buttons.at(-1)!));
-}
-
-function open(route: string, id = '') {
-  opened.add(route);
-  return renderRouter('./app', {
-    initialUrl: `/${route.replace('index', '').replace('[id]', id)}`,
-  });
-}
-
-async function signInAnew() {
-  const id = crypto.randomUUID();
-  const logbook = await openLogbook(id);
-  await pullCursor.write(logbook.database, id, '0');
-  await beginSession({ token: 'token', user: { id, email: 'learner@example.org' } } as Parameters<
-    typeof beginSession
-  >[0]);
-  return logbook;
-}
-
-const flightMode = () => Promise.reject(new TypeError('Network request failed'));
-
-beforeEach(async () => {
-  globalThis.fetch = flightMode;
-  const logbook = await signInAnew();
-  await logbook.save('profile', sampleProfile({ id: logbook.accountId }));
-  await logbook.save('companion', sampleCompanion());
-  await logbook.save('trip', sampleTrip({ startCoordinate: { lat: 48.41, lon: 15.6 } }));
-});
-afterEach(() => {
-  queryClient.clear();
-  phone.reset(Platform.OS as 'ios' | 'android');
-});
+/** Each route of the logbook, with a text that it shows. */
+const SCREENS: [string, string | RegExp][] = [
+  ['index', 'Start trip'],
+  ['drive', /^Tap Start, put the phone/],
+  ['history', 'May 2026'],
+  ['trip/[id]', 'Melk'],
+  ['edit-trip/[id]', 'Distance in km'],
+  ['manual-trip', 'Start time'],
+  ['deadlines', 'Earliest exam date'],
+  ['export', 'Create PDF'],
+  ['exam-routes', 'The routes could not be loaded'],
+  ['practice/[id]', 'The routes could not be loaded'],
+  ['settings', 'Third-party licences'],
+  ['replay', /^Tap Start, put the phone/],
+  ['+not-found', 'Nothing here'],
+];
 
 test('a signed-out learner gets Sign-in', async () => {
   await endSession();
@@ -137,18 +52,7 @@ test('a returning learner gets Home from local data', async () => {
   expect(screen.queryByText('Replay a drive')).toBeNull();
 });
 
-test.each([
-  ['history', 'May 2026'],
-  ['trip/[id]', 'Melk'],
-  ['edit-trip/[id]', 'Distance in km'],
-  ['manual-trip', 'Start time'],
-  ['deadlines', 'Earliest exam date'],
-  ['export', 'Create PDF'],
-  ['exam-routes', 'The routes could not be loaded'],
-  ['settings', 'Third-party licences'],
-  ['replay', /^Tap Start, put the phone/],
-  ['+not-found', 'Nothing here'],
-])('%s shows "%s"', async (route, text) => {
+test.each(SCREENS)('%s shows "%s"', async (route, text) => {
   open(route, 'trip-1');
   expect(await see(text)).not.toHaveLength(0);
 });
@@ -206,11 +110,10 @@ test('a route can be practised', async () => {
   expect(await see('1 fault')).toHaveLength(1);
 });
 
-test('every screen has been rendered', () => {
-  const routes = readdirSync('app', { recursive: true, encoding: 'utf8' }).filter(
-    (file) => file.endsWith('.tsx') && !file.startsWith('_'),
-  );
-  expect([...opened].sort()).toEqual(
-    routes.map((file) => file.replace('.tsx', '').replaceAll('\\', '/')).sort(),
-  );
+test('every route has a test', () => {
+  const routes = readdirSync('app', { recursive: true, encoding: 'utf8' })
+    .filter((file) => file.endsWith('.tsx') && !file.startsWith('_'))
+    .map((file) => file.replace('.tsx', '').replaceAll('\\', '/'));
+  const tested = [...SCREENS.map(([route]) => route), 'sign-in', 'onboarding'];
+  expect(tested.sort()).toEqual(routes.sort());
 });

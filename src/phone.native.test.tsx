@@ -1,0 +1,173 @@
+// The screens together with the phone: its dialogs, browser, share sheet, splash screen and keyboard.
+// Expo's JavaScript is the real one here, down to the native module.
+import { createHash } from 'node:crypto';
+import { expect, jest, test } from '@jest/globals';
+import { SIGN_IN } from '@logbook/core/api/signIn';
+import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
+import { File, Paths } from 'expo-file-system';
+import { DeviceEventEmitter, Linking } from 'react-native';
+import { redirectSystemPath } from '../app/+native-intent';
+import { endSession, sessionToken } from './services/session';
+import {
+  flightMode,
+  isKeepingAwake,
+  lock,
+  notifications,
+  open,
+  phone,
+  see,
+  tap,
+  unlock,
+  WAIT,
+} from './test/nativeScreens';
+
+jest.mock('expo-router/build/utils/splash', () => ({
+  ...jest.requireActual<object>('expo-router/build/utils/splash'),
+  hide: jest.fn(),
+}));
+
+/** The object through which a library calls its native code. */
+const nativeModule = (path: string) =>
+  jest.requireActual<{ default: Record<string, unknown> }>(`../node_modules/${path}`).default;
+
+/** The system browser, in which the learner signs in or, with no code, turns back. */
+function browserAnswers(code: string | null) {
+  const native = nativeModule('expo-web-browser/build/ExpoWebBrowser');
+  const visit = { query: new URLSearchParams() };
+  function redirectFor(address: string) {
+    visit.query = new URL(address).searchParams;
+    const answer = new URLSearchParams({ code: code ?? '', state: visit.query.get('state')! });
+    return code && `${visit.query.get('redirect_uri')}?${answer}`;
+  }
+  native.openAuthSessionAsync = async (address: string) => {
+    const url = redirectFor(address);
+    return url ? { type: 'success', url } : { type: 'cancel' };
+  };
+  // Android only opens a tab. The link then reaches the app, just before it returns to the front.
+  let link: string | null = null;
+  native.openBrowserAsync = async (address: string) => {
+    link = redirectFor(address);
+    return { type: 'opened' };
+  };
+  jest
+    .spyOn(Linking, 'addEventListener')
+    .mockImplementation((event, listener) => DeviceEventEmitter.addListener(event, listener));
+  async function comeBack() {
+    await waitFor(() => expect(visit.query.has('state')).toBe(true), WAIT);
+    await lock();
+    if (link) await act(async () => DeviceEventEmitter.emit('url', { url: link }));
+    await unlock();
+    return visit.query;
+  }
+  return comeBack;
+}
+
+test('the redirect from the system browser signs the learner in', async () => {
+  await endSession();
+  const user = {
+    id: crypto.randomUUID(),
+    email: 'learner@example.org',
+    createdAt: 1,
+    hasProfile: false,
+  };
+  let exchange = { code: '', codeVerifier: '' };
+  globalThis.fetch = async (url, init) => {
+    if (url !== 'https://logbook.example.org/auth/session') return flightMode();
+    exchange = JSON.parse(init?.body as string);
+    return new Response(JSON.stringify({ token: 'new-token', user }));
+  };
+  const comeBack = browserAnswers('the-code');
+  open('sign-in');
+  await tap('Sign in');
+  const query = await comeBack();
+  await waitFor(async () => expect(await sessionToken(user.id)).toBe('new-token'), WAIT);
+  expect([exchange.code, query.get('code_challenge')]).toEqual([
+    'the-code',
+    createHash('sha256').update(exchange.codeVerifier).digest('base64url'),
+  ]);
+});
+
+test('closing the system browser leaves the learner on Sign-in, and says so', async () => {
+  await endSession();
+  const comeBack = browserAnswers(null);
+  open('sign-in');
+  await tap('Sign in');
+  await comeBack();
+  await see(/^You are not signed in/);
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeEnabled();
+});
+
+test('the router takes the redirect for no screen, also when it launches the app', () => {
+  const path = `${SIGN_IN.nativeRedirectUri}?code=the-code`;
+  expect([true, false].map((initial) => redirectSystemPath({ path, initial }))).toEqual([
+    '/',
+    null,
+  ]);
+});
+
+test('Start asks for location, for background location, and then once for notifications', async () => {
+  Object.assign(phone, { foreground: 'undetermined', background: 'undetermined' });
+  Object.assign(notifications, { permission: 'undetermined', answer: 'denied', questions: 0 });
+  open('drive');
+  await see('Test Companion');
+  await tap('Start');
+  await tap('Continue');
+  await see('Record with the screen locked');
+  await tap('Continue');
+  await see('Searching for GPS');
+  expect([phone.questions, notifications.questions]).toEqual([['foreground', 'background'], 1]);
+  expect([phone.updating, isKeepingAwake()]).toEqual([true, false]);
+});
+
+test('the protocol is printed on A4 and reaches the share sheet as a named PDF', async () => {
+  let paper = {};
+  let shared: [string, string, object] | undefined;
+  nativeModule('expo-print/build/ExponentPrint').printToFileAsync = async ({
+    html,
+    ...rest
+  }: {
+    html: string;
+  }) => {
+    paper = rest;
+    const file = new File(Paths.cache, 'printed.pdf');
+    file.create();
+    file.write(html);
+    return { uri: file.uri };
+  };
+  nativeModule('expo-sharing/build/SharingNativeModule').shareAsync = async (
+    uri: string,
+    options: object,
+  ) => {
+    shared = [uri, await new File(uri).text(), options];
+  };
+  open('export');
+  await tap('Create PDF');
+  await waitFor(() => expect(shared).toBeDefined(), WAIT);
+  expect(paper).toMatchObject({ width: 842, height: 595 });
+  expect(shared).toEqual([
+    expect.stringMatching(/^file:.*\/L17-Fahrtenprotokoll.*\.pdf$/),
+    expect.stringMatching(/Test Learner.*42\.5/s),
+    expect.objectContaining({ mimeType: 'application/pdf' }),
+  ]);
+});
+
+test('the splash screen stays until the first screen can be shown', async () => {
+  const { hide } = jest.requireMock<{ hide: jest.Mock }>('expo-router/build/utils/splash');
+  open('index');
+  expect(hide).not.toHaveBeenCalled();
+  await see('Start trip');
+  expect(hide).toHaveBeenCalledTimes(1);
+});
+
+test('a focused field is scrolled clear of the keyboard and of the buttons on top of it', async () => {
+  open('manual-trip');
+  await see('Distance in km');
+  const last = (type: string) => screen.UNSAFE_getAllByType(type as never).at(-1)!;
+  const save = within(last('KeyboardStickyView')).getByRole('button', { name: 'Save' });
+  const before = last('KeyboardAwareScrollView').props.bottomOffset;
+  fireEvent(save, 'layout', { nativeEvent: { layout: { height: 80 } } });
+  const form = last('KeyboardAwareScrollView');
+  expect(within(form).getByLabelText('Distance in km')).toBeTruthy();
+  expect(form.props.bottomOffset).toBe(before + 80);
+  expect(within(last('KeyboardProvider')).getByText('Distance in km')).toBeTruthy();
+});
