@@ -4,7 +4,7 @@ import type { Trip } from '@logbook/core/model/trip';
 import { sampleTrip } from '@logbook/core/test/samples';
 import { expect, test } from 'vitest';
 import { openPhone } from '../src/test/phone';
-import { startWith, type Seed } from './support/account';
+import { startWith, waitForHome, type Seed } from './support/account';
 import { shown, tap } from './support/page';
 import { expectText, runProduct } from './support/product';
 
@@ -43,7 +43,7 @@ test('dates and region are checked, saved offline and sent later', async () => {
     regionLat: expect.closeTo(48.2, 1),
   });
   await tap(page, 'Back');
-  await shown(page, 'Next deadline').waitFor();
+  await waitForHome(page);
 });
 
 test('a change from another phone reaches the form and leaves what is being typed alone', async () => {
@@ -86,7 +86,7 @@ test('an open edit form and Export take in what another phone changed', async ()
 });
 
 test('companions are added, edited and deactivated, and the last active one stays', async () => {
-  const { page, other } = await inSettings();
+  const { page, other, choose } = await inSettings();
   await tap(page, 'Add companion');
   await page.getByLabel('Companion’s name').fill('<b>Second</b>');
   await tap(page, 'Save companion');
@@ -95,20 +95,73 @@ test('companions are added, edited and deactivated, and the last active one stay
   await tap(page, 'Save companion');
 
   await tap(page, 'Edit Test Companion');
-  await tap(page, 'Stop offering for new trips');
-  await shown(page, 'Offer for new trips again').waitFor();
+  await choose('No');
+  await tap(page, 'Cancel');
+  await tap(page, 'Edit Test Companion');
+  await page.getByRole('radio', { name: 'Yes', checked: true }).waitFor();
+  await choose('No');
   await page.getByLabel('Relation').fill('Father');
   await tap(page, 'Save companion');
   await shown(page, 'Father · not offered for new trips').waitFor();
 
   await tap(page, 'Edit <b>Second</b>');
   await shown(page, 'Save companion').waitFor();
-  expect(await shown(page, 'Stop offering for new trips').count()).toBe(0);
+  expect(await shown(page, 'Offer for new trips').count()).toBe(0);
   const onServer = async () =>
     (await other.api.get('/companions', companionListSchema)).map(
       ({ relation, active }) => `${relation} ${active}`,
     );
   await expect.poll(async () => (await onServer()).sort()).toEqual(['Father false', 'Uncle true']);
+});
+
+test('a namesake is added once, told apart, and removed while no trip names them', async () => {
+  const { page } = await inSettings({ trips: [sampleTrip()] });
+  await tap(page, 'Add companion');
+  await page.getByLabel('Companion’s name').fill('Test Companion');
+  await page.getByLabel('Relation').fill('Aunt');
+  await page.getByRole('button', { name: 'Save companion' }).dblclick();
+  await shown(page, 'Add companion').waitFor();
+  async function chips() {
+    await page.goto('/app/manual-trip');
+    const all = page.getByRole('radio', { name: /Test Companion/ });
+    await all.first().waitFor();
+    return all.evaluateAll((chips) =>
+      chips.map((chip) => /Test[ -~]*/.exec(chip.textContent!)![0]),
+    );
+  }
+  expect(await chips()).toEqual(['Test Companion (Mother)', 'Test Companion (Aunt)']);
+
+  await page.goto('/app/settings');
+  await tap(page, 'Edit Test Companion (Mother)');
+  await shown(page, 'Offer for new trips').waitFor();
+  expect(await shown(page, 'Remove companion').count()).toBe(0);
+  await tap(page, 'Cancel');
+  await tap(page, 'Edit Test Companion (Aunt)');
+  await tap(page, 'Remove companion');
+  await shown(page, 'Remove Test Companion?').waitFor();
+  await tap(page, 'Remove companion');
+  await shown(page, 'Add companion').waitFor();
+  await shown(page, 'Aunt').waitFor({ state: 'hidden' });
+  expect(await chips()).toEqual(['Test Companion']);
+});
+
+test('a birth year of 1910 is asked about, and Back with two unsaved forms asks once', async () => {
+  const { page, userOnServer } = await inSettings();
+  await page.getByLabel('Date of birth').fill('1910-06-15');
+  await tap(page, 'Save');
+  await shown(page, 'That makes you 115 years old on the course date.').waitFor();
+  await tap(page, 'Change');
+  expect(await userOnServer()).toMatchObject({ birthDate: '2010-06-15' });
+
+  await tap(page, 'Add companion');
+  await page.getByLabel('Companion’s name').fill('Unsaved');
+  await tap(page, 'Back');
+  await shown(page, 'Leave without saving?').waitFor();
+  expect(await page.getByText('Leave without saving?').count()).toBe(1);
+  await tap(page, 'Stay');
+  await tap(page, 'Save');
+  await tap(page, 'Yes, save');
+  await expect.poll(userOnServer).toMatchObject({ birthDate: '1910-06-15' });
 });
 
 test('reminders, theme and language outlast a reload, and the language also a sign-out', async () => {

@@ -19,7 +19,7 @@ export const profileSchema = z.object({
   /** The day on which the permit for accompanied drives was issued, if the learner has entered it. */
   permitDate: calendarDateSchema.nullable().default(null),
   regionName: z.string().trim().min(1).max(TEXT_LIMITS.place),
-  /** Null for a region that was typed without a connection. */
+  /** Null for a name that the gazetteer lacks, or has more than once. */
   regionLat: coordinateSchema.shape.lat.nullable(),
   regionLon: coordinateSchema.shape.lon.nullable(),
   targetKm: z.int().min(1).max(100_000),
@@ -34,6 +34,8 @@ export const companionSchema = z.object({
   name: nameSchema,
   relation: z.string().trim().max(TEXT_LIMITS.name),
   active: z.boolean(),
+  /** Hidden and not deleted, since a trip on another phone may name the companion after all. */
+  removed: z.boolean().optional(),
   updatedAt: instantSchema,
 });
 export type Companion = z.infer<typeof companionSchema>;

@@ -25,6 +25,15 @@ function monthsOld(birthDate: string, date: string): number {
   );
 }
 
+/** L17 is for teenagers. An adult may learn this way too, so it is asked about and not refused. */
+const UNUSUAL_AGE = 25;
+
+/** The age on the course date if the date of birth looks like a slip, and otherwise null. */
+export function unusualAge(birthDate: string, courseDate: string): number | null {
+  const age = Math.floor(monthsOld(birthDate, courseDate) / 12);
+  return age >= UNUSUAL_AGE ? age : null;
+}
+
 export const companionFormSchema = z.object({
   name: requiredText(TEXT_LIMITS.name),
   relation: requiredText(TEXT_LIMITS.name),

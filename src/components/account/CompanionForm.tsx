@@ -9,35 +9,55 @@ import { useTexts } from '@/contexts/TextsContext';
 import { useLogbookEdit } from '@/hooks/useLogbook';
 import { space } from '@/theme';
 import { useLeaveGuard } from '../form/useLeaveGuard';
-import { Button } from '../ui';
+import { Button, Chips, Field } from '../ui';
 import { CompanionFields } from './CompanionFields';
 
 interface CompanionFormProps {
   /** The one to edit. Without it, a new one is added. */
   companion?: Companion;
+  /** Whether the form may stop or resume offering the companion for new trips. */
+  mayDeactivate?: boolean;
   onSaved: (companionId: string) => void;
   onCancel?: () => void;
 }
 
-export function CompanionForm({ companion, onSaved, onCancel }: CompanionFormProps) {
+export function CompanionForm({ companion, mayDeactivate, onSaved, onCancel }: CompanionFormProps) {
   const { t } = useTexts();
   const [shown] = useState(companion);
+  // Made once, so that saving twice saves one companion.
+  const [id] = useState(() => companion?.id ?? randomUUID());
+  const wasActive = shown?.active ?? true;
+  const [active, setActive] = useState(wasActive);
   const form = useForm({
     resolver: zodResolver(companionFormSchema),
     defaultValues: { name: companion?.name ?? '', relation: companion?.relation ?? '' },
   });
-  const guard = useLeaveGuard(form.formState.isDirty);
+  const guard = useLeaveGuard(form.formState.isDirty || active !== wasActive);
   const save = useLogbookEdit(async (logbook, values: CompanionFormValues) => {
-    const id = companion?.id ?? randomUUID();
-    await logbook.save('companion', { active: true, ...shown, id, ...values }, shown);
+    await logbook.save('companion', { ...shown, id, active, ...values }, shown);
     // Not in the mutation's callback, which is skipped if the new companion has already replaced this form.
     onSaved(id);
   });
   const submit = form.handleSubmit((values) => save.mutate(values));
+  const offerLabel = t('settings.companions.offer');
   return (
     <FormProvider {...form}>
       <View style={styles.form}>
         <CompanionFields />
+        {mayDeactivate && (
+          <Field label={offerLabel}>
+            <Chips
+              label={offerLabel}
+              role="radio"
+              options={(['yes', 'no'] as const).map((value) => ({
+                value,
+                label: t(`settings.companions.${value}`),
+              }))}
+              isChosen={(value) => (value === 'yes') === active}
+              onPress={(value) => setActive(value === 'yes')}
+            />
+          </Field>
+        )}
         <Button
           label={t('account.companion.save')}
           busy={save.isPending}

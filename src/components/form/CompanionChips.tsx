@@ -1,4 +1,5 @@
 import type { Companion } from '@logbook/core/model/profile';
+import { companionLabels } from '@logbook/core/profile/companionLabels';
 import { useState } from 'react';
 import { useTexts } from '@/contexts/TextsContext';
 import { Chips, Field } from '../ui';
@@ -16,9 +17,10 @@ export function CompanionChips({ companions, value, onChange, error }: Companion
   const { t } = useTexts();
   const [firstValue] = useState(value);
   const label = t('tripForm.companion');
+  const labels = companionLabels(companions);
   const options = companions
     .filter(({ id, active }) => active || id === firstValue)
-    .map(({ id, name }) => ({ value: id, label: name }));
+    .map(({ id, name }) => ({ value: id, label: labels.get(id) ?? name }));
   return (
     <Field
       label={label}

@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useRef, useState, type ReactNode } from 'react';
+import { useId, useRef, type ReactNode } from 'react';
+import { create } from 'zustand';
 import { useTexts } from '@/contexts/TextsContext';
 import { useWarnOnClose } from '@/hooks/useWarnOnClose';
 import { Dialog } from '../ui';
@@ -12,29 +13,36 @@ interface LeaveGuard {
   release: () => void;
 }
 
+/** A screen may have several forms, which all hear of one Back. Only the last of them asks. */
+const useQuestion = create<{ guardId?: string; action?: NavigationAction }>(() => ({}));
+const closeQuestion = () => useQuestion.setState({}, true);
+
 /** Asks before the screen is left, by button, gesture or Android's back key, while it holds unsaved input. */
 export function useLeaveGuard(unsaved: boolean): LeaveGuard {
   const { t } = useTexts();
   const navigation = useNavigation();
   const released = useRef(false);
-  const [held, setHeld] = useState<NavigationAction | null>(null);
+  const guardId = useId();
+  const held = useQuestion((asked) => (asked.guardId === guardId ? asked.action : undefined));
   usePreventRemove(unsaved, ({ data }) =>
-    released.current ? navigation.dispatch(data.action) : setHeld(data.action),
+    released.current
+      ? navigation.dispatch(data.action)
+      : useQuestion.setState({ guardId, action: data.action }),
   );
   useWarnOnClose(unsaved);
   return {
     release: () => void (released.current = true),
     dialog: (
       <Dialog
-        visible={held !== null}
+        visible={held !== undefined}
         destructive
         title={t('common.leave.title')}
         text={t('common.leave.body')}
         confirmLabel={t('common.leave.confirm')}
         cancelLabel={t('common.leave.cancel')}
-        onCancel={() => setHeld(null)}
+        onCancel={closeQuestion}
         onConfirm={() => {
-          setHeld(null);
+          closeQuestion();
           if (held) navigation.dispatch(held);
         }}
       />

@@ -1,35 +1,36 @@
 import type { Companion } from '@logbook/core/model/profile';
+import { companionLabels } from '@logbook/core/profile/companionLabels';
 import { useState } from 'react';
 import { useTexts } from '@/contexts/TextsContext';
-import { useLogbookEdit } from '@/hooks/useLogbook';
 import { CompanionForm } from '../account/CompanionForm';
 import { Button, Card, IconAction, ListRow, Section } from '../ui';
 import { CompanionLimitNotice } from './CompanionLimitNotice';
+import { RemoveCompanionButton } from './RemoveCompanionButton';
 
-/** A companion is deactivated and never erased, because old trips name them. The last active one has to stay. */
+/** A companion whom trips name can only be deactivated. The last active one has to stay. */
 export function CompanionsSection({ companions }: { companions: readonly Companion[] }) {
   const { t } = useTexts();
   const [editing, setEditing] = useState<{ id?: string } | null>(null);
-  const toggle = useLogbookEdit((logbook, companion: Companion) =>
-    logbook.update('companion', companion.id, { active: !companion.active }),
-  );
+  const labels = companionLabels(companions);
   const activeCount = companions.filter(({ active }) => active).length;
   const close = () => setEditing(null);
 
-  const form = (companion?: Companion) => (
-    <Card key={companion?.id}>
-      <CompanionForm companion={companion} onSaved={close} onCancel={close} />
-      {companion && (activeCount > 1 || !companion.active) && (
-        <Button
-          variant="plain"
-          label={t(
-            companion.active ? 'settings.companions.deactivate' : 'settings.companions.activate',
-          )}
-          onPress={() => toggle.mutate(companion)}
+  const form = (companion?: Companion) => {
+    const mayLeave = companion !== undefined && (activeCount > 1 || !companion.active);
+    return (
+      <Card key={companion?.id}>
+        <CompanionForm
+          companion={companion}
+          mayDeactivate={mayLeave}
+          onSaved={close}
+          onCancel={close}
         />
-      )}
-    </Card>
-  );
+        {mayLeave && (
+          <RemoveCompanionButton id={companion.id} name={companion.name} onRemoved={close} />
+        )}
+      </Card>
+    );
+  };
   const row = ({ id, name, relation, active }: Companion) => (
     <ListRow
       key={id}
@@ -40,7 +41,7 @@ export function CompanionsSection({ companions }: { companions: readonly Compani
         !editing && (
           <IconAction
             icon="create-outline"
-            label={t('settings.companions.edit', { name })}
+            label={t('settings.companions.edit', { name: labels.get(id) ?? name })}
             onPress={() => setEditing({ id })}
           />
         )
@@ -50,9 +51,9 @@ export function CompanionsSection({ companions }: { companions: readonly Compani
 
   return (
     <Section title={t('settings.companions.title')}>
-      {companions.map((companion) =>
-        companion.id === editing?.id ? form(companion) : row(companion),
-      )}
+      {companions
+        .filter(({ removed }) => !removed)
+        .map((companion) => (companion.id === editing?.id ? form(companion) : row(companion)))}
       <CompanionLimitNotice />
       {editing && !editing.id && form()}
       {!editing && (

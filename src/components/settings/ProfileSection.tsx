@@ -2,7 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { impossibleExam } from '@logbook/core/deadlines/afterProfileEdit';
 import { formatDate } from '@logbook/core/format';
 import type { Profile } from '@logbook/core/model/profile';
-import { profileFormSchema, toProfileFields, toProfileForm } from '@logbook/core/profile/rules';
+import {
+  profileFormSchema,
+  toProfileFields,
+  toProfileForm,
+  type ProfileFormValues,
+} from '@logbook/core/profile/rules';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTexts } from '@/contexts/TextsContext';
 import { useLogbookQuery } from '@/hooks/useLogbook';
@@ -10,6 +15,7 @@ import { useProfileEdit } from '@/hooks/useProfileEdit';
 import { useToday } from '@/hooks/useToday';
 import { showToast } from '@/stores/toastStore';
 import { ProfileFields } from '../account/ProfileFields';
+import { useBirthDateQuestion } from '../account/useBirthDateQuestion';
 import { PermitRow } from '../deadlines/PermitRow';
 import { useLeaveGuard } from '../form/useLeaveGuard';
 import { Button, Section } from '../ui';
@@ -27,7 +33,8 @@ export function ProfileSection({ profile }: { profile: Profile }) {
   const guard = useLeaveGuard(Object.keys(dirtyFields).length > 0);
   const edit = useProfileEdit();
   const deadlines = useLogbookQuery(['deadlines'], (logbook) => logbook.list('deadline')).data;
-  const submit = form.handleSubmit((values) => {
+  const birthDate = useBirthDateQuestion(profile.birthDate);
+  const save = (values: ProfileFormValues) => {
     const removed =
       dirtyFields.birthDate && impossibleExam(values.birthDate, deadlines ?? [])?.dueAt;
     edit.mutate(toProfileFields(values), {
@@ -41,7 +48,8 @@ export function ProfileSection({ profile }: { profile: Profile }) {
           );
       },
     });
-  });
+  };
+  const submit = form.handleSubmit((values) => birthDate.confirm(values, () => save(values)));
   return (
     <FormProvider {...form}>
       <Section title={t('settings.profile.title')} />
@@ -49,6 +57,7 @@ export function ProfileSection({ profile }: { profile: Profile }) {
       <Button label={t('common.save')} busy={edit.isPending} onPress={() => void submit()} />
       <PermitRow permitDate={profile.permitDate} />
       {guard.dialog}
+      {birthDate.dialog}
     </FormProvider>
   );
 }

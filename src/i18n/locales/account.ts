@@ -9,8 +9,65 @@ export const account = inBothLanguages(
       action: 'Sign in',
       hint: 'New here? You can create your account on the next page.',
       failed: 'You are not signed in. Check your connection and try again.',
+      closed: 'You are not signed in. The page was closed before the end.',
       stillRecording: 'A trip is still being recorded. Sign in again to stop and save it.',
       noServer: 'This build has no server address. Set EXPO_PUBLIC_SERVER_URL and build it again.',
+    },
+    ending: {
+      newPassword: 'You were signed out because your password was changed or reset.',
+      otherDevice: 'This phone was signed out from another of your devices.',
+      unknown: 'The server no longer accepts this phone’s sign-in. Sign in again.',
+      lost: 'The server no longer knows your account, perhaps because it was restored from a backup. Your logbook is still on this phone. Create an account with the same email to take it over.',
+      deleted: 'The account has been deleted, and its logbook is erased from this phone.',
+      unsent: {
+        one: '1 trip has not reached the server. It stays on this phone and is sent once you are signed in.',
+        other:
+          '%{count} trips have not reached the server. They stay on this phone and are sent once you are signed in.',
+      },
+      erased: {
+        one: 'That includes 1 trip that had not reached the server.',
+        other: 'That includes %{count} trips that had not reached the server.',
+      },
+    },
+    takeOver: {
+      title: 'Your earlier logbook is on this phone',
+      body: {
+        one: 'The server has lost your earlier account with this email. This phone still has its 1 trip, with %{km}.',
+        other:
+          'The server has lost your earlier account with this email. This phone still has its %{count} trips, with %{km}.',
+      },
+      action: 'Take it over',
+    },
+    syncFailed: 'The sync failed. Check your connection and try again. Nothing is lost.',
+    signOut: {
+      action: 'Sign out',
+      title: 'Sign out?',
+      body: 'You need your password and a connection to sign in again.',
+      unsyncedTrips: {
+        one: '1 trip has not reached the server.',
+        other: '%{count} trips have not reached the server.',
+      },
+      unsyncedChanges: 'Some changes have not reached the server.',
+      kept: 'What is missing there stays on this phone and is sent when you sign in here again. Deleting the app before then would lose it.',
+      failed: 'You could not be signed out. Try again.',
+      openTrip: {
+        title: 'Finish your trip first',
+        body: 'A trip is still open. Save or discard it, and then sign out.',
+        action: 'Go to the trip',
+      },
+    },
+    deletion: {
+      action: 'Delete account',
+      title: 'Delete your account?',
+      body: 'Your profile and all trips and tracks are deleted from the server and from this phone. This cannot be undone, so export your protocol first.',
+      confirm: 'Delete everything',
+      failed: 'The server has not confirmed the deletion. Check your connection and try again.',
+    },
+    unusualAge: {
+      title: 'Born on %{date}?',
+      body: 'That makes you %{age} years old on the course date.',
+      confirm: 'Yes, save',
+      cancel: 'Change',
     },
     restore: {
       title: 'Fetching your logbook',
@@ -51,10 +108,69 @@ export const account = inBothLanguages(
       action: 'Anmelden',
       hint: 'Neu hier? Auf der nächsten Seite kannst du dein Konto erstellen.',
       failed: 'Du bist nicht angemeldet. Prüfe deine Verbindung und versuch es noch einmal.',
+      closed: 'Du bist nicht angemeldet. Die Seite wurde vorher geschlossen.',
       stillRecording:
         'Eine Fahrt wird noch aufgezeichnet. Melde dich wieder an, um sie zu beenden und zu speichern.',
       noServer:
         'Diesem Build fehlt die Serveradresse. Setz EXPO_PUBLIC_SERVER_URL und bau ihn neu.',
+    },
+    ending: {
+      newPassword: 'Du wurdest abgemeldet, weil dein Passwort geändert oder zurückgesetzt wurde.',
+      otherDevice: 'Dieses Handy wurde von einem deiner anderen Geräte aus abgemeldet.',
+      unknown: 'Der Server nimmt die Anmeldung dieses Handys nicht mehr an. Melde dich neu an.',
+      lost: 'Der Server kennt dein Konto nicht mehr, vielleicht weil eine Sicherung eingespielt wurde. Dein Fahrtenbuch ist noch auf diesem Handy. Erstell ein Konto mit derselben E-Mail, um es zu übernehmen.',
+      deleted: 'Das Konto wurde gelöscht, und sein Fahrtenbuch ist von diesem Handy entfernt.',
+      unsent: {
+        one: '1 Fahrt ist noch nicht am Server. Sie bleibt auf diesem Handy und wird gesendet, sobald du angemeldet bist.',
+        other:
+          '%{count} Fahrten sind noch nicht am Server. Sie bleiben auf diesem Handy und werden gesendet, sobald du angemeldet bist.',
+      },
+      erased: {
+        one: 'Dazu gehört 1 Fahrt, die noch nicht am Server war.',
+        other: 'Dazu gehören %{count} Fahrten, die noch nicht am Server waren.',
+      },
+    },
+    takeOver: {
+      title: 'Dein früheres Fahrtenbuch ist auf diesem Handy',
+      body: {
+        one: 'Der Server hat dein früheres Konto mit dieser E-Mail verloren. Dieses Handy hat davon noch 1 Fahrt mit %{km}.',
+        other:
+          'Der Server hat dein früheres Konto mit dieser E-Mail verloren. Dieses Handy hat davon noch %{count} Fahrten mit %{km}.',
+      },
+      action: 'Übernehmen',
+    },
+    syncFailed:
+      'Das Synchronisieren ist fehlgeschlagen. Prüfe deine Verbindung und versuch es noch einmal. Es geht nichts verloren.',
+    signOut: {
+      action: 'Abmelden',
+      title: 'Abmelden?',
+      body: 'Zum Anmelden brauchst du wieder dein Passwort und eine Verbindung.',
+      unsyncedTrips: {
+        one: '1 Fahrt ist noch nicht am Server.',
+        other: '%{count} Fahrten sind noch nicht am Server.',
+      },
+      unsyncedChanges: 'Manche Änderungen sind noch nicht am Server.',
+      kept: 'Was dort fehlt, bleibt auf diesem Handy und wird gesendet, wenn du dich hier wieder anmeldest. Löschst du vorher die App, ist es verloren.',
+      failed: 'Du konntest nicht abgemeldet werden. Versuch es noch einmal.',
+      openTrip: {
+        title: 'Beende zuerst deine Fahrt',
+        body: 'Eine Fahrt ist noch offen. Speichere oder verwirf sie und melde dich dann ab.',
+        action: 'Zur Fahrt',
+      },
+    },
+    deletion: {
+      action: 'Konto löschen',
+      title: 'Dein Konto löschen?',
+      body: 'Dein Profil und alle Fahrten und Strecken werden am Server und auf diesem Handy gelöscht. Das ist endgültig. Exportiere also zuerst dein Protokoll.',
+      confirm: 'Alles löschen',
+      failed:
+        'Der Server hat das Löschen nicht bestätigt. Prüfe deine Verbindung und versuch es noch einmal.',
+    },
+    unusualAge: {
+      title: 'Geboren am %{date}?',
+      body: 'Dann bist du am Kursdatum %{age} Jahre alt.',
+      confirm: 'Ja, speichern',
+      cancel: 'Ändern',
     },
     restore: {
       title: 'Dein Fahrtenbuch wird geladen',
