@@ -9,6 +9,7 @@ import { home } from './locales/home';
 import { liveTrip } from './locales/liveTrip';
 import { map } from './locales/map';
 import { protocol } from './locales/protocol';
+import { security } from './locales/security';
 import { settings } from './locales/settings';
 import { stretches } from './locales/stretches';
 import { tripForm } from './locales/tripForm';
@@ -23,6 +24,7 @@ const groups = {
   liveTrip,
   map,
   protocol,
+  security,
   settings,
   stretches,
   tripForm,
