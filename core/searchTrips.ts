@@ -33,12 +33,14 @@ export function tripSearch<T extends Trip>(
     return searchKey(texts.join(' '));
   };
   // Made on the first search, so that opening History does not pay for them.
-  let keys: string[] | undefined;
+  let index: { trip: T; key: string }[] | undefined;
   return (query) => {
     // Parts that were typed without a space, as in `12.05.` or `42,5`, have to follow each other.
     const starts = query.split(/\s+/).flatMap((word) => searchKey(word).trimEnd() || []);
     if (starts.length === 0) return trips;
-    const known = (keys ??= trips.map(keyOf));
-    return trips.filter((_, index) => starts.every((start) => known[index]!.includes(start)));
+    index ??= trips.map((trip) => ({ trip, key: keyOf(trip) }));
+    return index
+      .filter(({ key }) => starts.every((start) => key.includes(start)))
+      .map(({ trip }) => trip);
   };
 }

@@ -117,9 +117,7 @@ it('keeps a booked training next on Home and the website, also with a new course
   await tap(page, 'Back');
 
   const status = '1 Nov 2026, in 31 days · 110.0 km to go';
-  const forecast =
-    'At 89 km a week, you reach 3,000 km around 16 Mar 2027. ' +
-    'To get there by your 17th birthday: 58 km a week.';
+  const forecast = /^Around 16 Mar 2027\s+you reach 3,000 km, at your 89 km a week\s+58 km a week/;
   await expectText(page, 'next-deadline', new RegExp(`First training drive\\s+${status}`));
   await expectText(page, 'forecast', forecast);
   const website = await newPhone();

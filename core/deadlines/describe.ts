@@ -82,18 +82,20 @@ export const pastTargetText = (neededKm: number, language: Language): string =>
     target: formatWhole(L17.targetKm, language),
   });
 
-/** A sentence on the recent pace, and one on the pace that is needed if there is a date to meet. */
-export function forecastText(
+/** The day that the recent pace leads to, and the pace that is needed if there is a date to meet. */
+export function forecastFigures(
   { goalKm, kmPerWeek, reachedOn, needed }: Forecast,
   language: Language,
-): string {
+): { value: string; caption: string }[] {
   const t = translators[language];
-  const pace = t('forecast.pace', {
-    pace: formatWhole(kmPerWeek, language),
-    goal: formatMark(goalKm, language),
-    date: formatDate(reachedOn, language),
-  });
-  if (!needed) return pace;
-  const neededPace = t(`forecast.${needed.by}`, { pace: formatWhole(needed.kmPerWeek, language) });
-  return `${pace} ${neededPace}`;
+  const reached = {
+    value: t('forecast.around', { date: formatDate(reachedOn, language) }),
+    caption: t('forecast.atPace', {
+      goal: formatMark(goalKm, language),
+      pace: formatWhole(kmPerWeek, language),
+    }),
+  };
+  if (!needed) return [reached];
+  const value = t('forecast.perWeek', { pace: formatWhole(needed.kmPerWeek, language) });
+  return [reached, { value, caption: t(`forecast.${needed.by}`) }];
 }

@@ -3,7 +3,7 @@ import { doneOn, sampleSources, TODAY, tripOn } from '../test/deadlines';
 import { sampleProfile } from '../test/samples';
 import { addDays } from '../time/calendar';
 import type { DeadlineSources } from './derive';
-import { forecastText } from './describe';
+import { forecastFigures } from './describe';
 import { outlookOf } from './outlook';
 
 const outlook = (changes: Partial<DeadlineSources>) => outlookOf(sampleSources(changes));
@@ -15,10 +15,10 @@ describe('the forecast', () => {
   it('follows the last eight weeks, and names the pace that the birthday needs', () => {
     const { forecast } = outlook({ trips: [tripOn('2026-03-01', 440), ...weekly(8)] });
     // 2,000 km are left: 200 days at 10 km a day, or 54.5 km a week for 257 days.
-    expect(forecastText(forecast!, 'en')).toBe(
-      'At 70 km a week, you reach 3,000 km around 19 Apr 2027. ' +
-        'To get there by your 17th birthday: 55 km a week.',
-    );
+    expect(forecastFigures(forecast!, 'en')).toEqual([
+      { value: 'Around 19 Apr 2027', caption: 'you reach 3,000 km, at your 70 km a week' },
+      { value: '55 km a week', caption: 'to get there by your 17th birthday' },
+    ]);
   });
 
   it('does not count the weeks before the first trip', () => {

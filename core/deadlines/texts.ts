@@ -51,7 +51,7 @@ export const deadlineTexts = {
         trainingDrive2000: 'Only after the second training.',
         trainingDrive3000: 'Only after the final training.',
       },
-      book: 'Book it with your driving school, and bring your protocol.',
+      book: 'Book it with your driving school.',
       markDone: 'Mark it as done if it took place, or enter the new date.',
       countedFrom:
         'The law asks for %{further} km after the first training. You had it at %{km} km.',
@@ -67,7 +67,7 @@ export const deadlineTexts = {
         trainingDrive2000: 'Erst nach der zweiten Schulung.',
         trainingDrive3000: 'Erst nach der Perfektionsschulung.',
       },
-      book: 'Mach sie mit deiner Fahrschule aus und nimm dein Fahrtenprotokoll mit.',
+      book: 'Mach dir einen Termin aus.',
       markDone: 'Hak sie ab, wenn sie stattgefunden hat, oder trag den neuen Termin ein.',
       countedFrom:
         'Vorgeschrieben sind %{further} km nach der ersten Schulung. Die hattest du bei %{km} km.',
@@ -80,14 +80,18 @@ export const deadlineTexts = {
   ),
   forecast: inBothLanguages(
     {
-      pace: 'At %{pace} km a week, you reach %{goal} km around %{date}.',
-      examEarliest: 'To get there by your 17th birthday: %{pace} km a week.',
-      permitEnd: 'To get there before your permit ends: %{pace} km a week.',
+      around: 'Around %{date}',
+      atPace: 'you reach %{goal} km, at your %{pace} km a week',
+      perWeek: '%{pace} km a week',
+      examEarliest: 'to get there by your 17th birthday',
+      permitEnd: 'to get there before your permit ends',
     },
     {
-      pace: 'Mit %{pace} km pro Woche erreichst du %{goal} km um den %{date}.',
-      examEarliest: 'Bis zum 17. Geburtstag brauchst du %{pace} km pro Woche.',
-      permitEnd: 'Bis zum Ende der Bewilligung brauchst du %{pace} km pro Woche.',
+      around: 'Um den %{date}',
+      atPace: 'hast du %{goal} km, bei %{pace} km pro Woche',
+      perWeek: '%{pace} km pro Woche',
+      examEarliest: 'brauchst du bis zum 17. Geburtstag',
+      permitEnd: 'brauchst du bis zum Ende der Bewilligung',
     },
   ),
 };

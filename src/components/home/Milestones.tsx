@@ -45,16 +45,19 @@ interface StageProps {
   kind: TrainingKind;
   done: boolean;
   dueAtKm: number;
+  waitsFor: TrainingKind | null;
   /** How much of the stage has been driven, from 0 to 1. */
   share: number;
 }
 
-function Stage({ kind, done, dueAtKm, share }: StageProps) {
+function Stage({ kind, done, dueAtKm, waitsFor, share }: StageProps) {
   const { t, language } = useTexts();
   const { palette } = useAppearance();
+  const isDue = !done && !waitsFor && share === 1;
+  const rim = isDue ? palette.caution : share === 1 ? palette.brand : palette.fieldEdge;
   const stop = done
     ? { backgroundColor: palette.brandFill, borderColor: palette.brandFill }
-    : { borderColor: share === 1 ? palette.caution : palette.fieldEdge };
+    : { borderColor: rim };
   return (
     <View testID={`milestone-${kind}`} style={styles.stage}>
       <View style={styles.way}>
@@ -63,7 +66,7 @@ function Stage({ kind, done, dueAtKm, share }: StageProps) {
         </View>
         <View style={[styles.stop, stop]}>
           {done && <Icon name="checkmark" size={14} ink="onFill" />}
-          {!done && share === 1 && <Icon name="alert" size={14} ink="caution" />}
+          {isDue && <Icon name="alert" size={14} ink="caution" />}
         </View>
       </View>
       <Label variant="smallStrong" maxFontSizeMultiplier={1.4} style={styles.text}>

@@ -1,8 +1,8 @@
-import { forecastText, pastTargetText } from '@logbook/core/deadlines/describe';
+import { forecastFigures, pastTargetText } from '@logbook/core/deadlines/describe';
 import { kmLeft } from '@logbook/core/distance/total';
 import { formatWhole } from '@logbook/core/format';
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, Label, type IconName } from '@/components/ui';
+import { Card, Icon, Label } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { useTexts } from '@/contexts/TextsContext';
 import type { Outlook } from '@logbook/core/deadlines/outlook';
@@ -12,6 +12,7 @@ import { Milestones } from './Milestones';
 export function Progress({ outlook }: { outlook: Outlook }) {
   const { t, km, language } = useTexts();
   const { totalKm, targetKm, deadlines, forecast, kmPastTarget } = outlook;
+  const below = [styles.below, { borderColor: useAppearance().palette.hairline }];
   const left = kmLeft(targetKm, totalKm);
   return (
     <Card>
@@ -35,28 +36,26 @@ export function Progress({ outlook }: { outlook: Outlook }) {
       </View>
       <Milestones totalKm={totalKm} targetKm={targetKm} deadlines={deadlines} />
       {kmPastTarget !== null && (
-        <Remark
-          testID="past-target"
-          icon="information-circle-outline"
-          text={pastTargetText(kmPastTarget, language)}
-        />
+        <View style={below}>
+          <Icon name="information-circle-outline" ink="brandInk" />
+          <Label testID="past-target" variant="small" style={styles.text}>
+            {pastTargetText(kmPastTarget, language)}
+          </Label>
+        </View>
       )}
       {forecast && (
-        <Remark testID="forecast" icon="trending-up" text={forecastText(forecast, language)} />
+        <View testID="forecast" style={[below, styles.figures]}>
+          {forecastFigures(forecast, language).map(({ value, caption }) => (
+            <View key={caption} accessible style={styles.figure}>
+              <Label variant="smallStrong">{value}</Label>
+              <Label variant="caption" ink="quietInk">
+                {caption}
+              </Label>
+            </View>
+          ))}
+        </View>
       )}
     </Card>
-  );
-}
-
-function Remark({ icon, text, testID }: { icon: IconName; text: string; testID: string }) {
-  const { palette } = useAppearance();
-  return (
-    <View style={[styles.remark, { borderColor: palette.hairline }]}>
-      <Icon name={icon} ink="brandInk" />
-      <Label testID={testID} variant="small" ink="quietInk" style={styles.text}>
-        {text}
-      </Label>
-    </View>
   );
 }
 
@@ -67,7 +66,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.normal,
   },
-  remark: {
+  below: {
     flexDirection: 'row',
     gap: space.tight,
     marginTop: space.hair,
@@ -75,4 +74,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   text: { flex: 1 },
+  figures: { flexWrap: 'wrap', columnGap: space.normal },
+  figure: { flexGrow: 1, flexBasis: 130 },
 });

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Label, ListRow, type IconName } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import type { Stored } from '@/services/logbook/records';
+import { space } from '@/theme';
 
 const SOURCE_ICONS: Record<TripSource, IconName> = {
   tracked: 'navigate-outline',
@@ -40,11 +41,8 @@ export const TripRow = memo(function TripRow({
       title={route || date}
       detail={details.filter(Boolean).join(' · ')}
       onPress={() => router.push(`/trip/${trip.id}`)}
-      trailing={
-        <View style={styles.trailing}>
-          <Label variant="strong" maxFontSizeMultiplier={1.4} style={styles.km}>
-            {km(trip.distanceKm)}
-          </Label>
+      aside={
+        <View style={styles.aside}>
           {trip.refusal !== null ? (
             <Icon name="alert-circle-outline" size={18} ink="danger" label={t('history.refused')} />
           ) : (
@@ -52,6 +50,9 @@ export const TripRow = memo(function TripRow({
               <Icon name="cloud-offline-outline" size={18} label={t('history.unsynced')} />
             )
           )}
+          <Label variant="strong" maxFontSizeMultiplier={1.4} style={styles.km}>
+            {km(trip.distanceKm)}
+          </Label>
         </View>
       }
     />
@@ -59,6 +60,6 @@ export const TripRow = memo(function TripRow({
 });
 
 const styles = StyleSheet.create({
-  trailing: { alignItems: 'flex-end' },
+  aside: { flexDirection: 'row', alignItems: 'center', gap: space.hair },
   km: { fontVariant: ['tabular-nums'] },
 });

@@ -10,6 +10,8 @@ interface ListRowProps {
   icon: IconName;
   iconLabel?: string;
   title: string;
+  /** Stands at the end of the title's line, and leaves the detail its full width. */
+  aside?: ReactNode;
   detail?: string;
   /** A sentence under the detail. */
   note?: string;
@@ -26,6 +28,7 @@ export function ListRow({
   icon,
   iconLabel,
   title,
+  aside,
   detail,
   note,
   tone,
@@ -48,7 +51,12 @@ export function ListRow({
         <Icon name={icon} ink={tone ?? 'brandInk'} label={iconLabel} />
       </View>
       <View style={styles.texts}>
-        <Label variant="strong">{title}</Label>
+        <View style={styles.head}>
+          <Label variant="strong" style={styles.texts}>
+            {title}
+          </Label>
+          {aside}
+        </View>
         {detail ? (
           <Label variant={tone ? 'smallStrong' : 'small'} ink={tone ?? 'quietInk'}>
             {detail}
@@ -101,4 +109,5 @@ const styles = StyleSheet.create({
     borderRadius: corner.control,
   },
   texts: { flex: 1 },
+  head: { flexDirection: 'row', alignItems: 'flex-start', gap: space.tight },
 });

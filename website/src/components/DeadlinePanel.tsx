@@ -2,7 +2,7 @@ import {
   deadlineNote,
   deadlineStatus,
   deadlineTitle,
-  forecastText,
+  forecastFigures,
   pastTargetText,
 } from '@logbook/core/deadlines/describe';
 import { isOverdue } from '@logbook/core/deadlines/order';
@@ -42,9 +42,13 @@ export function DeadlinePanel() {
         <p className={styles.remark}>{pastTargetText(kmPastTarget, language)}</p>
       )}
       {forecast && (
-        <p data-testid="forecast" className={styles.remark}>
-          {forecastText(forecast, language)}
-        </p>
+        <div data-testid="forecast" className={styles.forecast}>
+          {forecastFigures(forecast, language).map(({ value, caption }) => (
+            <p key={caption}>
+              <strong>{value}</strong> {caption}
+            </p>
+          ))}
+        </div>
       )}
     </Panel>
   );
