@@ -6,6 +6,7 @@ interface Vocabulary {
   fault: Record<FaultType, string>;
   source: Record<TripSource, string>;
   simulated: string;
+  mockExam: string;
 }
 
 /** Words that the app, the protocol and the website share. */
@@ -21,6 +22,7 @@ export const vocabulary: Record<Language, Vocabulary> = {
     },
     source: { tracked: 'Tracked', manual: 'Manual', practice: 'Route practice' },
     simulated: 'Simulated',
+    mockExam: 'Mock exam',
   },
   de: {
     roadType: {
@@ -38,6 +40,7 @@ export const vocabulary: Record<Language, Vocabulary> = {
     },
     source: { tracked: 'Aufgezeichnet', manual: 'Händisch', practice: 'Streckenübung' },
     simulated: 'Simuliert',
+    mockExam: 'Probeprüfung',
   },
 };
 

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { carSchema } from '../model/car';
 import { deadlineSchema } from '../model/deadline';
+import { ownRouteSchema } from '../model/ownRoute';
 import { companionSchema, profileSchema } from '../model/profile';
 import { NO_DETAILS, tripSchema } from '../model/trip';
 import { brokenTripRules, fixedTripFields } from '../model/tripRules';
@@ -49,6 +50,7 @@ export const RECORD_KINDS = {
       ['dueAt', 'remindAt'],
     ],
   }),
+  ownRoute: kind(ownRouteSchema, { deletable: true }),
   trip: kind(tripSchema, {
     list: 'trips',
     deletable: true,
