@@ -1,5 +1,6 @@
 import { ReplayButton } from '@/components/replay/ReplayButton';
 import { AccountSection } from '@/components/settings/AccountSection';
+import { CarsSection } from '@/components/settings/CarsSection';
 import { CompanionsSection } from '@/components/settings/CompanionsSection';
 import { PreferencesSections } from '@/components/settings/PreferencesSections';
 import { ProfileSection } from '@/components/settings/ProfileSection';
@@ -17,6 +18,7 @@ export default function Settings() {
         <>
           <ProfileSection profile={profile.data} />
           <CompanionsSection companions={companions.data} />
+          <CarsSection />
           <PreferencesSections profile={profile.data} />
           <ReplayButton />
           <AccountSection />

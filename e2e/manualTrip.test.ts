@@ -5,7 +5,7 @@ import { expect, it } from 'vitest';
 import { signIn, startWith } from './support/account';
 import { shown, tap, textOf, tripRows } from './support/page';
 import { expectText, runProduct } from './support/product';
-import { enterTrip, field, fill } from './support/tripForm';
+import { chip, chosen, enterTrip, field, fill } from './support/tripForm';
 
 const product = runProduct();
 
@@ -57,9 +57,6 @@ it('check 07: a trip saved in flight mode syncs on reconnecting, and is there af
   const account = await startWith(product, page);
   await page.context().setOffline(true);
   await enterTrip(page);
-  await shown(page, /The search needs a connection/)
-    .first()
-    .waitFor();
   await tap(page, 'Save');
   await onHistory(page);
   await cloudOff(page).waitFor();
@@ -90,23 +87,23 @@ it('check 12: deleting a 15 km trip drops the total by 15 km', async () => {
   await expect.poll(() => tripsOnServer(account)).toMatchObject([{ distanceKm: 990 }]);
 });
 
-it('saves typed and chosen places with their pins and the optional fields, and offers the plate again', async () => {
+it('saves places with their pins and the optional fields, and offers the car again', async () => {
   const page = await product.newPhone();
   const account = await startWith(product, page);
-  await enterTrip(page, { 'Start place': 'krems an der donau', 'End place': 'st. poelten' });
-  await shown(page, 'Krems an der Donau').waitFor();
-  await shown(page, 'Sankt Pölten').click();
-  await page.getByRole('checkbox', { name: 'Night' }).click();
-  await tap(page, 'Plate, odometer, weather');
+  await enterTrip(page, { 'Start place': 'krems an der donau' });
+  await fill(page, { 'End place': 'st. poel' });
+  await shown(page, 'Krems an der Donau').waitFor({ state: 'detached' });
+  await shown(page, 'Sankt Pölten').click({ delay: 400 });
+  await chip(page, 'Night').click();
+  await chip(page, 'Wet').click();
   await fill(page, {
-    'Number plate': 'kr 123 ab',
+    'Number plate (optional)': 'kr 123 ab',
     'Odometer from': '45.210',
     'Odometer to': '45200',
   });
-  await tap(page, 'Plate, odometer, weather');
   await tap(page, 'Save');
   await shown(page, 'This cannot be less than the reading at the start.').waitFor();
-  await fill(page, { 'Odometer from': '45.150' });
+  await fill(page, { 'Odometer from': '45.157' });
   await shown(page, 'This cannot be less than the reading at the start.').waitFor({
     state: 'detached',
   });
@@ -119,8 +116,9 @@ it('saves typed and chosen places with their pins and the optional fields, and o
         startUtcOffset: 120,
         distanceKm: 42.5,
         night: true,
+        conditions: 'Wet',
         plate: 'KR 123 AB',
-        odometerFrom: 45_150,
+        odometerFrom: 45_157,
         startCoordinate: { lat: 48.409, lon: 15.614 },
         endPlace: 'Sankt Pölten',
       },
@@ -128,11 +126,80 @@ it('saves typed and chosen places with their pins and the optional fields, and o
 
   await tap(page, 'Back');
   await tap(page, 'Add trip manually');
-  await tap(page, 'Plate, odometer, weather');
-  expect([
-    await field(page, 'Number plate').inputValue(),
-    await field(page, 'Odometer from').inputValue(),
-  ]).toEqual(['KR 123 AB', '']);
+  await expect.poll(() => chosen(page)).toEqual(['Test Companion', 'KR 123 AB']);
+  expect(await field(page, 'Odometer from').inputValue()).toBe('');
+});
+
+it('finds places offline, closes the list on leaving, and pins no name with namesakes', async () => {
+  const page = await product.newPhone();
+  const account = await startWith(product, page);
+  await page.context().setOffline(true);
+  await enterTrip(page, { 'End place': 'Mallnitz' });
+  await fill(page, { 'Start place': 'Sankt Johann' });
+  await shown(page, 'Sankt Johann im Pongau').waitFor();
+  await field(page, 'Distance in km').focus();
+  await shown(page, 'Sankt Johann im Pongau').waitFor({ state: 'detached' });
+  await tap(page, 'Save');
+  await page.context().setOffline(false);
+  await expect
+    .poll(() => tripsOnServer(account))
+    .toMatchObject([{ startCoordinate: null, endCoordinate: { lat: 46.992, lon: 13.168 } }]);
+});
+
+it('takes a drive past midnight as one trip, at night, and asks about 23 hours', async () => {
+  const page = await product.newPhone();
+  const account = await startWith(product, page);
+  await enterTrip(page, { 'Start time': '23:30', 'End time': '00:20' });
+  await tap(page, 'Save');
+  const error = shown(page, 'The end time must be after the start time.');
+  await error.waitFor();
+  await chip(page, 'Ends the next day').click();
+  await error.waitFor({ state: 'detached' });
+  await expect.poll(() => chosen(page)).toContain('Night');
+  await tap(page, 'Save');
+  await expect
+    .poll(() => tripsOnServer(account))
+    .toMatchObject([{ endAt: Date.UTC(2026, 4, 20, 22, 20), night: true }]);
+
+  await tripRows(page).click();
+  await tap(page, 'Edit');
+  await fill(page, { 'End time': '22:30' });
+  await tap(page, 'Save');
+  await shown(page, /This trip would last 23 h 00 min/).waitFor();
+});
+
+it('prefills a return trip, lets one reading follow, and asks when it runs backwards', async () => {
+  const page = await product.newPhone();
+  const there = sampleTrip({
+    via: 'Mautern – Aggsbach',
+    plate: 'KR 123 AB',
+    odometerFrom: 45_210,
+    odometerTo: 45_253,
+    conditions: 'Fog',
+    roadTypes: ['countryRoad'],
+  });
+  const account = await startWith(product, page, { trips: [there] });
+  await tripRows(page).click();
+  await tap(page, 'Return trip');
+  await expect.poll(() => chosen(page)).toEqual(['Test Companion', 'KR 123 AB', 'Country road']);
+  await fill(page, { 'Start time': '15:00', 'End time': '16:00', 'Odometer to': '45269' });
+  expect(await field(page, 'Odometer from').inputValue()).toBe('45226');
+  await tap(page, 'Save');
+  await shown(page, /run backwards: 45,226 on this trip, and 45,253 in the same car/).waitFor();
+  await tap(page, 'Cancel');
+  await fill(page, { 'Odometer to': '45296' });
+  await tap(page, 'Save');
+  await expect
+    .poll(async () => (await tripsOnServer(account)).find(({ id }) => id !== there.id))
+    .toMatchObject({
+      startAt: Date.UTC(2026, 4, 9, 13),
+      startPlace: 'Melk',
+      via: 'Aggsbach – Mautern',
+      endPlace: 'Krems an der Donau',
+      distanceKm: 42.5,
+      odometerFrom: 45_253,
+      conditions: '',
+    });
 });
 
 it('asks before an overlapping trip counts twice, and before typed text is lost', async () => {

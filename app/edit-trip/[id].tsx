@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { TripForm } from '@/components/tripForm/TripForm';
 import { EmptyState, Screen, Waiting } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
+import { useCars } from '@/hooks/useCars';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useCompanions, useProfile, useTrip } from '@/hooks/useLogbook';
 
@@ -10,7 +11,8 @@ export default function EditTrip() {
   const { t, language } = useTexts();
   const goBack = useGoBack();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const [trip, profile, companions] = [useTrip(id), useProfile(), useCompanions()];
+  const trip = useTrip(id);
+  const [profile, companions, cars] = [useProfile(), useCompanions(), useCars()];
   const title = t('tripForm.editTitle');
   if (trip.data === null) {
     return (
@@ -23,10 +25,10 @@ export default function EditTrip() {
       </Screen>
     );
   }
-  if (!trip.data || !profile.data || !companions.data)
+  if (!trip.data || !profile.data || !companions.data || !cars.data)
     return (
       <Screen title={title}>
-        <Waiting on={[trip, profile, companions]} />
+        <Waiting on={[trip, profile, companions, cars]} />
       </Screen>
     );
   return (
@@ -36,6 +38,7 @@ export default function EditTrip() {
       initial={tripAsText(trip.data, language)}
       courseDate={profile.data.courseDate}
       companions={companions.data}
+      cars={cars.data}
       onSaved={goBack}
     />
   );

@@ -1,5 +1,6 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { DeleteTripButton } from '@/components/trip/DeleteTripButton';
+import { RepeatTripButtons } from '@/components/trip/RepeatTripButtons';
 import { TripDetail } from '@/components/trip/TripDetail';
 import { EmptyState, IconAction, Screen, Waiting } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
@@ -24,6 +25,7 @@ export default function TripDetailScreen() {
       {trip.data && (
         <>
           <TripDetail trip={trip.data} />
+          {!trip.data.simulated && <RepeatTripButtons tripId={id} />}
           <DeleteTripButton trip={trip.data} />
         </>
       )}

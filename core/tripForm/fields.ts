@@ -9,6 +9,7 @@ export type FormProblem =
   | 'beforeCourse'
   | 'inFuture'
   | 'endNotAfterStart'
+  | 'endsInFuture'
   | 'skippedTime'
   | 'notADistance'
   | 'ambiguousDistance'

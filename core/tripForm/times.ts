@@ -2,16 +2,28 @@ import { z } from 'zod';
 import type { Trip } from '../model/trip';
 import { dayjs } from '../time/dayjs';
 import { MINUTE } from '../time/units';
-import { deviceUtcOffset, tripEnd, tripStart, wallTime, type WallTime } from '../time/wallTime';
+import {
+  deviceUtcOffset,
+  deviceWallTime,
+  tripEnd,
+  tripStart,
+  wallTime,
+  type WallTime,
+} from '../time/wallTime';
 import { isFormDate, refuse, type FormProblem } from './fields';
 
 export type TripTimes = Pick<Trip, 'startAt' | 'endAt' | 'startUtcOffset' | 'endUtcOffset'>;
 
-export interface TimeRules {
+export interface DateRules {
   courseDate: string;
   today: string;
   /** The trip that is being edited. */
   original?: TripTimes;
+}
+
+export interface TimeRules extends Omit<DateRules, 'today'> {
+  /** Asked on saving, since a form can stay open for hours. */
+  now: () => number;
 }
 
 interface Moment {
@@ -19,7 +31,7 @@ interface Moment {
   utcOffset: number;
 }
 
-const timeSchema = z.iso.time({ precision: -1 });
+export const timeSchema = z.iso.time({ precision: -1 });
 
 const shows = ({ at, utcOffset }: Moment, wanted: WallTime) => {
   const { date, time } = wallTime(at, utcOffset);
@@ -44,7 +56,7 @@ function momentOf(wall: WallTime, before?: Moment): Moment | null {
 
 export function dateProblem(
   date: string,
-  { courseDate, today, original }: TimeRules,
+  { courseDate, today, original }: DateRules,
 ): FormProblem | null {
   // A trip stays editable after the course date has been moved past it.
   if (original && date === tripStart(original).date) return null;
@@ -54,26 +66,37 @@ export function dateProblem(
   return isFormDate(date) ? null : 'notADate';
 }
 
-/** A typed trip ends on its start date. Only one that was recorded past midnight may go on doing so. */
-function endDateOf({ date, startTime, endTime }: TimesText, original?: TripTimes): string {
-  if (!original) return date;
-  const [start, end] = [tripStart(original), tripEnd(original)];
-  const nights = dayjs.utc(end.date).diff(dayjs.utc(start.date), 'day');
-  const stillOvernight = endTime < startTime || (startTime === start.time && endTime === end.time);
-  return dayjs
-    .utc(date)
-    .add(stillOvernight ? nights : 0, 'day')
-    .format('YYYY-MM-DD');
+const timesText = z.object({
+  date: z.string(),
+  startTime: z.string(),
+  endTime: z.string(),
+  endsNextDay: z.boolean(),
+});
+export type TimesText = z.infer<typeof timesText>;
+
+/** Such times are a mistake or a drive past midnight, and only the learner knows which. */
+export const endsBeforeStart = ({
+  startTime,
+  endTime,
+}: Omit<TimesText, 'date' | 'endsNextDay'>): boolean => endTime !== '' && endTime < startTime;
+
+function nightsOf(typed: TimesText, original?: TripTimes): number {
+  if (endsBeforeStart(typed) && !typed.endsNextDay) return 0;
+  const [start, end] = original ? [tripStart(original), tripEnd(original)] : [];
+  if (typed.startTime === start?.time && typed.endTime === end?.time)
+    return dayjs.utc(end.date).diff(dayjs.utc(start.date), 'day');
+  return endsBeforeStart(typed) ? 1 : 0;
 }
 
-const timesText = z.object({ date: z.string(), startTime: z.string(), endTime: z.string() });
-type TimesText = z.infer<typeof timesText>;
+const endDateOf = (typed: TimesText, original?: TripTimes) =>
+  dayjs.utc(typed.date).add(nightsOf(typed, original), 'day').format('YYYY-MM-DD');
 
 /** Turns a date and two clock times into instants. Whatever an edit leaves alone keeps its seconds and its UTC offset. */
 export const timesFormSchema = (rules: TimeRules) =>
   timesText.transform((typed, context): TripTimes => {
     const { original } = rules;
-    const wrongDate = dateProblem(typed.date, rules);
+    const now = rules.now();
+    const wrongDate = dateProblem(typed.date, { ...rules, today: deviceWallTime(now).date });
     if (wrongDate) refuse(context, wrongDate, 'date');
     const missing = (['startTime', 'endTime'] as const).filter(
       (field) => !timeSchema.safeParse(typed[field]).success,
@@ -96,9 +119,9 @@ export const timesFormSchema = (rules: TimeRules) =>
       endAt: end.at,
       endUtcOffset: end.utcOffset,
     };
-    return end.at > start.at || sameTimes(times, original)
-      ? times
-      : refuse(context, 'endNotAfterStart', 'endTime');
+    if (sameTimes(times, original)) return times;
+    if (end.at <= start.at) return refuse(context, 'endNotAfterStart', 'endTime');
+    return end.at > now && !wrongDate ? refuse(context, 'endsInFuture', 'endTime') : times;
   });
 
 export const sameTimes = (times: TripTimes, other?: TripTimes): boolean =>

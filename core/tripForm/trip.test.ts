@@ -4,13 +4,13 @@ import { LANGUAGES } from '../model/fields';
 import { tripSchema, type Trip } from '../model/trip';
 import { sampleTrip } from '../test/samples';
 import { inTimeZone, TIME_ZONES } from '../test/timeZones';
-import { DAY, HOUR, MINUTE, SECOND } from '../time/units';
+import { DAY, HOUR, MINUTE } from '../time/units';
 import { tripEnd, tripStart } from '../time/wallTime';
-import { overlappingTrip } from './times';
+import { prefilled, prefillSchema, sameWay, wayBack } from './prefill';
 import { emptyTripText, tripAsText, tripFormSchema, type TripText } from './trip';
 
-const RULES = { courseDate: '2026-02-01', today: '2028-02-29' };
-const EMPTY = emptyTripText({ date: '2026-05-09', companionId: '', plate: '' });
+const RULES = { courseDate: '2026-02-01', now: () => new Date('2028-02-29T23:59:30').getTime() };
+const EMPTY = emptyTripText('2026-05-09');
 const FILLED: TripText = {
   ...EMPTY,
   startTime: '10:00',
@@ -117,6 +117,16 @@ describe('a manual trip', () => {
     },
   );
 
+  it.each([
+    [{ odometerFrom: '45210' }, [45_210, 45_253]],
+    [{ odometerTo: '45.253' }, [45_210, 45_253]],
+    [{ odometerTo: '12' }, [null, 12]],
+    [{}, [null, null]],
+  ])('completes the readings %j from the km', (readings, expected) => {
+    const trip = enter(readings).data!;
+    expect([trip.odometerFrom, trip.odometerTo]).toEqual(expected);
+  });
+
   it.each(['45210,5', '-3', 'abc', '10000000'])('refuses the odometer "%s"', (odometerFrom) => {
     expect(problems(enter({ odometerFrom }))).toEqual({ odometerFrom: 'notAnOdometer' });
   });
@@ -148,6 +158,24 @@ describe.each(TIME_ZONES)('on a phone in %s', (zone) => {
     [{ startTime: '23:30', endTime: '00:30' }, { endTime: 'endNotAfterStart' }],
   ])('refuses %j', (changes, expected) => {
     expect(problems(enter(changes))).toEqual(expected);
+  });
+
+  it.each([
+    ['00:30', '2026-05-10'],
+    ['23:45', '2026-05-09'],
+  ])('lets a drive from 23:30 that "ends the next day" at %s end on %s', (endTime, date) => {
+    const trip = enter({ startTime: '23:30', endTime, endsNextDay: true }).data!;
+    expect(tripEnd(trip)).toEqual({ date, time: endTime });
+  });
+
+  it.each([
+    [{ endTime: '11:00' }, {}],
+    [{ endTime: '11:01' }, { endTime: 'endsInFuture' }],
+    [{ endTime: '00:30', endsNextDay: true }, { endTime: 'endsInFuture' }],
+  ])('at 11:00 on the same day, answers %j with %j', (changes, expected) => {
+    const now = () => new Date('2026-05-09T11:00:20').getTime();
+    const schema = tripFormSchema('new', { ...RULES, now });
+    expect(problems(schema.safeParse({ ...FILLED, ...changes }))).toEqual(expected);
   });
 
   it('leaves any trip as it is when an edit changes only its note', () => {
@@ -236,21 +264,47 @@ describe('editing', () => {
   });
 });
 
-describe('overlappingTrip', () => {
-  const other = sampleTrip({ id: 'other' });
+describe('a prefilled trip', () => {
+  const earlier = sampleTrip({
+    startAt: Date.UTC(2026, 4, 9, 21, 30),
+    startCoordinate: { lat: 48.4, lon: 15.6 },
+    via: 'Mautern – Aggsbach-Dorf, Schönbühel',
+    roadTypes: ['countryRoad', 'night'],
+    plate: 'KR 123 AB',
+    odometerFrom: 45_210,
+    odometerTo: 45_253,
+    conditions: 'Wet',
+    note: 'First time in the dark',
+  });
+  const way = {
+    distanceKm: '42,5',
+    companionId: 'companion-1',
+    plate: 'KR 123 AB',
+    roadTypes: ['countryRoad'],
+  };
+  const krems = { name: 'Krems an der Donau', coordinate: earlier.startCoordinate };
+  const melk = { name: 'Melk', coordinate: null };
 
-  it.each([
-    ['the same hour', 0, true],
-    ['its last minute', 59 * MINUTE, true],
-    ['only its last seconds', HOUR - 40 * SECOND, false],
-    ['the hour before', -HOUR, false],
-  ])('for %s', (_, shift, overlaps) => {
-    expect(overlappingTrip(sampleTrip({ startAt: other.startAt + shift }), [other])).toBe(
-      overlaps ? other : undefined,
-    );
+  it('takes the way from an earlier trip, and nothing that was observed on it', () => {
+    expect(sameWay(earlier, 'de')).toEqual({ ...way, start: krems, via: earlier.via, end: melk });
   });
 
-  it('does not hold a trip against itself', () => {
-    expect(overlappingTrip(other, [other])).toBeUndefined();
+  it('turns the way round for a return trip, on the day of arrival', () => {
+    expect(wayBack(earlier, 'de')).toEqual({
+      ...way,
+      date: '2026-05-10',
+      start: melk,
+      via: 'Schönbühel – Aggsbach-Dorf – Mautern',
+      end: krems,
+    });
+  });
+
+  it('takes from a link what makes sense', () => {
+    const link = { date: '9.5.', startTime: ['1', '2'], endTime: '14:05', endPlace: 'Hallein' };
+    expect(prefilled(EMPTY, prefillSchema.parse(link))).toEqual({
+      ...EMPTY,
+      endTime: '14:05',
+      end: { name: 'Hallein', coordinate: { lat: 47.683, lon: 13.1 } },
+    });
   });
 });

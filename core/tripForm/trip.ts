@@ -6,6 +6,7 @@ import { tripEnd, tripStart } from '../time/wallTime';
 import { detailsAsText, tripDetailsFormSchema } from './details';
 import { distanceField } from './distance';
 import { problem, requiredText, textField } from './fields';
+import { bothReadings, sameReadings } from './readings';
 import { timesFormSchema, type TimeRules } from './times';
 
 export type TripDraft = Omit<Trip, 'updatedAt'>;
@@ -33,6 +34,7 @@ export function tripFormSchema(id: string, rules: TimeRules & { original?: Trip 
       withNight({
         ...(original ?? TYPED_BY_HAND),
         ...typed,
+        ...(sameReadings(typed, original) ? {} : bothReadings(typed, typed.distanceKm)),
         id,
         startPlace: start.name,
         endPlace: end.name,
@@ -43,19 +45,16 @@ export function tripFormSchema(id: string, rules: TimeRules & { original?: Trip 
 }
 export type TripText = z.input<ReturnType<typeof tripFormSchema>>;
 
-export const emptyTripText = ({
-  date,
-  companionId,
-  plate,
-}: Pick<TripText, 'date' | 'companionId' | 'plate'>): TripText => ({
-  ...detailsAsText({ ...NO_DETAILS, plate }),
+export const emptyTripText = (date: string): TripText => ({
+  ...detailsAsText(NO_DETAILS),
   date,
   startTime: '',
   endTime: '',
+  endsNextDay: false,
   start: { name: '', coordinate: null },
   end: { name: '', coordinate: null },
   distanceKm: '',
-  companionId,
+  companionId: '',
 });
 
 export const tripAsText = (trip: Trip, language: Language): TripText => ({
@@ -63,6 +62,7 @@ export const tripAsText = (trip: Trip, language: Language): TripText => ({
   date: tripStart(trip).date,
   startTime: tripStart(trip).time,
   endTime: tripEnd(trip).time,
+  endsNextDay: tripEnd(trip).date > tripStart(trip).date,
   start: { name: trip.startPlace, coordinate: trip.startCoordinate },
   end: { name: trip.endPlace, coordinate: trip.endCoordinate },
   distanceKm: formatKm(trip.distanceKm, language),

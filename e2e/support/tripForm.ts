@@ -26,3 +26,16 @@ export async function enterTrip(
   await tap(page, 'Add trip manually');
   await fill(page, { ...MANUAL_TRIP, ...changes });
 }
+
+export const chip = (page: Page, name: string) =>
+  page
+    .getByRole('checkbox', { name, exact: true })
+    .or(page.getByRole('radio', { name, exact: true }))
+    .filter({ visible: true });
+
+/** The labels of all chosen chips, from top to bottom. */
+export const chosen = (page: Page) =>
+  page
+    .locator('[aria-checked="true"]')
+    .filter({ visible: true })
+    .evaluateAll((chips) => chips.map((one) => one.getAttribute('aria-label')));

@@ -1,34 +1,31 @@
 import { placeListSchema } from '@logbook/core/api/resources';
 import type { Place } from '@logbook/core/model/fields';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { searchPlaces } from '@logbook/core/places/searchPlaces';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { api } from '@/services/api';
 
 const TYPING_PAUSE_MS = 200;
 const LEAST_LETTERS = 2;
 
-interface PlaceSearch {
-  places: Place[];
-  problem?: 'unreachable' | 'noMatch';
-}
-
-/** The server's places for what has been typed, asked once the typing pauses. */
-export function usePlaceSearch(typed: string): PlaceSearch {
+/**
+ * The places for what has been typed, or null while that is too little. The phone's own gazetteer
+ * answers at once; the server's, which may be newer, takes over if it can be reached.
+ */
+export function usePlaceSearch(typed: string): Place[] | null {
   const wanted = typed.trim().length >= LEAST_LETTERS ? typed.trim() : '';
-  const [q, setQ] = useState('');
+  const [settled, setSettled] = useState('');
   useEffect(() => {
-    const timer = setTimeout(() => setQ(wanted), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setSettled(wanted), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [wanted]);
 
   const search = useQuery({
-    queryKey: ['places', q],
-    queryFn: () => (q === '' ? null : api.get('/places', placeListSchema, { q })),
-    placeholderData: keepPreviousData,
+    queryKey: ['places', settled],
+    queryFn: settled === '' ? skipToken : () => api.get('/places', placeListSchema, { q: settled }),
     staleTime: Infinity,
     retry: false,
   });
-  if (wanted === '') return { places: [] };
-  if (search.isError) return { places: [], problem: 'unreachable' };
-  return { places: search.data ?? [], problem: search.data?.length === 0 ? 'noMatch' : undefined };
+  if (wanted === '') return null;
+  return (settled === wanted && search.data) || searchPlaces(wanted);
 }

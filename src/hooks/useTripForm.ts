@@ -6,7 +6,6 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useLogbookEdit } from './useLogbook';
-import { useToday } from './useToday';
 
 export interface TripFormOptions {
   initial: TripText;
@@ -27,13 +26,12 @@ export function useTripForm({ initial, courseDate, original }: TripFormOptions) 
   // One id for the life of the form, so that a second tap on Save cannot make a second trip.
   const [id] = useState(() => original?.id ?? randomUUID());
   const [held, setHeld] = useState<HeldTrip | null>(null);
-  const today = useToday();
   const form = useForm({
     defaultValues: initial,
     // A change from another phone updates the fields that have not been touched here, so that saving does not undo it.
     values: original && initial,
     resetOptions: { keepDirtyValues: true },
-    resolver: zodResolver(tripFormSchema(id, { courseDate, today, original })),
+    resolver: zodResolver(tripFormSchema(id, { courseDate, now: Date.now, original })),
   });
 
   const saving = useLogbookEdit(

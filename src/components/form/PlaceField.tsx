@@ -1,5 +1,6 @@
 import { TEXT_LIMITS, type Coordinate } from '@logbook/core/model/fields';
-import { useLayoutEffect, useState } from 'react';
+import { typedPlace } from '@logbook/core/tripForm/prefill';
+import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useTexts } from '@/contexts/TextsContext';
 import { usePlaceSearch } from '@/hooks/usePlaceSearch';
@@ -9,7 +10,7 @@ import type { FieldProps } from '../ui/Field';
 
 export interface PlaceValue {
   name: string;
-  /** Null for a name that the search does not know, or that was typed offline. */
+  /** Null for a name that means no known place, or several. */
   coordinate: Coordinate | null;
 }
 
@@ -19,27 +20,26 @@ interface PlaceFieldProps extends FieldProps {
 }
 
 const SUGGESTIONS = 4;
+/** The tap that takes the focus away must land before the list closes and moves what is below it. */
+const CLOSE_AFTER_MS = 250;
 
-/** Suggests the server's places while the learner types. Any text is accepted, so the field also works offline. */
+/** Suggests places while the learner types. Any text is accepted. */
 export function PlaceField({ value, onChange, label, hint, error }: PlaceFieldProps) {
   const { t } = useTexts();
   const [query, setQuery] = useState('');
-  const { places, problem } = usePlaceSearch(query);
-
-  // A name typed in full gets its pin without a tap. A later effect could undo the next keystroke.
-  const typedInFull = value.coordinate
-    ? undefined
-    : places.find(({ name }) => name.toLowerCase() === value.name.trim().toLowerCase());
-  useLayoutEffect(() => {
-    if (typedInFull)
-      onChange({ name: value.name, coordinate: { lat: typedInFull.lat, lon: typedInFull.lon } });
-  }, [typedInFull, onChange, value.name]);
+  const [isLeft, setLeft] = useState(false);
+  const places = usePlaceSearch(query);
+  useEffect(() => {
+    if (!isLeft) return;
+    const timer = setTimeout(() => setQuery(''), CLOSE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [isLeft]);
 
   return (
-    <View style={styles.field}>
+    <View style={styles.field} onFocus={() => setLeft(false)} onBlur={() => setLeft(true)}>
       <TextField
         label={label}
-        hint={problem ? t(`tripForm.placeSearch.${problem}`) : hint}
+        hint={places?.length === 0 ? t('tripForm.placeSearch.noMatch') : hint}
         error={error}
         value={value.name}
         placeholder={t('tripForm.placeSearch.placeholder')}
@@ -49,10 +49,10 @@ export function PlaceField({ value, onChange, label, hint, error }: PlaceFieldPr
         autoCapitalize="words"
         onChangeText={(name) => {
           setQuery(name);
-          onChange({ name, coordinate: null });
+          onChange(typedPlace(name));
         }}
       />
-      {places.slice(0, SUGGESTIONS).map(({ name, lat, lon }) => (
+      {places?.slice(0, SUGGESTIONS).map(({ name, lat, lon }) => (
         <ListRow
           key={name}
           icon="location-outline"

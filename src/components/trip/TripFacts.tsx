@@ -1,6 +1,7 @@
 import { formatDate, formatDuration, formatWhole } from '@logbook/core/format';
 import type { Trip } from '@logbook/core/model/trip';
 import { tripEnd, tripStart } from '@logbook/core/time/wallTime';
+import { conditionsText } from '@logbook/core/tripForm/conditions';
 import { Facts } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useCompanionNames } from '@/hooks/useCompanionNames';
@@ -25,6 +26,7 @@ export function TripFacts({ trip }: { trip: Trip }) {
         { label: t('history.detail.time'), value: `${start.time}–${end.time}` },
         { label: t('history.detail.duration'), value: formatDuration(trip.endAt - trip.startAt) },
         { label: t('history.detail.from'), value: trip.startPlace },
+        { label: t('tripForm.viaFact'), value: trip.via },
         { label: t('history.detail.to'), value: trip.endPlace },
         { label: t('tripForm.companion'), value: companionNames.get(trip.companionId) },
         {
@@ -36,7 +38,7 @@ export function TripFacts({ trip }: { trip: Trip }) {
           label: t('history.detail.odometer'),
           value: readings.some((reading) => reading !== null) ? odometer : undefined,
         },
-        { label: t('tripForm.conditions'), value: trip.conditions },
+        { label: t('tripForm.conditions'), value: conditionsText(trip.conditions, language) },
         { label: t('history.detail.note'), value: trip.note },
       ]}
     />

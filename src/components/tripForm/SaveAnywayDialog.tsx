@@ -1,8 +1,7 @@
-import { formatDate, formatWhole } from '@logbook/core/format';
-import { tripEnd, tripStart } from '@logbook/core/time/wallTime';
 import type { TripWarning } from '@logbook/core/tripForm/warnings';
 import { useTexts } from '@/contexts/TextsContext';
 import { Dialog } from '../ui';
+import { useWarningText } from './useWarningText';
 
 interface SaveAnywayDialogProps {
   warnings: readonly TripWarning[];
@@ -12,26 +11,13 @@ interface SaveAnywayDialogProps {
 
 /** "Save anyway?", with every reason for asking. It shows nothing without one. */
 export function SaveAnywayDialog({ warnings, onSaveAnyway, onCancel }: SaveAnywayDialogProps) {
-  const { t, km, language } = useTexts();
-
-  function reasonFor(warning: TripWarning): string {
-    if (warning.kind === 'short') return t('tripForm.warning.short');
-    if (warning.kind === 'tooFast')
-      return t('tripForm.warning.tooFast', { speed: formatWhole(warning.kmPerHour, language) });
-    const { date, time: start } = tripStart(warning.other);
-    return t('tripForm.warning.overlap', {
-      km: km(warning.other.distanceKm),
-      date: formatDate(date, language),
-      start,
-      end: tripEnd(warning.other).time,
-    });
-  }
-
+  const { t } = useTexts();
+  const warningText = useWarningText();
   return (
     <Dialog
       visible={warnings.length > 0}
       title={t('tripForm.warning.title')}
-      text={warnings.map(reasonFor).join('\n\n')}
+      text={warnings.map(warningText).join('\n\n')}
       confirmLabel={t('tripForm.warning.confirm')}
       onConfirm={onSaveAnyway}
       onCancel={onCancel}

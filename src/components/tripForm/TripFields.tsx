@@ -1,62 +1,44 @@
 import type { Companion } from '@logbook/core/model/profile';
+import type { Trip } from '@logbook/core/model/trip';
+import { distanceField } from '@logbook/core/tripForm/distance';
+import { isNightDrive } from '@logbook/core/tripForm/night';
+import { timesFormSchema } from '@logbook/core/tripForm/times';
 import type { TripText } from '@logbook/core/tripForm/trip';
-import { Controller, useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { Controller, useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTexts } from '@/contexts/TextsContext';
+import type { Cars } from '@/hooks/useCars';
+import { CarField } from '../form/CarField';
 import { CompanionChips } from '../form/CompanionChips';
-import { FormDateTime } from '../form/FormDateTime';
 import { FormText } from '../form/FormText';
 import { PlaceField } from '../form/PlaceField';
 import { TripDetailsFields } from '../form/TripDetailsFields';
 import { useProblemText } from '../form/useProblemText';
+import { TimeFields } from './TimeFields';
 
-/** `measured` is for a recorded trip, whose km are read-only. */
-export function TripFields({
-  companions,
-  measured,
-}: {
+export interface TripFieldsProps {
   companions: readonly Companion[];
-  measured: boolean;
-}) {
+  cars: Cars;
+  /** The trip that is being edited. Nothing is suggested for it. */
+  original?: Trip;
+}
+
+export function TripFields({ companions, cars, original }: TripFieldsProps) {
   const { t } = useTexts();
   const problemText = useProblemText();
-  const { control } = useFormContext<TripText>();
-  const { errors } = useFormState({ control });
-  const startTime = useWatch({ control, name: 'startTime' });
+  const { control, setValue } = useFormContext<TripText>();
+  const plate = useController({ control, name: 'plate' });
+  const isMeasured = original !== undefined && original.source !== 'manual';
   return (
     <>
-      <FormDateTime
-        name="date"
-        mode="date"
-        label={t('tripForm.date')}
-        affects={['startTime', 'endTime']}
-      />
-      <FormDateTime
-        name="startTime"
-        mode="time"
-        label={t('tripForm.startTime')}
-        affects={['endTime']}
-      />
-      <FormDateTime name="endTime" mode="time" label={t('tripForm.endTime')} opensAt={startTime} />
-      {(['start', 'end'] as const).map((name) => (
-        <Controller
-          key={name}
-          control={control}
-          name={name}
-          render={({ field }) => (
-            <PlaceField
-              label={t(`tripForm.${name}Place`)}
-              value={field.value}
-              onChange={field.onChange}
-              error={problemText(errors[name]?.name)}
-            />
-          )}
-        />
-      ))}
+      <TimeFields />
+      <EndField name="start" />
+      <EndField name="end" />
+      <FormText name="via" label={t('tripForm.via')} hint={t('tripForm.viaHint')} />
       <FormText
         name="distanceKm"
         label={t('tripForm.distance')}
-        hint={measured ? t('tripForm.distanceMeasured') : undefined}
-        readOnly={measured}
+        hint={isMeasured ? t('tripForm.distanceMeasured') : undefined}
+        readOnly={isMeasured}
         inputMode="decimal"
       />
       <Controller
@@ -66,12 +48,54 @@ export function TripFields({
           <CompanionChips
             companions={companions}
             value={field.value}
-            onChange={field.onChange}
+            onChange={(id) => {
+              field.onChange(id);
+              if (!original && !plate.fieldState.isTouched) setValue('plate', cars.plateFor(id));
+            }}
             error={problemText(fieldState.error)}
           />
         )}
       />
-      <TripDetailsFields />
+      <CarField
+        cars={cars.all}
+        value={plate.field.value}
+        onChange={(chosen) => {
+          plate.field.onChange(chosen);
+          plate.field.onBlur();
+        }}
+      />
+      <Details original={original} />
     </>
   );
+}
+
+function EndField({ name }: { name: 'start' | 'end' }) {
+  const { t } = useTexts();
+  const problemText = useProblemText();
+  const { field, formState } = useController<TripText, typeof name>({ name });
+  return (
+    <PlaceField
+      label={t(`tripForm.${name}Place`)}
+      value={field.value}
+      onChange={field.onChange}
+      error={problemText(formState.errors[name]?.name)}
+    />
+  );
+}
+
+/** Whether the date may be saved is the form's question. Here any will do. */
+const anyTimes = timesFormSchema({ courseDate: '', now: () => Date.UTC(2100, 0) });
+
+/** The optional fields, with what follows from the others as far as they are filled in. */
+function Details({ original }: Pick<TripFieldsProps, 'original'>) {
+  const typed = useWatch({ compute: (values: TripText) => values });
+  const { dirtyFields } = useFormState<TripText>();
+  const times = anyTimes.safeParse(typed).data;
+  const isNight = !original && times !== undefined && isNightDrive(times, typed.start.coordinate);
+  const follows = !original || dirtyFields.odometerFrom || dirtyFields.odometerTo;
+  const km =
+    original && original.source !== 'manual'
+      ? original.distanceKm
+      : distanceField.safeParse(typed.distanceKm).data;
+  return <TripDetailsFields km={follows ? km : undefined} suggested={isNight ? ['night'] : []} />;
 }

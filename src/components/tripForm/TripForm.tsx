@@ -1,4 +1,3 @@
-import type { Companion } from '@logbook/core/model/profile';
 import type { TripDraft } from '@logbook/core/tripForm/trip';
 import { FormProvider } from 'react-hook-form';
 import { useTexts } from '@/contexts/TextsContext';
@@ -6,16 +5,15 @@ import { useTripForm, type TripFormOptions } from '@/hooks/useTripForm';
 import { useLeaveGuard } from '../form/useLeaveGuard';
 import { Button, Label, Screen } from '../ui';
 import { SaveAnywayDialog } from './SaveAnywayDialog';
-import { TripFields } from './TripFields';
+import { TripFields, type TripFieldsProps } from './TripFields';
 
-interface TripFormProps extends TripFormOptions {
+interface TripFormProps extends TripFormOptions, TripFieldsProps {
   title: string;
-  companions: readonly Companion[];
   onSaved: () => void;
 }
 
 /** The screen of Manual Trip and of editing a trip. */
-export function TripForm({ title, companions, onSaved, ...options }: TripFormProps) {
+export function TripForm({ title, companions, cars, onSaved, ...options }: TripFormProps) {
   const { t } = useTexts();
   const { form, saving, held, release } = useTripForm(options);
   const { dirtyFields, errors } = form.formState;
@@ -50,10 +48,7 @@ export function TripForm({ title, companions, onSaved, ...options }: TripFormPro
   return (
     <Screen title={title} footer={footer}>
       <FormProvider {...form}>
-        <TripFields
-          companions={companions}
-          measured={(options.original?.source ?? 'manual') !== 'manual'}
-        />
+        <TripFields companions={companions} cars={cars} original={options.original} />
       </FormProvider>
       {guard.dialog}
       {held && (

@@ -1,0 +1,17 @@
+import { MAX_ODOMETER_KM, type TripDetails } from '../model/trip';
+
+export type Readings = Pick<TripDetails, 'odometerFrom' | 'odometerTo'>;
+
+const possible = (reading: number) => (reading >= 0 && reading <= MAX_ODOMETER_KM ? reading : null);
+
+/** One odometer reading is enough: the other follows from the trip's km. */
+export function bothReadings({ odometerFrom, odometerTo }: Readings, km: number): Readings {
+  const driven = Math.round(km);
+  return {
+    odometerFrom: odometerFrom ?? (odometerTo === null ? null : possible(odometerTo - driven)),
+    odometerTo: odometerTo ?? (odometerFrom === null ? null : possible(odometerFrom + driven)),
+  };
+}
+
+export const sameReadings = (readings: Readings, other?: Readings): boolean =>
+  readings.odometerFrom === other?.odometerFrom && readings.odometerTo === other.odometerTo;

@@ -1,0 +1,32 @@
+import {
+  CONDITIONS,
+  conditionWord,
+  hasCondition,
+  toggleCondition,
+} from '@logbook/core/tripForm/conditions';
+import type { TripDetailsText } from '@logbook/core/tripForm/details';
+import { useController } from 'react-hook-form';
+import { useTexts } from '@/contexts/TextsContext';
+import { Chips, Field } from '../ui';
+import { FormText } from './FormText';
+
+/** Road state and weather: chips that write into a text, which can also be typed. */
+export function ConditionFields() {
+  const { t, language } = useTexts();
+  const { field } = useController<TripDetailsText, 'conditions'>({ name: 'conditions' });
+  const label = t('tripForm.conditions');
+  return (
+    <>
+      <Field label={label}>
+        <Chips
+          label={label}
+          role="checkbox"
+          options={CONDITIONS.map((value) => ({ value, label: conditionWord(value, language) }))}
+          isChosen={(condition) => hasCondition(field.value, condition)}
+          onPress={(condition) => field.onChange(toggleCondition(field.value, condition, language))}
+        />
+      </Field>
+      <FormText name="conditions" label={t('tripForm.conditionsTyped')} />
+    </>
+  );
+}
