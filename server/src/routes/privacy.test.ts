@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { chunkPath } from '@logbook/core/api/sync';
+import { waypointsAt } from '@logbook/core/test/routes';
 import { sampleProfile, sampleTrip } from '@logbook/core/test/samples';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
@@ -31,6 +32,7 @@ const GUARDED = [
   'GET /deadlines',
   'PUT /deadlines',
   'GET /exam-routes?region=Wien',
+  'PUT /exam-routes/reports/a',
   'DELETE /auth/session',
 ];
 
@@ -44,6 +46,9 @@ describe.each(ENGINES)('privacy on %s', (engine) => {
     await learner.must('PUT', '/companions', [{ id: 'c', name: note }]);
     await learner.must('PUT', '/deadlines', [{ id: 'd', title: note }]);
     await learner.upload('drive', 3);
+    await learner.must('PUT', '/exam-routes/reports/r', {
+      waypoints: waypointsAt([0, 0, note], [900, 0]),
+    });
     await learner.pull();
     return learner;
   }
