@@ -19,7 +19,7 @@ it('finds one outing among forty school runs, keeps the total, and adds a trip',
   await field(page, 'Search').fill('golling');
   await expect
     .poll(() => tripRows(page).allInnerTexts())
-    .toEqual([expect.stringMatching(/Hallein – Golling – Hallein\s+1 Mar 2026/)]);
+    .toEqual([expect.stringMatching(/Hallein – Golling – Hallein\s+31.0 km\s+1 Mar 2026/)]);
   await shown(page, 'One trip found: 31.0 km').waitFor();
   await expectText(page, 'total-km', '231.0 km');
 

@@ -11,6 +11,7 @@ import { space } from '@/theme';
 import { useLeaveGuard } from '../form/useLeaveGuard';
 import { Button, Chips, Field } from '../ui';
 import { CompanionFields } from './CompanionFields';
+import { CompanionLimitNotice } from './CompanionLimitNotice';
 
 interface CompanionFormProps {
   /** The one to edit. Without it, a new one is added. */
@@ -43,6 +44,7 @@ export function CompanionForm({ companion, mayDeactivate, onSaved, onCancel }: C
   return (
     <FormProvider {...form}>
       <View style={styles.form}>
+        {!companion && <CompanionLimitNotice adding />}
         <CompanionFields />
         {mayDeactivate && (
           <Field label={offerLabel}>

@@ -3,8 +3,8 @@ import { companionLabels } from '@logbook/core/profile/companionLabels';
 import { useState } from 'react';
 import { useTexts } from '@/contexts/TextsContext';
 import { CompanionForm } from '../account/CompanionForm';
+import { CompanionLimitNotice } from '../account/CompanionLimitNotice';
 import { Button, Card, IconAction, ListRow, Section } from '../ui';
-import { CompanionLimitNotice } from './CompanionLimitNotice';
 import { RemoveCompanionButton } from './RemoveCompanionButton';
 
 /** A companion whom trips name can only be deactivated. The last active one has to stay. */
@@ -54,8 +54,7 @@ export function CompanionsSection({ companions }: { companions: readonly Compani
       {companions
         .filter(({ removed }) => !removed)
         .map((companion) => (companion.id === editing?.id ? form(companion) : row(companion)))}
-      <CompanionLimitNotice />
-      {editing && !editing.id && form()}
+      {editing && !editing.id ? form() : <CompanionLimitNotice />}
       {!editing && (
         <Button
           variant="raised"

@@ -30,8 +30,7 @@ export const deadlines = inBothLanguages(
       date: 'Issued on',
       hint: 'The date on the authority’s permit for your accompanied drives. It holds for %{months} months at most, and in Austria only.',
     },
-    companions:
-      'A permit names at most two companions, and %{count} are active here. Drive only with those on your permit.',
+    companions: 'A permit names at most two companions. Drive only with those on your permit.',
     problems: {
       required: 'Fill in this field.',
       notADate: 'Enter a complete date.',
@@ -83,7 +82,7 @@ export const deadlines = inBothLanguages(
       hint: 'Das Datum auf dem Bescheid für deine Ausbildungsfahrten. Die Bewilligung gilt höchstens %{months} Monate und nur in Österreich.',
     },
     companions:
-      'In der Bewilligung stehen höchstens zwei Begleitpersonen, hier sind %{count} aktiv. Fahr nur mit denen, die eingetragen sind.',
+      'In der Bewilligung stehen höchstens zwei Begleitpersonen. Fahr nur mit denen, die eingetragen sind.',
     problems: {
       required: 'Füll dieses Feld aus.',
       notADate: 'Gib ein vollständiges Datum ein.',
