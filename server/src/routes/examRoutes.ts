@@ -1,5 +1,6 @@
 import { routeReportSchema } from '@logbook/core/api/routeReports';
 import { coordinateSchema, idSchema, TEXT_LIMITS } from '@logbook/core/model/fields';
+import { placeNamed } from '@logbook/core/places/searchPlaces';
 import { Hono } from 'hono';
 import { z } from 'zod';
 import { validate } from '../ApiFailure';
@@ -34,7 +35,7 @@ export const examRouteRoutes = ({ db, limits }: Services): Hono<Guarded> =>
       const centre =
         given ??
         coordinateSchema.safeParse({ lat: own?.regionLat, lon: own?.regionLon }).data ??
-        null;
+        placeNamed(name);
       return c.json(await findExamRoutes(db, { name, centre }));
     })
     .put(

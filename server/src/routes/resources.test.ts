@@ -399,6 +399,10 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
       );
     });
 
+    it('looks up a region that was saved without coordinates', async () => {
+      expect(await ids('?region=Ybbs')).toEqual(['at-29900m', 'at-30100m']);
+    });
+
     it('replaces a route by its id, and stores none of a list with a bad one', async () => {
       await upsertExamRoutes(server.db, [route('moved', 'Old', 40, 1)]);
       await upsertExamRoutes(server.db, [route('moved', 'New', 40, 1)]);
