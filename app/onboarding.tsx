@@ -2,8 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { EMPTY_ONBOARDING, onboardingSchema } from '@logbook/core/profile/rules';
 import { FormProvider, useForm } from 'react-hook-form';
 import { CompanionFields } from '@/components/account/CompanionFields';
+import { DeleteAccountButton } from '@/components/account/DeleteAccountButton';
 import { ProfileFields } from '@/components/account/ProfileFields';
 import { SignOutButton } from '@/components/account/SignOutButton';
+import { useBirthDateQuestion } from '@/components/account/useBirthDateQuestion';
 import { Button, Label, Screen, Section } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useOnboarding } from '@/hooks/useOnboarding';
@@ -16,7 +18,10 @@ export default function Onboarding() {
     defaultValues: EMPTY_ONBOARDING,
   });
   const save = useOnboarding();
-  const submit = form.handleSubmit((values) => save.mutate(values));
+  const birthDate = useBirthDateQuestion();
+  const submit = form.handleSubmit((values) =>
+    birthDate.confirm(values, () => save.mutate(values)),
+  );
   const footer = (
     <>
       {Object.keys(form.formState.errors).length > 0 && (
@@ -42,6 +47,8 @@ export default function Onboarding() {
           {t('account.onboarding.more')}
         </Label>
         <SignOutButton variant="plain" />
+        <DeleteAccountButton />
+        {birthDate.dialog}
       </Screen>
     </FormProvider>
   );

@@ -10,6 +10,7 @@ import { IconAction } from './IconAction';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { Label } from './Label';
 import { Mark } from './Mark';
+import { useKeepToastsAbove } from './Toast';
 
 interface ScreenProps {
   title: string;
@@ -33,6 +34,7 @@ export function Screen({ title, first, actions, footer, scrollsItself, children 
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   const [footerHeight, setFooterHeight] = useState(0);
+  useKeepToastsAbove(footer ? footerHeight : 0);
   const bar = { backgroundColor: palette.bar, borderColor: palette.hairline };
   return (
     <View style={[styles.fill, { backgroundColor: palette.page }]}>
