@@ -2,6 +2,7 @@ import { ReplayButton } from '@/components/replay/ReplayButton';
 import { AccountSection } from '@/components/settings/AccountSection';
 import { CarsSection } from '@/components/settings/CarsSection';
 import { CompanionsSection } from '@/components/settings/CompanionsSection';
+import { LogbookSection } from '@/components/settings/LogbookSection';
 import { PreferencesSections } from '@/components/settings/PreferencesSections';
 import { ProfileSection } from '@/components/settings/ProfileSection';
 import { Screen, Waiting } from '@/components/ui';
@@ -19,6 +20,7 @@ export default function Settings() {
           <ProfileSection profile={profile.data} />
           <CompanionsSection companions={companions.data} />
           <CarsSection />
+          <LogbookSection accountId={profile.data.id} />
           <PreferencesSections profile={profile.data} />
           <ReplayButton />
           <AccountSection />

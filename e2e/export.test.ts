@@ -1,8 +1,11 @@
+import { readFile } from 'node:fs/promises';
+import { readTrace } from '@logbook/core/traces/readTrace';
 import { sampleTrip } from '@logbook/core/test/samples';
 import type { Page } from 'playwright-core';
 import { expect, it } from 'vitest';
+import { straightTrack } from '../src/test/phone';
 import { startWith, type Seed } from './support/account';
-import { catchPrinting, pdfPages, printPdf } from './support/pdf';
+import { attachPrinter } from './support/pdf';
 import { shown, tap, tripRows } from './support/page';
 import { expectText, runProduct } from './support/product';
 import { enterTrip, fill } from './support/tripForm';
@@ -21,21 +24,9 @@ const TRIPS = [42.5, 30.1, 47.4].map((distanceKm, index) =>
 /** A phone whose print dialog is replaced by "Save as PDF". `createPdf` gives the text of each page. */
 async function phoneWithPrinter(seed: Seed) {
   const page: Page = await product.newPhone();
-  const printed = await catchPrinting(page);
+  const createPdf = await attachPrinter(page);
   await startWith(product, page, seed);
-  async function createPdf(): Promise<string[]> {
-    await tap(page, 'Create PDF');
-    await expect.poll(() => printed).toHaveLength(1);
-    // The server's security policy also rules the frame, and must let its styles through.
-    expect(
-      await page
-        .frames()
-        .at(-1)!
-        .evaluate('getComputedStyle(document.querySelector("table")).tableLayout'),
-    ).toBe('fixed');
-    return pdfPages(await printPdf(await page.context().newPage(), printed.pop()!));
-  }
-  return { page, createPdf };
+  return { page, createPdf: () => createPdf('Create PDF') };
 }
 
 const rowsOf = (text: string) => text.match(/\d+ \d+ May 2026 \d\d:\d\d–.*?Companion/g);
@@ -64,7 +55,9 @@ it('exports a date range with the km carried forward, and refuses one without a 
   await tap(page, 'Export');
   await fill(page, { From: '2026-05-10', To: '2026-05-10' });
   const [text] = await createPdf();
-  expect(text).toMatch(/Carried forward 42.5 2 10 May 2026 .* Total km 72.6/);
+  expect(text).toMatch(
+    /Carried forward 42.5 2 10 May 2026 .* Km in this printout 30.1 Total km 72.6/,
+  );
   expect(rowsOf(text!)).toHaveLength(1);
 
   await fill(page, { From: '2026-06-01', To: '2026-06-30' });
@@ -87,4 +80,35 @@ it('needs a trip, and says so when that is not synced but still makes the PDF', 
   await tap(page, 'Export');
   await shown(page, 'Offline or not synced yet').waitFor();
   expect((await createPdf())[0]).toContain('Total km 42.5');
+});
+
+it('says so while a sync hangs, and still makes the PDF', async () => {
+  const { page, createPdf } = await phoneWithPrinter({ trips: TRIPS });
+  let answer = () => {};
+  const answered = new Promise<void>((resolve) => (answer = resolve));
+  await page.route('**/sync*', (route) => answered.then(() => route.continue()));
+  await tap(page, 'Export');
+  const notice = shown(page, /^Still syncing/);
+  await notice.waitFor();
+  expect((await createPdf())[0]).toContain('Total km 120.0');
+  answer();
+  await notice.waitFor({ state: 'hidden' });
+});
+
+it('exports the logbook as CSV, and a track as GPX with every fix', async () => {
+  const fixes = straightTrack(300);
+  const { page } = await phoneWithPrinter({ trips: TRIPS, tracks: { 'trip-2': fixes } });
+  async function download(button: string) {
+    const [file] = await Promise.all([page.waitForEvent('download'), tap(page, button)]);
+    return [file.suggestedFilename(), await readFile(await file.path(), 'utf8')] as const;
+  }
+  await tap(page, 'Settings');
+  expect(await download('Export as CSV for Excel')).toEqual([
+    'L17-Fahrten.csv',
+    expect.stringMatching(/^\ufeffNo\.;Date;.*\n3;11\.05\.2026;10:00;.*;47,4;120,0;/s),
+  ]);
+  await tap(page, 'Back');
+  await tripRows(page).first().click();
+  const [name, gpx] = await download('Export track as GPX');
+  expect([name, readTrace(gpx)]).toEqual(['L17-Fahrt.gpx', fixes]);
 });

@@ -56,7 +56,7 @@ it('is A4 landscape', async () => {
 });
 
 it.each(LANGUAGES)(
-  'gives every page of 150 trips its heads and number, in %s',
+  'gives every page of 150 trips its heads, its number and its km carried forward, in %s',
   async (language) => {
     const t = protocolTranslators[language];
     const trips = variedTrips(150);
@@ -67,6 +67,16 @@ it.each(LANGUAGES)(
       expect(text).toContain(t('column.learnerSignature'));
       expect(text).toContain('Test Learner');
       expect(text.includes(t('sheet.schoolSignature'))).toBe(index === pages.length - 1);
+    });
+    const rowCounts = pages.map((text) => text.match(/\d\d:00–\d\d:00/g)!.length);
+    pages.forEach((text, index) => {
+      const before = trips.slice(
+        0,
+        rowCounts.slice(0, index).reduce((sum, rows) => sum + rows, 0),
+      );
+      expect(text).toContain(
+        `${t('sheet.carried')} ${formatKm(totalKm(before), language)} ${before.length + 1} `,
+      );
     });
     expect(pages.join(' ').match(/\d\d:00–\d\d:00/g)).toHaveLength(150);
     expect(pages.at(-1)).toContain(`${t('sheet.total')} ${formatKm(totalKm(trips), language)}`);
@@ -106,6 +116,22 @@ it.each(['W', 'WWWWWWW ', 'Öß-', 'Mag.a Šimić-Müller ', 'щ'])(
     expect(printed).toContain('Gesamtkm18.000,0');
   },
 );
+
+it('leaves 29 by 10 mm free for each signature, under a name of any length', async () => {
+  const companions = [sampleCompanion({ name: 'Mag. Maximiliane Schwarzenberger-Oberhuber' })];
+  const [text] = await print(sampleProtocolHtml([sampleTrip()], 'de', { companions }));
+  expect(text).toContain('Maximiliane Schwarzenberger- Oberhuber');
+  const [width, height] = await page.locator('td.companionSignature').evaluate((cell) => {
+    const name = document.createRange();
+    name.selectNodeContents(cell);
+    const box = cell.getBoundingClientRect();
+    return [box.width, box.bottom - name.getBoundingClientRect().bottom].map(
+      (px) => (px / 96) * 25.4,
+    );
+  });
+  expect(width).toBeGreaterThan(29);
+  expect(height).toBeGreaterThan(10);
+});
 
 it('prints markup as text, and leaves notes out', async () => {
   const trip = sampleTrip({

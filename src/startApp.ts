@@ -1,7 +1,7 @@
 import { whenInFront } from './services/appState';
 import { startCrashReports } from './services/crashReports';
 import { showNotificationsInFront } from './services/notifications';
-import { removeProtocolAtSignOut } from './services/protocol/protocolFile';
+import { removeSharedFilesAtSignOut } from './services/protocol/sharedFiles';
 import { refreshQueriesOnChange } from './services/queryClient';
 import { startRecorder } from './services/recorder';
 import { startReminders } from './services/reminders/triggers';
@@ -18,6 +18,6 @@ export function startApp(): void {
   startSync();
   showNotificationsInFront();
   startReminders();
-  removeProtocolAtSignOut();
+  removeSharedFilesAtSignOut();
   startRouter();
 }

@@ -1,5 +1,6 @@
 import { tripAsText } from '@logbook/core/tripForm/trip';
 import { useLocalSearchParams } from 'expo-router';
+import { HandedInWarning } from '@/components/protocol/HandedInWarning';
 import { TripForm } from '@/components/tripForm/TripForm';
 import { EmptyState, Screen, Waiting } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
@@ -32,14 +33,18 @@ export default function EditTrip() {
       </Screen>
     );
   return (
-    <TripForm
-      title={title}
-      original={trip.data}
-      initial={tripAsText(trip.data, language)}
-      courseDate={profile.data.courseDate}
-      companions={companions.data}
-      cars={cars.data}
-      onSaved={goBack}
-    />
+    <>
+      {' '}
+      <TripForm
+        title={title}
+        original={trip.data}
+        initial={tripAsText(trip.data, language)}
+        courseDate={profile.data.courseDate}
+        companions={companions.data}
+        cars={cars.data}
+        onSaved={goBack}
+      />
+      <HandedInWarning tripId={id} />
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { DeleteTripButton } from '@/components/trip/DeleteTripButton';
+import { ExportTrackButton } from '@/components/trip/ExportTrackButton';
 import { RepeatTripButtons } from '@/components/trip/RepeatTripButtons';
 import { TripDetail } from '@/components/trip/TripDetail';
 import { EmptyState, IconAction, Screen, Waiting } from '@/components/ui';
@@ -26,6 +27,7 @@ export default function TripDetailScreen() {
         <>
           <TripDetail trip={trip.data} />
           {!trip.data.simulated && <RepeatTripButtons tripId={id} />}
+          <ExportTrackButton trip={trip.data} />
           <DeleteTripButton trip={trip.data} />
         </>
       )}

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { carSchema } from '../model/car';
 import { deadlineSchema } from '../model/deadline';
 import { ownRouteSchema } from '../model/ownRoute';
+import { printoutSchema } from '../model/printout';
 import { companionSchema, profileSchema } from '../model/profile';
 import { NO_DETAILS, tripSchema } from '../model/trip';
 import { brokenTripRules, fixedTripFields } from '../model/tripRules';
@@ -51,6 +52,7 @@ export const RECORD_KINDS = {
     ],
   }),
   ownRoute: kind(ownRouteSchema, { deletable: true }),
+  printout: kind(printoutSchema, { list: 'printouts', deletable: true }),
   trip: kind(tripSchema, {
     list: 'trips',
     deletable: true,

@@ -12,7 +12,7 @@ export type FaultType = (typeof FAULT_TYPES)[number];
 export const MAX_FAULTS = 1000;
 export const MAX_ODOMETER_KM = 9_999_999;
 /** More than 24 hours at the highest speed that the distance rule accepts. */
-const MAX_TRIP_KM = 6000;
+export const MAX_TRIP_KM = 6000;
 
 const odometerSchema = z.int().min(0).max(MAX_ODOMETER_KM).nullable();
 const utcOffsetSchema = z
@@ -58,7 +58,7 @@ export const tripSchema = tripDetailsSchema
   .extend({
     id: idSchema,
     companionId: idSchema,
-    source: z.enum(['tracked', 'manual', 'practice']),
+    source: z.enum(['tracked', 'manual', 'practice', 'paper']),
     status: z.enum(['recording', 'saved']),
     startAt: instantSchema,
     endAt: instantSchema,
@@ -91,6 +91,9 @@ export const tripSchema = tripDetailsSchema
   });
 export type Trip = z.infer<typeof tripSchema>;
 export type TripSource = Trip['source'];
+
+/** The one entry that stands for all the km of a paper protocol. It has no times, places or companion. */
+export const isCarryOver = (trip: Pick<Trip, 'source'>): boolean => trip.source === 'paper';
 
 /** What every new manual trip starts with, from the app's form or through the server's routes. */
 export const TYPED_BY_HAND = {

@@ -1,6 +1,6 @@
 import type { BrokenRule } from '../api/kinds';
 import { MANUAL_KM } from '../tripForm/distance';
-import type { Trip } from './trip';
+import { isCarryOver, type Trip } from './trip';
 
 /** The rules that depend on nothing but the trip, so that one which passed once can always be sent. */
 export function brokenTripRules(trip: Trip): BrokenRule<Trip>[] {
@@ -20,7 +20,7 @@ export function brokenTripRules(trip: Trip): BrokenRule<Trip>[] {
  * When a review changes `pointCount`, the old points are dropped.
  */
 export function fixedTripFields(held: Trip): (keyof Trip)[] {
-  if (held.source === 'manual') return ['source', 'pointCount', 'unconfirmed'];
+  if (held.source === 'manual' || isCarryOver(held)) return ['source', 'pointCount', 'unconfirmed'];
   if (held.unconfirmed) return ['source'];
   return ['source', 'pointCount', 'distanceKm', 'countedSpans', 'unconfirmed'];
 }

@@ -1,7 +1,7 @@
 import { formatDate, formatKm } from '../format';
 import type { Language } from '../model/fields';
 import type { Companion, Profile } from '../model/profile';
-import type { ProtocolEntries } from './entries';
+import { ownKm, periodOf, type ProtocolEntries } from './entries';
 import { layOutRow, paginate, type Row } from './rows';
 import { COLUMN_WIDTHS, COLUMNS, HEIGHTS, STYLES, TABLE_WIDTH, TYPE } from './sheet';
 import { protocolTranslators } from './texts';
@@ -17,8 +17,13 @@ export interface Protocol extends ProtocolEntries {
 const asText = (lines: readonly string[]) =>
   lines.join('\n').replaceAll('&', '&amp;').replaceAll('<', '&lt;');
 
-const rowHtml = ({ cells, type, height }: Row) =>
-  `<tr class="${type}" style="height:${height}pt">${cells.map((lines, at) => `<td class="${COLUMNS[at]}">${asText(lines)}</td>`).join('')}</tr>`;
+function rowHtml({ cells, type, height }: Row): string {
+  const cellsHtml = cells.map(({ lines, size }, at) => {
+    const smaller = size < TYPE[type].size ? ` style="font-size:${size}pt"` : '';
+    return `<td class="${COLUMNS[at]}"${smaller}>${asText(lines)}</td>`;
+  });
+  return `<tr class="${type}" style="height:${height}pt">${cellsHtml.join('')}</tr>`;
+}
 
 const BEFORE_TOTAL = COLUMNS.indexOf('runningKm');
 
@@ -28,14 +33,14 @@ const sumHtml = (label: string, km: string) =>
 
 function headerLines({ profile, entries, language }: Protocol): string[] {
   const t = protocolTranslators[language];
-  const [first, last] = [entries[0], entries.at(-1)];
-  if (!first || !last) throw new Error('A protocol needs at least one trip');
+  if (entries.length === 0) throw new Error('A protocol needs at least one trip');
+  const { from, to } = periodOf(entries);
   const facts = [
     t('sheet.birthDate', { date: formatDate(profile.birthDate, language) }),
     t('sheet.courseDate', { date: formatDate(profile.courseDate, language) }),
     t('sheet.period', {
-      from: formatDate(first.date, language),
-      to: formatDate(last.date, language),
+      from: formatDate(from, language),
+      to: formatDate(to, language),
     }),
   ];
   return [
@@ -57,31 +62,35 @@ export function protocolHtml(protocol: Protocol): string {
     (column) =>
       `<th class="${column}" style="width:${COLUMN_WIDTHS[column]}pt">${t(`column.${column}`)}</th>`,
   ).join('');
-  const carried = carriedKm > 0 ? sumHtml(t('sheet.carried'), formatKm(carriedKm, language)) : '';
+  const own = carriedKm > 0 ? sumHtml(t('sheet.own'), formatKm(ownKm(protocol), language)) : '';
   const totalLabel =
     simulatedKm > 0
       ? t('sheet.totalWithSimulated', { km: formatKm(simulatedKm, language) })
       : t('sheet.total');
-  const total = sumHtml(totalLabel, formatKm(totalKm, language));
+  const total = own + sumHtml(totalLabel, formatKm(totalKm, language));
   const signatures = `<footer><p>${t('sheet.companionSignature')}</p><p>${t('sheet.schoolSignature')}</p></footer>`;
 
   const pages = paginate(
-    entries.map((entry) => layOutRow(entry, names.get(entry.trip.companionId) ?? '', language)),
+    entries.map((entry) =>
+      layOutRow(entry, names.get(entry.trip?.companionId ?? '') ?? '', language),
+    ),
     {
       page:
         HEIGHTS.content -
         HEIGHTS.title -
         header.length * TYPE.header.line -
         HEIGHTS.headerGap -
-        HEIGHTS.columnHeads,
-      beforeFirst: carried ? HEIGHTS.sumRow : 0,
-      afterLast: HEIGHTS.sumRow + HEIGHTS.signatures,
+        HEIGHTS.columnHeads -
+        HEIGHTS.sumRow,
+      afterLast: (own ? 2 : 1) * HEIGHTS.sumRow + HEIGHTS.signatures,
     },
   );
   const sections = pages.map((rows, index) => {
     const isLast = index === pages.length - 1;
     const title = `<div class="title"><h1>${t('sheet.title')}</h1><p>${t('sheet.page', { page: index + 1, pages: pages.length })}</p></div>`;
-    const body = `${index === 0 ? carried : ''}${rows.map(rowHtml).join('')}${isLast ? total : ''}`;
+    const soFarKm = pages[index - 1]?.at(-1)?.runningKm ?? carriedKm;
+    const carried = sumHtml(t('sheet.carried'), formatKm(soFarKm, language));
+    const body = `${carried}${rows.map(rowHtml).join('')}${isLast ? total : ''}`;
     return `<section><header>${title}${asText(header)}</header><table><tr>${heads}</tr>${body}</table>${isLast ? signatures : ''}</section>`;
   });
   const head = `<meta charset="utf-8"><title>${t('sheet.title')}</title><style>${STYLES}</style>`;

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { totalKm } from '../distance/total';
-import { LANGUAGES } from '../model/fields';
-import { MAX_ODOMETER_KM, ROAD_TYPES } from '../model/trip';
+import { LANGUAGES, type Language } from '../model/fields';
+import { MAX_ODOMETER_KM, ROAD_TYPES, type Trip } from '../model/trip';
+import { gazetteer } from '../places/gazetteer';
 import { sampleTrip } from '../test/samples';
 import { inTimeZone, TIME_ZONES } from '../test/timeZones';
 import { DAY } from '../time/units';
@@ -43,7 +44,7 @@ describe('protocolEntries', () => {
         expect(protocol.totalKm).toBe(totalKm(all));
         expect(
           totalKm(
-            protocol.entries.map(({ trip }) => trip),
+            protocol.entries.map(({ trip }) => trip!),
             protocol.carriedKm,
           ),
         ).toBe(protocol.totalKm);
@@ -92,6 +93,26 @@ describe('wrap', () => {
   });
 });
 
+function linesOfRow(trip: Trip, companion: string, language: Language) {
+  const entry = protocolEntries([trip], ALL_TRIPS).entries[0]!;
+  const { cells } = layOutRow({ ...entry, number: 9999, runningKm: 99_999.9 }, companion, language);
+  return (column: Column) => cells[COLUMNS.indexOf(column)]!.lines;
+}
+
+it('cuts no ordinary word, and no name of a place', () => {
+  const [name, conditions] = ['Maximiliane Schwarzenberger', 'Schneefahrbahn, Schneeverwehungen'];
+  const linesOf = linesOfRow(sampleTrip({ conditions, plate: 'WB-MAMA12' }), name, 'de');
+  expect(linesOf('companionSignature').join(' ')).toBe(name);
+  expect(linesOf('conditions').join(' ')).toBe(conditions);
+  const wordsOf = (text: string) => text.split(/[ -]+/);
+  for (const {
+    place: { name: endPlace },
+  } of gazetteer()) {
+    const route = linesOfRow(sampleTrip({ startPlace: '', endPlace }), '', 'de')('route');
+    expect(wordsOf(route.join(' '))).toEqual(wordsOf(endPlace));
+  }
+});
+
 it.each(LANGUAGES)('breaks no date, time, figure or road type, in %s', (language) => {
   const trip = sampleTrip({
     startAt: Date.UTC(2026, 4, 30, 8),
@@ -99,12 +120,7 @@ it.each(LANGUAGES)('breaks no date, time, figure or road type, in %s', (language
     odometerTo: MAX_ODOMETER_KM,
     roadTypes: [...ROAD_TYPES],
   });
-  const { cells } = layOutRow(
-    { number: 9999, date: '2026-05-30', trip, runningKm: 99_999.9 },
-    '',
-    language,
-  );
-  const linesOf = (column: Column) => cells[COLUMNS.indexOf(column)]!;
+  const linesOf = linesOfRow(trip, '', language);
   for (const column of ['number', 'date', 'times', 'km', 'runningKm', 'odometerTo'] as const)
     expect(linesOf(column)).toHaveLength(1);
   expect(linesOf('roadTypes').join(' ')).toBe(
@@ -114,18 +130,21 @@ it.each(LANGUAGES)('breaks no date, time, figure or road type, in %s', (language
 
 describe('paginate', () => {
   it('keeps every row, in order, and overfills no page', () => {
-    const room = { page: 400, beforeFirst: 20, afterLast: 80 };
+    const room = { page: 400, afterLast: 80 };
     fc.assert(
       fc.property(
         fc.array(fc.integer({ min: 27, max: 300 }), { minLength: 1, maxLength: 80 }),
         (heights) => {
-          const rows = heights.map((height): Row => ({ height, type: 'row', cells: [] }));
+          const rows = heights.map((height): Row => ({
+            height,
+            type: 'row',
+            cells: [],
+            runningKm: 0,
+          }));
           const pages = paginate(rows, room);
           expect(pages.flat()).toEqual(rows);
           pages.forEach((page, index) => {
-            const extras =
-              (index === 0 ? room.beforeFirst : 0) +
-              (index === pages.length - 1 ? room.afterLast : 0);
+            const extras = index === pages.length - 1 ? room.afterLast : 0;
             expect(page.length).toBeGreaterThan(0);
             expect(page.reduce((sum, { height }) => sum + height, extras)).toBeLessThanOrEqual(
               room.page,

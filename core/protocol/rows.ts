@@ -1,82 +1,103 @@
 import { formatDate, formatKm, formatWhole } from '../format';
 import type { Language } from '../model/fields';
+import { isCarryOver, type Trip } from '../model/trip';
+import { routeText } from '../places/routeText';
 import { tripEnd, tripStart } from '../time/wallTime';
+import { conditionsText } from '../tripForm/conditions';
 import { vocabulary } from '../vocabulary';
 import type { ProtocolEntry } from './entries';
 import { CELL_PADDING, COLUMN_WIDTHS, COLUMNS, HEIGHTS, TYPE, type Column } from './sheet';
-import { wrap } from './wrap';
+import { protocolTranslators } from './texts';
+import { widestWord, wrap } from './wrap';
+
+export interface Cell {
+  lines: string[];
+  size: number;
+}
 
 export interface Row {
-  /** The lines of each cell, in the order of `COLUMNS`. */
-  cells: string[][];
+  /** In the order of `COLUMNS`. */
+  cells: Cell[];
   type: 'row' | 'tiny';
   height: number;
+  runningKm: number;
 }
+
+/** Each cell's paragraphs. A cell without any is left for a pen. */
+type CellTexts = Partial<Record<Column, string[]>>;
 
 const MOST_LINES_IN_NORMAL_TYPE = 20;
 
-/** Each cell's paragraphs. A cell without any is left for a pen. */
-function cellTexts(
-  { number, date, trip, runningKm }: ProtocolEntry,
-  companion: string,
-  language: Language,
-): Record<Column, string[]> {
+function tripTexts(trip: Trip, companion: string, language: Language): CellTexts {
   const words = vocabulary[language];
-  const end = tripEnd(trip);
+  const [start, end] = [tripStart(trip), tripEnd(trip)];
   const reading = (km: number | null) => (km === null ? [] : [formatWhole(km, language)]);
   return {
-    number: [String(number)],
-    date: [formatDate(date, language)],
     times: [
-      `${tripStart(trip).time}–${end.time}`,
-      end.date === date ? '' : formatDate(end.date, language),
+      `${start.time}–${end.time}`,
+      end.date === start.date ? '' : formatDate(end.date, language),
     ],
-    route: [
-      trip.simulated ? words.simulated.toUpperCase() : '',
-      [trip.startPlace, trip.endPlace].filter(Boolean).join(' – '),
-    ],
-    km: [formatKm(trip.distanceKm, language)],
-    runningKm: [formatKm(runningKm, language)],
+    route: [trip.simulated ? words.simulated.toUpperCase() : '', routeText(trip)],
     odometerFrom: reading(trip.odometerFrom),
     odometerTo: reading(trip.odometerTo),
     plate: [trip.plate],
     roadTypes: [trip.roadTypes.map((type) => words.roadType[type]).join(', ')],
-    conditions: [trip.conditions],
-    companion: [companion],
-    companionSignature: [],
-    learnerSignature: [],
+    conditions: [conditionsText(trip.conditions, language)],
+    companionSignature: [companion],
   };
+}
+
+/** What tells the school that a row is not simply the next one. */
+function markTexts({ mark, km, handedIn, isNews }: ProtocolEntry, language: Language): string[] {
+  if (!mark) return [];
+  const t = protocolTranslators[language];
+  const before = handedIn && isNews ? handedIn.km : km;
+  const figures = { km: formatKm(km, language), before: formatKm(before, language) };
+  return [t(`mark.${mark}`), before === km ? '' : t('mark.kmInstead', figures)];
+}
+
+function cellTexts(entry: ProtocolEntry, companion: string, language: Language): CellTexts {
+  const { number, date, trip, km, addedKm, runningKm } = entry;
+  const own = trip && !isCarryOver(trip) ? tripTexts(trip, companion, language) : {};
+  const paper = number === 0 ? vocabulary[language].source.paper : '';
+  const sign = addedKm === km || addedKm === 0 ? '' : addedKm > 0 ? '+' : '–';
+  return {
+    ...own,
+    number: number === 0 ? [] : [String(number)],
+    date: [formatDate(date, language)],
+    route: [...markTexts(entry, language), paper, ...(own.route ?? [])],
+    km: [sign + formatKm(Math.abs(addedKm), language)],
+    runningKm: [formatKm(runningKm, language)],
+  };
+}
+
+/** A word that is too wide makes its cell's type smaller, and is cut only below the tiny size. */
+function setCell(paragraphs: readonly string[], column: Column, fullSize: number): Cell {
+  const room = COLUMN_WIDTHS[column] - 2 * CELL_PADDING;
+  const fitting = Math.floor((10 * room) / widestWord(paragraphs.join(' ')) - 0.01) / 10;
+  const size = Math.max(TYPE.tiny.size, Math.min(fullSize, fitting));
+  return { size, lines: paragraphs.flatMap((text) => wrap(text, room / size)) };
 }
 
 export function layOutRow(entry: ProtocolEntry, companion: string, language: Language): Row {
   const texts = cellTexts(entry, companion, language);
   const setIn = (type: Row['type']): Row & { lines: number } => {
     const { size, line } = TYPE[type];
-    const cells = COLUMNS.map((column) =>
-      texts[column].flatMap((text) =>
-        wrap(text, (COLUMN_WIDTHS[column] - 2 * CELL_PADDING) / size),
-      ),
-    );
-    const lines = Math.max(...cells.map((cell) => cell.length));
-    return {
-      cells,
-      type,
-      lines,
-      height: Math.max(HEIGHTS.leastRow, lines * line + HEIGHTS.rowFrame),
-    };
+    const cells = COLUMNS.map((column) => setCell(texts[column] ?? [], column, size));
+    const lines = Math.max(...cells.map((cell) => cell.lines.length));
+    const nameLines = cells[COLUMNS.indexOf('companionSignature')]?.lines.length || 1;
+    const height = Math.max(lines * line + HEIGHTS.rowFrame, nameLines * line + HEIGHTS.signature);
+    return { cells, type, lines, height, runningKm: entry.runningKm };
   };
   const row = setIn('row');
   return row.lines <= MOST_LINES_IN_NORMAL_TYPE ? row : setIn('tiny');
 }
 
 /** Fills pages with whole rows. The last row takes the total and the signature lines along, so that they never stand alone. */
-export function paginate(
-  rows: readonly Row[],
-  room: { page: number; beforeFirst: number; afterLast: number },
-): Row[][] {
+export function paginate(rows: readonly Row[], room: { page: number; afterLast: number }): Row[][] {
   let page: Row[] = [];
   const pages = [page];
-  let left = room.page - room.beforeFirst;
+  let left = room.page;
   rows.forEach((row, index) => {
     const needed = row.height + (index === rows.length - 1 ? room.afterLast : 0);
     if (needed > left && page.length > 0) {

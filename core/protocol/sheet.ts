@@ -3,20 +3,19 @@ export const PAPER = { width: 842, height: 595 } as const;
 const MARGIN = 30;
 
 export const COLUMN_WIDTHS = {
-  number: 26,
+  number: 25,
   date: 56,
   times: 54,
   route: 108,
-  km: 42,
+  km: 43,
   runningKm: 42,
   odometerFrom: 44,
   odometerTo: 44,
-  plate: 54,
-  roadTypes: 66,
-  conditions: 62,
-  companion: 62,
-  companionSignature: 60,
-  learnerSignature: 60,
+  plate: 56,
+  roadTypes: 64,
+  conditions: 74,
+  companionSignature: 85,
+  learnerSignature: 85,
 } as const;
 export type Column = keyof typeof COLUMN_WIDTHS;
 export const COLUMNS = Object.keys(COLUMN_WIDTHS) as Column[];
@@ -24,7 +23,7 @@ export const COLUMNS = Object.keys(COLUMN_WIDTHS) as Column[];
 export const TABLE_WIDTH = COLUMNS.reduce((sum, column) => sum + COLUMN_WIDTHS[column], 0);
 export const CELL_PADDING = 2.5;
 
-/** `tiny` fits the longest texts that a trip can hold onto one page. */
+/** `tiny` fits a trip's longest texts onto one page, and is as small as a long word is set. */
 export const TYPE = {
   header: { size: 10, line: 13.5 },
   row: { size: 8, line: 9.75 },
@@ -37,8 +36,8 @@ export const HEIGHTS = {
   title: 24,
   headerGap: 6,
   columnHeads: 27,
-  /** Room for a signature. */
-  leastRow: 27,
+  /** Free room for a signature, under the companion's name. */
+  signature: 30,
   rowFrame: 6.75,
   sumRow: 18,
   signatures: 66,
@@ -61,6 +60,7 @@ th, td { border: 0.75pt solid #000; padding: 1.5pt ${CELL_PADDING}pt; text-align
 th { height: ${HEIGHTS.columnHeads}pt; font-size: 7pt }
 td { white-space: pre }
 .number, .km, .runningKm, .odometerFrom, .odometerTo { text-align: right }
+td.companionSignature { vertical-align: top }
 .tiny { font-size: ${TYPE.tiny.size}pt; line-height: ${TYPE.tiny.line}pt }
 .sum { height: ${HEIGHTS.sumRow}pt; font-weight: bold }
 footer { display: flex; justify-content: space-between; align-items: flex-end; height: ${HEIGHTS.signatures}pt; font-size: 9pt }

@@ -30,6 +30,12 @@ function widthOf(text: string): number {
 /** A word, or its part up to a hyphen, with the space before it. */
 const WORD = / ?(?:[^ -]+-?|-)/g;
 
+const wordsOf = (text: string) => text.replace(/\s+/g, ' ').match(WORD) ?? [];
+
+/** The width in em that a line needs if no word is to be cut. */
+export const widestWord = (text: string): number =>
+  Math.max(0, ...wordsOf(text).map((word) => widthOf(word.trim())));
+
 /**
  * Breaks text into lines of at most `maxEm`: between words, after a hyphen, or within a word that is longer than a line.
  * The printer then has nothing to wrap, so a row has the same height in every engine and typeface.
@@ -37,7 +43,7 @@ const WORD = / ?(?:[^ -]+-?|-)/g;
 export function wrap(text: string, maxEm: number): string[] {
   const lines: string[] = [];
   let room = -1;
-  for (const word of text.replace(/\s+/g, ' ').match(WORD) ?? []) {
+  for (const word of wordsOf(text)) {
     const tooLong = widthOf(word.trim()) > maxEm;
     if (tooLong) room = -1;
     for (const piece of tooLong ? word.trim() : [word]) {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { metresToKm } from '../distance/total';
-import { refuse, withoutUnit } from './fields';
+import { refuse, withoutUnit, type FormProblem } from './fields';
 
 export const MANUAL_KM = { min: 0.1, max: 1500 } as const;
 
@@ -11,15 +11,18 @@ const THOUSANDS_MARK = /^(\d)(?:\s(?=\d{3}\b)|\.(?=\d{3},)|,(?=\d{3}\.))/;
 const DECIMAL = /^-?(\d+\.?\d*|\.\d+)$/;
 
 /** Km as people type them, such as `42,5`, `42.5` or `42,5 km`, rounded to a tenth. */
-export const distanceField = z.string().transform((typed, context) => {
-  const text = withoutUnit(typed);
-  if (text === '') return refuse(context, 'required');
-  if (AMBIGUOUS.test(text)) return refuse(context, 'ambiguousDistance');
-  const decimal = text.replace(THOUSANDS_MARK, '$1').replace(',', '.');
-  if (!DECIMAL.test(decimal)) return refuse(context, 'notADistance');
-  const km = Number(decimal);
-  // Shifting the point in the text is exact, where multiplying would round some halves down.
-  return km >= MANUAL_KM.min && km <= MANUAL_KM.max
-    ? metresToKm(Number(`${decimal}e3`))
-    : refuse(context, 'distanceOutOfRange');
-});
+export const distanceFieldUpTo = (maxKm: number, outOfRange: FormProblem) =>
+  z.string().transform((typed, context) => {
+    const text = withoutUnit(typed);
+    if (text === '') return refuse(context, 'required');
+    if (AMBIGUOUS.test(text)) return refuse(context, 'ambiguousDistance');
+    const decimal = text.replace(THOUSANDS_MARK, '$1').replace(',', '.');
+    if (!DECIMAL.test(decimal)) return refuse(context, 'notADistance');
+    const km = Number(decimal);
+    // Shifting the point in the text is exact, where multiplying would round some halves down.
+    return km >= MANUAL_KM.min && km <= maxKm
+      ? metresToKm(Number(`${decimal}e3`))
+      : refuse(context, outOfRange);
+  });
+
+export const distanceField = distanceFieldUpTo(MANUAL_KM.max, 'distanceOutOfRange');

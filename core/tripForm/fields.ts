@@ -14,6 +14,7 @@ export type FormProblem =
   | 'notADistance'
   | 'ambiguousDistance'
   | 'distanceOutOfRange'
+  | 'carryOverOutOfRange'
   | 'noCompanion'
   | 'notAnOdometer'
   | 'odometerBackwards';

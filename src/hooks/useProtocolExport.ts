@@ -1,38 +1,64 @@
-import type { Trip } from '@logbook/core/model/trip';
-import { ALL_TRIPS, protocolEntries, type DateRange } from '@logbook/core/protocol/entries';
-import { protocolHtml, type Protocol } from '@logbook/core/protocol/html';
+import type { Printout } from '@logbook/core/model/printout';
+import {
+  ALL_TRIPS,
+  periodOf,
+  protocolEntries,
+  rowsToHandIn,
+  type DateRange,
+} from '@logbook/core/protocol/entries';
+import { nextSequence } from '@logbook/core/protocol/handedIn';
+import { protocolHtml } from '@logbook/core/protocol/html';
+import type { QuerySources } from '@logbook/core/protocol/queries';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useTexts } from '@/contexts/TextsContext';
-import { reportError } from '@/services/crashReports';
+import { rememberPdf } from '@/services/protocol/printouts';
 import { shareProtocol } from '@/services/protocol/shareProtocol';
-import { showToast } from '@/stores/toastStore';
+import { useFailureToast } from './useFailureToast';
+import { useLogbookEdit } from './useLogbook';
+import { useToday } from './useToday';
 
-export interface ProtocolSources extends Pick<Protocol, 'profile' | 'companions'> {
-  trips: readonly Trip[];
+export interface ProtocolSources extends QuerySources {
+  printouts: readonly Printout[];
 }
 
-/** The date range, what it holds, and the making of its PDF. An end that the learner has not set follows the first or last trip. */
-export function useProtocolExport({ trips, profile, companions }: ProtocolSources) {
-  const { t, language } = useTexts();
-  const [chosen, setChosen] = useState<Partial<DateRange>>({});
-  const all = useMemo(() => protocolEntries(trips, ALL_TRIPS).entries, [trips]);
-  const { from = all[0]?.date ?? '', to = all.at(-1)?.date ?? '' } = chosen;
-  const content = useMemo(() => protocolEntries(trips, { from, to }), [trips, from, to]);
+/** What is selected, what it holds, and the making of its PDF. An end that the learner has not set follows the first or last trip. */
+export function useProtocolExport({ trips, printouts, profile, companions }: ProtocolSources) {
+  const { language } = useTexts();
+  const today = useToday();
+  const [chosen, setChosen] = useState<Partial<DateRange> | 'new'>({});
+  const onlyNew = chosen === 'new' && printouts.length > 0;
+  const dates = chosen === 'new' ? {} : chosen;
+  const all = useMemo(() => protocolEntries(trips, ALL_TRIPS, printouts), [trips, printouts]);
+  const whole = useMemo(() => periodOf(all.entries), [all]);
+  const { from = whole.from, to = whole.to } = dates;
+  const content = useMemo(() => {
+    if (onlyNew) return protocolEntries(trips, 'new', printouts);
+    if (from === whole.from && to === whole.to) return all;
+    return protocolEntries(trips, { from, to }, printouts);
+  }, [trips, printouts, onlyNew, from, to, whole, all]);
 
+  const remembering = useLogbookEdit(rememberPdf);
   const creating = useMutation({
-    mutationFn: () => shareProtocol(protocolHtml({ ...content, profile, companions, language })),
-    onError: (error) => {
-      reportError(error);
-      showToast(t('protocol.failed'), 'danger');
+    async mutationFn() {
+      const html = protocolHtml({ ...content, profile, companions, language });
+      const rows = rowsToHandIn(content.entries);
+      const sequence = nextSequence(printouts);
+      // Before the share sheet, from which the app may not come back.
+      if (rows.length > 0)
+        remembering.mutate({ sequence, printedOn: today, totalKm: content.totalKm, rows });
+      await shareProtocol(html);
     },
+    onError: useFailureToast('protocol.failed'),
   });
 
   return {
+    onlyNew,
     range: { from, to },
-    narrowed: content.entries.length < all.length,
-    choose: (change: Partial<DateRange>) => setChosen((before) => ({ ...before, ...change })),
+    narrowed: !onlyNew && content.entries.length < all.entries.length,
+    choose: (change: Partial<DateRange>) => setChosen({ ...dates, ...change }),
     chooseAll: () => setChosen({}),
+    chooseNew: () => setChosen('new'),
     content,
     creating,
   };

@@ -4,12 +4,15 @@ import { Button, Dialog } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useLogbookEdit } from '@/hooks/useLogbook';
+import { useHandedInRow } from '@/hooks/usePrintouts';
 
 export function DeleteTripButton({ trip }: { trip: Trip }) {
   const { t, km } = useTexts();
   const goBack = useGoBack();
   const [asking, setAsking] = useState(false);
   const deletion = useLogbookEdit((logbook) => logbook.deleteTrip(trip.id));
+  const handedIn = useHandedInRow(trip.id).data;
+  const text = t('history.detail.deleteText', { km: km(trip.distanceKm) });
   const confirm = () => {
     setAsking(false);
     // The promise, since this button is gone by the time that a callback would run.
@@ -27,7 +30,7 @@ export function DeleteTripButton({ trip }: { trip: Trip }) {
         visible={asking}
         destructive
         title={t('history.detail.deleteTitle')}
-        text={t('history.detail.deleteText', { km: km(trip.distanceKm) })}
+        text={handedIn ? `${text} ${t('protocol.signed.delete')}` : text}
         confirmLabel={t('history.detail.deleteConfirm')}
         onConfirm={confirm}
         onCancel={() => setAsking(false)}

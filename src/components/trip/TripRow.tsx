@@ -1,5 +1,5 @@
 import { formatDate, formatDuration } from '@logbook/core/format';
-import type { Trip, TripSource } from '@logbook/core/model/trip';
+import { isCarryOver, type Trip, type TripSource } from '@logbook/core/model/trip';
 import { routeText } from '@logbook/core/places/routeText';
 import { tripStart } from '@logbook/core/time/wallTime';
 import { useRouter } from 'expo-router';
@@ -14,6 +14,7 @@ const SOURCE_ICONS: Record<TripSource, IconName> = {
   tracked: 'navigate-outline',
   manual: 'create-outline',
   practice: 'school-outline',
+  paper: 'reader-outline',
 };
 
 export const TripRow = memo(function TripRow({
@@ -26,10 +27,11 @@ export const TripRow = memo(function TripRow({
   const { t, km, language } = useTexts();
   const router = useRouter();
   const date = formatDate(tripStart(trip).date, language);
-  const route = routeText(trip);
+  const onPaper = isCarryOver(trip);
+  const route = onPaper ? t('words.source.paper') : routeText(trip);
   const details = [
     route && date,
-    formatDuration(trip.endAt - trip.startAt),
+    !onPaper && formatDuration(trip.endAt - trip.startAt),
     companionName,
     trip.simulated && t('words.simulated'),
   ];
@@ -37,10 +39,10 @@ export const TripRow = memo(function TripRow({
     <ListRow
       testID="trip-row"
       icon={SOURCE_ICONS[trip.source]}
-      iconLabel={t(`words.source.${trip.source}`)}
+      iconLabel={onPaper ? undefined : t(`words.source.${trip.source}`)}
       title={route || date}
       detail={details.filter(Boolean).join(' · ')}
-      onPress={() => router.push(`/trip/${trip.id}`)}
+      onPress={() => router.push(onPaper ? '/carry-over' : `/trip/${trip.id}`)}
       aside={
         <View style={styles.aside}>
           {trip.refusal !== null ? (

@@ -74,6 +74,7 @@ export const tripForm = inBothLanguages(
       ambiguousDistance:
         'This is ambiguous: 1.500 can mean 1.5 or 1500. Use one decimal at most, and no mark between thousands.',
       distanceOutOfRange: 'The distance must be from 0.1 to 1,500 km.',
+      carryOverOutOfRange: 'The km must be from 0.1 to 6,000.',
       noCompanion: 'Choose who rode with you.',
       notAnOdometer: 'Enter the reading in whole km, such as 45210.',
       odometerBackwards: 'This cannot be less than the reading at the start.',
@@ -154,6 +155,7 @@ export const tripForm = inBothLanguages(
       ambiguousDistance:
         'Das ist mehrdeutig: 1.500 kann 1,5 oder 1500 heißen. Schreib höchstens eine Kommastelle und keinen Tausenderpunkt.',
       distanceOutOfRange: 'Die Strecke muss zwischen 0,1 und 1.500 km liegen.',
+      carryOverOutOfRange: 'Die km müssen zwischen 0,1 und 6.000 liegen.',
       noCompanion: 'Wähl aus, wer mitgefahren ist.',
       notAnOdometer: 'Gib den Stand in ganzen km ein, etwa 45210.',
       odometerBackwards: 'Der Stand darf nicht kleiner sein als bei der Abfahrt.',

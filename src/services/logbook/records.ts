@@ -58,6 +58,9 @@ export const findRecord = async <Kind extends RecordKind>(
   id: string,
 ) => (await selectBodies(sql, accountId, kind, 'AND id = ?', id))[0] ?? null;
 
+export const findCarryOver = async (sql: Sql, accountId: string) =>
+  (await selectBodies(sql, accountId, 'trip', "AND body ->> 'source' = 'paper'"))[0] ?? null;
+
 export const newestTrips = (sql: Sql, accountId: string, limit: number) =>
   selectBodies(sql, accountId, 'trip', 'ORDER BY start_at DESC LIMIT ?', limit);
 
@@ -141,11 +144,11 @@ export async function writeHeld(sql: Sql, accountId: string, all: readonly Held[
   );
 }
 
-/** What is pending and has not been refused, with trips last because they name other records. */
+/** What is pending and has not been refused, with each record after those that it names. */
 export async function readOutbox(sql: Sql, accountId: string): Promise<SyncRecord[]> {
   const rows = await sql.all<StoredRecord>(
     `SELECT kind, id, updated_at AS updatedAt, body ${PENDING} AND refusal IS NULL
-     ORDER BY kind = 'trip', rowid`,
+     ORDER BY kind = 'printout', kind = 'trip', rowid`,
     accountId,
   );
   return rows.map(fromStored);

@@ -1,6 +1,6 @@
 import { beforeEach, expect, it, vi } from 'vitest';
 import { SIGNED_OUT, useSessionStore } from '@/stores/sessionStore';
-import { removeProtocolAtSignOut } from './protocolFile';
+import { removeSharedFilesAtSignOut, shareText } from './sharedFiles';
 import { shareProtocol } from './shareProtocol';
 
 const phone = vi.hoisted(() => ({ files: new Map<string, object>(), shared: [] as object[] }));
@@ -26,6 +26,13 @@ vi.mock('expo-file-system', () => ({
     get exists() {
       return phone.files.has(this.uri);
     }
+    create(options?: { overwrite?: boolean }) {
+      if (this.exists && !options?.overwrite) throw new Error('The file already exists');
+      phone.files.set(this.uri, { text: '' });
+    }
+    write(text: string) {
+      phone.files.set(this.uri, { text });
+    }
     delete() {
       if (!phone.files.delete(this.uri)) throw new Error('The file does not exist');
     }
@@ -37,8 +44,11 @@ vi.mock('expo-file-system', () => ({
   },
 }));
 
-removeProtocolAtSignOut();
-beforeEach(() => useSessionStore.setState({ accountId: 'account-1' }));
+removeSharedFilesAtSignOut();
+beforeEach(() => {
+  phone.files.clear();
+  useSessionStore.setState({ accountId: 'account-1' });
+});
 
 it('shares the latest protocol as an A4 landscape PDF with a telling name', async () => {
   await shareProtocol('first');
@@ -54,8 +64,19 @@ it('shares the latest protocol as an A4 landscape PDF with a telling name', asyn
   expect([...phone.files.keys()]).toEqual([uri]);
 });
 
-it('leaves no protocol on the phone after signing out', async () => {
+it('shares the latest text under the name and type of its kind of file', async () => {
+  await shareText('csv', 'first');
+  await shareText('csv', 'second');
+  expect(phone.shared.at(-1)).toMatchObject({
+    uri: 'file:///cache/L17-Fahrten.csv',
+    mimeType: 'text/csv',
+    text: 'second',
+  });
+});
+
+it('leaves no shared file on the phone after signing out', async () => {
   await shareProtocol('first');
+  await shareText('gpx', 'track');
   useSessionStore.setState(SIGNED_OUT);
   expect(phone.files.size).toBe(0);
 });

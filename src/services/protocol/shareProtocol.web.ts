@@ -1,18 +1,1 @@
-import type * as Native from './shareProtocol';
-
-/** Prints the same HTML from a hidden frame. The browser's dialog offers to save it as a PDF. */
-export const shareProtocol: typeof Native.shareProtocol = async (html) => {
-  const frame = Object.assign(document.createElement('iframe'), {
-    srcdoc: html,
-    ariaHidden: 'true',
-    tabIndex: -1,
-  });
-  // Some browsers print an empty page from a frame with `display: none`.
-  frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
-  await new Promise((loaded) => {
-    frame.onload = loaded;
-    document.body.append(frame);
-  });
-  frame.contentWindow?.addEventListener('afterprint', () => setTimeout(() => frame.remove()));
-  frame.contentWindow?.print();
-};
+export { printInBrowser as shareProtocol } from './printInBrowser';

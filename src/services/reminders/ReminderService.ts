@@ -1,4 +1,5 @@
 import { totalKm } from '@logbook/core/distance/total';
+import { isCarryOver } from '@logbook/core/model/trip';
 import { deviceWallTime } from '@logbook/core/time/wallTime';
 import { z } from 'zod';
 import { localValue } from '../database/localValues';
@@ -9,7 +10,10 @@ import { planReminders } from './plan';
 import type { RemindedDeadline, Reminders } from './Reminders';
 
 /** The logbook as it was last looked at. It is stored, so that what changed while the app was closed is still noticed. */
-const lastSeen = localValue('remindersLastSeen', z.object({ totalKm: z.number() }));
+const lastSeen = localValue(
+  'remindersLastSeen',
+  z.object({ totalKm: z.number(), paperKm: z.number().default(0) }),
+);
 
 export interface ReminderParts {
   reminders: Reminders;
@@ -56,18 +60,20 @@ export class ReminderService {
     ]);
     if (!sources) return this.apply([]);
     const { profile, trips } = sources;
-    const seen = { totalKm: totalKm(trips) };
+    const seen = { totalKm: totalKm(trips), paperKm: totalKm(trips.filter(isCarryOver)) };
     // An edit that was announced during the reading is already part of it.
     const since = before && (changedBefore || this.changedOnPhone) ? before : seen;
+    // Km on paper were driven long ago, so entering them passes no mark.
+    const earlierKm = totalKm(trips.filter(isCarryOver), since.totalKm - since.paperKm);
 
     const today = deviceWallTime(Date.now()).date;
     const wanted = profile.notificationsOn && (await mayNotify());
     await this.apply(
-      wanted ? planReminders({ ...sources, today }, since.totalKm, profile.language) : [],
+      wanted ? planReminders({ ...sources, today }, earlierKm, profile.language) : [],
     );
 
     // Last, so that a km reminder that failed is tried again. Nothing is written for an account that may just have been erased.
-    const moved = before?.totalKm !== seen.totalKm;
+    const moved = before?.totalKm !== seen.totalKm || before.paperKm !== seen.paperKm;
     if (moved && signedInAccount() === accountId)
       await lastSeen.write(logbook.database, accountId, seen);
   }

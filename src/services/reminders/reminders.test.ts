@@ -6,6 +6,7 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { testDatabase } from '@/test/sqlite';
 import { Logbook } from '../logbook/Logbook';
 import { writeHeld } from '../logbook/records';
+import { saveCarryOver } from '../logbook/saveCarryOver';
 
 interface Request {
   identifier: string;
@@ -199,6 +200,14 @@ describe('km reminders', () => {
     await app.deleteTrip('trip');
     await app.drive('again', 15);
     expect(phone.delivered).toEqual([FIRST_TRAINING, FIRST_TRAINING]);
+  });
+
+  it('fires none for km from paper, and counts them towards the next mark', async () => {
+    await app.logbook.edit((save) => saveCarryOver(save, { km: 1000, date: '2026-04-30' }));
+    await settled();
+    expect(phone.delivered).toEqual([]);
+    await app.drive('trip', 15);
+    expect(phone.delivered).toEqual([expect.stringMatching(/^Second training drive/)]);
   });
 
   it('fires none for a restore, nor for the next trip after it', async () => {

@@ -1,24 +1,38 @@
 import { formatDate, formatDuration } from '@logbook/core/format';
-import type { Trip } from '@logbook/core/model/trip';
+import { isCarryOver, type Trip } from '@logbook/core/model/trip';
+import { routeText } from '@logbook/core/places/routeText';
 import { tripStart } from '@logbook/core/time/wallTime';
-import { IoCreateOutline, IoNavigateOutline, IoSchoolOutline } from 'react-icons/io5';
+import {
+  IoCreateOutline,
+  IoNavigateOutline,
+  IoReaderOutline,
+  IoSchoolOutline,
+} from 'react-icons/io5';
 import { useTexts } from '../contexts/TextsContext';
 import { useCompanionName } from '../hooks/useCompanionName';
 import styles from './TripRow.module.css';
 
-const ICONS = { tracked: IoNavigateOutline, manual: IoCreateOutline, practice: IoSchoolOutline };
+const ICONS = {
+  tracked: IoNavigateOutline,
+  manual: IoCreateOutline,
+  practice: IoSchoolOutline,
+  paper: IoReaderOutline,
+};
 
 export function TripRow({ trip }: { trip: Trip }) {
   const { t, km, language } = useTexts();
   const companionName = useCompanionName();
   const Icon = ICONS[trip.source];
   const start = tripStart(trip);
-  const details = [
-    [trip.startPlace, trip.endPlace].filter(Boolean).join(' – '),
-    formatDuration(trip.endAt - trip.startAt),
-    companionName(trip.companionId),
-    trip.roadTypes.map((type) => t(`words.roadType.${type}`)).join(', '),
-  ];
+  const onPaper = isCarryOver(trip);
+  const details = onPaper
+    ? [t('words.source.paper')]
+    : [
+        routeText(trip),
+        formatDuration(trip.endAt - trip.startAt),
+        companionName(trip.companionId),
+        trip.roadTypes.map((type) => t(`words.roadType.${type}`)).join(', '),
+      ];
   return (
     <li className={styles.row}>
       <span
@@ -31,7 +45,8 @@ export function TripRow({ trip }: { trip: Trip }) {
       </span>
       <div>
         <strong>
-          {formatDate(start.date, language)}, {start.time}
+          {formatDate(start.date, language)}
+          {!onPaper && `, ${start.time}`}
         </strong>{' '}
         {trip.simulated && <span className={styles.simulated}>{t('words.simulated')}</span>}
       </div>

@@ -40,6 +40,12 @@ export const site = inBothLanguages(
     unknownCompanion: 'Unknown companion',
     tripCount: { one: '1 trip', other: '%{count} trips' },
     olderTrips: 'Show older trips',
+    protocol: {
+      title: 'Protocol',
+      all: 'Print all trips',
+      new: 'Print what is new since the last printout',
+      note: 'It is the same as the app’s. The print dialog can also save it as a PDF.',
+    },
   },
   {
     name: 'L17-Fahrtenbuch',
@@ -80,5 +86,11 @@ export const site = inBothLanguages(
     unknownCompanion: 'Unbekannte Begleitperson',
     tripCount: { one: '1 Fahrt', other: '%{count} Fahrten' },
     olderTrips: 'Ältere Fahrten anzeigen',
+    protocol: {
+      title: 'Fahrtenprotokoll',
+      all: 'Alle Fahrten drucken',
+      new: 'Neues seit dem letzten Ausdruck drucken',
+      note: 'Es ist dasselbe wie in der App. Im Druckdialog kannst du es auch als PDF speichern.',
+    },
   },
 );

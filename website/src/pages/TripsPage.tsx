@@ -1,6 +1,7 @@
 import { totalKm } from '@logbook/core/distance/total';
 import { useState } from 'react';
 import { NoTrips } from '../components/NoTrips';
+import { ProtocolPanel } from '../components/ProtocolPanel';
 import { TripRow } from '../components/TripRow';
 import { Action } from '../components/ui';
 import { useTexts } from '../contexts/TextsContext';
@@ -20,6 +21,7 @@ export function TripsPage() {
         <h1>{t('site.tripCount', { count: trips.length })}</h1>
         <p data-testid="total">{km(totalKm(trips))}</p>
       </div>
+      <ProtocolPanel />
       <ul className={styles.trips}>
         {trips.slice(0, shown).map((trip) => (
           <TripRow key={trip.id} trip={trip} />

@@ -1,3 +1,4 @@
+import { carryOverTrip } from '@logbook/core/carryOver';
 import { totalKm } from '@logbook/core/distance/total';
 import { sampleTrip } from '@logbook/core/test/samples';
 import fc from 'fast-check';
@@ -74,4 +75,12 @@ it('ends on the shared total by day, month and companion', () => {
     }),
     { seed: 1 },
   );
+});
+
+it('counts the km on paper in the running total, but in no month and for no companion', () => {
+  const paper = { ...carryOverTrip('paper-1', { km: 640, date: '2026-03-31' }), updatedAt: 1 };
+  const trips = [sampleTrip(), paper];
+  expect(runningTotals(trips).map(({ km }) => km)).toEqual([640, 682.5]);
+  expect(kmByMonth(trips)).toEqual([{ month: '2026-05', km: 42.5 }]);
+  expect(kmByCompanion(trips)).toEqual([{ companionId: 'companion-1', km: 42.5 }]);
 });

@@ -1,6 +1,6 @@
 import { totalKm } from '@logbook/core/distance/total';
 import { groupTrips, monthOf } from '@logbook/core/groupTrips';
-import { ROAD_TYPES, type Trip } from '@logbook/core/model/trip';
+import { isCarryOver, ROAD_TYPES, type Trip } from '@logbook/core/model/trip';
 import { countFaults } from '@logbook/core/practice/faults';
 import { dayjs } from '@logbook/core/time/dayjs';
 import { tripStart } from '@logbook/core/time/wallTime';
@@ -13,9 +13,12 @@ export function runningTotals(trips: readonly Trip[]): { date: string; km: numbe
     .map(([date, ofDay]) => ({ date, km: (km = totalKm(ofDay, km)) }));
 }
 
+/** The km on paper are in the total, but nobody knows their months or companions. */
+const withoutPaper = (trips: readonly Trip[]) => trips.filter((trip) => !isCarryOver(trip));
+
 /** Every month from the first trip to the last, also those without one. */
 export function kmByMonth(trips: readonly Trip[]): { month: string; km: number }[] {
-  const groups = groupTrips(trips, monthOf);
+  const groups = groupTrips(withoutPaper(trips), monthOf);
   const months = [...groups.keys()].sort();
   if (months.length === 0) return [];
   const first = dayjs.utc(months[0]);
@@ -27,7 +30,7 @@ export function kmByMonth(trips: readonly Trip[]): { month: string; km: number }
 
 /** Most km first. */
 export const kmByCompanion = (trips: readonly Trip[]) =>
-  [...groupTrips(trips, (trip) => trip.companionId)]
+  [...groupTrips(withoutPaper(trips), (trip) => trip.companionId)]
     .map(([companionId, together]) => ({ companionId, km: totalKm(together) }))
     .sort((a, b) => b.km - a.km);
 

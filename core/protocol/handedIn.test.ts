@@ -1,0 +1,190 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { carryOverTrip } from '../carryOver';
+import { totalKm } from '../distance/total';
+import type { Trip } from '../model/trip';
+import { sampleCompanion, sampleProfile, sampleTrip } from '../test/samples';
+import { ALL_TRIPS, protocolEntries, rowsToHandIn, type Selection } from './entries';
+import { fingerprintOf, nextSequence, type HandedIn } from './handedIn';
+import { protocolQueries } from './queries';
+
+const tripOn = (day: number, distanceKm: number, changes: Partial<Trip> = {}) =>
+  sampleTrip({ id: `may-${day}`, distanceKm, startAt: Date.UTC(2026, 4, day, 8), ...changes });
+const PAPER = { ...carryOverTrip('paper-1', { km: 640, date: '2026-05-02' }), updatedAt: 1 };
+
+const handIn = (trips: Trip[], before: HandedIn[] = [], selection: Selection = 'new') => [
+  ...before,
+  {
+    id: `printout-${before.length}`,
+    sequence: nextSequence(before),
+    rows: rowsToHandIn(protocolEntries(trips, selection, before).entries),
+  },
+];
+
+const printed = (trips: Trip[], selection: Selection, printouts: HandedIn[]) =>
+  protocolEntries(trips, selection, printouts).entries.map(({ number, addedKm, runningKm, mark }) =>
+    [number, addedKm, runningKm, mark ?? ''].join(' ').trim(),
+  );
+
+describe('after a printout has been handed in', () => {
+  const [first, second, third] = [tripOn(10, 42.5), tripOn(12, 15), tripOn(14, 20)];
+  const printouts = handIn([PAPER, first, second, third]);
+  const later = [PAPER, { ...first, distanceKm: 45 }, third, tripOn(11, 8), tripOn(20, 30)];
+
+  it('prints only what is new, and carries forward what the school has', () => {
+    expect(protocolEntries(later, 'new', printouts).carriedKm).toBe(717.5);
+    expect(printed(later, 'new', printouts)).toEqual([
+      '1 2.5 720 correction',
+      '2 -15 705 deleted',
+      '4 8 713 addendum',
+      '5 30 743',
+    ]);
+  });
+
+  it('keeps every number in a printout of all trips', () => {
+    expect(printed(later, ALL_TRIPS, handIn(later, printouts))).toEqual([
+      '0 640 640',
+      '1 45 685',
+      '2 0 685 deleted',
+      '3 20 705',
+      '4 8 713 addendum',
+      '5 30 743',
+    ]);
+  });
+
+  it('takes a new note for no correction, and any printed cell for one', () => {
+    const withChange = (changes: Partial<Trip>) =>
+      printed([PAPER, { ...first, ...changes }, second, third], 'new', printouts);
+    expect(withChange({ note: 'Private', updatedAt: 5 })).toEqual([]);
+    for (const changes of [{ plate: 'KR 1' }, { via: 'Spitz' }, { odometerTo: 5 }, { endAt: 2e12 }])
+      expect(withChange(changes)).toEqual(['1 0 717.5 correction']);
+  });
+
+  it('leaves their numbers to the trips before a range that was handed in', () => {
+    const trips = [first, second, third];
+    const ofRange = handIn(trips, [], { from: '2026-05-14', to: '' });
+    expect(printed(trips, 'new', ofRange)).toEqual(['1 42.5 62.5', '2 15 77.5']);
+  });
+});
+
+it('gives a row the same fingerprint in every release, since printouts store it', () => {
+  expect(fingerprintOf(sampleTrip())).toBe('yq0f59');
+});
+
+it('adds up to the total, whatever two phones add, change, delete and hand in', () => {
+  const step = fc.record({
+    type: fc.constantFrom('add', 'add', 'change', 'delete', 'handIn', 'handIn', 'undo', 'sync'),
+    side: fc.constantFrom(0, 1),
+    day: fc.integer({ min: 1, max: 28 }),
+    tenths: fc.integer({ min: 1, max: 3000 }),
+    selection: fc.constantFrom<Selection>('new', 'new', ALL_TRIPS, { from: '2026-05-15', to: '' }),
+  });
+  const seen = new Set<string | undefined>();
+  const property = fc.property(fc.array(step, { minLength: 10, maxLength: 40 }), (steps) => {
+    const gone = new Set<string>();
+    const phones = [0, 1].map(() => ({ trips: [PAPER] as Trip[], printouts: [] as HandedIn[] }));
+    /** The papers on the school's desk. */
+    const papers = new Map<string, ReturnType<typeof protocolEntries>['entries']>();
+    const sync = () => {
+      const united = <Item extends { id: string }>(items: Item[]) =>
+        [...new Map(items.map((item) => [item.id, item])).values()].filter(
+          ({ id }) => !gone.has(id),
+        );
+      const trips = united(
+        phones.flatMap((phone) => phone.trips).sort((a, b) => a.updatedAt - b.updatedAt),
+      );
+      const printouts = united(phones.flatMap((phone) => phone.printouts));
+      for (const phone of phones) Object.assign(phone, { trips, printouts });
+    };
+    const handInFrom = (phone: (typeof phones)[number], selection: Selection, id: string) => {
+      const { entries } = protocolEntries(phone.trips, selection, phone.printouts);
+      const [sequence, rows] = [nextSequence(phone.printouts), rowsToHandIn(entries)];
+      phone.printouts = [...phone.printouts, { id, sequence, rows }];
+      papers.set(
+        id,
+        entries.filter(({ isNews }) => isNews),
+      );
+      for (const { mark } of entries) seen.add(mark);
+    };
+
+    steps.forEach(({ type, side, day, tenths, selection }, n) => {
+      const phone = phones[side]!;
+      const old = phone.trips[day % phone.trips.length];
+      const made = tripOn(day, tenths / 10, { id: `trip-${n}`, updatedAt: n + 2 });
+      const others = phone.trips.filter((trip) => trip !== old);
+      if (type === 'add') phone.trips = [...phone.trips, made];
+      if (type === 'change' && old)
+        phone.trips = [...others, { ...made, id: old.id, source: old.source }];
+      if (type === 'delete' && old) [phone.trips] = [others, gone.add(old.id)];
+      if (type === 'handIn') handInFrom(phone, selection, `printout-${100 + n}`);
+      if (type === 'undo' && phone.printouts.length > 0) {
+        gone.add(phone.printouts.at(-1)!.id);
+        phone.printouts = phone.printouts.slice(0, -1);
+      }
+      if (type === 'sync') sync();
+      for (const whole of [ALL_TRIPS, 'new'] as const)
+        expect(protocolEntries(phone.trips, whole, phone.printouts).totalKm).toBe(
+          totalKm(phone.trips),
+        );
+    });
+    sync();
+    const phone = phones[0]!;
+    handInFrom(phone, 'new', 'the-last');
+    expect(protocolEntries(phone.trips, 'new', phone.printouts).entries).toEqual([]);
+
+    // The school counts each numbered row of a drive once, as its latest paper has it.
+    const desk = new Map<string, number>();
+    for (const { id } of phone.printouts.toSorted(
+      (a, b) => a.sequence - b.sequence || a.id.localeCompare(b.id),
+    ))
+      for (const { number, tripId, km } of papers.get(id)!) desk.set(`${number} ${tripId}`, km);
+    const tenths = [...desk.values()].reduce((sum, km) => sum + Math.round(km * 10), 0);
+    expect(tenths / 10).toBe(totalKm(phone.trips));
+    for (const { number, tripId } of protocolEntries(phone.trips, ALL_TRIPS, phone.printouts)
+      .entries)
+      expect(desk.has(`${number} ${tripId}`)).toBe(true);
+  });
+  fc.assert(property, { seed: 17, numRuns: 200 });
+  expect(seen).toEqual(new Set([undefined, 'addendum', 'correction', 'deleted', 'repeated']));
+});
+
+describe('protocolQueries', () => {
+  const FILLED = { plate: 'KR 1', odometerFrom: 100, odometerTo: 120, conditions: 'Dry' };
+  function queried(trips: Trip[], printouts: HandedIn[] = [], selection: Selection = ALL_TRIPS) {
+    const sources = { trips, profile: sampleProfile(), companions: [sampleCompanion()] };
+    return protocolQueries(protocolEntries(trips, selection, printouts).entries, sources).map(
+      ({ number, remarks, warnings, emptyCells }) =>
+        [number, ...remarks, ...warnings.map(({ kind }) => kind), ...emptyCells].join(' '),
+    );
+  }
+
+  it('finds nothing in a complete row, nor in the carry-over', () => {
+    expect(queried([PAPER, tripOn(10, 20, FILLED)])).toEqual([]);
+  });
+
+  it('names what a school would ask about, with mere empty cells last', () => {
+    const other = (plate: string) => ({ ...FILLED, plate });
+    expect(
+      queried([
+        PAPER,
+        tripOn(1, 20, other('A')),
+        tripOn(9, 20, { startPlace: '', endPlace: '', companionId: 'nobody' }),
+        tripOn(10, 20, FILLED),
+        tripOn(10, 20, { ...other('B'), id: 'twice' }),
+        tripOn(12, 20, { ...other('C'), simulated: true }),
+      ]),
+    ).toEqual([
+      '1 onPaperToo',
+      '4 overlap',
+      '5 simulated',
+      '2 route odometer plate conditions companion',
+    ]);
+  });
+
+  it('leaves the empty cells of a handed-in row alone, but checks new rows against it', () => {
+    const old = tripOn(10, 20, { ...FILLED, conditions: '' });
+    const trips = [old, tripOn(11, 20, FILLED)];
+    for (const selection of [ALL_TRIPS, 'new'] as const)
+      expect(queried(trips, handIn([old]), selection)).toEqual(['2 odometerBackwards']);
+  });
+});

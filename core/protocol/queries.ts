@@ -1,0 +1,64 @@
+import { isCarryOver, type Trip } from '../model/trip';
+import { routeText } from '../places/routeText';
+import { tripStart } from '../time/wallTime';
+import { logbookWarnings, type TripWarning } from '../tripForm/warnings';
+import type { ProtocolEntry } from './entries';
+import type { Protocol } from './html';
+
+export type EmptyCell = 'route' | 'odometer' | 'plate' | 'conditions' | 'companion';
+export type Remark = 'unconfirmed' | 'simulated' | 'beforeCourse' | 'onPaperToo';
+
+/** What a driving school would ask about one row. */
+export interface Query {
+  number: number;
+  trip: Trip;
+  remarks: Remark[];
+  warnings: TripWarning[];
+  emptyCells: EmptyCell[];
+}
+
+export interface QuerySources extends Pick<Protocol, 'profile' | 'companions'> {
+  /** The whole logbook, since a row can contradict one outside the selection. */
+  trips: readonly Trip[];
+}
+
+const thoseTrue = <Name extends string>(tests: Record<Name, boolean>) =>
+  (Object.keys(tests) as Name[]).filter((name) => tests[name]);
+
+/** The rows that a school would query, with those that only have empty cells last. */
+export function protocolQueries(
+  entries: readonly ProtocolEntry[],
+  { trips, profile, companions }: QuerySources,
+): Query[] {
+  const carryOver = trips.find(isCarryOver);
+  const paperUntil = carryOver ? tripStart(carryOver).date : '';
+  const companionIds = new Set(companions.map(({ id }) => id));
+  const warningsOf = new Map<Trip, TripWarning[]>();
+  for (const { trip, warning } of logbookWarnings(trips.filter((trip) => !isCarryOver(trip))))
+    warningsOf.set(trip, [...(warningsOf.get(trip) ?? []), warning]);
+
+  const queries = entries.flatMap(({ number, date, trip, isNews }): Query[] => {
+    if (!trip || isCarryOver(trip)) return [];
+    const remarks = thoseTrue<Remark>({
+      unconfirmed: Boolean(trip.unconfirmed),
+      simulated: trip.simulated,
+      beforeCourse: date < profile.courseDate,
+      onPaperToo: date < paperUntil,
+    });
+    const emptyCells = thoseTrue<EmptyCell>({
+      route: routeText(trip) === '',
+      odometer: trip.odometerFrom === null || trip.odometerTo === null,
+      plate: trip.plate === '',
+      conditions: trip.conditions === '',
+      companion: !companionIds.has(trip.companionId),
+    });
+    const warnings = warningsOf.get(trip) ?? [];
+    // In a row that has been handed in, a pen has filled the empty cells.
+    return [{ number, trip, remarks, warnings, emptyCells: isNews ? emptyCells : [] }];
+  });
+  const isSerious = ({ remarks, warnings }: Query) => remarks.length + warnings.length > 0;
+  return [
+    ...queries.filter(isSerious),
+    ...queries.filter((query) => !isSerious(query) && query.emptyCells.length > 0),
+  ];
+}

@@ -1,0 +1,31 @@
+import { XMLBuilder } from 'fast-xml-parser';
+import type { Fix } from '../model/fix';
+import { dayjs } from '../time/dayjs';
+
+const builder = new XMLBuilder({ ignoreAttributes: false, format: true });
+
+/** XML cannot hold these, not even escaped. */
+const NOT_IN_XML = /[\p{Cc}\p{Cs}\ufffe\uffff]/gu;
+
+const pointOf = ({ t, lat, lon, accuracyM, speedMs }: Fix) => ({
+  '@_lat': lat,
+  '@_lon': lon,
+  time: dayjs(t).toISOString(),
+  extensions: { 'l17:speed': speedMs ?? undefined, 'l17:accuracy': accuracyM ?? undefined },
+});
+
+/**
+ * A track as GPX 1.1. It has every fix as it was stored, with speed and accuracy, so `readTrace`
+ * gives the very same fixes back.
+ */
+export const writeGpx = (name: string, fixes: readonly Fix[]): string =>
+  builder.build({
+    '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },
+    gpx: {
+      '@_version': '1.1',
+      '@_creator': 'L17 Logbook',
+      '@_xmlns': 'http://www.topografix.com/GPX/1/1',
+      '@_xmlns:l17': 'urn:l17-logbook:gpx:1',
+      trk: { name: name.replace(NOT_IN_XML, ' '), trkseg: { trkpt: fixes.map(pointOf) } },
+    },
+  });

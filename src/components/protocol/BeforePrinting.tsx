@@ -1,0 +1,76 @@
+import { formatDate, formatWhole } from '@logbook/core/format';
+import type { ProtocolEntry } from '@logbook/core/protocol/entries';
+import { protocolQueries, type Query, type QuerySources } from '@logbook/core/protocol/queries';
+import { tripStart } from '@logbook/core/time/wallTime';
+import { useRouter, type Href } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { useTexts } from '@/contexts/TextsContext';
+import { useWarningText } from '../tripForm/useWarningText';
+import { Button, Icon, Label, ListRow, Section } from '../ui';
+
+const FIRST_SHOWN = 5;
+const MORE_SHOWN = 20;
+
+/** Trip Detail is where a trip is deleted. */
+function fixOf({ trip: { id }, remarks, warnings }: Query): Href {
+  const mayNotBelong = remarks.length > 0 || warnings.some(({ kind }) => kind === 'overlap');
+  return mayNotBelong ? `/trip/${id}` : `/edit-trip/${id}`;
+}
+
+function QueryRow({ query }: { query: Query }) {
+  const { t, km, language } = useTexts();
+  const router = useRouter();
+  const warningText = useWarningText();
+  const { number, trip, remarks, warnings, emptyCells } = query;
+  const cells = emptyCells.map((cell) => t(`protocol.check.cell.${cell}`)).join(', ');
+  const lines = [
+    ...remarks.map((remark) => t(`protocol.check.${remark}`)),
+    ...warnings.map(warningText),
+  ];
+  const date = formatDate(tripStart(trip).date, language);
+  return (
+    <ListRow
+      testID="protocol-query"
+      icon={lines.length > 0 ? 'warning-outline' : 'create-outline'}
+      title={t('protocol.check.row', { number, date, km: km(trip.distanceKm) })}
+      detail={[...lines, ...(cells ? [t('protocol.check.empty', { cells })] : [])].join('\n')}
+      trailing={<Icon name="chevron-forward" size={18} />}
+      onPress={() => router.push(fixOf(query))}
+    />
+  );
+}
+
+/** What a driving school would query. It never stands in the way of the PDF. */
+export function BeforePrinting({
+  entries,
+  trips,
+  profile,
+  companions,
+}: QuerySources & { entries: readonly ProtocolEntry[] }) {
+  const { t, language } = useTexts();
+  const [shown, setShown] = useState(FIRST_SHOWN);
+  const queries = useMemo(
+    () => protocolQueries(entries, { trips, profile, companions }),
+    [entries, trips, profile, companions],
+  );
+  const count = queries.length;
+  return (
+    <Section title={t('protocol.check.title')}>
+      <Label variant="small" ink="quietInk">
+        {count === 0
+          ? t('protocol.check.none')
+          : t('protocol.check.some', { count, number: formatWhole(count, language) })}
+      </Label>
+      {queries.slice(0, shown).map((query) => (
+        <QueryRow key={query.trip.id} query={query} />
+      ))}
+      {shown < count && (
+        <Button
+          variant="plain"
+          label={t('protocol.check.more')}
+          onPress={() => setShown(shown + MORE_SHOWN)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,5 @@
+.actions {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--space-tight);
+}
