@@ -1,6 +1,6 @@
 import { websiteSignInPath } from '@logbook/core/api/signIn';
 import { IoHourglassOutline, IoPersonOutline, IoStatsChartOutline } from 'react-icons/io5';
-import { Outlet } from 'react-router';
+import { Outlet, useLocation } from 'react-router';
 import { LoadFailure } from '../components/LoadFailure';
 import { Action, Message } from '../components/ui';
 import { useTexts } from '../contexts/TextsContext';
@@ -10,6 +10,7 @@ import { useAccount } from '../hooks/useAccount';
 export function LogbookLayout() {
   const { t, language } = useTexts();
   const { data: account, isError, refetch } = useAccount();
+  const { pathname } = useLocation();
   if (!account)
     return isError ? (
       <LoadFailure onRetry={() => void refetch()} />
@@ -31,7 +32,7 @@ export function LogbookLayout() {
       title={t('site.welcome.title')}
       text={t('site.welcome.text')}
     >
-      <Action href={websiteSignInPath(language)}>{t('site.signIn')}</Action>
+      <Action href={websiteSignInPath(language, pathname)}>{t('site.signIn')}</Action>
       <Action variant="raised" href="/app">
         {t('site.openApp')}
       </Action>

@@ -7,7 +7,7 @@ import { useTexts } from '../../contexts/TextsContext';
 import { AXIS, FRAME, SHAPE, TOOLTIP } from './chartStyle';
 import type { Datum, SeriesProps } from './series';
 
-const MARKS_KM = [...L17.trainings.map((training) => training.dueAtKm), L17.targetKm];
+const MARKS_KM = L17.trainings.map((training) => training.dueAtKm);
 const DATE_TICKS = 5;
 
 export function RunningTotalChart({ rows, format }: SeriesProps<Datum & { date: string }>) {
