@@ -44,7 +44,7 @@ async function assemble(folder: string, { name, version, engines }: Manifest): P
       js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
     },
   });
-  for (const path of ['dist/app', 'dist/website', 'docs'])
+  for (const path of ['dist/app', 'dist/website', 'docs', 'deploy'])
     cpSync(join(ROOT, path), join(folder, path), { recursive: true });
   writeFileSync(
     join(folder, 'README.md'),
