@@ -8,6 +8,7 @@ import { history } from './locales/history';
 import { home } from './locales/home';
 import { liveTrip } from './locales/liveTrip';
 import { map } from './locales/map';
+import { ownRoutes } from './locales/ownRoutes';
 import { protocol } from './locales/protocol';
 import { security } from './locales/security';
 import { settings } from './locales/settings';
@@ -23,6 +24,7 @@ const groups = {
   home,
   liveTrip,
   map,
+  ownRoutes,
   protocol,
   security,
   settings,

@@ -9,6 +9,7 @@ import { useAppearance } from '@/contexts/AppearanceContext';
 import { useTexts } from '@/contexts/TextsContext';
 import { space } from '@/theme';
 import type { MapDrawingProps } from './mapContent';
+import { NumberedPin } from './NumberedPin';
 import { SketchLabels } from './SketchLabels';
 
 const MARGIN = space.wide;
@@ -41,6 +42,7 @@ function Sketch({
   start,
   end,
   position,
+  numbered = [],
   width,
   height,
 }: MapDrawingProps & { width: number; height: number }) {
@@ -92,6 +94,9 @@ function Sketch({
           {...{ start, end, width, height, project, metresPerPoint }}
           keepClear={[scaleBox]}
         />
+        {numbered.map((pin, index) => (
+          <NumberedPin key={index} {...project(pin)} number={index + 1} />
+        ))}
         {endPin && (
           <Rect
             testID="map-end"

@@ -15,6 +15,8 @@ export interface MapContent {
   end?: Coordinate | null;
   /** Where the car is now. */
   position?: Coordinate | null;
+  /** Pins that are numbered from 1, on one of the lines: faults or instructions. */
+  numbered?: readonly Coordinate[];
 }
 
 export interface MapDrawingProps extends MapContent {
