@@ -108,6 +108,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: corner.control,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, minWidth: 0 },
   head: { flexDirection: 'row', alignItems: 'flex-start', gap: space.tight },
 });
