@@ -20,7 +20,7 @@ import { answerError } from './answerError';
 import { identifyCaller, type ProxySettings } from './caller';
 import type { Guarded, Open, Services } from './context';
 import { limitBody } from './input';
-import { limitRate } from './limitRate';
+import { limitRate, paceByAddress } from './limitRate';
 import { staticSites } from './staticSites';
 
 export interface AppSettings extends ProxySettings {
@@ -74,7 +74,7 @@ export function createApp(services: Services, settings: AppSettings): Hono<Open>
   app.route('/', pageAssets);
   mount(
     '/auth',
-    [limitBody(MAX_FORM_BYTES)],
+    [paceByAddress(), limitBody(MAX_FORM_BYTES)],
     new Hono<Open>()
       .route('/', signInPages(services))
       .route('/', accountRoutes(services, signedIn))

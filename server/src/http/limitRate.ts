@@ -1,7 +1,9 @@
-import type { Context } from 'hono';
+import { setImmediate } from 'node:timers/promises';
+import type { Context, MiddlewareHandler } from 'hono';
 import { rateLimiter } from 'hono-rate-limiter';
 import { ApiFailure } from '../ApiFailure';
 import type { Rate } from '../limits';
+import { takeTurns } from '../takeTurns';
 import type { Open } from './context';
 
 export const limitRate = <Env extends Open>(
@@ -18,3 +20,12 @@ export const limitRate = <Env extends Open>(
       );
     },
   });
+
+/** Lets a burst from one address in one at a time, with other callers heard in between. */
+export function paceByAddress(): MiddlewareHandler<Open> {
+  const inTurn = takeTurns();
+  return async (c, next) => {
+    await inTurn(c.var.address, () => setImmediate());
+    await next();
+  };
+}

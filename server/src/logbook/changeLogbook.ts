@@ -1,5 +1,5 @@
 import type { Db, Tables } from '../database/tables';
-import { accountTurns } from './accountTurns';
+import { takeTurns } from '../takeTurns';
 
 /** An account's logbook inside a transaction. Whoever changes it keeps `counters` up to date. */
 export interface LockedLogbook {
@@ -9,7 +9,7 @@ export interface LockedLogbook {
 }
 
 /** Waiting for the row holds a connection, so only one of an account's writes may do so. */
-const inTurn = accountTurns();
+const inTurn = takeTurns();
 
 /**
  * Runs `work` in a transaction that holds the account's row until it commits. An account's revisions therefore become

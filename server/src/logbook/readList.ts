@@ -3,12 +3,12 @@ import { inBatches } from '@logbook/core/api/batches';
 import type { Fields, RecordKind } from '@logbook/core/api/kinds';
 import { fromStored, readBody } from '@logbook/core/api/records';
 import type { Db } from '../database/tables';
-import { accountTurns } from './accountTurns';
+import { takeTurns } from '../takeTurns';
 import { BODY_BYTES, selectRecords } from './records';
 
 const BATCH = { count: 500, size: 128 * 1024 };
 
-const inTurn = accountTurns();
+const inTurn = takeTurns();
 
 interface Entry {
   id: string;
