@@ -4,7 +4,10 @@ import { getLicenseFileText } from 'generate-license-file';
 import { ROOT } from './run';
 
 const DATA_CREDIT = `Place names and coordinates: GeoNames (https://www.geonames.org), under Creative Commons Attribution 4.0
-(https://creativecommons.org/licenses/by/4.0/). This product uses an extract, with some names changed.`;
+(https://creativecommons.org/licenses/by/4.0/). This product uses an extract, with some names changed.
+
+Austria's outline: © OpenStreetMap contributors (https://www.openstreetmap.org/copyright), under the Open Database
+License 1.0 (https://opendatacommons.org/licenses/odbl/1-0/), by way of geo-maps. This product uses a thinned-out extract.`;
 
 /** The root's production dependencies include those of every workspace: app, website and server. */
 export async function writeLicences(): Promise<void> {
