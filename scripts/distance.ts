@@ -6,8 +6,19 @@ import { readTrace } from '@logbook/core/traces/readTrace';
 function measure(file: string) {
   const odometer = new Odometer();
   for (const fix of readTrace(readFileSync(file, 'utf8'))) odometer.add(fix);
-  const { metres, used, skipped, bridgedGaps } = odometer.reading();
-  return { file, metres, km: metresToKm(metres), used, skipped, bridgedGaps };
+  const { doubtfulMetres, onFootMetres, used, skipped, bridgedGaps, ...reading } =
+    odometer.reading();
+  const metres = reading.metres + doubtfulMetres;
+  return {
+    file,
+    metres,
+    km: metresToKm(metres),
+    doubtfulMetres,
+    onFootMetres,
+    used,
+    skipped,
+    bridgedGaps,
+  };
 }
 
 const files = process.argv.slice(2);

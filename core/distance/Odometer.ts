@@ -1,9 +1,8 @@
 import type { Fix } from '../model/fix';
-import { MINUTE } from '../time/units';
-import { metresBetween } from './haversine';
-import { MAX_ACCURACY_M, MAX_BRIDGED_GAP_MS, MAX_INTERVAL_MS } from './limits';
-import type { Observer } from './Path';
-import { Referee } from './Referee';
+import { partsOfPath, type Path } from './legs';
+import { emptyWindow, Order, type Window } from './order';
+import { lastUsableAt } from './outliers';
+import { lengthOf, type StretchKind } from './stretches';
 
 export const SKIP_REASONS = [
   'invalid',
@@ -17,9 +16,12 @@ export const SKIP_REASONS = [
 ] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];
 
-/** The trip as it stands. A later fix can show that earlier ones were false, so any figure may step back. */
+/** The trip as it stands. Any figure may step back when a later fix shows what earlier ones were. */
 export interface Reading {
+  /** What was surely driven. The other two are not part of it. */
   metres: number;
+  doubtfulMetres: number;
+  onFootMetres: number;
   /** `used` and all of `skipped` add up to the number of fixes added. */
   used: number;
   skipped: Record<SkipReason, number>;
@@ -27,138 +29,77 @@ export interface Reading {
   start: Fix | null;
   /** The latest trusted fix, also while parked. */
   position: Fix | null;
-  /** The time of the last fix that proves movement. */
+  /** The time of the last fix that proves movement, also on foot. */
   lastMovedAt: number | null;
+  lastDrivenAt: number | null;
   /** The time of the latest fix that is good enough to use, moving or not. */
   lastUsableAt: number | null;
 }
 
-/** A late fix still finds its place among this many newer ones, and at times among twice as many. */
-export const REORDER_WINDOW = 128;
-const SMALLEST_BATCH = 6;
-const LONGEST_DELAY_MS = 2 * MINUTE;
+/** Raise it with every change to the rule, so that no trip is measured half by an older one. */
+const STATE_VERSION = 1;
 
-/** 0,0 is what a receiver reports before it knows where it is. */
-const isValid = ({ t, lat, lon, accuracyM }: Fix) =>
-  Number.isFinite(t) &&
-  Math.abs(lat) <= 90 &&
-  Math.abs(lon) <= 180 &&
-  (lat !== 0 || lon !== 0) &&
-  !((accuracyM ?? 0) < 0);
-
-/** Whether fixes that were delivered before `fix` but are stamped after it have a wrong time, and are no batch that came early. */
-function areMisdated(
-  later: Fix[],
-  fix: Fix,
-  previous: Fix | undefined,
-  fixesBefore: number,
-): boolean {
-  const [first = fix, last = fix] = [later[0], later.at(-1)];
-  const lead = first.t - fix.t;
-  if (later.length < SMALLEST_BATCH) return lead > MAX_INTERVAL_MS;
-  if (!previous || later.length > fixesBefore) return false;
-  // A delayed fix goes on from the one stamped before it; after a wrong clock it goes on from the one delivered before it.
-  return (
-    lead > MAX_BRIDGED_GAP_MS ||
-    (lead > LONGEST_DELAY_MS && metresBetween(last, fix) < metresBetween(previous, fix))
-  );
+export interface OdometerState {
+  version: typeof STATE_VERSION;
+  window: Window;
 }
 
-/** The distance rule. It takes fixes in order of delivery, at a bounded cost each. */
-export class Odometer<T = never> {
-  private readonly refused = { invalid: 0, inaccurate: 0, repeated: 0, outOfOrder: 0 };
-  private referee: Referee<T>;
-  /** The latest fixes in order of time, and the referee as it was before the first of them and before the middle one. */
-  private recent: Fix[] = [];
-  private beforeRecent: Referee<T>;
-  private beforeMiddle: Referee<T>;
-  /** The latest fixes that were dropped for their time, so that a repeat does not bring them back. */
-  private misdated: Fix[] = [];
-  /** How many fixes have left `recent`, and the time of the last. */
-  private settled = 0;
-  private settledUntil = -Infinity;
+/** A deep copy as JSON makes it, without the chain of earlier points. */
+const plainCopy = <T>(value: T) =>
+  JSON.parse(
+    JSON.stringify(value, (key, held: unknown) => (key === 'before' ? undefined : held)),
+  ) as T;
 
-  constructor(observer?: Observer<T>) {
-    this.referee = new Referee(observer);
-    this.beforeRecent = this.beforeMiddle = this.referee.copy();
+/**
+ * The distance rule: order, outliers, legs, moves, and here their sum.
+ * It takes fixes in order of delivery, at a flat cost each.
+ */
+export class Odometer {
+  private readonly order: Order;
+
+  constructor(state?: OdometerState) {
+    this.order = new Order(state ? plainCopy(state.window) : emptyWindow());
+  }
+
+  /** Whether a stored state was made by this rule. If not, add the trip's fixes again. */
+  static canResume(this: void, state: unknown): state is OdometerState {
+    return (state as Partial<OdometerState> | null | undefined)?.version === STATE_VERSION;
   }
 
   add(fix: Fix): void {
-    const accuracy = fix.accuracyM ?? 0;
-    // Nearly every fix just continues the path, which also shows it to be valid and in order.
-    if (
-      accuracy >= 0 &&
-      accuracy <= MAX_ACCURACY_M &&
-      this.referee.uncontested?.follow(fix, false)
-    ) {
-      if (this.recent.push(fix) % REORDER_WINDOW === 0) this.advanceWindow();
-    } else if (!isValid(fix)) this.refused.invalid++;
-    else if (accuracy > MAX_ACCURACY_M) this.refused.inaccurate++;
-    else if (this.misdated.some(({ t, lat }) => t === fix.t && lat === fix.lat))
-      this.refused.repeated++;
-    else if (fix.t > (this.recent.at(-1)?.t ?? -Infinity)) this.append(fix);
-    else this.insert(fix);
+    this.order.add(fix);
+  }
+
+  /** Plain JSON that does not grow with the fixes. An odometer made from it reads the same. */
+  state(): OdometerState {
+    return { version: STATE_VERSION, window: plainCopy(this.order.window) };
   }
 
   reading(): Reading {
-    const { path, thinned, lastUsableAt } = this.referee;
-    const {
-      metres = 0,
-      used = 0,
-      standing = 0,
-      jitter = 0,
-      givenUp = 0,
-      bridgedGaps = 0,
-    } = path ?? {};
-    const jump = this.settled + this.recent.length - thinned - givenUp - used - standing - jitter;
+    const { path } = this;
+    const { runs, window } = this.order;
+    const parts = path ? partsOfPath(path) : [];
+    const sum = (kind: StretchKind) =>
+      parts.reduce((metres, part) => metres + (part.kind === kind ? lengthOf(part) : 0), 0);
+    const { badStart = 0, standing = 0, jitter = 0, bridgedGaps = 0 } = path ?? {};
+    const used = path ? path.end.index + 1 : 0;
+    const jump = runs.fixes - runs.tooSoon - badStart - used - standing - jitter;
     return {
-      metres,
+      metres: sum('driven'),
+      doubtfulMetres: sum('doubtful'),
+      onFootMetres: sum('onFoot'),
       used,
-      skipped: { ...this.refused, badStart: givenUp, jump, standing, jitter: jitter + thinned },
+      skipped: { ...window.refused, badStart, jump, standing, jitter: jitter + runs.tooSoon },
       bridgedGaps,
       start: path?.start ?? null,
       position: path?.last ?? null,
-      lastMovedAt: path?.lastMoved?.t ?? null,
-      lastUsableAt,
+      lastMovedAt: path?.lastMovedAt ?? null,
+      lastDrivenAt: parts.findLast(({ kind }) => kind === 'driven')?.to.fix.t ?? null,
+      lastUsableAt: lastUsableAt(runs),
     };
   }
 
-  /** What the observer has made of the fixes that count at present. */
-  observed(): T | undefined {
-    return this.referee.path?.observed;
-  }
-
-  private append(fix: Fix): void {
-    this.referee.add(fix, this.settled + this.recent.length);
-    if (this.recent.push(fix) % REORDER_WINDOW === 0) this.advanceWindow();
-  }
-
-  private advanceWindow(): void {
-    const dropped = this.recent.splice(0, this.recent.length - REORDER_WINDOW).at(-1);
-    if (dropped) {
-      this.settled += REORDER_WINDOW;
-      this.settledUntil = dropped.t;
-      this.beforeRecent = this.beforeMiddle;
-    }
-    this.beforeMiddle = this.referee.copy();
-  }
-
-  /** Puts a late fix in its place and goes over the recent ones again. */
-  private insert(fix: Fix): void {
-    const index = this.recent.findLastIndex(({ t }) => t < fix.t) + 1;
-    const isRepeated = this.recent[index]?.t === fix.t;
-    if (isRepeated || fix.t <= this.settledUntil) {
-      this.refused[isRepeated ? 'repeated' : 'outOfOrder']++;
-      return;
-    }
-    const earlier = this.recent.slice(0, index);
-    const later = this.recent.slice(index);
-    if (areMisdated(later, fix, earlier.at(-1), this.settled + index)) {
-      this.refused.outOfOrder += later.length;
-      this.misdated = [...this.misdated, ...later.splice(0)].slice(-REORDER_WINDOW);
-    }
-    this.referee = this.beforeRecent.copy();
-    this.recent = [];
-    for (const next of [...earlier, fix, ...later]) this.append(next);
+  protected get path(): Path | undefined {
+    return this.order.runs.trusted?.path;
   }
 }

@@ -1,24 +1,101 @@
 import type { Fix } from '../model/fix';
-import { extendedLine, segmentsOf, type TrackSegment } from './line';
-import { Odometer, type Reading } from './Odometer';
+import { partsOfPath, type TrackPoint } from './legs';
+import { Line, type TrackSegment } from './line';
+import { Odometer } from './Odometer';
+import { cut, doubted, stretchOf, type Break, type Span, type Stretch } from './stretches';
 
-export type { TrackSegment };
+export type { TrackPoint, TrackSegment };
 
-/** The odometer and the line that it draws. */
-export class Track {
-  private readonly odometer = new Odometer(extendedLine);
+/** The line is kept after every so many points, since the rule may take the latest ones back. */
+const POINTS_PER_LINE = 256;
 
-  add(fix: Fix): void {
-    this.odometer.add(fix);
+/** An odometer that has seen all of a trip's fixes, and so can split it at any time and draw it. */
+export class Track extends Odometer {
+  private readonly listed: TrackPoint[] = [];
+  private readonly lines: Line[] = [];
+
+  /** It takes no saved state, which lacks the earlier points. */
+  constructor() {
+    super();
   }
 
-  reading(): Reading {
-    return this.odometer.reading();
+  /** The metres along the whole path, of whatever kind. */
+  get length(): number {
+    return this.path?.end.along ?? 0;
   }
 
-  /** From the start to the last counted fix, simplified to a bounded number of points. */
-  line(): TrackSegment[] {
-    return segmentsOf(this.odometer.observed());
+  /** The stretches between a chosen start and end. The cost does not depend on the fixes. */
+  stretches(choice: Partial<Span> & { breaks?: readonly Break[] } = {}): Stretch[] {
+    const { breaks = [], startAt = -Infinity, endAt = Infinity } = choice;
+    const [first, last] = [this.pointAt(startAt), this.pointAt(endAt)];
+    if (!this.path || !first || !last) return [];
+    let parts = partsOfPath(this.path);
+    for (const { doubt, ...span } of breaks) {
+      const [from, to] = [this.pointAt(span.startAt), this.endOfBreak(span.endAt)];
+      if (from && to) parts = doubted(parts, doubt, from, to);
+    }
+    return cut(parts, first, last).map(stretchOf);
+  }
+
+  /**
+   * The line of a stretch, or of the whole path without its long gaps, in a bounded number of
+   * points. Nothing is drawn before this is called, and then only what is new.
+   */
+  line(span?: Span): TrackSegment[] {
+    const from = this.pointAt(span?.startAt ?? -Infinity);
+    const to = this.pointAt(span?.endAt ?? Infinity);
+    return from && to ? this.wholeLine().between(from, to, span !== undefined) : [];
+  }
+
+  /** The last counted point at or before a time, or else the first. */
+  pointAt(t: number): TrackPoint | null {
+    return this.lastPointThat(({ fix }) => fix.t <= t);
+  }
+
+  /** The last counted point within so many metres along the path, or else the first. */
+  pointAlong(metres: number): TrackPoint | null {
+    return this.lastPointThat(({ along }) => along <= metres);
+  }
+
+  /** A gap that a break ends in belongs to the break as a whole. */
+  private endOfBreak(t: number): TrackPoint | null {
+    const point = this.pointAt(t);
+    const next = point && point.fix.t < t ? this.points()[point.index + 1] : undefined;
+    return next && next.join !== 'followed' ? next : point;
+  }
+
+  private lastPointThat(holds: (point: TrackPoint) => boolean): TrackPoint | null {
+    const points = this.points();
+    let [low, high] = [0, points.length - 1];
+    while (low < high) {
+      const middle = Math.ceil((low + high) / 2);
+      const point = points[middle];
+      if (point && holds(point)) low = middle;
+      else high = middle - 1;
+    }
+    return points[low] ?? null;
+  }
+
+  /** Brings the list up to date, from the path's end back to the first point that it has. */
+  private points(): readonly TrackPoint[] {
+    const { listed, lines } = this;
+    let point = this.path?.end;
+    listed.length = point ? point.index + 1 : 0;
+    for (; point && listed[point.index] !== point; point = point.before)
+      listed[point.index] = point;
+    const unchanged = point ? point.index + 1 : 0;
+    lines.length = Math.min(lines.length, Math.floor(unchanged / POINTS_PER_LINE));
+    return listed;
+  }
+
+  private wholeLine(): Line {
+    const points = this.points();
+    const line = this.lines.at(-1)?.copy() ?? new Line();
+    for (const point of points.slice(this.lines.length * POINTS_PER_LINE)) {
+      line.add(point);
+      if ((point.index + 1) % POINTS_PER_LINE === 0) this.lines.push(line.copy());
+    }
+    return line;
   }
 }
 

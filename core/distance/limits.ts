@@ -1,11 +1,36 @@
+/** Every threshold of the distance rule, with its reason. */
 import { MINUTE, SECOND } from '../time/units';
+
+// Order
 
 /** Fixes that are less accurate are skipped. It is also the error that any usable fix may have. */
 export const MAX_ACCURACY_M = 30;
+/** A late fix finds its place among this many newer ones: two minutes of batches. */
+export const REORDER_WINDOW = 128;
+/** A phone that holds fixes back hands over at least this many at once, and no later than this. */
+export const MIN_BATCH = 6;
+export const MAX_DELAY_MS = 2 * MINUTE;
+
+// Outliers
+
 /** No counted leg is faster. */
 export const MAX_SPEED_MS = 60;
-/** A longer gap is never counted. */
+/** Beyond this, a straight line says too little about the way, and the learner is asked. */
 export const MAX_BRIDGED_GAP_MS = 30 * MINUTE;
+/** Receivers solve about once a second; what comes much sooner is interpolated. */
+export const MIN_INTERVAL_MS = SECOND / 2;
+/** After a longer silence, the top speed lets through errors that would show in the total. */
+export const MAX_INTERVAL_MS = 3 * SECOND;
+/** A cached position is delivered in a short burst; a live one keeps coming. */
+export const MAX_CACHED_BURST_MS = 10 * SECOND;
+/** A source is slow, and has not paused, if an interval is at least this share of the last. */
+export const SAME_RHYTHM = 1 / 3;
+/** Reflections off buildings displace a position, but not this far. */
+export const MAX_REFLECTION_M = 200;
+/** False positions do not drive this far along a possible course. */
+export const PROVING_DRIVE_M = 500;
+
+// Legs
 
 /** Anything slower is standstill. */
 export const MIN_SPEED_MS = 1;
@@ -14,18 +39,28 @@ export const MAX_ACCELERATION_MS2 = 5;
 export const CAR_LENGTH_M = 4;
 /** Shorter legs add more noise than shape. */
 export const MIN_LEG_M = 2 * CAR_LENGTH_M;
-/** A standing receiver's position wanders, but not this far unless it owns up to a poor accuracy. */
+/** A standing car is taken to move once it has rolled so many lengths at a measured speed. */
+export const LENGTHS_WITH_SPEED = 2;
+/** Without a measured speed it takes more, because noise can line up a few positions. */
+export const LENGTHS_WITHOUT_SPEED = 5;
+/** A standing receiver wanders, but not this far unless it owns up to a poor accuracy. */
 export const MAX_DRIFT_M = 50;
-/** Reflections off buildings displace a position, but not this far. */
-export const MAX_REFLECTION_M = 200;
-/** False positions do not drive this far along a possible course. */
-export const PROVING_DRIVE_M = 500;
-
-/** Receivers solve about once a second; what comes much sooner is interpolated. */
-export const MIN_INTERVAL_MS = SECOND / 2;
-/** After a longer silence, the 60 m/s limit lets through errors that would show in the total. */
-export const MAX_INTERVAL_MS = 3 * SECOND;
-/** A cached position is delivered in a short burst; a live one keeps coming. */
-export const MAX_CACHED_BURST_MS = 10 * SECOND;
 /** A longer silence is reported and drawn as a gap. */
 export const VISIBLE_GAP_MS = 30 * SECOND;
+
+// Stretches
+
+/** 6.5 km/h. Anyone who has to be faster breaks into a run. */
+export const MAX_WALKING_SPEED_MS = 1.8;
+/** Neither drift nor somebody hurrying for a bus keeps up this speed. */
+export const VEHICLE_SPEED_MS = 4;
+/** A position that jumps about does not cover this much at a vehicle's speed. */
+export const PROVING_RIDE_M = 100;
+/** Nobody gets into or out of a car in less. */
+export const MIN_HALT_MS = 10 * SECOND;
+/** A queue does not creep on at walking pace for this long without halting or speeding up. */
+export const MIN_WALK_MS = MINUTE;
+/** A car is found again this near to where it was left, even if a garage hid the last of the way. */
+export const NEAR_CAR_M = 150;
+/** Less is not worth a question. */
+export const MIN_DOUBT_M = 200;

@@ -1,3 +1,4 @@
+/** What a car can and cannot do between fixes. */
 import type { Fix } from '../model/fix';
 import { SECOND } from '../time/units';
 import { METRES_PER_DEGREE, metresBetween, RADIANS_PER_DEGREE } from './haversine';
@@ -8,15 +9,18 @@ export const TOP_SPEED_MS = MAX_SPEED_MS + 0.001;
 
 /** 0 if it is unknown, which Android reports as 0 and iOS as -1. */
 export const measuredSpeed = ({ speedMs }: Fix): number =>
-  speedMs !== null && speedMs > 0 ? speedMs : 0;
+  speedMs !== null && speedMs > 0 && speedMs < Infinity ? speedMs : 0;
+
+export const isPossible = (metres: number, ms: number): boolean =>
+  metres * SECOND <= TOP_SPEED_MS * ms;
 
 /** Whether a car can have driven from one fix to the other in a time that may be bridged. */
 export function canReach(from: Fix, to: Fix): boolean {
   const ms = to.t - from.t;
-  return ms <= MAX_BRIDGED_GAP_MS && metresBetween(from, to) <= (TOP_SPEED_MS * ms) / SECOND;
+  return ms <= MAX_BRIDGED_GAP_MS && isPossible(metresBetween(from, to), ms);
 }
 
-/** In metres a second. Flat geometry serves for directions; every length that counts is a haversine. */
+/** In metres a second. Flat geometry serves for directions; each counted length is a haversine. */
 function velocity(from: Fix, to: Fix): { north: number; east: number } {
   const scale = (METRES_PER_DEGREE * SECOND) / (to.t - from.t);
   return {
@@ -25,7 +29,7 @@ function velocity(from: Fix, to: Fix): { north: number; east: number } {
   };
 }
 
-/** Whether the course changes by less than 60° at `via`, as a car's does from one second to the next. */
+/** Whether the course changes by less than 60° at `via`, as a car's does from second to second. */
 export function holdsCourse(from: Fix, via: Fix, to: Fix): boolean {
   const a = velocity(from, via);
   const b = velocity(via, to);

@@ -5,9 +5,8 @@ import { DRIVE_START, KREMS, seededRandom, shifted, simulateDrive } from '../tes
 import { faultyDrives } from '../test/faults';
 import { SECOND } from '../time/units';
 import { metresBetween } from './haversine';
+import { REORDER_WINDOW } from './limits';
 import { MAX_LINE_POINTS } from './line';
-import { Odometer, REORDER_WINDOW } from './Odometer';
-import type { Join } from './Path';
 import { Track, trackOf } from './Track';
 
 const RUNS = { seed: 17, numRuns: 100 };
@@ -135,18 +134,12 @@ test('the result is never negative or NaN, and every fix is accounted for', () =
 });
 
 test('the distance is the haversine sum between delivered fixes, each accurate to 30 m and reached at up to 60 m/s', () => {
-  interface Counted {
-    before?: Counted;
-    fix: Fix;
-    join: Join;
-  }
   fc.assert(
     fc.property(fc.oneof(chaotic, faulty), (fixes) => {
-      const odometer = new Odometer<Counted>((before, fix, join) => ({ before, fix, join }));
-      fixes.forEach((fix) => odometer.add(fix));
+      const track = trackOf(fixes);
       const delivered = new Set(fixes.filter(({ accuracyM }) => !(accuracyM! > 30)));
       let [metres, used, fastest] = [0, 0, 0];
-      for (let counted = odometer.observed(); counted; counted = counted.before) {
+      for (let counted = track.pointAt(Infinity); counted; counted = counted.before ?? null) {
         const { before, fix, join } = counted;
         if (delivered.has(fix)) used++;
         if (join === 'none') continue;
@@ -154,7 +147,9 @@ test('the distance is the haversine sum between delivered fixes, each accurate t
         metres += legMetres;
         fastest = Math.max(fastest, Math.abs((legMetres * SECOND) / (fix.t - before!.fix.t)));
       }
-      expect(odometer.reading()).toMatchObject({ metres: expect.closeTo(metres, 3), used });
+      const reading = track.reading();
+      expect(reading.metres + reading.doubtfulMetres + reading.onFootMetres).toBeCloseTo(metres, 3);
+      expect(reading.used).toBe(used);
       expect(fastest).toBeLessThan(60.01);
     }),
     { ...RUNS, numRuns: 300 },
