@@ -32,8 +32,10 @@ test('prints a line of JSON for each file', () => {
     file: drive,
     metres: expect.closeTo(5000, -1),
     km: 5,
-    used: 400,
-    skipped: { standing: 1, jump: 0 },
+    doubtfulMetres: 0,
+    onFootMetres: 0,
+    used: 401,
+    skipped: { standing: 0, jump: 0 },
   };
   expect(
     stdout

@@ -1,8 +1,16 @@
 import type { Fix } from '../model/fix';
-import { partsOfPath, type TrackPoint } from './legs';
+import { partsOfPath } from './legs';
 import { Line, type TrackSegment } from './line';
 import { Odometer } from './Odometer';
-import { cut, doubted, stretchOf, type Break, type Span, type Stretch } from './stretches';
+import {
+  cut,
+  doubted,
+  stretchOf,
+  type Break,
+  type Span,
+  type Stretch,
+  type TrackPoint,
+} from './stretches';
 
 export type { TrackPoint, TrackSegment };
 

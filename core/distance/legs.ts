@@ -8,7 +8,9 @@ import {
   LENGTHS_WITHOUT_SPEED,
   MAX_DRIFT_M,
   MAX_INTERVAL_MS,
+  MAX_ROLLING_FIXES,
   MIN_DOUBT_M,
+  MIN_HALT_MS,
   MIN_LEG_M,
   MIN_SPEED_MS,
   VEHICLE_SPEED_MS,
@@ -16,23 +18,7 @@ import {
 } from './limits';
 import { holdsCourse, isPossible, measuredSpeed, swerves, TOP_SPEED_MS } from './motion';
 import { addLeg, copyOfMoves, movesFrom, partsOf, type Moves } from './moves';
-import type { Part } from './stretches';
-
-/** How a point hangs on the one before it. `none` adds no distance. */
-export type Join = 'followed' | 'bridged' | 'longGap' | 'none';
-
-/** A counted fix. Paths share their earlier points, so none is ever changed. */
-export interface TrackPoint {
-  readonly fix: Fix;
-  /** The metres of all legs up to here, of whatever kind of stretch. */
-  readonly along: number;
-  readonly join: Join;
-  /** The speed at this fix: the measured one, or else that of the step to it. */
-  readonly speed: number;
-  readonly index: number;
-  /** Left out of a saved state. */
-  readonly before: TrackPoint | undefined;
-}
+import type { Join, Part, TrackPoint } from './stretches';
 
 export interface Path {
   start: Fix;
@@ -48,6 +34,12 @@ export interface Path {
   pace: number;
   /** From 0 while standing to 1 or more while moving. */
   evidence: number;
+  /** The fixes from the last standing one on. They count after all if the movement proves real. */
+  rolling: readonly Fix[];
+  /** Where the phone has stayed since, within the shortest leg. */
+  spot: Fix;
+  /** When it was last seen to halt. */
+  haltedAt: number | null;
   /** How many fixes were given up before `start`, and how many skipped since. */
   badStart: number;
   standing: number;
@@ -55,8 +47,17 @@ export interface Path {
   bridgedGaps: number;
 }
 
+const NO_FIXES: readonly Fix[] = [];
+
 export function pathFrom(fix: Fix, badStart: number): Path {
-  const end: TrackPoint = { fix, along: 0, join: 'none', speed: 0, index: 0, before: undefined };
+  const end: TrackPoint = {
+    fix,
+    along: 0,
+    join: 'none',
+    halted: false,
+    index: 0,
+    before: undefined,
+  };
   return {
     start: fix,
     last: fix,
@@ -67,6 +68,9 @@ export function pathFrom(fix: Fix, badStart: number): Path {
     lastMovedAt: null,
     pace: TOP_SPEED_MS,
     evidence: 0,
+    rolling: NO_FIXES,
+    spot: fix,
+    haltedAt: null,
     badStart,
     standing: 0,
     jitter: 0,
@@ -88,81 +92,123 @@ export function partsOfPath(path: Path): Part[] {
 
 /** Takes a fix that follows the path's last one, `step` metres away. */
 export function extendPath(path: Path, fix: Fix, step: number): void {
-  const { last, end } = path;
-  const ms = fix.t - last.t;
-  const pace = (step * SECOND) / ms;
-  weighStep(path, fix, pace);
-  path.beforeLast = last;
-  path.last = fix;
-
+  const { last } = path;
+  takeStep(path, fix, step);
+  const { end, pace, rolling } = path;
   const isMoving = path.evidence >= 1;
   const leg = end.fix.t === last.t ? step : metresBetween(end.fix, fix);
-  if (leg > (isMoving ? MIN_LEG_M : driftBetween(end.fix, fix)))
-    countLeg(path, fix, leg, ms, measuredSpeed(fix) || pace);
+  if (leg > (isMoving ? shortestLeg(last, fix) : driftBetween(end.fix, fix)))
+    countLeg(path, fix, leg, fix.t - last.t);
   else if (isMoving) path.jitter++;
-  else path.standing++;
+  else {
+    path.standing++;
+    const rollsOn = pace > 0 && fix.t - last.t <= VISIBLE_GAP_MS;
+    path.rolling = rollsOn ? [...rolling, fix].slice(-MAX_ROLLING_FIXES) : [fix];
+  }
 }
 
-/** A copy of the path that goes on at a fix which does not follow its last one. */
-export function pathAcross(
-  from: Path,
-  fix: Fix,
-  what: 'gap' | 'frozen' | 'longGap' | 'jump',
-): Path {
-  const path = { ...copyOfPath(from), last: fix, beforeLast: null, pace: TOP_SPEED_MS };
-  const leg = metresBetween(from.end.fix, fix);
-  const ms = fix.t - (what === 'frozen' ? from.end.fix : from.last).t;
-  const isBridged = what === 'gap' || what === 'frozen';
-  path.evidence = isBridged && isUnderWay(from) ? 1 : 0;
-  if (isBridged) countLeg(path, fix, leg, ms, Math.max(measuredSpeed(fix), (leg * SECOND) / ms));
-  else if (what === 'longGap' && leg >= MIN_DOUBT_M && isPossible(leg, ms))
-    addPoint(path, fix, leg, 'longGap', 0);
-  else addPoint(path, fix, 0, 'none', 0);
+/** A copy of the path that reaches a fix by a straight line, after so long without a position. */
+export function bridgedPath(from: Path, fix: Fix, silenceMs: number): Path {
+  const path = copyOfPath(from);
+  takeStep(path, fix, metresBetween(from.last, fix));
+  countLeg(path, fix, metresBetween(path.end.fix, fix), silenceMs);
+  path.pace = TOP_SPEED_MS;
   return path;
 }
+
+/** A copy of the path that goes on at a fix, after a jump or a silence that cannot be bridged. */
+export function brokenPath(from: Path, fix: Fix, isLongGap: boolean): Path {
+  const path = copyOfPath(from);
+  const leg = metresBetween(from.end.fix, fix);
+  if (isLongGap && leg >= MIN_DOUBT_M && isPossible(leg, fix.t - from.last.t))
+    addPoint(path, fix, leg, 'longGap');
+  else addPoint(path, fix, 0, 'none');
+  return {
+    ...path,
+    last: fix,
+    beforeLast: null,
+    pace: TOP_SPEED_MS,
+    evidence: 0,
+    rolling: NO_FIXES,
+  };
+}
+
+/** Noise adds up with the number of legs, so a slow source needs no thinning. */
+const shortestLeg = (last: Fix, fix: Fix) => (fix.t - last.t > MAX_INTERVAL_MS ? 0 : MIN_LEG_M);
 
 /** An accuracy holds for two fixes out of three; twice as much holds for nearly all. */
 const driftBetween = (a: Fix, b: Fix) =>
   Math.max(MAX_DRIFT_M, 2 * ((a.accuracyM || 0) + (b.accuracyM || 0)));
 
-/** Decides whether the phone is moving or its position is only wandering. */
-function weighStep(path: Path, fix: Fix, pace: number): void {
-  const { beforeLast, last } = path;
-  const ms = fix.t - last.t;
-  const speed = measuredSpeed(fix);
-  let isReal = pace >= MIN_SPEED_MS;
-  // A car at speed needs no further proof, and over a long step it may have turned or pulled up.
-  const goesOn = path.evidence >= 1 && (pace >= VEHICLE_SPEED_MS || ms > MAX_INTERVAL_MS);
-  if (isReal && !goesOn) {
-    if (speed > 0) isReal = speed >= MIN_SPEED_MS && pace * 2 >= speed;
-    else if (beforeLast) isReal = holdsCourse(beforeLast, last, fix);
-  }
-  // One step supplies one length at most, since it may be a jump.
-  const lengths = Math.min(1, (pace * ms) / SECOND / CAR_LENGTH_M);
-  const needed = speed > 0 ? LENGTHS_WITH_SPEED : LENGTHS_WITHOUT_SPEED;
-  path.evidence = isReal ? path.evidence + lengths / needed : 0;
-  path.pace = isReal ? pace : 0;
+function takeStep(path: Path, fix: Fix, step: number): void {
+  const pace = (step * SECOND) / (fix.t - path.last.t);
+  const evidence = pace < MIN_SPEED_MS ? null : evidenceAfter(path, fix, step, pace);
+  path.evidence = evidence ?? 0;
+  path.pace = evidence === null ? 0 : pace;
+  path.beforeLast = path.last;
+  path.last = fix;
+  if (path.evidence >= 1 || metresBetween(path.spot, fix) > MIN_LEG_M) path.spot = fix;
+  else if (fix.t - path.spot.t >= MIN_HALT_MS) path.haltedAt = fix.t;
+  if (path.evidence >= 1 && path.rolling.length > 0) countRolling(path);
 }
 
-function countLeg(path: Path, fix: Fix, leg: number, silenceMs: number, speed: number): void {
+function countRolling(path: Path): void {
+  const { rolling } = path;
+  rolling.forEach((fix, index) => {
+    const leg = metresBetween(path.end.fix, fix);
+    if (leg <= shortestLeg(rolling[index - 1] ?? fix, fix)) return;
+    path.standing--;
+    countLeg(path, fix, leg, 0);
+  });
+  path.rolling = NO_FIXES;
+}
+
+/** How sure it is that the phone moves and its position does not just wander. Null if it does. */
+function evidenceAfter(path: Path, fix: Fix, step: number, pace: number): number | null {
+  const { beforeLast, last, evidence } = path;
+  const isLongStep = fix.t - last.t > MAX_INTERVAL_MS;
+  // A car at speed needs no further proof, and over a long step it may have turned or pulled up.
+  if (evidence >= 1 && (pace >= VEHICLE_SPEED_MS || isLongStep)) return evidence;
+
+  // One step supplies one length at most, since it may be a jump.
+  const lengths = Math.min(1, step / CAR_LENGTH_M);
+  const speed = measuredSpeed(fix);
+  if (speed > 0)
+    return speed >= MIN_SPEED_MS && pace * 2 >= speed
+      ? evidence + lengths / LENGTHS_WITH_SPEED
+      : null;
+  if (!isLongStep)
+    return !beforeLast || holdsCourse(beforeLast, last, fix)
+      ? evidence + lengths / LENGTHS_WITHOUT_SPEED
+      : null;
+  // Long steps show no course, but two in a row show a vehicle's speed.
+  const outruns =
+    beforeLast &&
+    metresBetween(beforeLast, fix) * SECOND > VEHICLE_SPEED_MS * (fix.t - beforeLast.t);
+  return outruns && path.pace > 0 ? 1 : 0;
+}
+
+function countLeg(path: Path, fix: Fix, leg: number, silenceMs: number): void {
   const { legStart, end } = path;
   path.lastMovedAt = fix.t;
+  path.rolling = NO_FIXES;
   if (silenceMs > VISIBLE_GAP_MS) {
     path.bridgedGaps++;
-    addPoint(path, fix, leg, 'bridged', speed);
+    addPoint(path, fix, leg, 'bridged');
   } else if (legStart && end.join === 'followed' && swerves(legStart.fix, end.fix, fix)) {
     // No car can have passed through the end, so the latest leg is drawn straight to this fix.
     path.jitter++;
-    path.end = pointAfter(legStart, fix, metresBetween(legStart.fix, fix), 'followed', speed);
-  } else addPoint(path, fix, leg, 'followed', speed);
+    drawLeg(path, legStart, fix, metresBetween(legStart.fix, fix), 'followed');
+  } else addPoint(path, fix, leg, 'followed');
 }
 
-function addPoint(path: Path, fix: Fix, leg: number, join: Join, speed: number): void {
+function addPoint(path: Path, fix: Fix, leg: number, join: Join): void {
   if (path.legStart) addLeg(path.moves, path.end);
-  path.legStart = path.end;
-  path.end = pointAfter(path.end, fix, leg, join, speed);
+  drawLeg(path, path.end, fix, leg, join);
 }
 
-function pointAfter(before: TrackPoint, fix: Fix, leg: number, join: Join, speed: number) {
-  return { fix, along: before.along + leg, join, speed, index: before.index + 1, before };
+function drawLeg(path: Path, before: TrackPoint, fix: Fix, leg: number, join: Join): void {
+  const halted = path.haltedAt !== null && path.haltedAt > before.fix.t;
+  path.legStart = before;
+  path.end = { fix, along: before.along + leg, join, halted, index: before.index + 1, before };
 }

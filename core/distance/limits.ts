@@ -42,7 +42,9 @@ export const MIN_LEG_M = 2 * CAR_LENGTH_M;
 /** A standing car is taken to move once it has rolled so many lengths at a measured speed. */
 export const LENGTHS_WITH_SPEED = 2;
 /** Without a measured speed it takes more, because noise can line up a few positions. */
-export const LENGTHS_WITHOUT_SPEED = 5;
+export const LENGTHS_WITHOUT_SPEED = 4;
+/** That proof takes no more fixes than this, from a standstill. */
+export const MAX_ROLLING_FIXES = 8;
 /** A standing receiver wanders, but not this far unless it owns up to a poor accuracy. */
 export const MAX_DRIFT_M = 50;
 /** A longer silence is reported and drawn as a gap. */
@@ -53,11 +55,11 @@ export const VISIBLE_GAP_MS = 30 * SECOND;
 /** 6.5 km/h. Anyone who has to be faster breaks into a run. */
 export const MAX_WALKING_SPEED_MS = 1.8;
 /** Neither drift nor somebody hurrying for a bus keeps up this speed. */
-export const VEHICLE_SPEED_MS = 4;
+export const VEHICLE_SPEED_MS = 3.5;
 /** A position that jumps about does not cover this much at a vehicle's speed. */
 export const PROVING_RIDE_M = 100;
-/** Nobody gets into or out of a car in less. */
-export const MIN_HALT_MS = 10 * SECOND;
+/** Nobody gets into or out of a car in less, and a walker covers the shortest leg sooner. */
+export const MIN_HALT_MS = 12 * SECOND;
 /** A queue does not creep on at walking pace for this long without halting or speeding up. */
 export const MIN_WALK_MS = MINUTE;
 /** A car is found again this near to where it was left, even if a garage hid the last of the way. */

@@ -1,7 +1,7 @@
 /** The line on the map: the path, thinned to a bounded number of points. */
 import type { Coordinate } from '../model/fields';
 import { METRES_PER_DEGREE, metresBetween, RADIANS_PER_DEGREE } from './haversine';
-import type { Join, TrackPoint } from './legs';
+import type { Join, TrackPoint } from './stretches';
 
 export interface TrackSegment {
   points: Coordinate[];

@@ -6,7 +6,6 @@
  */
 import { SECOND } from '../time/units';
 import { metresBetween } from './haversine';
-import type { TrackPoint } from './legs';
 import {
   MAX_WALKING_SPEED_MS,
   MIN_DOUBT_M,
@@ -17,39 +16,41 @@ import {
   PROVING_RIDE_M,
   VEHICLE_SPEED_MS,
 } from './limits';
-import { joined, lengthOf, type Part, type Verdict } from './stretches';
+import { measuredSpeed } from './motion';
+import { joined, lengthOf, type Part, type TrackPoint, type Verdict } from './stretches';
 
 interface Move {
   from: TrackPoint;
+  /** After a first leg that holds the halt. The figures below begin here. */
+  setsOff: TrackPoint;
   to: TrackPoint;
-  /** These leave out a first leg that holds a halt. */
-  ms: number;
   metres: number;
   aboveWalkingM: number;
   atVehicleSpeedM: number;
 }
 
 export interface Moves {
-  /** Never changed in place. Moves that were too short or slow to judge follow the last part. */
-  parts: readonly Part[];
+  /** What is judged, up to where the open move begins. Never changed in place. */
+  parts: Parts;
   open: Move;
 }
+type Parts = readonly Part[];
 
 const DRIVEN: Verdict = { kind: 'driven', doubt: null };
 const ON_FOOT: Verdict = { kind: 'onFoot', doubt: null };
 const AWAY_FROM_CAR: Verdict = { kind: 'doubtful', doubt: 'awayFromCar' };
 const LONG_GAP: Verdict = { kind: 'doubtful', doubt: 'longGap' };
 
-const moveFrom = (from: TrackPoint): Move => ({
+const newMove = (from: TrackPoint, to: TrackPoint): Move => ({
   from,
-  to: from,
-  ms: 0,
+  setsOff: to,
+  to,
   metres: 0,
   aboveWalkingM: 0,
   atVehicleSpeedM: 0,
 });
 
-export const movesFrom = (start: TrackPoint): Moves => ({ parts: [], open: moveFrom(start) });
+export const movesFrom = (start: TrackPoint): Moves => ({ parts: [], open: newMove(start, start) });
 
 export const copyOfMoves = ({ parts, open }: Moves): Moves => ({ parts, open: { ...open } });
 
@@ -58,73 +59,85 @@ export function addLeg(moves: Moves, to: TrackPoint): void {
   const from = moves.open.to;
   const metres = to.along - from.along;
   const ms = to.fix.t - from.fix.t;
-  // A silence at walking pace may be a walk, a jam in a tunnel, or a halt and a drive.
-  const isBlind = to.join === 'bridged' && to.speed <= MAX_WALKING_SPEED_MS;
-  const holdsHalt = ms - (metres / MIN_SPEED_MS) * SECOND >= MIN_HALT_MS;
+  const speed = Math.max(measuredSpeed(to.fix), (metres * SECOND) / ms);
+  // Where a standing receiver wanders too much to show a halt, the time that is missing does.
+  const holdsHalt = to.halted || ms - (metres / MIN_SPEED_MS) * SECOND >= MIN_HALT_MS;
 
-  if (to.join === 'longGap' || isBlind) {
-    const parts = withOpenMove(moves);
-    moves.parts = isBlind ? continued(parts, from, to) : extended(parts, LONG_GAP, from, to);
-    moves.open = moveFrom(to);
-    return;
-  }
-  if (holdsHalt) {
-    moves.parts = withMove(moves.parts, moves.open);
-    moves.open = moveFrom(from);
-  }
-  const { open } = moves;
-  open.to = to;
-  if (holdsHalt && to.join !== 'bridged') return;
-  open.ms += ms;
-  open.metres += metres;
-  if (to.speed > MAX_WALKING_SPEED_MS) open.aboveWalkingM += metres;
-  if (to.speed > VEHICLE_SPEED_MS) open.atVehicleSpeedM += metres;
+  if (to.join === 'longGap') {
+    moves.parts = extended(allParts(moves), LONG_GAP, from, to);
+    moves.open = newMove(to, to);
+  } else if (to.join === 'bridged') {
+    // Any silence may hide a halt. A slow one may be a walk as well as a jam in a tunnel.
+    beginMove(moves, from);
+    if (speed > MAX_WALKING_SPEED_MS) lengthenMove(moves.open, to, metres, speed);
+    else {
+      moves.open = newMove(moves.open.from, to);
+      beginMove(moves, to);
+    }
+  } else if (holdsHalt) beginMove(moves, to);
+  else lengthenMove(moves.open, to, metres, speed);
 }
 
 /** The stretches so far. A ride that is too short to ask about stays part of the walk before it. */
 export const partsOf = (moves: Moves): Part[] =>
   joined(
-    withOpenMove(moves).map((part) =>
+    allParts(moves).map((part) =>
       part.doubt === 'awayFromCar' && lengthOf(part) < MIN_DOUBT_M ? { ...part, ...ON_FOOT } : part,
     ),
   );
 
-/** Where no more is known, a move that cannot be judged goes on as before. */
-function withOpenMove({ parts, open }: Moves): readonly Part[] {
-  const judged = withMove(parts, open);
-  return continued(judged, judged.at(-1)?.to ?? open.from, open.to);
+function beginMove(moves: Moves, setsOff: TrackPoint): void {
+  moves.parts = withMove(moves.parts, moves.open);
+  moves.open = newMove(moves.parts.at(-1)?.to ?? moves.open.from, setsOff);
 }
 
-function withMove(parts: readonly Part[], move: Move): readonly Part[] {
-  const { from, to } = move;
-  const isRide = move.atVehicleSpeedM >= PROVING_RIDE_M || move.aboveWalkingM > move.metres / 2;
-  if (isRide) return withRide(parts, from, to);
-  return move.ms >= MIN_WALK_MS ? extended(parts, ON_FOOT, from, to) : continued(parts, from, to);
+function lengthenMove(move: Move, to: TrackPoint, metres: number, speed: number): void {
+  move.to = to;
+  move.metres += metres;
+  if (speed > MAX_WALKING_SPEED_MS) move.aboveWalkingM += metres;
+  if (speed > VEHICLE_SPEED_MS) move.atVehicleSpeedM += metres;
+}
+
+/** With the open move. Movement that nothing has shown to be a walk is driving. */
+function allParts({ parts, open }: Moves): Parts {
+  const judged = withMove(parts, open);
+  return judged.length > 0 ? judged : extended([], DRIVEN, open.from, open.to);
+}
+
+function withMove(parts: Parts, move: Move): Parts {
+  const { from, setsOff, to } = move;
+  if (move.atVehicleSpeedM >= PROVING_RIDE_M || move.aboveWalkingM > move.metres / 2)
+    return withRide(continued(parts, setsOff), move);
+  if (to.fix.t - setsOff.fix.t >= MIN_WALK_MS) return extended(parts, ON_FOOT, from, to);
+  return continued(parts, to);
 }
 
 /** A car stays where it is parked, so a ride after a walk is the learner's only from there. */
-function withRide(parts: readonly Part[], from: TrackPoint, to: TrackPoint): readonly Part[] {
-  const before = parts.findLast(({ doubt }) => doubt !== 'longGap');
+function withRide(parts: Parts, { from, setsOff, to }: Move): Parts {
+  const before = parts.findLast(isNoGap);
   const drives = parts.filter(({ kind }) => kind === 'driven');
   const car = drives.some((drive) => lengthOf(drive) >= MIN_DOUBT_M) && drives.at(-1)?.to;
-  if (!before || !car || before.kind === 'driven') return extended(parts, DRIVEN, from, to);
+  if (!before || !car || before.kind === 'driven')
+    return extended(parts, DRIVEN, parts.at(-1)?.to ?? from, to);
 
   const fromCarM = metresBetween(car.fix, from.fix);
   if (before.kind === 'doubtful' || fromCarM > NEAR_CAR_M)
-    return extended(parts, AWAY_FROM_CAR, from, to);
+    return extended(parts, AWAY_FROM_CAR, setsOff, to);
   // A walk comes back to the car. What only led away from it was the car itself, creeping.
-  const hasCrept = before === parts.at(-1) && fromCarM > lengthOf(before) / 2;
+  const hasCrept =
+    before.from.index === car.index && before === parts.at(-1) && fromCarM > lengthOf(before) / 2;
   return hasCrept
-    ? extended(parts.slice(0, -1), DRIVEN, before.from, to)
-    : extended(parts, DRIVEN, from, to);
+    ? extended(parts.slice(0, -1), DRIVEN, car, to)
+    : extended(parts, DRIVEN, setsOff, to);
 }
 
-const continued = (parts: readonly Part[], from: TrackPoint, to: TrackPoint) =>
-  extended(parts, parts.findLast(({ doubt }) => doubt !== 'longGap') ?? DRIVEN, from, to);
+/** What is too short or slow to judge goes on as before. At the start, it joins what follows. */
+function continued(parts: Parts, to: TrackPoint): Parts {
+  const last = parts.at(-1);
+  return last ? extended(parts, parts.findLast(isNoGap) ?? DRIVEN, last.to, to) : parts;
+}
 
-const extended = (
-  parts: readonly Part[],
-  { kind, doubt }: Verdict,
-  from: TrackPoint,
-  to: TrackPoint,
-) => joined([...parts, { kind, doubt, from, to }]);
+const isNoGap = ({ doubt }: Part) => doubt !== 'longGap';
+
+const extended = (parts: Parts, { kind, doubt }: Verdict, from: TrackPoint, to: TrackPoint) =>
+  joined([...parts, { kind, doubt, from, to }]);

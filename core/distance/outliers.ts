@@ -8,11 +8,20 @@
 import type { Fix } from '../model/fix';
 import { SECOND } from '../time/units';
 import { metresBetween } from './haversine';
-import { copyOfPath, extendPath, isUnderWay, pathAcross, pathFrom, type Path } from './legs';
+import {
+  bridgedPath,
+  brokenPath,
+  copyOfPath,
+  extendPath,
+  isUnderWay,
+  pathFrom,
+  type Path,
+} from './legs';
 import {
   MAX_ACCURACY_M,
   MAX_BRIDGED_GAP_MS,
   MAX_CACHED_BURST_MS,
+  MAX_DRIFT_M,
   MAX_INTERVAL_MS,
   MAX_REFLECTION_M,
   MIN_INTERVAL_MS,
@@ -84,8 +93,8 @@ export function siftFix(runs: Runs, fix: Fix): void {
 }
 
 /**
- * Adds the fix if it plainly follows: within a fix's error of the last one, or prompt and in
- * keeping with the pace. With `acrossGaps`, a possible speed is enough after a silence.
+ * Adds the fix if it plainly follows: prompt and in keeping with the pace, or after a silence no
+ * further than a position errs. With `acrossGaps`, a possible speed is enough after a silence.
  */
 function extendRun(run: Run, fix: Fix, acrossGaps: boolean): boolean {
   const { last, pace } = run.path;
@@ -94,7 +103,8 @@ function extendRun(run: Run, fix: Fix, acrossGaps: boolean): boolean {
   const follows =
     ms <= MAX_INTERVAL_MS
       ? step <= MAX_ACCURACY_M + (pace * ms) / SECOND
-      : ms <= MAX_BRIDGED_GAP_MS && (acrossGaps || step <= MAX_ACCURACY_M);
+      : ms <= MAX_BRIDGED_GAP_MS &&
+        (acrossGaps || step <= (isUnderWay(run.path) ? MAX_ACCURACY_M : MAX_DRIFT_M));
   if (!follows || !isPossible(step, ms)) return false;
   extendPath(run.path, fix, step);
   run.fixes++;
@@ -144,7 +154,7 @@ function candidateAt(runs: Runs, trusted: Run, fix: Fix): Run | null {
 
   // After so long a silence, it takes a second fix to rule out a wrong timestamp.
   if (ms > MAX_BRIDGED_GAP_MS && (isBurst || !hasMoved)) return newStart(runs, fix, SECOND_FIX);
-  if (ms > MAX_BRIDGED_GAP_MS) return newRun(pathAcross(path, fix, 'longGap'), path, SECOND_FIX);
+  if (ms > MAX_BRIDGED_GAP_MS) return newRun(brokenPath(path, fix, true), path, SECOND_FIX);
   // The start may have been a cached position.
   if (isPossible(step, ms) && isBurst && !hasMoved) return newStart(runs, fix, outdoing(trusted));
   if (isPossible(step, ms)) return bridging(path, fix, proofAfterGap(runs, path, fix, step));
@@ -182,7 +192,10 @@ function candidateAfterJump(runs: Runs, trusted: Run, fix: Fix, jump: number): R
       Math.abs(instead.startsAlong - path.end.along) < MAX_REFLECTION_M;
     if (wasShifted) return instead;
   }
-  return newRun(pathAcross(path, fix, mayHaveFrozen ? 'frozen' : 'jump'), path, proof);
+  const onward = mayHaveFrozen
+    ? bridgedPath(path, fix, fix.t - path.end.fix.t)
+    : brokenPath(path, fix, false);
+  return newRun(onward, path, proof);
 }
 
 const metresOf = ({ path, startsAlong }: Run) => Math.max(0, path.end.along - startsAlong);
@@ -203,4 +216,4 @@ const newStart = ({ fixes, tooSoon }: Runs, fix: Fix, proof: Proof) =>
   newRun(pathFrom(fix, fixes - tooSoon), null, proof);
 
 const bridging = (path: Path, fix: Fix, proof: Proof) =>
-  newRun(pathAcross(path, fix, 'gap'), path, proof);
+  newRun(bridgedPath(path, fix, fix.t - path.last.t), path, proof);

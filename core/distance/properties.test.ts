@@ -3,10 +3,12 @@ import { expect, test } from 'vitest';
 import { packFix, unpackFix, type Fix } from '../model/fix';
 import { DRIVE_START, KREMS, seededRandom, shifted, simulateDrive } from '../test/drives';
 import { faultyDrives } from '../test/faults';
+import { seededRuns } from '../test/seededRuns';
 import { SECOND } from '../time/units';
 import { metresBetween } from './haversine';
 import { REORDER_WINDOW } from './limits';
 import { MAX_LINE_POINTS } from './line';
+import { Odometer } from './Odometer';
 import { Track, trackOf } from './Track';
 
 const RUNS = { seed: 17, numRuns: 100 };
@@ -17,7 +19,7 @@ const faulty = fc
 
 const leg = fc.tuple(
   fc.integer({ min: 1, max: 90 }),
-  fc.constantFrom(0, 2, 8, 25),
+  fc.constantFrom(0, 1.3, 2, 8, 25),
   fc.integer({ min: -10, max: 10 }),
 );
 const ordinary = fc
@@ -52,7 +54,11 @@ const chaotic = fc
     );
   });
 
-const outcome = (track: Track) => ({ ...track.reading(), line: track.line() });
+const outcome = (track: Track) => ({
+  ...track.reading(),
+  stretches: track.stretches(),
+  line: track.line(),
+});
 
 test('any split into batches gives the same result, however often it is read or restored from storage', () => {
   fc.assert(
@@ -69,6 +75,41 @@ test('any split into batches gives the same result, however often it is read or 
     }),
     { ...RUNS, numRuns: 40 },
   );
+});
+
+test('an odometer that is saved as JSON and resumed, however often, reads the same to the bit', () => {
+  const asJson = (value: unknown): unknown => JSON.parse(JSON.stringify(value));
+  fc.assert(
+    fc.property(
+      fc.oneof(chaotic, faulty, ordinary),
+      fc.integer({ min: 20, max: 400 }),
+      (fixes, every) => {
+        const track = new Track();
+        let odometer = new Odometer();
+        fixes.forEach((fix, index) => {
+          track.add(fix);
+          odometer.add(fix);
+          if (index % every > 0 && index < fixes.length - 1) return;
+          expect(asJson(odometer.reading())).toEqual(asJson(track.reading()));
+          const state = asJson(odometer.state());
+          expect(state).toEqual(track.state());
+          if (!Odometer.canResume(state)) expect.fail('refused its own state');
+          odometer = new Odometer(state);
+        });
+      },
+    ),
+    { ...RUNS, numRuns: seededRuns(40, 600) },
+  );
+});
+
+test('the saved state is as small after ten hours as after ten minutes', () => {
+  const sizeAfter = (count: number) =>
+    JSON.stringify(trackOf(simulateDrive([[count, 20, 0.1]]).fixes).state()).length;
+  expect(sizeAfter(280 * REORDER_WINDOW)).toBeLessThan(1.05 * sizeAfter(5 * REORDER_WINDOW));
+});
+
+test.each([null, 'text', {}, { version: 0 }])('does not resume from %j', (state) => {
+  expect(Odometer.canResume(state)).toBe(false);
 });
 
 test('repeated fixes change nothing', () => {

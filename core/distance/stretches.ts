@@ -1,6 +1,6 @@
 /** A trip as a row of stretches, and what the learner's taps do to that row. */
 import type { Coordinate } from '../model/fields';
-import type { TrackPoint } from './legs';
+import type { Fix } from '../model/fix';
 import { MIN_DOUBT_M } from './limits';
 
 export type StretchKind = 'driven' | 'onFoot' | 'doubtful';
@@ -27,6 +27,22 @@ export interface Stretch extends Verdict, Span {
 /** A time in which somebody else may have driven: after Stop, or while the app was dead. */
 export interface Break extends Span {
   doubt: 'stop' | 'crash';
+}
+
+/** How a point hangs on the one before it. `none` adds no distance. */
+export type Join = 'followed' | 'bridged' | 'longGap' | 'none';
+
+/** A counted fix. Paths share their earlier points, so none is ever changed. */
+export interface TrackPoint {
+  readonly fix: Fix;
+  /** The metres of all legs up to here, of whatever kind of stretch. */
+  readonly along: number;
+  readonly join: Join;
+  /** Whether the phone was seen to stay in one spot during the leg. */
+  readonly halted: boolean;
+  readonly index: number;
+  /** Left out of a saved state. */
+  readonly before: TrackPoint | undefined;
 }
 
 /** A stretch inside the rule, where its ends are points of the path. */
