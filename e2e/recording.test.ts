@@ -4,7 +4,7 @@ import { HOUR, MINUTE } from '@logbook/core/time/units';
 import { expect, test } from 'vitest';
 import { signUp, startWith } from './support/account';
 import { installGps } from './support/gps';
-import { button, shown, tap, textOf, tripRows } from './support/page';
+import { shown, tap, textOf, tripRows } from './support/page';
 import { expectText, runProduct } from './support/product';
 
 const product = runProduct();
@@ -78,7 +78,7 @@ test('the first Start gives a reason, and location withdrawn mid-trip is explain
   await shown(page, 'Your location measures the trip').waitFor();
   await tap(page, 'Continue');
   await gps.drive(fiveKm.slice(0, 161));
-  await shown(page, /^Without background location/).waitFor();
+  await shown(page, /screen must stay on/).waitFor();
 
   await gps.setPermission('denied');
   await shown(page, 'Location is no longer allowed').waitFor();
@@ -117,8 +117,8 @@ test('a reload in the middle of a trip, and another on its summary, lose nothing
 
   await tap(page, 'Stop');
   await page.getByLabel('Note').fill('Typed before the crash');
-  await tap(page, 'Forgot to stop?');
-  await tap(page, '1 min earlier');
+  await tap(page, 'Adjust start or end');
+  await tap(page, 'End earlier');
   await expectText(page, 'summary-km', /^4\.\d km$/);
   const shortened = await textOf(page, 'summary-km');
   await page.reload();
@@ -143,6 +143,7 @@ test('after a crash the trip is offered, and continuing bridges the gap with a d
   await shown(page, /^3.0 km are safe/).waitFor();
   await tap(page, 'Continue trip');
   await gps.drive(fiveKm.slice(320));
+  await tap(page, 'I drove');
   await expectText(page, 'live-km', '5.0 km');
   await tap(page, 'Stop');
   await tap(page, 'Save');
@@ -151,11 +152,15 @@ test('after a crash the trip is offered, and continuing bridges the gap with a d
   expect(await shown(page, 'Gaps bridged (dashed)').locator('..').innerText()).toMatch(/\s1$/);
 });
 
-test('after a night with a flat battery the trip can still be saved', async () => {
-  const { page } = await crashedFor(9 * HOUR);
-  await tap(page, 'Review and save');
+test('after a night with a flat battery the trip is saved, and the next one starts', async () => {
+  const { page, gps } = await crashedFor(9 * HOUR);
+  await tap(page, /^Trip not saved yet: 3.0 km/);
   await shown(page, /· 4 min$/).waitFor();
-  await tap(page, 'Save');
+  await tap(page, 'Save and start a new trip');
+  await expectText(page, 'live-km', '0.0 km');
+  await gps.drive(fiveKm.slice(0, 81), { anew: true });
+  await expectText(page, 'live-km', '1.0 km');
+  await tap(page, 'Back');
   await expectText(page, 'total-km', '3.0 km');
 });
 
@@ -225,7 +230,9 @@ test('silence is shown, then the standstill prompt, and then the trip saves itse
   await shown(page, 'Trip saved: 5.0 km').waitFor();
   await page.goto('/app');
   await expectText(page, 'total-km', '5.0 km');
-  await tap(page, 'OK');
+  await tap(page, 'Review');
+  await tap(page, 'Confirm');
+  await expectText(page, 'total-km', '5.0 km');
   await shown(page, 'Trip saved: 5.0 km').waitFor({ state: 'hidden' });
 });
 

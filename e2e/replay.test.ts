@@ -40,7 +40,7 @@ async function kmOnEveryScreen(page: Page): Promise<string[]> {
     await row.waitFor();
     seen.push(await textOf(page, 'total-km'));
     await tap(page, 'History');
-    await shown(page, 'on one trip').waitFor();
+    await shown(page, 'in one trip').waitFor();
     seen.push(await textOf(page, 'total-km'));
     await row.click();
     seen.push(await textOf(page, 'trip-km'));
@@ -64,6 +64,20 @@ test('an unreadable file is named with its cause, and a spreadsheet’s CSV repl
   await chooseFile(page, { name: 'drive.csv', text: ['\uFEFFLon;Lat;T', ...lines].join('\r\n') });
   await shown(page, 'drive.csv').waitFor();
   expect(await kmOnEveryScreen(page)).toEqual(Array(7).fill('3.6 km'));
+});
+
+test('a replay whose last row is an old fix has its real duration', async () => {
+  const page = await atReplay();
+  const { fixes } = simulateDrive([[240, 15]]);
+  const rows = [...fixes, { ...fixes[0]!, t: fixes[0]!.t - 3_600_000 }];
+  const text = ['t,lat,lon', ...rows.map(({ t, lat, lon }) => [t, lat, lon].join())].join('\n');
+  await chooseFile(page, { name: 'drive.csv', text });
+  await shown(page, 'drive.csv').waitFor();
+  await tap(page, 'Start replay');
+  await shown(page, /^The replay has finished/).waitFor();
+  await tap(page, 'Stop');
+  await shown(page, /· 4 min · Simulated$/).waitFor();
+  expect(await textOf(page, 'summary-km')).toBe('3.6 km');
 });
 
 const { REAL_TRACE_FILE, REAL_TRACE_KM } = process.env;

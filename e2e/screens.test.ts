@@ -27,6 +27,14 @@ const WINDING = simulateDrive([
   [120, 18, -1],
 ]).fixes;
 
+const WITH_A_BUS = simulateDrive([
+  [150, 12, 0.4],
+  [60, 0],
+  [300, 1.3, -0.2],
+  [60, 0],
+  [120, 12, -0.5],
+]).fixes;
+
 const companions = [
   sampleCompanion({ name: 'Mama' }),
   sampleCompanion({ id: 'long', name: 'Companion With-A-Very-Long-Double-Name' }),
@@ -119,7 +127,7 @@ test.each(LOOKS)(
     await press('home.startTrip');
     await inspect('refused', 'liveTrip.access.refused.title');
     await gps.setPermission('granted');
-    await inspect('start', 'liveTrip.access.foregroundOnly');
+    await inspect('start', 'liveTrip.access.browserOnly');
     await press('liveTrip.start');
     await gps.drive([...WINDING.slice(0, 330), ...WINDING.slice(400)]);
     await inspect('live', 'liveTrip.stop');
@@ -129,11 +137,11 @@ test.each(LOOKS)(
     await inspect('home-running', 'home.backToTrip');
     await press('liveTrip.standstill.end');
     await inspect('summary', 'liveTrip.summary.title');
-    await press('liveTrip.summary.end');
+    await press('stretches.adjust');
     await press('liveTrip.summary.discard');
     await inspect('dialog', 'liveTrip.summary.discardTitle');
     await press('common.cancel');
-    await inspect('move-end', 'liveTrip.summary.endHint');
+    await inspect('move-end', 'stretches.adjustHint');
     await press('common.save');
 
     await press('home.allTrips');
@@ -142,6 +150,26 @@ test.each(LOOKS)(
     await tripRows(page).first().click();
     await inspect('trip', 'history.detail.used');
     await visit('edit-trip', 'history.detail.edit', 'tripForm.distanceMeasured');
+
+    await page.goto('/app/drive');
+    await press('liveTrip.start');
+    await gps.drive(WITH_A_BUS, { anew: true });
+    await inspect('live-question', 'stretches.question.awayFromCar.title');
+    await press('liveTrip.stop');
+    await inspect('summary-question', 'stretches.answerFirst');
+    await page.getByTestId('stretch').last().scrollIntoViewIfNeeded();
+    await inspect('stretches', 'stretches.title');
+    await press('stretches.question.awayFromCar.no');
+    await press('liveTrip.summary.keepDriving');
+    await shown(page, t('liveTrip.stop')).waitFor();
+    await gps.pass(31 * MINUTE);
+    await shown(page, t('liveTrip.standstill.title')).waitFor();
+    await gps.pass(MINUTE);
+    await inspect('saved-itself', 'stretches.review.open');
+    await press('stretches.review.open');
+    await inspect('review', 'stretches.review.hint');
+    await press('stretches.review.confirm');
+    await shown(page, t('liveTrip.howTo')).waitFor();
 
     await page.goto('/app/exam-routes');
     await shown(page, ROUTE.name).waitFor();

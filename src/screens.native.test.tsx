@@ -23,6 +23,8 @@ const SCREENS: [string, string | RegExp][] = [
   ['history', 'May 2026'],
   ['trip/[id]', 'Melk'],
   ['edit-trip/[id]', 'Distance in km'],
+  // A trip that needs no review leads back.
+  ['review/[id]', 'Start trip'],
   ['manual-trip', 'Start time'],
   ['deadlines', 'Earliest exam date'],
   ['export', 'Create PDF'],

@@ -1,16 +1,30 @@
-import { metresBetween } from '../distance/haversine';
-import { MAX_ACCURACY_M, MAX_BRIDGED_GAP_MS, MAX_SPEED_MS } from '../distance/limits';
+import { MAX_BRIDGED_GAP_MS } from '../distance/limits';
+import { Odometer, type OdometerState } from '../distance/Odometer';
 import { Track, trackOf } from '../distance/Track';
 import { MAX_TRIP_POINTS, type Fix } from '../model/fix';
-import { MAX_FAULTS, type FaultType, type TripDetails } from '../model/trip';
-import { MINUTE, SECOND } from '../time/units';
+import type { Answer } from '../model/marks';
+import { MAX_FAULTS, type FaultType } from '../model/trip';
+import { MINUTE } from '../time/units';
+import { FixDater } from './FixDater';
+import type { Standstill } from './ports';
 import { RECORDING_RULES as RULES, type EndReason, type Recording } from './recording';
 import { storableFix } from './storableFix';
+import { isAnswerTo, summaryOf, type Summary } from './summary';
 import { TripClock, type Clock } from './TripClock';
-import { walkAtEnd } from './walkAtEnd';
 
-/** Longer than a red light. */
-const UNDER_WAY_MS = 3 * MINUTE;
+/** The distance rule as it stood after so many fixes, so that a new process need not read them. */
+export interface Checkpoint {
+  fixCount: number;
+  heardAt: number;
+  odometer: OdometerState;
+}
+
+/** `fixes` are those after the checkpoint, or all without one. */
+export interface TripData {
+  recording: Recording;
+  fixes: Fix[];
+  checkpoint?: Checkpoint;
+}
 
 /**
  * The life of one trip from Start until it is saved or discarded: driving, standing still, ended.
@@ -19,38 +33,41 @@ const UNDER_WAY_MS = 3 * MINUTE;
 export class OpenTrip {
   /** Replaced on every change, never changed in place. */
   recording: Recording;
-  /** In the order of delivery; only ever appended to. */
-  readonly fixes: Fix[];
-  /** When this process found the trip after a silence, until the learner answers or plainly drives on. */
-  interruptedAt: number | null = null;
+  /** In the order of delivery, and only ever appended to. */
+  fixes: Fix[];
+  /** How many fixes lie before `fixes`. Recording needs none of them, but the km do. */
+  unreadFixCount: number;
 
   private readonly clock: TripClock;
-  private readonly wholeTrack: Track;
-  private cutTrack: { at: number; fixCount: number; track: Track } | null = null;
-  private endDueSince: number | null = null;
+  private readonly dater: FixDater;
+  private odometer: Odometer;
   private deliveredAt: number;
+  private hasSource = true;
   /** How far an earlier process got. Android may start a new one for every delivery. */
   private readonly recoveredUntil: number;
 
-  constructor(recording: Recording, storedFixes: Fix[], clock: Clock) {
+  constructor({ recording, fixes, checkpoint }: TripData, clock: Clock) {
     this.recording = recording;
-    this.fixes = storedFixes;
-    this.wholeTrack = trackOf(storedFixes);
-    this.clock = new TripClock(clock, recording.clockShiftMs, this.lastUsableAt);
-    this.deliveredAt = this.recoveredUntil = Math.min(storedFixes.at(-1)?.t ?? 0, this.now());
-    const endDueAt = this.stillSince + RULES.endAfterStillMs;
-    if (this.recoveredUntil >= endDueAt)
-      this.endDueSince = storedFixes.find((fix) => fix.t >= endDueAt)?.t ?? null;
+    this.fixes = fixes;
+    this.unreadFixCount = checkpoint?.fixCount ?? 0;
+    this.odometer = checkpoint ? new Odometer(checkpoint.odometer) : new Track();
+    for (const fix of fixes) this.odometer.add(fix);
+    const { startAt, clockShiftMs, stampShiftMs, stampLag } = recording;
+    // A fix may be stamped a little ahead of the clock.
+    this.clock = new TripClock(clock, clockShiftMs, this.lastUsableAt - RULES.endGraceMs);
+    this.dater = new FixDater(this.clock, startAt, stampShiftMs, stampLag);
+    const heardAt = fixes.at(-1)?.t ?? checkpoint?.heardAt ?? 0;
+    this.deliveredAt = this.recoveredUntil = Math.min(heardAt, this.now());
   }
 
-  /** A trip as an earlier process left it. */
-  static recover(recording: Recording, storedFixes: Fix[], clock: Clock): OpenTrip {
-    const trip = new OpenTrip(recording, storedFixes, clock);
-    if (!trip.isRunning) return trip;
+  /** A trip as an earlier process left it. One that was woken by a delivery has not crashed. */
+  static recover(data: TripData, clock: Clock, { wokenByFixes = false } = {}): OpenTrip {
+    const trip = new OpenTrip(data, clock);
     // A replay's file is gone with the page.
-    if (recording.simulated) trip.end('interrupted', trip.lastMovedAt);
-    else if (trip.now() - trip.lastHeardAt > RULES.interruptedAfterMs)
-      trip.interruptedAt = trip.now();
+    trip.hasSource = !data.recording.simulated;
+    if (!trip.isRunning) return trip;
+    if (!trip.hasSource) trip.end('interrupted', trip.lastHeardAt);
+    else if (!wokenByFixes) trip.noticeCrash();
     return trip;
   }
 
@@ -58,30 +75,30 @@ export class OpenTrip {
     return this.recording.end === null;
   }
 
-  /** What counts: the whole track, or its part up to the end that the learner chose. */
+  /** Whether the trip wants fixes, which it does for a while after its end. */
+  get isListening(): boolean {
+    return this.isRunning || this.now() < this.listensUntil;
+  }
+
+  get fixCount(): number {
+    return this.unreadFixCount + this.fixes.length;
+  }
+
   get track(): Track {
-    const { cutAt } = this.recording;
-    if (cutAt === null) return this.wholeTrack;
-    if (this.cutTrack?.at !== cutAt || this.cutTrack.fixCount !== this.fixes.length) {
-      this.cutTrack = { at: cutAt, fixCount: this.fixes.length, track: trackOf(this.keptFixes) };
-    }
-    return this.cutTrack.track;
+    if (this.odometer instanceof Track) return this.odometer;
+    throw new Error('The earlier fixes have not been read');
   }
 
-  get keptFixes(): Fix[] {
-    const { cutAt } = this.recording;
-    return cutAt === null ? this.fixes : this.fixes.filter((fix) => fix.t <= cutAt);
+  get summary(): Summary {
+    return summaryOf(this.recording, this.track, this.now());
   }
 
-  get endAt(): number {
-    return this.recording.cutAt ?? this.recording.end?.at ?? this.now();
+  get checkpoint(): Checkpoint {
+    return { fixCount: this.fixCount, heardAt: this.deliveredAt, odometer: this.odometer.state() };
   }
 
-  get isShort(): boolean {
-    return (
-      this.track.reading().metres < RULES.shortBelowMetres ||
-      this.endAt - this.recording.startAt < RULES.shortBelowMs
-    );
+  get lastMovedAt(): number {
+    return this.odometer.reading().lastMovedAt ?? this.recording.startAt;
   }
 
   get stillSince(): number {
@@ -92,8 +109,12 @@ export class OpenTrip {
     return Math.max(this.recording.confirmedAt, this.deliveredAt);
   }
 
-  get isStandingStill(): boolean {
-    return this.isRunning && this.now() - this.stillSince >= RULES.promptAfterStillMs;
+  /** Set while the learner is asked whether they have arrived. */
+  get standstill(): Standstill | null {
+    if (!this.isRunning || this.now() - this.stillSince < RULES.promptAfterStillMs) return null;
+    const { shiftMs } = this.clock;
+    const endsAt = this.stillSince + RULES.endAfterStillMs;
+    return { since: this.lastMovedAt - shiftMs, endsAt: endsAt - shiftMs };
   }
 
   /** Whether an earlier process has already announced the present standstill. */
@@ -101,32 +122,43 @@ export class OpenTrip {
     return this.recoveredUntil - this.stillSince >= RULES.promptAfterStillMs;
   }
 
-  /** A trip can go on while the pause is short enough to be bridged. */
+  /** From the launch after a crash, until the learner answers or plainly drives on. */
+  get isInterrupted(): boolean {
+    const { breaks, confirmedAt } = this.recording;
+    const crash = breaks.at(-1);
+    if (!this.isRunning || crash?.doubt !== 'crash') return false;
+    return confirmedAt < crash.endAt && this.lastMovedAt - crash.endAt <= MINUTE;
+  }
+
   get canResume(): boolean {
-    const { end, simulated } = this.recording;
-    if (end?.reason === 'limit' || (simulated && end?.reason === 'interrupted')) return false;
-    return this.now() - this.lastUsableAt <= MAX_BRIDGED_GAP_MS;
+    const { end } = this.recording;
+    if (!end) return true;
+    const isUndoable = end.reason === 'stopped' || end.reason === 'standstill';
+    return isUndoable && this.hasSource && this.now() - end.at <= RULES.listenAfterStopMs;
   }
 
   now(): number {
     const now = this.clock.now();
-    this.keepClockShift();
+    if (this.clock.shiftMs !== this.recording.clockShiftMs)
+      this.change({ clockShiftMs: this.clock.shiftMs });
     return now;
   }
 
+  addUnreadFixes(earlier: readonly Fix[]): void {
+    this.fixes = earlier.concat(this.fixes);
+    this.unreadFixCount = 0;
+    this.odometer = trackOf(this.fixes);
+  }
+
   receive(delivery: readonly Fix[]): void {
-    const [first] = delivery;
-    if (!first) return;
-    this.clock.noteDelivery((elapsedMs) => this.onlyStampJumped(first, elapsedMs));
-    this.setClockBy(delivery.at(-1) ?? first);
-    const now = this.now();
-    this.deliveredAt = now;
-    for (const delivered of delivery) {
-      const fix = storableFix({ ...delivered, t: this.clock.place(delivered.t) });
+    if (delivery.length === 0 || !this.hasSource) return;
+    // A replay is made on the trip's own clock.
+    const fixes = this.recording.simulated ? delivery : this.dated(delivery);
+    const now = (this.deliveredAt = this.now());
+    for (const delivered of fixes) {
+      const fix = storableFix(delivered);
       if (fix && fix.t >= this.recording.startAt) this.take(fix, Math.min(fix.t, now));
     }
-    if (this.interruptedAt !== null && this.lastMovedAt - this.interruptedAt > MINUTE)
-      this.interruptedAt = null;
   }
 
   /** Lets time pass without a fix. */
@@ -135,32 +167,35 @@ export class OpenTrip {
   }
 
   stop(): void {
-    if (!this.isRunning) return;
-    const arrivedEarlier = this.isStandingStill || this.interruptedAt !== null;
-    this.end('stopped', arrivedEarlier ? this.lastMovedAt : this.now());
+    if (this.isRunning) this.end('stopped', this.now());
+  }
+
+  /** Ends the trip for good, since the fixes from now on are someone else's. */
+  yieldToOtherAccount(): void {
+    if (this.isListening) this.end('otherAccount', this.recording.end?.at ?? this.now());
   }
 
   /** The answer to the standstill prompt and to the recovery offer, and the undoing of Stop. */
   resume(): void {
-    if (!this.canResume) return this.isRunning ? this.endByItself('gap') : undefined;
-    this.interruptedAt = null;
-    this.endDueSince = null;
-    this.change({ end: null, cutAt: null, confirmedAt: this.now() });
-  }
-
-  moveEnd(byMs: number): void {
-    const { end, startAt } = this.recording;
+    if (!this.canResume) return;
+    const { end, chosenEndAt, breaks, answers } = this.recording;
+    const now = this.now();
+    this.change({ confirmedAt: now, endDueSince: null });
     if (!end) return;
-    const at = Math.max(startAt, this.endAt + byMs);
-    this.change({ cutAt: at < end.at ? at : null });
+    const pause = { doubt: 'stop', startAt: chosenEndAt ?? end.at, endAt: now } as const;
+    this.change({
+      end: null,
+      chosenEndAt: null,
+      awaitsLearner: false,
+      answers: answers.filter(({ endAt }) => endAt <= pause.startAt),
+      breaks: [...breaks.filter(({ startAt }) => startAt < pause.startAt), pause],
+    });
   }
 
-  describe(details: TripDetails): void {
-    this.change({ details });
-  }
-
-  nameCompanion(companionId: string): void {
-    this.change({ companionId });
+  answer({ kind, startAt, endAt, counts }: Answer): void {
+    const answer = { kind, startAt, endAt, counts };
+    const others = this.recording.answers.filter((given) => !isAnswerTo(given, answer));
+    this.change({ answers: [...others, answer] });
   }
 
   markFault(type: FaultType): void {
@@ -173,26 +208,42 @@ export class OpenTrip {
     this.change({ faults: this.recording.faults.slice(0, -1) });
   }
 
-  private get lastMovedAt(): number {
-    return this.wholeTrack.reading().lastMovedAt ?? this.recording.startAt;
+  change(changes: Partial<Recording>): void {
+    this.recording = { ...this.recording, ...changes };
   }
 
   private get lastUsableAt(): number {
-    return Math.max(this.recording.confirmedAt, this.wholeTrack.reading().lastUsableAt ?? 0);
+    return Math.max(this.recording.confirmedAt, this.odometer.reading().lastUsableAt ?? 0);
+  }
+
+  private get listensUntil(): number {
+    const { end, simulated } = this.recording;
+    if (!end || simulated) return -Infinity;
+    if (end.reason === 'stopped') return end.at + RULES.listenAfterStopMs;
+    return end.reason === 'interrupted' ? end.at + RULES.endGraceMs : -Infinity;
+  }
+
+  private dated(delivery: readonly Fix[]): Fix[] {
+    const fixes = this.dater.date(delivery, this.odometer.reading());
+    const { shiftMs: stampShiftMs, lag: stampLag } = this.dater;
+    if (stampShiftMs !== this.recording.stampShiftMs || stampLag !== this.recording.stampLag)
+      this.change({ stampShiftMs, stampLag });
+    return fixes;
   }
 
   /** `at` is the fix's time, unless that lies in the future. */
   private take(fix: Fix, at: number): void {
+    this.shortenCrash(at);
     const { end, startAt } = this.recording;
     if (end) {
-      // Android hands over its last fixes after Stop.
-      if (end.reason === 'stopped' && fix.t <= end.at && this.fixes.length < MAX_TRIP_POINTS)
-        this.add(fix);
+      // Also those from before the end, which Android hands over late.
+      const isWanted = end.reason !== 'interrupted' && fix.t <= Math.max(end.at, this.listensUntil);
+      if (isWanted && this.fixCount < MAX_TRIP_POINTS) this.add(fix);
     } else if (at - this.lastUsableAt > MAX_BRIDGED_GAP_MS) {
-      this.endByItself('gap');
+      this.endByItself('gap', at);
     } else {
       this.add(fix);
-      if (this.fixes.length >= MAX_TRIP_POINTS || at - startAt >= RULES.maxDurationMs)
+      if (this.fixCount >= MAX_TRIP_POINTS || at - startAt >= RULES.maxDurationMs)
         this.end('limit', at);
       else this.endIfDue(at);
     }
@@ -200,59 +251,45 @@ export class OpenTrip {
 
   private add(fix: Fix): void {
     this.fixes.push(fix);
-    this.wholeTrack.add(fix);
+    this.odometer.add(fix);
+  }
+
+  private noticeCrash(): void {
+    const crash = { doubt: 'crash', startAt: this.lastHeardAt, endAt: this.now() } as const;
+    if (crash.endAt - crash.startAt <= RULES.interruptedAfterMs) return;
+    const earlier = this.recording.breaks.filter(({ startAt }) => startAt < crash.startAt);
+    this.change({ breaks: [...earlier, crash] });
+    if (crash.endAt - this.stillSince >= RULES.endAfterStillMs)
+      this.end('interrupted', crash.endAt);
+  }
+
+  /** iOS queues fixes while no code runs. One from before the launch shows that it went on. */
+  private shortenCrash(at: number): void {
+    const { breaks, end } = this.recording;
+    const crash = breaks.at(-1);
+    if (crash?.doubt !== 'crash' || at <= crash.startAt) return;
+    if (at > Math.min(crash.endAt - RULES.endGraceMs, crash.startAt + MAX_BRIDGED_GAP_MS)) return;
+    const rest = crash.endAt - at > RULES.interruptedAfterMs ? [{ ...crash, startAt: at }] : [];
+    const wasEndedByIt = end?.reason === 'interrupted' && end.at === crash.endAt;
+    this.change({ breaks: [...breaks.slice(0, -1), ...rest], end: wasEndedByIt ? null : end });
   }
 
   private endIfDue(at: number): void {
-    if (at - this.stillSince < RULES.endAfterStillMs) {
-      this.endDueSince = null;
-      return;
-    }
-    this.endDueSince = Math.min(this.endDueSince ?? at, at);
-    if (at - this.endDueSince >= RULES.endGraceMs)
-      this.endByItself(at - this.lastUsableAt > MAX_BRIDGED_GAP_MS ? 'gap' : 'standstill');
+    const { endDueSince } = this.recording;
+    const isDue = at - this.stillSince >= RULES.endAfterStillMs;
+    const since = isDue ? Math.min(endDueSince ?? at, at) : null;
+    if (since !== endDueSince) this.change({ endDueSince: since });
+    if (since !== null && at - since >= RULES.endGraceMs)
+      this.endByItself(at - this.lastUsableAt > MAX_BRIDGED_GAP_MS ? 'gap' : 'standstill', at);
   }
 
-  /** Saved km are final, so a trip that a crash cut short, or that ends on foot, is offered to the learner first. */
-  private endByItself(reason: 'gap' | 'standstill'): void {
-    const cutAt = walkAtEnd(this.fixes);
-    this.end(
-      cutAt !== null ? 'walked' : this.interruptedAt !== null ? 'interrupted' : reason,
-      this.lastMovedAt,
-    );
-    this.change({ cutAt });
+  /** A trip that a crash cut short is left to the learner, who may know of more km. */
+  private endByItself(reason: 'gap' | 'standstill', at: number): void {
+    const followsCrash = this.isInterrupted && this.recording.breaks.every((b) => b.endAt <= at);
+    this.end(followsCrash ? 'interrupted' : reason, at);
   }
 
   private end(reason: EndReason, at: number): void {
-    this.interruptedAt = null;
     this.change({ end: { reason, at: Math.max(at, this.recording.startAt) } });
-  }
-
-  /** Whether a car that was under way has hardly got further, although the stamp says that much time has passed. */
-  private onlyStampJumped(fix: Fix, elapsedMs: number): boolean {
-    const { position, lastMovedAt } = this.wholeTrack.reading();
-    if (!position || lastMovedAt === null || position.t - lastMovedAt > UNDER_WAY_MS) return false;
-    const latest = this.fixes.at(-1) ?? position;
-    const withinReach =
-      metresBetween(latest, fix) <= (MAX_SPEED_MS * elapsedMs) / SECOND + MAX_ACCURACY_M;
-    return withinReach && this.clock.place(fix.t) - latest.t > UNDER_WAY_MS;
-  }
-
-  private setClockBy(fix: Fix): void {
-    const byMs =
-      this.isRunning && storableFix(fix)
-        ? this.clock.setBy(fix.t, this.wholeTrack.reading().metres > 0)
-        : 0;
-    const { startAt, confirmedAt } = this.recording;
-    if (byMs !== 0) this.change({ startAt: startAt + byMs, confirmedAt: confirmedAt + byMs });
-  }
-
-  private keepClockShift(): void {
-    if (this.clock.shiftMs !== this.recording.clockShiftMs)
-      this.change({ clockShiftMs: this.clock.shiftMs });
-  }
-
-  private change(changes: Partial<Recording>): void {
-    this.recording = { ...this.recording, ...changes };
   }
 }

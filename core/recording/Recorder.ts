@@ -1,9 +1,10 @@
 import { Mutex } from 'async-mutex';
 import type { Fix } from '../model/fix';
+import type { Answer } from '../model/marks';
 import type { FaultType, TripDetails } from '../model/trip';
 import { OpenTrip } from './OpenTrip';
 import type { Alerter, RecordingStore, Sensors } from './ports';
-import type { TripPlan } from './recording';
+import { newRecording, planOf, type Amendment, type TripPlan } from './recording';
 import { SourceKeeper } from './SourceKeeper';
 import { StoredTrip } from './StoredTrip';
 import { TripAlerts } from './TripAlerts';
@@ -16,12 +17,14 @@ export interface RecorderParts {
   newId: () => string;
   /** Told of the first of a run of failed writes. */
   onError: (error: unknown) => void;
+  /** Whether a screen can be seen. While none can, nothing is published and no view is made. */
+  isInFront: () => boolean;
   /** Each account's open trip, after it has been stored. */
   publish: (views: Record<string, TripView>) => void;
 }
 
 /**
- * Owns the open trips: at most one per account, of which at most one runs.
+ * Owns the open trips: at most one per account, of which at most one takes fixes.
  * Calls take turns, so that a double tap or a delivery in the middle of Save finds the work before it done.
  */
 export class Recorder {
@@ -37,37 +40,16 @@ export class Recorder {
     this.alerts = new TripAlerts(parts.alerter);
   }
 
+  /** The trip that the phone's own GPS is recording. */
+  get runningTrip(): { accountId: string; tripId: string } | null {
+    const { running } = this;
+    if (!running || running.trip.recording.simulated) return null;
+    return { accountId: running.accountId, tripId: running.trip.recording.tripId };
+  }
+
   /** Does nothing while the account has an open trip. Rejects, with nothing started, if the trip cannot be stored. */
   start(accountId: string, plan: TripPlan, replay?: Sensors): Promise<void> {
-    return this.inTurn(async () => {
-      if (this.open.has(accountId)) return;
-      const sensors = replay ?? this.parts.phone;
-      const startAt = sensors.clock.now();
-      const recording = {
-        tripId: this.parts.newId(),
-        companionId: plan.companionId,
-        examRouteId: plan.examRouteId,
-        simulated: replay !== undefined,
-        startAt,
-        startUtcOffset: sensors.clock.utcOffset(startAt),
-        confirmedAt: startAt,
-        clockShiftMs: 0,
-        faults: [],
-        details: null,
-        end: null,
-        cutAt: null,
-      };
-      const started = new StoredTrip(
-        accountId,
-        new OpenTrip(recording, [], sensors.clock),
-        sensors,
-        this.parts.store,
-      );
-      this.running?.trip.stop();
-      await started.flush();
-      this.open.set(accountId, started);
-      this.sources.restartSoon();
-    });
+    return this.inTurn(() => this.begin(accountId, plan, replay));
   }
 
   /** Resolves once the fixes are stored, or are held in memory with `storageFailed` showing. */
@@ -91,24 +73,38 @@ export class Recorder {
     return this.change(accountId, (trip) => trip.stop());
   }
 
-  resume(accountId: string): Promise<void> {
-    return this.change(accountId, (trip) => {
-      const { running } = this;
-      trip.resume();
-      if (trip.isRunning && running?.trip !== trip) running?.trip.stop();
+  /** Ends every other account's trip, which then waits on its summary for its owner. */
+  handOverTo(accountId: string): Promise<void> {
+    return this.inTurn(() => this.endOthers(accountId));
+  }
+
+  /** Runs `moveRows`, which gives one account's stored trip to another, and follows it. */
+  transfer(fromId: string, toId: string, moveRows: () => Promise<void>): Promise<void> {
+    return this.inTurn(async () => {
+      const stored = this.open.get(fromId);
+      await stored?.flush();
+      await moveRows();
+      if (!stored) return;
+      this.open.delete(fromId);
+      this.open.set(toId, stored);
+      stored.accountId = toId;
     });
   }
 
-  moveEnd(accountId: string, byMs: number): Promise<void> {
-    return this.change(accountId, (trip) => trip.moveEnd(byMs));
+  resume(accountId: string): Promise<void> {
+    return this.change(accountId, (trip) => {
+      trip.resume();
+      if (trip.isRunning) this.endOthers(accountId);
+    });
   }
 
-  describe(accountId: string, details: TripDetails): Promise<void> {
-    return this.change(accountId, (trip) => trip.describe(details));
+  amend(accountId: string, amendment: Amendment): Promise<void> {
+    return this.change(accountId, (trip) => trip.change(amendment));
   }
 
-  nameCompanion(accountId: string, companionId: string): Promise<void> {
-    return this.change(accountId, (trip) => trip.nameCompanion(companionId));
+  /** An answer that reveals a change of driver saves the trip up to there, and opens the next. */
+  answer(accountId: string, answer: Answer): Promise<void> {
+    return this.change(accountId, (trip) => trip.answer(answer));
   }
 
   markFault(accountId: string, type: FaultType): Promise<void> {
@@ -119,12 +115,19 @@ export class Recorder {
     return this.change(accountId, (trip) => trip.undoFault());
   }
 
-  /** Rejects if the trip is not in the logbook afterwards; it then stays open. */
+  /** Rejects if the trip is not in the logbook afterwards, as with an open doubt. It stays open. */
   save(accountId: string, details?: TripDetails): Promise<void> {
-    return this.close(accountId, (stored) => {
-      stored.trip.stop();
-      if (details) stored.trip.describe(details);
-      return stored.save(null);
+    return this.close(accountId, (stored) => stored.confirm(details));
+  }
+
+  /** For a trip that cannot go on. The next one has the same plan. */
+  saveAndStartNext(accountId: string, details?: TripDetails): Promise<void> {
+    return this.inTurn(async () => {
+      const stored = this.open.get(accountId);
+      if (!stored || stored.trip.isRunning) return;
+      await stored.confirm(details);
+      this.open.delete(accountId);
+      await this.begin(accountId, planOf(stored.trip.recording));
     });
   }
 
@@ -136,6 +139,29 @@ export class Recorder {
 
   private get running(): StoredTrip | undefined {
     return [...this.open.values()].find(({ trip }) => trip.isRunning);
+  }
+
+  private async begin(accountId: string, plan: TripPlan, replay?: Sensors): Promise<void> {
+    if (this.open.has(accountId)) return;
+    const sensors = replay ?? this.parts.phone;
+    const startAt = sensors.clock.now();
+    const recording = newRecording(plan, {
+      tripId: this.parts.newId(),
+      simulated: replay !== undefined,
+      startAt,
+      startUtcOffset: sensors.clock.utcOffset(startAt),
+    });
+    const { store } = this.parts;
+    await store.write(accountId, { tripId: recording.tripId, firstPoint: 0, fixes: [], recording });
+    this.endOthers(accountId);
+    const data = { recording, fixes: [] };
+    const trip = new OpenTrip(data, sensors.clock);
+    this.open.set(accountId, new StoredTrip(accountId, data, trip, sensors, store));
+    this.sources.restartSoon();
+  }
+
+  private endOthers(accountId: string): void {
+    for (const [owner, { trip }] of this.open) if (owner !== accountId) trip.yieldToOtherAccount();
   }
 
   private change(accountId: string, apply: (trip: OpenTrip) => void): Promise<void> {
@@ -159,7 +185,9 @@ export class Recorder {
       if (!this.loaded) await this.load();
       const wasRunning = this.running;
       const fixes = this.undelivered.splice(0);
-      for (const { trip } of this.open.values()) trip.receive(fixes);
+      // A replay lies in the past, and would reach into another account's ended trip.
+      const takers = wasRunning?.trip.recording.simulated ? [wasRunning] : this.open.values();
+      for (const { trip } of takers) trip.receive(fixes);
       try {
         await work();
       } finally {
@@ -169,12 +197,11 @@ export class Recorder {
   }
 
   private async load(): Promise<void> {
-    const { store, phone } = this.parts;
-    for (const { accountId, recording, fixes } of await store.load()) {
-      this.open.set(
-        accountId,
-        new StoredTrip(accountId, OpenTrip.recover(recording, fixes, phone.clock), phone, store),
-      );
+    const { store, phone, isInFront } = this.parts;
+    const wokenByFixes = this.undelivered.length > 0 && !isInFront();
+    for (const { accountId, ...data } of await store.load()) {
+      const trip = OpenTrip.recover(data, phone.clock, { wokenByFixes });
+      this.open.set(accountId, new StoredTrip(accountId, data, trip, phone, store));
     }
     this.loaded = true;
   }
@@ -182,29 +209,35 @@ export class Recorder {
   /** Brings the store, the screens, the alerts and the source in line with the trips, in that order. */
   private async settle(wasRunning: StoredTrip | undefined): Promise<void> {
     for (const stored of [...this.open.values()]) await this.persist(stored);
-    this.parts.publish(
-      Object.fromEntries(
-        [...this.open].map(([id, { trip, storageFailed }]) => [id, viewOf(trip, storageFailed)]),
-      ),
-    );
+    if (this.parts.isInFront()) await this.publish();
 
-    const endedUnasked =
-      wasRunning && (wasRunning.trip.recording.end?.reason ?? 'stopped') !== 'stopped';
+    const reason = wasRunning?.trip.recording.end?.reason ?? 'stopped';
+    const endedUnasked = wasRunning && reason !== 'stopped' && reason !== 'otherAccount';
     if (endedUnasked && this.open.has(wasRunning.accountId))
       await this.alerts.announceEnd({ kind: 'waiting' });
     await this.alerts.follow(this.running);
     // Last, because a phone may suspend the app as soon as its location updates stop.
-    await this.sources.keep(this.running?.sensors.source ?? null);
+    const listening = [...this.open.values()].find(({ trip }) => trip.isListening);
+    await this.sources.keep(listening?.sensors.source ?? null);
+  }
+
+  private async publish(): Promise<void> {
+    const views: Record<string, TripView> = {};
+    for (const [accountId, stored] of this.open) {
+      await stored.readAllFixes();
+      views[accountId] = viewOf(stored.trip, stored.storageFailed);
+    }
+    this.parts.publish(views);
   }
 
   private async persist(stored: StoredTrip): Promise<void> {
     try {
       await stored.flush();
-      const endedBy = stored.automaticEnd;
-      if (endedBy) {
-        const km = await stored.save(endedBy);
+      await stored.splitAtDriverChange(this.parts.newId);
+      const saved = await stored.saveIfEndedByItself();
+      if (saved) {
         this.open.delete(stored.accountId);
-        await this.alerts.announceEnd({ kind: 'saved', endedBy, km });
+        await this.alerts.announceEnd({ kind: 'saved', ...saved });
       }
       stored.storageFailed = false;
     } catch (error) {

@@ -17,8 +17,9 @@ export class TripAlerts {
     if (!running) return this.standing === 'ended' ? undefined : this.raise('none', null);
     const { trip } = running;
     if (running.storageFailed) return this.raise('storageFailed', { kind: 'storageFailed' });
-    if (trip.isStandingStill)
-      return trip.wasPromptedBefore ? undefined : this.raise('standstill', { kind: 'standstill' });
+    const { standstill } = trip;
+    if (standstill && trip.wasPromptedBefore) return;
+    if (standstill) return this.raise('standstill', { kind: 'standstill', ...standstill });
     const dueAt =
       (Math.ceil(trip.stillSince / SILENCE_SLACK_MS) + 1) * SILENCE_SLACK_MS +
       RECORDING_RULES.promptAfterStillMs;

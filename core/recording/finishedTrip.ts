@@ -1,44 +1,77 @@
-import { metresToKm } from '../distance/total';
+import type { Track } from '../distance/Track';
 import type { Coordinate } from '../model/fields';
 import type { Fix } from '../model/fix';
+import { marksSchema, type AutomaticEnd } from '../model/marks';
 import { NO_DETAILS, withNight, type Trip } from '../model/trip';
 import { nearestPlace } from '../places/nearestPlace';
-import type { OpenTrip } from './OpenTrip';
+import type { Recording } from './recording';
+import { summaryOf, type Summary } from './summary';
 import type { Clock } from './TripClock';
+
+export interface EndedTrip {
+  recording: Recording;
+  fixes: readonly Fix[];
+  track: Track;
+}
 
 export interface FinishedTrip {
   trip: Omit<Trip, 'updatedAt'>;
-  fixes: Fix[];
+  fixes: readonly Fix[];
 }
 
-const coordinateOf = (fix: Fix | null): Coordinate | null => fix && { lat: fix.lat, lon: fix.lon };
-const placeOf = (fix: Fix | null): string => (fix && nearestPlace(fix)?.name) ?? '';
+export class OpenDoubtError extends Error {}
 
-/** The logbook's entry for an ended trip. This is the one moment at which its km are rounded and fixed. */
-export function finishedTrip(open: OpenTrip, clock: Clock): FinishedTrip {
-  const { recording, endAt, keptFixes: fixes } = open;
-  const { metres, start, position } = open.track.reading();
+const coordinateOf = (point: Coordinate | null) => point && { lat: point.lat, lon: point.lon };
+const placeOf = (point: Coordinate | null): string => (point && nearestPlace(point)?.name) ?? '';
+
+/** Nothing is kept from outside the trip, or of a ride that was someone else's. */
+function ownFixes(fixes: readonly Fix[], { startAt, endAt, stretches }: Summary): Fix[] {
+  const disowned = stretches.filter(({ kind, counts }) => kind === 'doubtful' && !counts);
+  return fixes.filter(
+    ({ t }) =>
+      t >= startAt && t <= endAt && !disowned.some((ride) => t > ride.startAt && t < ride.endAt),
+  );
+}
+
+/**
+ * The logbook's entry for an ended trip: the one place where it is derived from what counts, on
+ * Save and again on a review. A trip that saves itself keeps every fix for that review.
+ */
+export function finishedTrip(
+  { recording, fixes, track }: EndedTrip,
+  clock: Pick<Clock, 'utcOffset'>,
+  endedBy: AutomaticEnd | null = null,
+): FinishedTrip {
+  const recorded = { startAt: recording.startAt, endAt: recording.end?.at ?? recording.startAt };
+  const summary = summaryOf(recording, track, recorded.endAt);
+  if (summary.hasOpenDoubt) throw new OpenDoubtError('A doubtful stretch has no answer');
+
+  const { startAt, endAt, stretches } = summary;
+  const counted = stretches.filter(({ counts }) => counts);
+  const parkedAt = stretches.length === 0 ? track.reading().start : null;
+  const [start, end] = [counted[0]?.from ?? parkedAt, counted.at(-1)?.to ?? parkedAt];
+  const kept = endedBy ? fixes : ownFixes(fixes, summary);
   const trip = withNight({
     ...(recording.details ?? NO_DETAILS),
     id: recording.tripId,
     companionId: recording.companionId,
     source: recording.examRouteId === null ? ('tracked' as const) : ('practice' as const),
     status: 'saved' as const,
-    startAt: recording.startAt,
+    startAt,
     endAt,
     startUtcOffset: recording.startUtcOffset,
     endUtcOffset: clock.utcOffset(endAt),
-    distanceKm: metresToKm(metres),
+    distanceKm: summary.km,
     startPlace: placeOf(start),
-    endPlace: placeOf(position),
+    endPlace: placeOf(end),
     startCoordinate: coordinateOf(start),
-    endCoordinate: coordinateOf(position),
+    endCoordinate: coordinateOf(end),
     examRouteId: recording.examRouteId,
     faults: recording.faults,
     simulated: recording.simulated,
-    pointCount: fixes.length,
-    countedSpans: null,
-    unconfirmed: null,
+    pointCount: kept.length,
+    countedSpans: summary.countedSpans,
+    unconfirmed: endedBy && { ...marksSchema.parse(recording), ...recorded, endedBy },
   });
-  return { trip, fixes };
+  return { trip, fixes: kept };
 }

@@ -1,6 +1,8 @@
 import type { Fix } from '../model/fix';
+import type { AutomaticEnd } from '../model/marks';
 import type { FinishedTrip } from './finishedTrip';
-import type { AutomaticEnd, Recording } from './recording';
+import type { Checkpoint, TripData } from './OpenTrip';
+import type { Recording } from './recording';
 import type { Clock } from './TripClock';
 
 /** Delivers to `Recorder.receive`. Both calls may be repeated; starting again restarts the updates. */
@@ -15,29 +17,34 @@ export interface Sensors {
   clock: Clock;
 }
 
-export interface StoredRecording {
-  accountId: string;
-  recording: Recording;
-  fixes: Fix[];
+/** What has happened since the last write. `fixes` follow `firstPoint` earlier ones. */
+export interface Progress {
+  tripId: string;
+  firstPoint: number;
+  fixes: readonly Fix[];
+  recording?: Recording;
+  checkpoint?: Checkpoint;
 }
 
-/** Every write is durable once it resolves, and can be repeated. */
+/** Every write is one transaction, is durable once it resolves, and can be repeated. */
 export interface RecordingStore {
-  load(): Promise<StoredRecording[]>;
-  appendFixes(
-    accountId: string,
-    tripId: string,
-    firstPoint: number,
-    fixes: readonly Fix[],
-  ): Promise<void>;
-  writeRecording(accountId: string, recording: Recording): Promise<void>;
-  /** Enters the trip in the logbook and forgets the recording, both or neither. */
-  save(accountId: string, finished: FinishedTrip, endedBy: AutomaticEnd | null): Promise<void>;
+  /** Each account's open trip, with the fixes since its checkpoint. */
+  load(): Promise<({ accountId: string } & TripData)[]>;
+  readFirstFixes(accountId: string, tripId: string, count: number): Promise<Fix[]>;
+  write(accountId: string, progress: Progress): Promise<void>;
+  /** Enters the trip in the logbook, and puts `next`, or nothing, in its recording's place. */
+  save(accountId: string, finished: FinishedTrip, next?: TripData): Promise<void>;
   discard(accountId: string, tripId: string): Promise<void>;
 }
 
+/** When the car last moved and when the trip will end by itself, on the phone's clock. */
+export interface Standstill {
+  since: number;
+  endsAt: number;
+}
+
 export type TripAlert =
-  | { kind: 'standstill' }
+  | ({ kind: 'standstill' } & Standstill)
   /** Handed to the system in advance, so that it is shown even if the app has been stopped by then. */
   | { kind: 'silence'; inMs: number }
   | { kind: 'storageFailed' }

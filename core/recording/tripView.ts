@@ -1,27 +1,31 @@
-import type { TrackSegment } from '../distance/Track';
-import { metresToKm } from '../distance/total';
+import type { Span } from '../distance/stretches';
+import type { Track, TrackSegment } from '../distance/Track';
 import type { Fix } from '../model/fix';
 import type { OpenTrip } from './OpenTrip';
+import type { Standstill } from './ports';
 import { RECORDING_RULES, type Recording } from './recording';
+import { isNotable, type Summary } from './summary';
 
 /** `weak`: fixes arrive but none is usable. `silent`: none arrives. */
 export type Signal = 'searching' | 'good' | 'weak' | 'silent';
 
 /** What screens see of an open trip. Making one costs the same in any hour. */
-export interface TripView {
+export interface TripView extends Summary {
   recording: Recording;
-  km: number;
-  /** Now, while the trip runs. */
-  endAt: number;
+  /** Grows in place. */
+  track: Track;
+  /** What counts. */
   line: TrackSegment[];
+  leftOutLine: TrackSegment[];
+  doubtfulLine: TrackSegment[];
   position: Fix | null;
   /** Grows in place; `fixCount` says how many there were when this view was made. */
   fixes: readonly Fix[];
   fixCount: number;
   signal: Signal;
+  standstill: Standstill | null;
   isStandingStill: boolean;
   isInterrupted: boolean;
-  isShort: boolean;
   canResume: boolean;
   storageFailed: boolean;
 }
@@ -34,18 +38,23 @@ function signalOf(trip: OpenTrip, lastUsableAt: number | null): Signal {
 }
 
 export function viewOf(trip: OpenTrip, storageFailed: boolean): TripView {
-  const { metres, position, lastUsableAt } = trip.track.reading();
+  const { track, summary } = trip;
+  const { position, lastUsableAt } = track.reading();
+  const lineOf = (spans: readonly Span[]) => spans.flatMap((span) => track.line(span));
+  const notable = summary.stretches.filter(isNotable);
   return {
-    km: metresToKm(metres),
-    endAt: trip.endAt,
-    line: trip.track.line(),
+    ...summary,
+    track,
+    line: lineOf(summary.countedSpans),
+    leftOutLine: lineOf(notable.filter(({ counts }) => counts === false)),
+    doubtfulLine: lineOf(notable.filter(({ counts }) => counts === null)),
     position,
     fixes: trip.fixes,
     fixCount: trip.fixes.length,
     signal: signalOf(trip, lastUsableAt),
-    isStandingStill: trip.isStandingStill,
-    isInterrupted: trip.interruptedAt !== null,
-    isShort: trip.isShort,
+    standstill: trip.standstill,
+    isStandingStill: trip.standstill !== null,
+    isInterrupted: trip.isInterrupted,
     canResume: trip.canResume,
     storageFailed,
     recording: trip.recording,

@@ -10,18 +10,21 @@ export function useOpenTrip<Picked>(pick: (view: TripView | undefined) => Picked
   return useOpenTripStore(({ views }) => pick(accountId === null ? undefined : views[accountId]));
 }
 
+export const currentOpenTrip = (): TripView | undefined =>
+  useOpenTripStore.getState().views[useSessionStore.getState().accountId ?? ''];
+
 export const wholeView = (view: TripView | undefined) => view;
 
 type Command =
   | 'start'
   | 'stop'
   | 'resume'
-  | 'moveEnd'
-  | 'describe'
-  | 'nameCompanion'
+  | 'amend'
+  | 'answer'
   | 'markFault'
   | 'undoFault'
   | 'save'
+  | 'saveAndStartNext'
   | 'discard';
 type ArgumentsOf<Name extends Command> =
   Parameters<(typeof recorder)[Name]> extends [string, ...infer Rest] ? Rest : never;

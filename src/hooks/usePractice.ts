@@ -24,15 +24,15 @@ export function useGuidance({ recording, fixes, fixCount }: TripView) {
   return { route, guidance: guide?.after(fixes, fixCount), isLost: !route && !kept.isPending };
 }
 
-/** Saves the practice and shows it with its faults. One that needs "Save anyway?" goes to the summary instead. */
+/** Saves the practice and shows it with its faults. One that raises a question goes to the summary instead. */
 export function useEndPractice(view: TripView): () => Promise<void> {
   const router = useRouter();
   const sendCommand = useRecorder();
   const saving = useTripSaving(view);
   const plate = useLastPlate().data ?? '';
   return async () => {
-    if ((await saving.findWarnings()).length > 0) await sendCommand('stop');
-    else if (await saving.save({ ...NO_DETAILS, plate }))
+    if (view.hasOpenDoubt || (await saving.findWarnings()).length > 0) await sendCommand('stop');
+    else if (await saving.save({ ...NO_DETAILS, plate }, (details) => sendCommand('save', details)))
       router.replace(`/trip/${view.recording.tripId}`);
   };
 }

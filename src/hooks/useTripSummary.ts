@@ -5,14 +5,15 @@ import { detailsAsText, tripDetailsFormSchema } from '@logbook/core/tripForm/det
 import type { TripWarning } from '@logbook/core/tripForm/warnings';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useRecorder } from './useOpenTrip';
+import type { TripActions } from './useTripActions';
 import { useTripSaving } from './useTripSaving';
 
+type Write = TripActions['save'];
+
 /** The summary's form. What is typed goes to the recorder at once, so that a crash loses none of it. */
-export function useTripSummary(view: TripView, lastPlate: string, onSaved: () => void) {
-  const sendCommand = useRecorder();
+export function useTripSummary(view: TripView, actions: TripActions, lastPlate: string) {
   const saving = useTripSaving(view);
-  const [warnings, setWarnings] = useState<TripWarning[]>([]);
+  const [question, setQuestion] = useState<{ warnings: TripWarning[]; write: Write } | null>(null);
   const form = useForm({
     resolver: zodResolver(tripDetailsFormSchema),
     defaultValues: detailsAsText(view.recording.details ?? { ...NO_DETAILS, plate: lastPlate }),
@@ -24,32 +25,31 @@ export function useTripSummary(view: TripView, lastPlate: string, onSaved: () =>
     const draft =
       tripDetailsFormSchema.safeParse(typed).data ??
       tripDetailsFormSchema.safeParse({ ...typed, odometerFrom: '', odometerTo: '' }).data;
-    if (draft) void sendCommand('describe', draft);
+    if (draft) actions.amend({ details: draft });
   });
   useEffect(
     () => form.subscribe({ formState: { values: true }, callback: () => keepDraft() }),
     [form],
   );
 
-  const saveThen = (next: () => void) =>
+  const saveWith = (write: Write) =>
     form.handleSubmit(async (details) => {
-      setWarnings([]);
-      if (await saving.save(details)) next();
+      setQuestion(null);
+      await saving.save(details, write);
     })();
 
-  async function saveOrAsk() {
-    const found = await saving.findWarnings();
-    if (found.length === 0) await saveThen(onSaved);
-    else setWarnings(found);
+  async function saveOrAsk(write: Write) {
+    const warnings = await saving.findWarnings();
+    if (warnings.length === 0) await saveWith(write);
+    else setQuestion({ warnings, write });
   }
 
   return {
     form,
-    warnings,
-    save: () => void form.handleSubmit(saveOrAsk)(),
-    saveAnyway: () => void saveThen(onSaved),
-    keepUnsaved: () => setWarnings([]),
-    /** Leaves the screen at Start, which checks the permissions again. */
-    saveAndStay: () => void saveThen(() => undefined),
+    warnings: question?.warnings ?? [],
+    /** Checks the form, asks if need be, and then hands the details to `write`. */
+    save: (write: Write) => void form.handleSubmit(() => saveOrAsk(write))(),
+    saveAnyway: () => void (question && saveWith(question.write)),
+    keepUnsaved: () => setQuestion(null),
   };
 }

@@ -165,6 +165,7 @@ export class FakePhone {
     }));
     vi.doMock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
     vi.doMock('expo-file-system', () => ({ Paths: {}, File: class {} }));
+    vi.doMock('expo-sharing', () => ({}));
     vi.doMock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'de' }] }));
     vi.doMock('expo-network', () => ({ addNetworkStateListener: () => undefined }));
     vi.doMock('react-native', () => ({

@@ -18,7 +18,10 @@ export class RecorderRig {
   /** True time. The phone's clock shows `time + clockErrorMs`. */
   time: number;
   clockErrorMs = 0;
+  /** By how much the receiver's stamp is off at a true time. */
+  stampErrorMs = (_time: number) => this.clockErrorMs;
   utcOffset = (_instant: number) => 120;
+  inFront = true;
   gps = { running: false, starts: 0, failing: false };
   readonly errors: unknown[] = [];
   alerts: (TripAlert | null)[] = [];
@@ -52,6 +55,7 @@ export class RecorderRig {
       alerter: async (alert) => void this.alerts.push(alert),
       onError: (error) => void this.errors.push(error),
       newId: () => `trip-${++tripsStarted}`,
+      isInFront: () => this.inFront,
       publish: (views) => void (this.views = views),
     });
   }
@@ -62,13 +66,19 @@ export class RecorderRig {
 
   start = () => this.recorder.start(ACCOUNT, PLAN);
 
+  /** Answers the first open question. */
+  async answer(counts: boolean): Promise<void> {
+    const stretch = this.view.stretches.find((asked) => asked.counts === null)!;
+    await this.recorder.answer(ACCOUNT, { ...stretch, kind: 'doubtful', counts });
+  }
+
   /** Delivers the fixes as their time comes, stamped by the phone's clock. */
   async drive(fixes: readonly Fix[], perDelivery = 1): Promise<void> {
     for (let from = 0; from < fixes.length; from += perDelivery) {
       const delivery = fixes.slice(from, from + perDelivery);
       this.pass(Math.max(0, delivery.at(-1)!.t - this.time));
       await this.recorder.receive(
-        delivery.map((fix) => ({ ...fix, t: fix.t + this.clockErrorMs })),
+        delivery.map((fix) => ({ ...fix, t: fix.t + this.stampErrorMs(fix.t) })),
       );
     }
   }

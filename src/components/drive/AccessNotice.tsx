@@ -26,7 +26,9 @@ export function AccessNotice({ midTrip }: { midTrip?: boolean }) {
 
   if (access === 'foregroundOnly') {
     return (
-      <Notice text={t('liveTrip.access.foregroundOnly')}>
+      <Notice
+        text={t(`liveTrip.access.${HAS_BACKGROUND_LOCATION ? 'foregroundOnly' : 'browserOnly'}`)}
+      >
         {!midTrip && HAS_BACKGROUND_LOCATION && settingsButton}
       </Notice>
     );

@@ -1,12 +1,10 @@
 import { formatDuration } from '@logbook/core/format';
-import { AUTOMATIC_ENDS } from '@logbook/core/recording/recording';
+import type { TripDetails } from '@logbook/core/model/trip';
 import type { TripView } from '@logbook/core/recording/tripView';
-import { deviceWallTime, wallTime } from '@logbook/core/time/wallTime';
 import { useRouter } from 'expo-router';
 import { FormProvider } from 'react-hook-form';
 import { CompanionChips } from '@/components/form/CompanionChips';
 import { TripDetailsFields } from '@/components/form/TripDetailsFields';
-import { TripMap } from '@/components/map/TripMap';
 import { FaultSummary } from '@/components/practice/FaultSummary';
 import { SaveAnywayDialog } from '@/components/tripForm/SaveAnywayDialog';
 import { Button, Card, Label, Notice, Screen, Waiting } from '@/components/ui';
@@ -14,42 +12,76 @@ import { useTexts } from '@/contexts/TextsContext';
 import { useLastPlate } from '@/hooks/useLastPlate';
 import { useCompanions } from '@/hooks/useLogbook';
 import { useRecorder } from '@/hooks/useOpenTrip';
+import { useTripActions, type TripActions } from '@/hooks/useTripActions';
 import { useTripSummary } from '@/hooks/useTripSummary';
 import { DiscardButton } from './DiscardButton';
-import { EndMover } from './EndMover';
+import { DoubtQuestion } from './DoubtQuestion';
+import { EndAdjuster } from './EndAdjuster';
+import { OpenTripMap } from './OpenTripMap';
+import { StretchList } from './StretchList';
 import { TripNotices } from './TripNotices';
+import { timesIn } from './tripTimes';
 
-/** An ended trip, until it is saved or discarded. */
-export function SummaryScreen({ view }: { view: TripView }) {
+interface SummaryProps {
+  view: TripView;
+  /** Given for a trip that saved itself, which is no longer the recorder's. */
+  review?: TripActions;
+}
+
+/** An ended trip, until it is saved, confirmed or discarded. */
+export function SummaryScreen({ view, review }: SummaryProps) {
   const { t } = useTexts();
   const lastPlate = useLastPlate();
+  const title = t(review ? 'stretches.review.title' : 'liveTrip.summary.title');
   if (lastPlate.isPending)
     return (
-      <Screen title={t('liveTrip.summary.title')}>
+      <Screen title={title}>
         <Waiting />
       </Screen>
     );
-  return <Summary view={view} lastPlate={lastPlate.data ?? ''} />;
+  // A change of driver puts the next trip in this one's place.
+  const key = view.recording.tripId;
+  return (
+    <Summary key={key} title={title} view={view} review={review} lastPlate={lastPlate.data ?? ''} />
+  );
 }
 
-function Summary({ view, lastPlate }: { view: TripView; lastPlate: string }) {
+function Summary({
+  title,
+  view,
+  review,
+  lastPlate,
+}: SummaryProps & { title: string; lastPlate: string }) {
   const { t, km } = useTexts();
   const sendCommand = useRecorder();
   const router = useRouter();
   const companions = useCompanions().data ?? [];
-  const summary = useTripSummary(view, lastPlate, () => router.dismissTo('/'));
-  const { recording, endAt, line } = view;
-  const reason = recording.end?.reason;
-  const times = `${wallTime(recording.startAt, recording.startUtcOffset).time}–${deviceWallTime(endAt).time}`;
+  const openTripActions = useTripActions();
+  const actions = review ?? openTripActions;
+  const summary = useTripSummary(view, actions, lastPlate);
+  const { recording, hasOpenDoubt } = view;
+
+  async function saveAndLeave(details: TripDetails) {
+    const saved = await actions.save(details);
+    // A review closes by itself once its trip is confirmed.
+    if (saved && !review) router.dismissTo('/');
+    return saved;
+  }
 
   const buttons = (
     <>
+      {hasOpenDoubt && (
+        <Label variant="small" ink="quietInk" centred>
+          {t('stretches.answerFirst')}
+        </Label>
+      )}
       <Button
-        label={t('common.save')}
+        label={t(review ? 'stretches.review.confirm' : 'common.save')}
+        disabled={hasOpenDoubt}
         busy={summary.form.formState.isSubmitting}
-        onPress={summary.save}
+        onPress={() => summary.save(saveAndLeave)}
       />
-      {view.canResume && (
+      {view.canResume && !review && (
         <Button
           variant="raised"
           label={t('liveTrip.summary.keepDriving')}
@@ -59,21 +91,23 @@ function Summary({ view, lastPlate }: { view: TripView; lastPlate: string }) {
     </>
   );
   return (
-    <Screen title={t('liveTrip.summary.title')} footer={buttons}>
+    <Screen title={title} footer={buttons}>
       <TripNotices view={view} />
-      {reason === 'interrupted' && (
+      <DoubtQuestion view={view} actions={actions} />
+      {review && <Notice text={t('stretches.review.hint')} />}
+      {recording.end?.reason === 'interrupted' && (
         <Notice tone="caution" text={t('liveTrip.summary.interrupted')}>
-          {!view.canResume && !recording.simulated && (
+          {!recording.simulated && (
             <Button
               variant="raised"
               label={t('liveTrip.summary.continueAsNew')}
-              onPress={summary.saveAndStay}
+              disabled={hasOpenDoubt}
+              onPress={() => summary.save((details) => sendCommand('saveAndStartNext', details))}
             />
           )}
         </Notice>
       )}
-      {reason === 'walked' && <Notice tone="caution" text={t('liveTrip.summary.walked')} />}
-      {AUTOMATIC_ENDS.some((end) => end === reason) && view.isShort && (
+      {recording.awaitsLearner && view.isShort && !hasOpenDoubt && (
         <Notice tone="caution" text={t('liveTrip.summary.endedShort')} />
       )}
       <Card>
@@ -82,34 +116,27 @@ function Summary({ view, lastPlate }: { view: TripView; lastPlate: string }) {
         </Label>
         <Label ink="quietInk" centred>
           {[
-            times,
-            formatDuration(endAt - recording.startAt),
+            timesIn(recording, view),
+            formatDuration(view.endAt - view.startAt),
             recording.simulated && t('words.simulated'),
           ]
             .filter(Boolean)
             .join(' · ')}
         </Label>
-        {line.length > 0 && (
-          <TripMap
-            height={140}
-            label={t('liveTrip.mapLabel')}
-            track={line}
-            start={line[0]?.points[0]}
-            end={view.position}
-          />
-        )}
-        <EndMover view={view} />
+        {view.stretches.length > 0 && <OpenTripMap view={view} height={140} />}
+        <EndAdjuster view={view} actions={actions} isUnfolded={review !== undefined} />
       </Card>
+      <StretchList view={view} actions={actions} />
       {recording.examRouteId !== null && <FaultSummary faults={recording.faults} />}
       <CompanionChips
         companions={companions}
         value={recording.companionId}
-        onChange={(id) => void sendCommand('nameCompanion', id)}
+        onChange={(companionId) => actions.amend({ companionId })}
       />
       <FormProvider {...summary.form}>
         <TripDetailsFields />
       </FormProvider>
-      <DiscardButton km={view.km} />
+      {!review && <DiscardButton km={view.km} />}
       <SaveAnywayDialog
         warnings={summary.warnings}
         onSaveAnyway={summary.saveAnyway}

@@ -4,14 +4,18 @@ import { Button, Notice } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useLocationAccess } from '@/hooks/useLocationAccess';
 import { useRecorder } from '@/hooks/useOpenTrip';
+import { useTripActions } from '@/hooks/useTripActions';
 import { canRecord } from '@/services/location/accessLevel';
+import { standstillTimes } from '@/services/recorder/alerter';
 import { AccessNotice } from './AccessNotice';
 import { DiscardButton } from './DiscardButton';
+import { DoubtQuestion } from './DoubtQuestion';
 import { tripHref } from './tripHref';
 
 /** Everything about an open trip that needs the learner, most urgent first. */
 export function TripNotices({ view }: { view: TripView }) {
   const { t } = useTexts();
+  const actions = useTripActions();
   const { end, simulated } = view.recording;
   return (
     <>
@@ -22,7 +26,8 @@ export function TripNotices({ view }: { view: TripView }) {
           text={t('liveTrip.storageFailed.text')}
         />
       )}
-      {!end && (view.isInterrupted || view.isStandingStill) && <ResumeQuestion view={view} />}
+      {!end && <ResumeQuestion view={view} />}
+      {!end && !view.isInterrupted && <DoubtQuestion view={view} actions={actions} />}
       {!end && !simulated && <SignalNotices view={view} />}
     </>
   );
@@ -48,11 +53,12 @@ function ResumeQuestion({ view }: { view: TripView }) {
       </Notice>
     );
   }
+  if (!view.standstill) return null;
   return (
     <Notice
       tone="caution"
       title={t('liveTrip.standstill.title')}
-      text={t('liveTrip.standstill.text')}
+      text={t('liveTrip.standstill.text', standstillTimes(view.standstill))}
     >
       <Button label={t('liveTrip.standstill.end')} onPress={stop} />
       <Button variant="raised" label={t('liveTrip.standstill.keepGoing')} onPress={resume} />

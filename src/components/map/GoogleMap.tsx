@@ -34,10 +34,13 @@ const lookOf = (lines: Line[], pins: Pin[]) =>
     pins.map(({ colour }) => colour),
   ]);
 
-export function GoogleMap({ extent, track = [], route, start, end, position }: MapDrawingProps) {
+export function GoogleMap(props: MapDrawingProps) {
+  const { extent, track = [], leftOut = [], doubtful = [], route, start, end, position } = props;
   const { palette, scheme } = useAppearance();
   const lines: Line[] = [
     ...(route ? [{ points: route, colour: palette.fieldEdge, width: 6 }] : []),
+    ...leftOut.map(({ points }) => ({ points, colour: palette.fieldEdge, width: 3, dashed: true })),
+    ...doubtful.map(({ points }) => ({ points, colour: palette.caution, width: 4, dashed: true })),
     ...track.map(({ points, bridged }) => ({
       points,
       colour: palette.brand,

@@ -1,6 +1,7 @@
 import { SECOND } from '@logbook/core/time/units';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
+import { useIsInFront } from '@/hooks/useIsInFront';
 import { useLocationAccess } from '@/hooks/useLocationAccess';
 import { reportError } from '@/services/crashReports';
 import { canRecord } from '@/services/location/accessLevel';
@@ -9,6 +10,7 @@ import { useOpenTripStore } from '@/stores/openTripStore';
 
 /** While the app is open, lets the recorder notice time, and what the learner changes in the phone's settings. */
 export function RecorderPulse() {
+  const inFront = useIsInFront();
   const anyOpen = useOpenTripStore(({ views }) => Object.keys(views).length > 0);
   const usesGps = useOpenTripStore(({ views }) =>
     Object.values(views).some(({ recording }) => !recording.end && !recording.simulated),
@@ -17,17 +19,21 @@ export function RecorderPulse() {
   const blocked = usesGps && access !== undefined && !canRecord(access);
 
   useEffect(() => {
-    if (!anyOpen) return;
-    const timer = setInterval(() => void recorder.pulse().catch(reportError), SECOND);
+    // Android runs timers during each delivery, also while the phone is locked.
+    if (!inFront) return;
+    const pulse = () => void recorder.pulse().catch(reportError);
+    pulse();
+    const timer = anyOpen ? setInterval(pulse, SECOND) : undefined;
     return () => clearInterval(timer);
-  }, [anyOpen]);
+  }, [anyOpen, inFront]);
 
   useEffect(
     () => (blocked ? () => void recorder.restartSource().catch(reportError) : undefined),
     [blocked],
   );
 
-  return usesGps && access === 'foregroundOnly' ? <AwakeScreen /> : null;
+  // A browser drops its wake lock whenever the page is hidden, so it is asked for anew.
+  return inFront && usesGps && access === 'foregroundOnly' ? <AwakeScreen /> : null;
 }
 
 function AwakeScreen() {

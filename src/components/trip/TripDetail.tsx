@@ -1,6 +1,9 @@
 import { trackOf } from '@logbook/core/distance/Track';
 import type { Trip } from '@logbook/core/model/trip';
+import { isUnconfirmed } from '@logbook/core/recording/review';
+import { savedLines } from '@logbook/core/recording/savedLines';
 import { useMemo } from 'react';
+import { ReviewNotice } from '@/components/drive/AutomaticSaveNotice';
 import { TripMap } from '@/components/map/TripMap';
 import { FaultSummary } from '@/components/practice/FaultSummary';
 import { Button, Card, Label, Notice } from '@/components/ui';
@@ -19,6 +22,7 @@ export function TripDetail({ trip }: { trip: Stored<Trip> }) {
     trip.pointCount > 0 || trip.startCoordinate !== null || trip.endCoordinate !== null;
   return (
     <>
+      {isUnconfirmed(trip) && <ReviewNotice trip={trip} />}
       {trip.source === 'practice' && <FaultSummary faults={trip.faults} />}
       <Card>
         <Label testID="trip-km" variant="figure" centred>
@@ -33,7 +37,7 @@ export function TripDetail({ trip }: { trip: Stored<Trip> }) {
           height={hasPositions ? undefined : 0}
           label={t('history.detail.mapLabel')}
           emptyText={hasPositions ? undefined : t('history.detail.noMap')}
-          track={track?.line()}
+          {...(track && savedLines(track, trip))}
           start={trip.startCoordinate}
           end={trip.endCoordinate}
         />

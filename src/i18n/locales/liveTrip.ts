@@ -33,11 +33,11 @@ export const liveTrip = inBothLanguages(
       notNow: 'Not now',
       reason: {
         title: 'Your location measures the trip',
-        text: 'The app reads your location only between Start and Stop. Allow precise location so that it can count your kilometres.',
+        text: 'The app reads your location from Start until you save the trip, and for at most 30 minutes after Stop, in case you stopped by mistake. Allow precise location so that it can count your kilometres.',
       },
       backgroundReason: {
         title: 'Record with the screen locked',
-        text: 'Allow location “all the time”, so that no kilometre is lost while the phone is locked. It is still read only during a trip.',
+        text: 'Allow location “all the time”, so that no kilometre is lost while the phone is locked. It is still read only from Start until Save, and for at most 30 minutes after Stop.',
       },
       refused: {
         title: 'Location is not allowed',
@@ -57,17 +57,19 @@ export const liveTrip = inBothLanguages(
       },
       foregroundOnly:
         'Without background location, tracking is only reliable while the app is open. The screen stays on.',
+      browserOnly:
+        'The screen must stay on, with this app in front. A browser records nothing while the phone is locked.',
       browserSettings: 'Select the icon beside the address, and allow Location for this site.',
     },
     standstill: {
       title: 'Have you arrived?',
-      text: 'The car has not moved for 10 minutes. With no answer, the trip is saved in another 20.',
+      text: 'The car has not moved since %{since}. With no answer, the trip ends at %{end}.',
       end: 'End trip',
       keepGoing: 'Keep going',
     },
     recovery: {
       title: 'Your trip was interrupted',
-      text: '%{km} are safe. If you continue, the gap is bridged in a straight line.',
+      text: '%{km} are safe. If you have moved since, you are asked who drove.',
       continue: 'Continue trip',
       save: 'Review and save',
     },
@@ -76,13 +78,7 @@ export const liveTrip = inBothLanguages(
       keepDriving: 'Keep driving',
       continueAsNew: 'Save and start a new trip',
       interrupted: 'Recording was interrupted, so the trip ends at its last movement.',
-      walked:
-        'The last part was at walking pace and has been left out. If you drove it, move the end later.',
       endedShort: 'This short trip ended by itself. Save or discard it.',
-      end: 'Forgot to stop?',
-      endHint: 'Move the end back. The kilometres are worked out again from the track.',
-      earlier: '%{minutes} min earlier',
-      later: '%{minutes} min later',
       discard: 'Discard',
       discardTitle: 'Discard this trip?',
       discardText: 'Its %{km} and its track will be deleted for good.',
@@ -90,7 +86,7 @@ export const liveTrip = inBothLanguages(
     },
     ended: {
       title: 'Trip saved: %{km}',
-      standstill: 'The car did not move for 30 minutes, so the trip ended at its last movement.',
+      standstill: 'The car did not move for 30 minutes, so the trip ended by itself.',
       gap: 'No position arrived for over 30 minutes, so the trip ended at its last movement. Start a new one if you are still driving.',
       limit:
         'The trip reached its limit of 24 hours or 200,000 positions. Start a new one if you are still driving.',
@@ -159,11 +155,11 @@ export const liveTrip = inBothLanguages(
       notNow: 'Jetzt nicht',
       reason: {
         title: 'Dein Standort misst die Fahrt',
-        text: 'Die App liest deinen Standort nur zwischen Start und Stopp. Erlaube den genauen Standort, damit sie deine Kilometer zählen kann.',
+        text: 'Die App liest deinen Standort ab Start, bis du die Fahrt speicherst, und höchstens 30 Minuten nach Stopp, falls du versehentlich gestoppt hast. Erlaube den genauen Standort, damit sie deine Kilometer zählen kann.',
       },
       backgroundReason: {
         title: 'Bei gesperrtem Handy aufzeichnen',
-        text: 'Erlaube den Standort „immer“, damit bei gesperrtem Handy kein Kilometer verloren geht. Gelesen wird er trotzdem nur während einer Fahrt.',
+        text: 'Erlaube den Standort „immer“, damit bei gesperrtem Handy kein Kilometer verloren geht. Gelesen wird er trotzdem nur von Start bis Speichern und höchstens 30 Minuten nach Stopp.',
       },
       refused: {
         title: 'Standort ist nicht erlaubt',
@@ -183,17 +179,19 @@ export const liveTrip = inBothLanguages(
       },
       foregroundOnly:
         'Ohne Standort im Hintergrund wird nur verlässlich aufgezeichnet, solange die App offen ist. Der Bildschirm bleibt an.',
+      browserOnly:
+        'Der Bildschirm muss an bleiben und die App im Vordergrund. Bei gesperrtem Handy zeichnet ein Browser nichts auf.',
       browserSettings: 'Wähl das Symbol neben der Adresse und erlaube dieser Seite den Standort.',
     },
     standstill: {
       title: 'Bist du angekommen?',
-      text: 'Das Auto steht seit 10 Minuten. Ohne Antwort wird die Fahrt nach weiteren 20 gespeichert.',
+      text: 'Das Auto steht seit %{since}. Ohne Antwort endet die Fahrt um %{end}.',
       end: 'Fahrt beenden',
       keepGoing: 'Es geht weiter',
     },
     recovery: {
       title: 'Deine Fahrt wurde unterbrochen',
-      text: '%{km} sind sicher. Wenn du fortsetzt, wird die Lücke geradlinig überbrückt.',
+      text: '%{km} sind sicher. Warst du seither unterwegs, wirst du gefragt, wer gefahren ist.',
       continue: 'Fahrt fortsetzen',
       save: 'Ansehen und speichern',
     },
@@ -203,13 +201,7 @@ export const liveTrip = inBothLanguages(
       continueAsNew: 'Speichern und neue Fahrt starten',
       interrupted:
         'Die Aufzeichnung wurde unterbrochen. Die Fahrt endet daher bei der letzten Bewegung.',
-      walked:
-        'Das letzte Stück war im Schritttempo und wurde weggelassen. Wenn du es gefahren bist, verleg das Ende nach hinten.',
       endedShort: 'Diese kurze Fahrt hat von selbst geendet. Speichere oder verwirf sie.',
-      end: 'Stopp vergessen?',
-      endHint: 'Verleg das Ende zurück. Die Kilometer werden aus der Strecke neu berechnet.',
-      earlier: '%{minutes} min früher',
-      later: '%{minutes} min später',
       discard: 'Verwerfen',
       discardTitle: 'Diese Fahrt verwerfen?',
       discardText: 'Die %{km} und die Strecke werden endgültig gelöscht.',
@@ -217,8 +209,7 @@ export const liveTrip = inBothLanguages(
     },
     ended: {
       title: 'Fahrt gespeichert: %{km}',
-      standstill:
-        'Das Auto ist 30 Minuten gestanden. Die Fahrt endet daher bei der letzten Bewegung.',
+      standstill: 'Das Auto ist 30 Minuten gestanden. Die Fahrt hat daher von selbst geendet.',
       gap: 'Über 30 Minuten ist keine Position gekommen. Die Fahrt endet daher bei der letzten Bewegung. Starte eine neue, falls du noch fährst.',
       limit:
         'Die Fahrt hat ihre Grenze von 24 Stunden oder 200.000 Positionen erreicht. Starte eine neue, falls du noch fährst.',

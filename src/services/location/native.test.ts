@@ -75,7 +75,7 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
   test('a cold headless start stores the delivery before the task finishes, and goes on recording', async () => {
     await started();
     await drive(fiveKm.slice(0, 200), 10);
-    const { view } = await launch();
+    const { recorder, view } = await launch();
     await phone.lock();
     await drive(fiveKm.slice(200, 210), 10);
     expect(
@@ -85,6 +85,9 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
         .get(),
     ).toBe(210);
     await drive(fiveKm.slice(210), 10);
+    expect(view()).toBeUndefined();
+    await phone.open();
+    await recorder.pulse();
     expect(view()).toMatchObject({ km: 5, isInterrupted: false });
   });
 
@@ -136,13 +139,11 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
 
   test('the delivery that ends a trip stays open until the upload is done', async () => {
     await started();
-    const { queryClient } = await import('../queryClient');
+    const { queueRound } = await import('../sync/rounds');
     const { onLogbookChange } = await import('../logbook/changes');
     let uploaded = false;
     const upload = () => realDelay(50).then(() => (uploaded = true));
-    onLogbookChange(
-      () => void queryClient.prefetchQuery({ queryKey: ['sync', ACCOUNT], queryFn: upload }),
-    );
+    onLogbookChange(() => void queueRound('slow', upload));
     await drive(fiveKm, 50);
     await drive([{ ...fiveKm.at(-1)!, t: DRIVE_START + 60 * MINUTE }]);
     expect(uploaded).toBe(true);

@@ -31,13 +31,16 @@ export async function appendFixes(
   }
 }
 
-export async function readTrack(sql: Sql, key: TrackKey): Promise<Fix[]> {
+/** `firstPoint` must be where a stored chunk begins, or the track's end. */
+export async function readTrack(sql: Sql, key: TrackKey, firstPoint = 0): Promise<Fix[]> {
   // A running trip has a row per delivery; joining them in SQLite spares the bridge tens of thousands of rows.
   const groups = await sql.all<{ chunks: string }>(
     `SELECT '[' || group_concat(points, ',' ORDER BY first_point) || ']' AS chunks FROM track_chunks
-     WHERE account_id = ? AND trip_id = ? GROUP BY first_point / ${MAX_CHUNK_POINTS} ORDER BY min(first_point)`,
+     WHERE account_id = ? AND trip_id = ? AND first_point >= ?
+     GROUP BY first_point / ${MAX_CHUNK_POINTS} ORDER BY min(first_point)`,
     key.accountId,
     key.tripId,
+    firstPoint,
   );
   return groups.flatMap((group) =>
     (JSON.parse(group.chunks) as PackedFix[][]).flat().map(unpackFix),

@@ -1,18 +1,29 @@
 import { formatKm } from '@logbook/core/format';
 import type { Language } from '@logbook/core/model/fields';
-import type { Alerter, TripAlert } from '@logbook/core/recording/ports';
+import type { Alerter, Standstill, TripAlert } from '@logbook/core/recording/ports';
+import { deviceWallTime } from '@logbook/core/time/wallTime';
 import { translators } from '@/i18n';
 import { notify, withdraw } from '../notifications';
 import { languagePreference } from '../preferences';
 
 const NOTICE_ID = 'trip';
 
+/** Times of day, which stay true while a notification waits to be read. */
+export const standstillTimes = ({ since, endsAt }: Standstill) => ({
+  since: deviceWallTime(since).time,
+  end: deviceWallTime(endsAt).time,
+});
+
 function wordsFor(alert: TripAlert, language: Language): { title: string; body: string } {
   const t = translators[language];
   switch (alert.kind) {
     case 'standstill':
+      return {
+        title: t('liveTrip.standstill.title'),
+        body: t('liveTrip.standstill.text', standstillTimes(alert)),
+      };
     case 'storageFailed':
-      return { title: t(`liveTrip.${alert.kind}.title`), body: t(`liveTrip.${alert.kind}.text`) };
+      return { title: t('liveTrip.storageFailed.title'), body: t('liveTrip.storageFailed.text') };
     case 'silence':
     case 'waiting':
       return {

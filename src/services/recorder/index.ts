@@ -3,7 +3,8 @@ import { Recorder } from '@logbook/core/recording/Recorder';
 import { SECOND } from '@logbook/core/time/units';
 import { deviceUtcOffset } from '@logbook/core/time/wallTime';
 import { randomUUID } from 'expo-crypto';
-import { anyTripRunning, useOpenTripStore } from '@/stores/openTripStore';
+import { useOpenTripStore } from '@/stores/openTripStore';
+import { isInFront } from '../appState';
 import { reportError } from '../crashReports';
 import { appDatabase } from '../database/appDatabase';
 import { gpsSource, listenForFixes } from '../location/gpsSource';
@@ -17,7 +18,7 @@ const UPLOAD_WAIT_MS = 10 * SECOND;
 async function deliver(fixes: Fix[]): Promise<void> {
   await recorder.receive(fixes);
   // A trip that has just saved itself is being uploaded, and the phone may suspend the app once the task returns.
-  if (!anyTripRunning(useOpenTripStore.getState())) await syncAtRest(undefined, UPLOAD_WAIT_MS);
+  if (!recorder.runningTrip) await syncAtRest(undefined, UPLOAD_WAIT_MS);
 }
 
 /** The app's one recorder. It lives outside React: screens watch it through `useOpenTripStore`. */
@@ -30,6 +31,7 @@ export const recorder: Recorder = new Recorder({
   alerter,
   onError: reportError,
   newId: randomUUID,
+  isInFront,
   publish: (views) => useOpenTripStore.setState({ views }),
 });
 

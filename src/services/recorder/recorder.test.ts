@@ -2,6 +2,7 @@ import { trackOf } from '@logbook/core/distance/Track';
 import { metresToKm } from '@logbook/core/distance/total';
 import { MAX_TRIP_POINTS } from '@logbook/core/model/fix';
 import { NO_DETAILS } from '@logbook/core/model/trip';
+import { dragEnd } from '@logbook/core/recording/dragEnd';
 import { sampleDrive } from '@logbook/core/recording/sampleDrive';
 import { DRIVE_START, simulateDrive } from '@logbook/core/test/drives';
 import { HOUR, MINUTE, SECOND } from '@logbook/core/time/units';
@@ -11,7 +12,7 @@ import { ACCOUNT, PLAN, RecorderRig } from '@/test/recorderRig';
 import { connect, testDatabase } from '@/test/sqlite';
 import { prepareDatabase } from '../database/migrations';
 import { Logbook } from '../logbook/Logbook';
-import { automaticSave } from './recordingStore';
+import { appendFixes } from '../logbook/tracks';
 
 const fiveKm = simulateDrive([[400, 12.5]]).fixes;
 
@@ -27,7 +28,6 @@ describe('a drive', () => {
     await rig.drive(fiveKm);
     expect(rig.view).toMatchObject({ km: 5, signal: 'good', isShort: false });
     await rig.recorder.stop(ACCOUNT);
-    expect(rig.gps.running).toBe(false);
     await rig.recorder.save(ACCOUNT, { ...NO_DETAILS, roadTypes: ['night'], note: 'Rain' });
 
     const [trip] = await rig.logbook.trips();
@@ -44,7 +44,7 @@ describe('a drive', () => {
       pendingSync: true,
     });
     expect(await rig.logbook.track(trip!.id)).toHaveLength(401);
-    expect(rig.views).toEqual({});
+    expect([rig.views, rig.gps.running]).toEqual([{}, false]);
   });
 
   test('stores the fixes that the rule skips, but none from before Start and none that is no position', async () => {
@@ -122,7 +122,9 @@ describe('a drive', () => {
       return [before, rig.view.isShort];
     };
     expect(await shortness(119, 20)).toEqual([true, false]);
-    expect(await shortness(15, 10)).toEqual([true, true]);
+    expect(await shortness(14, 10)).toEqual([true, true]);
+    // 180 m show as 0.2 km, which is not shorter than 0.2 km.
+    expect(await shortness(18, 10)).toEqual([true, false]);
   });
 
   test('of the bundled sample is 5.0 km', () => {
@@ -144,25 +146,31 @@ describe('mistakes', () => {
     expect(await rig.database.all('SELECT * FROM recordings')).toEqual([]);
   });
 
-  test('"Keep driving" undoes Stop and bridges the pause', async () => {
+  test('"Keep driving" right after Stop asks nothing and loses nothing', async () => {
     const rig = await startedRig();
     await rig.drive(fiveKm.slice(0, 100));
     await rig.recorder.stop(ACCOUNT);
-    await rig.drive(fiveKm.slice(100, 200));
-    expect(rig.view.fixCount).toBe(100);
+    await rig.drive(fiveKm.slice(100, 110));
     await rig.recorder.resume(ACCOUNT);
-    expect(rig.gps.running).toBe(true);
-    await rig.drive(fiveKm.slice(200));
-    expect(rig.view.km).toBe(5);
+    await rig.drive(fiveKm.slice(110));
+    expect(rig.view).toMatchObject({ km: 5, hasOpenDoubt: false });
   });
 
-  test('a stopped trip cannot go on after a pause too long to bridge', async () => {
+  test('location is read for 30 minutes after Stop, and then the trip cannot go on', async () => {
     const rig = await startedRig();
-    await rig.drive(fiveKm, 50);
+    const { fixes } = simulateDrive([
+      [400, 12.5],
+      [1900, 0],
+    ]);
+    await rig.drive(fixes.slice(0, 401), 50);
     await rig.recorder.stop(ACCOUNT);
-    rig.sleep(31 * MINUTE);
+    await rig.drive(fixes.slice(401, 2190), 50);
+    expect([rig.gps.running, rig.view.canResume]).toEqual([true, true]);
+    await rig.drive(fixes.slice(2190), 50);
     await rig.recorder.resume(ACCOUNT);
-    expect(rig.view).toMatchObject({ canResume: false, recording: { end: { reason: 'stopped' } } });
+    expect([rig.gps.running, rig.view.canResume, rig.view.fixCount]).toEqual([false, false, 2201]);
+    await rig.recorder.save(ACCOUNT);
+    expect(await rig.logbook.trips()).toMatchObject([{ distanceKm: 5, pointCount: 401 }]);
   });
 
   test('fixes from before Stop count although they arrive after it', async () => {
@@ -178,10 +186,11 @@ describe('mistakes', () => {
     const rig = await startedRig();
     await rig.drive(fiveKm, 20);
     await rig.recorder.stop(ACCOUNT);
-    const kmAfter = async (ms: number) => (await rig.recorder.moveEnd(ACCOUNT, ms), rig.view.km);
-    expect([await kmAfter(-HOUR), await kmAfter(HOUR), await kmAfter(-160 * SECOND)]).toEqual([
-      0, 5, 3,
-    ]);
+    const kmAfter = async (metres: number) => {
+      await rig.recorder.amend(ACCOUNT, dragEnd(rig.view, 'end', metres, 1));
+      return rig.view.km;
+    };
+    expect([await kmAfter(-50), await kmAfter(9000), await kmAfter(3005)]).toEqual([0, 5, 3]);
     await rig.recorder.save(ACCOUNT);
     const [trip] = await rig.logbook.trips();
     expect(trip).toMatchObject({
@@ -224,6 +233,7 @@ describe('recovery', () => {
     expect(rig.view).toMatchObject({ km: 3, isInterrupted: true });
     await rig.recorder.resume(ACCOUNT);
     await rig.drive(fiveKm.slice(320));
+    await rig.answer(true);
     expect(rig.view).toMatchObject({ km: 5, isInterrupted: false });
   });
 
@@ -235,19 +245,74 @@ describe('recovery', () => {
     expect(Math.abs(trip!.endAt - fiveKm[240]!.t)).toBeLessThan(5 * SECOND);
   });
 
-  test('after a night with a flat battery the trip waits for the learner', async () => {
+  test('after a night with a flat battery the trip waits at once, with no offer to go on', async () => {
     const rig = await relaunchedAfter(10 * HOUR);
-    await rig.drive([{ ...fiveKm[400]!, t: rig.time }]);
-    expect(rig.view).toMatchObject({
+    const waiting = {
       km: 3,
       canResume: false,
+      isInterrupted: false,
       recording: { end: { reason: 'interrupted' } },
-    });
-    expect([await rig.logbook.trips(), rig.gps.running, rig.alerts.at(-1)]).toEqual([
-      [],
-      false,
-      { kind: 'waiting' },
-    ]);
+    };
+    expect(rig.view).toMatchObject(waiting);
+    await rig.drive([{ ...fiveKm[400]!, t: rig.time }]);
+    await rig.wait(11 * SECOND);
+    expect(rig.view).toMatchObject(waiting);
+    expect([await rig.logbook.trips(), rig.gps.running]).toEqual([[], false]);
+  });
+
+  test('"Save and start a new trip" starts one, with the same companion', async () => {
+    const rig = await relaunchedAfter(HOUR);
+    await rig.recorder.saveAndStartNext(ACCOUNT);
+    expect(rig.view).toMatchObject({ km: 0, recording: { ...PLAN, startAt: rig.time, end: null } });
+    expect([await rig.logbook.totalKm(), rig.gps.running]).toEqual([3, true]);
+  });
+
+  test('fixes that the system queued for hours undo the interruption', async () => {
+    const { fixes } = simulateDrive([[2 * 3600, 12.5]]);
+    const crashed = await startedRig();
+    await crashed.drive(fixes.slice(0, 241), 10);
+    const rig = new RecorderRig(crashed.database, fixes.at(-1)!.t + 3 * SECOND);
+    await rig.recorder.pulse();
+    await rig.drive(fixes.slice(241), 50);
+    expect(rig.view).toMatchObject({ km: 90, recording: { end: null, breaks: [] } });
+  });
+
+  test('a stopped replay cannot go on after a restart, and leaves the GPS off', async () => {
+    const before = new RecorderRig(await testDatabase());
+    const source = { start: async () => undefined, stop: async () => undefined };
+    const clock = { now: () => before.time, steady: () => before.time, utcOffset: () => 0 };
+    await before.recorder.start(ACCOUNT, PLAN, { source, clock });
+    await before.drive(fiveKm, 50);
+    await before.recorder.stop(ACCOUNT);
+    expect(before.view.canResume).toBe(true);
+    const rig = new RecorderRig(before.database, before.time + SECOND);
+    await rig.recorder.resume(ACCOUNT);
+    expect([rig.view.km, rig.view.canResume, rig.gps.starts]).toEqual([5, false, 0]);
+  });
+
+  test.each([
+    ['running', null, null, 3],
+    ['cut by the learner', { at: DRIVE_START + 240_000, reason: 'stopped' }, 160_000, 2],
+    ['ended on foot', { at: DRIVE_START + 240_000, reason: 'walked' }, 80_000, 1],
+  ])('a trip that release 0.1.0 left %s is recovered', async (_, end, cutAfterMs, km) => {
+    const rig = new RecorderRig(await testDatabase(), DRIVE_START + 5 * HOUR);
+    const state = {
+      ...PLAN,
+      tripId: 'old',
+      simulated: false,
+      startAt: DRIVE_START,
+      startUtcOffset: 120,
+      confirmedAt: DRIVE_START,
+      clockShiftMs: 0,
+      faults: [],
+      details: null,
+      end,
+      cutAt: cutAfterMs && DRIVE_START + cutAfterMs,
+    };
+    await rig.database.run('INSERT INTO recordings VALUES (?, ?)', ACCOUNT, JSON.stringify(state));
+    await appendFixes(rig.database, { accountId: ACCOUNT, tripId: 'old' }, 0, fiveKm.slice(0, 241));
+    await rig.recorder.save(ACCOUNT);
+    expect(await rig.logbook.trips()).toMatchObject([{ id: 'old', distanceKm: km }]);
   });
 
   test('"Continue" on the next day does not add that day’s drive to the old trip', async () => {
@@ -266,8 +331,8 @@ describe('recovery', () => {
     for (const fault of ['lane', 'speed'] as const) await dying.recorder.markFault(ACCOUNT, fault);
     await dying.recorder.undoFault(ACCOUNT);
     await dying.recorder.stop(ACCOUNT);
-    await dying.recorder.moveEnd(ACCOUNT, -80 * SECOND);
-    await dying.recorder.describe(ACCOUNT, { ...NO_DETAILS, note: 'Half typed' });
+    await dying.recorder.amend(ACCOUNT, { chosenEndAt: DRIVE_START + 320 * SECOND });
+    await dying.recorder.amend(ACCOUNT, { details: { ...NO_DETAILS, note: 'Half typed' } });
 
     const rig = new RecorderRig(dying.database, dying.time + 5 * HOUR);
     await rig.recorder.save(ACCOUNT);
@@ -361,9 +426,8 @@ describe('limits', () => {
     const rig = await startedRig();
     await rig.drive(simulateDrive([[25 * 3600, 10]], { fixesPerSecond: 0.1 }).fixes, 100);
     expect(await rig.logbook.trips()).toMatchObject([
-      { endAt: DRIVE_START + 24 * HOUR, distanceKm: 864 },
+      { endAt: DRIVE_START + 24 * HOUR, distanceKm: 864, unconfirmed: { endedBy: 'limit' } },
     ]);
-    expect(await automaticSave.read(rig.database, ACCOUNT)).toEqual({ endedBy: 'limit', km: 864 });
   });
 
   test('a trip is saved and ended at 200,000 points', async () => {
@@ -389,4 +453,16 @@ test('another account’s Start stops the first one’s trip, and each keeps its
     await rig.logbook.totalKm(),
     await new Logbook(rig.database, 'account-2').totalKm(),
   ]).toEqual([3, 2]);
+});
+
+test('another account’s sign-in ends a trip for good, and also the listening after Stop', async () => {
+  for (const isStopped of [false, true]) {
+    const rig = await startedRig();
+    await rig.drive(fiveKm.slice(0, 241), 20);
+    if (isStopped) await rig.recorder.stop(ACCOUNT);
+    await rig.recorder.handOverTo('account-2');
+    await rig.drive(fiveKm.slice(241), 20);
+    expect(rig.view).toMatchObject({ km: 3, fixCount: 241, canResume: false });
+    expect(rig.gps.running).toBe(false);
+  }
 });

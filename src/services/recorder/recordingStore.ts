@@ -1,19 +1,39 @@
-import type { RecordingStore } from '@logbook/core/recording/ports';
-import { AUTOMATIC_ENDS, recordingSchema } from '@logbook/core/recording/recording';
+import { Odometer } from '@logbook/core/distance/Odometer';
+import type { Checkpoint } from '@logbook/core/recording/OpenTrip';
+import type { Progress, RecordingStore } from '@logbook/core/recording/ports';
+import { readRecording, recordingSchema } from '@logbook/core/recording/recording';
 import { z } from 'zod';
 import type { Database, Sql } from '../database/Database';
 import { localValue } from '../database/localValues';
 import { Logbook } from '../logbook/Logbook';
 import { appendFixes, deleteTrack, readTrack, replaceTrack } from '../logbook/tracks';
 
-/** The latest trip that was saved without the learner, until they have seen the message or saved another. */
-export const automaticSave = localValue(
-  'automaticSave',
-  z.object({ endedBy: z.enum(AUTOMATIC_ENDS), km: z.number() }).nullable(),
+/** One that another release wrote reads as none, and the fixes are read in its place. */
+const latestCheckpoint = localValue<Checkpoint | null>(
+  'checkpoint',
+  z
+    .object({
+      fixCount: z.int(),
+      heardAt: z.number(),
+      odometer: z.custom<Checkpoint['odometer']>((state) => Odometer.canResume(state)),
+    })
+    .nullable(),
 );
 
-const forget = (sql: Sql, accountId: string) =>
-  sql.run('DELETE FROM recordings WHERE account_id = ?', accountId);
+async function writeProgress(sql: Sql, accountId: string, progress: Progress): Promise<void> {
+  const { tripId, firstPoint, fixes, recording, checkpoint } = progress;
+  await appendFixes(sql, { accountId, tripId }, firstPoint, fixes);
+  if (checkpoint) await latestCheckpoint.write(sql, accountId, checkpoint);
+  if (!recording) return;
+  // Checked before writing, since a row that cannot be read back would block every later launch.
+  const state = JSON.stringify(recordingSchema.parse(recording));
+  await sql.run('INSERT OR REPLACE INTO recordings VALUES (?, ?)', accountId, state);
+}
+
+async function forget(sql: Sql, accountId: string): Promise<void> {
+  await sql.run('DELETE FROM recordings WHERE account_id = ?', accountId);
+  await latestCheckpoint.write(sql, accountId, null);
+}
 
 export function recordingStore(open: () => Promise<Database>): RecordingStore {
   return {
@@ -24,39 +44,38 @@ export function recordingStore(open: () => Promise<Database>): RecordingStore {
       );
       return Promise.all(
         rows.map(async ({ account_id: accountId, state }) => {
-          const recording = recordingSchema.parse(JSON.parse(state));
-          return {
-            accountId,
-            recording,
-            fixes: await readTrack(database, { accountId, tripId: recording.tripId }),
-          };
+          const recording = readRecording(state);
+          const checkpoint = (await latestCheckpoint.read(database, accountId)) ?? undefined;
+          const key = { accountId, tripId: recording.tripId };
+          const fixes = await readTrack(database, key, checkpoint?.fixCount);
+          return { accountId, recording, checkpoint, fixes };
         }),
       );
     },
 
-    async appendFixes(accountId, tripId, firstPoint, fixes) {
-      await appendFixes(await open(), { accountId, tripId }, firstPoint, fixes);
+    async readFirstFixes(accountId, tripId, count) {
+      return (await readTrack(await open(), { accountId, tripId })).slice(0, count);
     },
 
-    async writeRecording(accountId, recording) {
-      // Checked before writing, since a row that cannot be read back would block every later launch.
-      const state = JSON.stringify(recordingSchema.parse(recording));
-      await (await open()).run('INSERT OR REPLACE INTO recordings VALUES (?, ?)', accountId, state);
+    async write(accountId, progress) {
+      await (await open()).transaction((sql) => writeProgress(sql, accountId, progress));
     },
 
-    async save(accountId, { trip, fixes }, endedBy) {
+    async save(accountId, { trip, fixes }, next) {
       await new Logbook(await open(), accountId).edit(async (save, sql) => {
         await replaceTrack(sql, { accountId, tripId: trip.id }, fixes);
         await save('trip', trip);
-        await automaticSave.write(sql, accountId, endedBy && { endedBy, km: trip.distanceKm });
         await forget(sql, accountId);
+        if (!next) return;
+        const { recording } = next;
+        const progress = { tripId: recording.tripId, firstPoint: 0, fixes: next.fixes, recording };
+        await writeProgress(sql, accountId, progress);
       });
     },
 
     async discard(accountId, tripId) {
-      await (
-        await open()
-      ).transaction(async (sql) => {
+      const database = await open();
+      await database.transaction(async (sql) => {
         await deleteTrack(sql, { accountId, tripId });
         await forget(sql, accountId);
       });

@@ -1,3 +1,4 @@
+import { trackOf } from '@logbook/core/distance/Track';
 import type { Fix } from '@logbook/core/model/fix';
 import type { Sensors } from '@logbook/core/recording/ports';
 import { deviceUtcOffset } from '@logbook/core/time/wallTime';
@@ -15,9 +16,12 @@ export function replaySensors(
   deliver: (fixes: Fix[]) => Promise<void>,
 ): Sensors {
   const endAt = Date.now();
-  const shiftMs = endAt - (drive.at(-1)?.t ?? 0);
+  // The first or the last row may be a stray with any time. The distance rule knows which are.
+  const { start, position } = trackOf(drive).reading();
+  const [first, last] = [start ?? drive[0], position ?? drive[0]];
+  const shiftMs = endAt - (last?.t ?? 0);
   const fixes = drive.map((fix) => ({ ...fix, t: fix.t + shiftMs }));
-  let now = Math.floor(fixes[0]?.t ?? endAt);
+  let now = Math.floor((first?.t ?? 0) + shiftMs);
   let played = 0;
   let timer: ReturnType<typeof setInterval> | undefined;
   let delivering = false;
@@ -29,7 +33,8 @@ export function replaySensors(
     if (delivering) return;
     now = Math.min(Math.max(now, endAt), now + STEP_MS * useReplayStore.getState().speed);
     const from = played;
-    while (played < fixes.length && (now >= endAt || (fixes[played]?.t ?? 0) <= now)) played++;
+    const isDue = (t = 0) => t <= now || t > endAt;
+    while (played < fixes.length && isDue(fixes[played]?.t)) played++;
     delivering = true;
     await deliver(fixes.slice(from, played)).catch(reportError);
     delivering = false;

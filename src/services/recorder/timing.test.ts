@@ -4,7 +4,6 @@ import { tripEnd, tripStart } from '@logbook/core/time/wallTime';
 import { describe, expect, test } from 'vitest';
 import { ACCOUNT, RecorderRig } from '@/test/recorderRig';
 import { testDatabase } from '@/test/sqlite';
-import { automaticSave } from './recordingStore';
 
 const FIVE_KM: Leg = [400, 12.5];
 const standing = (minutes: number): Leg => [minutes * 60, 0];
@@ -47,9 +46,9 @@ describe('standstill', () => {
   test('the prompt comes after 10 minutes, and 20 minutes later the trip is saved as of its last movement', async () => {
     const { rig, between, prompts } = await startedRig([FIVE_KM, standing(40)]);
     await rig.drive(between(0, 400 + 590));
-    expect([rig.view.isStandingStill, prompts()]).toEqual([false, 0]);
+    expect([rig.view.standstill !== null, prompts()]).toEqual([false, 0]);
     await rig.drive(between(400 + 590, 400 + 610));
-    expect([rig.view.isStandingStill, prompts()]).toEqual([true, 1]);
+    expect([rig.view.standstill !== null, prompts()]).toEqual([true, 1]);
     await rig.drive(between(400 + 610, 400 + 1790));
     expect([rig.view.recording.end, prompts()]).toEqual([null, 1]);
     await rig.drive(between(400 + 1790, 400 + 1825));
@@ -61,19 +60,16 @@ describe('standstill', () => {
       false,
       { kind: 'saved', endedBy: 'standstill', km: 5 },
     ]);
-    expect(await automaticSave.read(rig.database, ACCOUNT)).toEqual({
-      endedBy: 'standstill',
-      km: 5,
-    });
+    expect(trip.unconfirmed).toMatchObject({ endedBy: 'standstill' });
   });
 
   test('"Keep going" starts the wait again', async () => {
     const { rig, between, prompts } = await startedRig([FIVE_KM, standing(50), FIVE_KM]);
     await rig.drive(between(0, 400 + 25 * 60), 5);
     await rig.recorder.resume(ACCOUNT);
-    expect(rig.view.isStandingStill).toBe(false);
+    expect(rig.view.standstill !== null).toBe(false);
     await rig.drive(between(400 + 25 * 60), 5);
-    expect([prompts(), rig.view.km, rig.view.isStandingStill]).toEqual([2, 10, false]);
+    expect([prompts(), rig.view.km, rig.view.standstill !== null]).toEqual([2, 10, false]);
   });
 
   test('ending the trip at the prompt ends it at its last movement', async () => {
@@ -103,6 +99,7 @@ describe('standstill', () => {
     const alerts = [];
     for (const fix of between(401).filter((_, second) => second % 20 === 0)) {
       const headless = new RecorderRig(rig.database, fix.t);
+      headless.inFront = false;
       await headless.drive([fix]);
       alerts.push(...headless.alerts.map((alert) => alert?.kind));
     }
@@ -110,17 +107,12 @@ describe('standstill', () => {
     expect(await rig.logbook.totalKm()).toBe(5);
   });
 
-  test('a walk after a forgotten Stop is left out, and the learner has the last word', async () => {
-    const { rig, between } = await startedRig([FIVE_KM, standing(2), [1200, 1.4], standing(32)]);
+  test('the prompt names the same two times in its 29th minute as in its 11th', async () => {
+    const { rig, between } = await startedRig([FIVE_KM, standing(29)]);
     await rig.drive(between(0), 10);
-    expect(rig.view).toMatchObject({ km: 5, recording: { end: { reason: 'walked' } } });
-    expect([await rig.logbook.trips(), rig.gps.running, rig.alerts.at(-1)]).toEqual([
-      [],
-      false,
-      { kind: 'waiting' },
-    ]);
-    await rig.recorder.moveEnd(ACCOUNT, HOUR);
-    expect(rig.view.km).toBe(6.7);
+    expectAbout(rig.view.standstill!.since, 400);
+    expectAbout(rig.view.standstill!.endsAt, 400 + 1800);
+    expect(rig.alerts.at(-1)).toEqual({ kind: 'standstill', ...rig.view.standstill });
   });
 
   test.each<[string, Leg[], number]>([
@@ -150,9 +142,9 @@ describe('silence', () => {
     const { rig, between } = await startedRig([[900, 20]]);
     await rig.drive(between(0, 100));
     await rig.wait(11 * MINUTE);
-    expect(rig.view).toMatchObject({ isStandingStill: true, signal: 'silent' });
+    expect([rig.view.standstill !== null, rig.view.signal]).toEqual([true, 'silent']);
     await rig.drive(between(760, 775));
-    expect(rig.view.isStandingStill).toBe(false);
+    expect(rig.view.standstill !== null).toBe(false);
     await rig.drive(between(775));
     expect([rig.view.km, rig.view.line.map((segment) => segment.bridged)]).toEqual([
       18,
@@ -200,7 +192,7 @@ describe('silence', () => {
       await rig.wait(2 * SECOND);
       await rig.drive(between(401), size);
       await rig.wait(20 * SECOND);
-      expect(rig.view).toMatchObject({ km: 35, isStandingStill: false, recording: { end: null } });
+      expect(rig.view).toMatchObject({ km: 35, standstill: null, recording: { end: null } });
     },
   );
 
@@ -255,6 +247,7 @@ describe('clocks', () => {
         await rig.wait(SECOND);
         await rig.recorder.receive([fix]);
       }
+      expect(rig.view).toMatchObject({ signal: 'good', standstill: null });
       await rig.recorder.save(ACCOUNT);
       const trip = await onlyTrip(rig);
       expect(trip.distanceKm).toBe(10);
@@ -263,7 +256,7 @@ describe('clocks', () => {
   );
 
   test.each([-HOUR, -2 * MINUTE, -20_000, 20_000, 12 * MINUTE, HOUR])(
-    'a clock that is %d ms off at Start gives way to the satellites',
+    'a clock that is %d ms off at Start dates the trip, and costs no km',
     async (offMs) => {
       const rig = new RecorderRig(await testDatabase());
       rig.clockErrorMs = offMs;
@@ -275,13 +268,26 @@ describe('clocks', () => {
         await rig.wait(SECOND);
         await rig.recorder.receive([fix]);
       }
-      expect(rig.view).toMatchObject({ km: 10, signal: 'good', isStandingStill: false });
+      expect(rig.view).toMatchObject({ km: 10, signal: 'good', standstill: null });
       await rig.recorder.save(ACCOUNT);
       expect(await onlyTrip(rig)).toMatchObject({
         distanceKm: 10,
-        startAt: DRIVE_START,
-        endAt: DRIVE_START + 810 * SECOND,
+        startAt: DRIVE_START + offMs,
+        endAt: DRIVE_START + offMs + 810 * SECOND,
       });
+    },
+  );
+
+  test.each([-HOUR, HOUR])(
+    'setting the clock by %d ms within a batch loses no km',
+    async (byMs) => {
+      const { rig, between } = await startedRig([[800, 12.5]]);
+      await rig.drive(between(0, 400), 5);
+      rig.clockErrorMs = byMs;
+      rig.stampErrorMs = (t) => (t < between(402)[0]!.t ? 0 : byMs);
+      await rig.drive(between(400), 5);
+      await rig.recorder.save(ACCOUNT);
+      expect(await onlyTrip(rig)).toMatchObject({ distanceKm: 10, endAt: DRIVE_START + 800_000 });
     },
   );
 
@@ -293,7 +299,7 @@ describe('clocks', () => {
     }
     expect(rig.view).toMatchObject({
       fixCount: 0,
-      recording: { startAt: DRIVE_START, clockShiftMs: 0 },
+      recording: { startAt: DRIVE_START, clockShiftMs: 0, stampShiftMs: 0 },
     });
   });
 

@@ -1,13 +1,38 @@
-import { includesVersion, mergeVersions, sameValue } from '@logbook/core/api/merge';
+import { brokenRule } from '@logbook/core/api/edit';
+import { isKnownKind } from '@logbook/core/api/kinds';
+import {
+  fromParts,
+  includesVersion,
+  mergeVersions,
+  partsOf,
+  sameValue,
+} from '@logbook/core/api/merge';
 import { pointCountOf, recordKey, type SyncRecord } from '@logbook/core/api/records';
 import type { Sql } from '../database/Database';
 import { readHeld, writeHeld, type Held } from '../logbook/records';
 import { deleteTrack } from '../logbook/tracks';
 
+/**
+ * Two phones can review one trip. The first to reach the server makes its km final, so the other
+ * gives up that one edit, with the times and places that came with it.
+ */
+function withoutOvertakenEdit(record: SyncRecord, mixed: SyncRecord): SyncRecord {
+  const broken = isKnownKind(record.kind) ? brokenRule(record.kind, record, mixed) : undefined;
+  if (broken?.code !== 'immutable') return mixed;
+  const parts = partsOf(mixed);
+  const editedAt = [...parts.values()].find(({ body }) => broken.field in body)?.updatedAt;
+  for (const [name, theirs] of partsOf(record))
+    if (parts.get(name)?.updatedAt === editedAt) parts.set(name, theirs);
+  return fromParts(mixed, parts);
+}
+
 function merged(held: Held | undefined, record: SyncRecord, tracksSettled: boolean): Held {
   if (!held?.pending) return { record, pending: false };
   if (!includesVersion(record, held.record))
-    return { record: mergeVersions(held.record, record), pending: true };
+    return {
+      record: withoutOvertakenEdit(record, mergeVersions(held.record, record)),
+      pending: true,
+    };
   return { record, pending: pointCountOf(record) > 0 && !tracksSettled };
 }
 

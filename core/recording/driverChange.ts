@@ -1,0 +1,60 @@
+import type { EndedTrip } from './finishedTrip';
+import type { OpenTrip, TripData } from './OpenTrip';
+import { newRecording, planOf, RECORDING_RULES, type Recording } from './recording';
+import { overlaps, summaryOf } from './summary';
+import type { Clock } from './TripClock';
+
+/**
+ * The two trips that one becomes when someone else drove during a break, since a protocol row has
+ * one pair of odometer readings. Null while that is not so, or while a side of the break is too
+ * short to be a trip or still has a question: the ride is then merely left out.
+ */
+export function splitAtDriverChange(
+  trip: OpenTrip,
+  clock: Clock,
+  newId: () => string,
+): { first: EndedTrip; next: TripData } | null {
+  const { recording, fixes } = trip;
+  if (recording.answers.every(({ counts }) => counts)) return null;
+  const { stretches } = trip.summary;
+  for (const ride of stretches.filter(
+    ({ kind, counts }) => kind === 'doubtful' && counts === false,
+  )) {
+    const pause = recording.breaks.findLast((candidate) => overlaps(candidate, ride));
+    if (!pause) continue;
+    const end = { at: pause.startAt, reason: 'stopped' } as const;
+    const first: Recording = {
+      ...recording,
+      end,
+      chosenEndAt: null,
+      breaks: recording.breaks.filter(({ startAt }) => startAt < pause.startAt),
+      faults: recording.faults.filter(({ at }) => at <= end.at),
+    };
+    const startAt = Math.max(pause.endAt, ride.endAt);
+    const before = summaryOf(first, trip.track, end.at);
+    const after = summaryOf({ ...recording, chosenStartAt: startAt }, trip.track, trip.now());
+    const goesOn = trip.isRunning || after.km >= RECORDING_RULES.shortBelowKm;
+    if (before.isShort || before.hasOpenDoubt || !goesOn) continue;
+
+    const { tripId, startUtcOffset, details } = newRecording(planOf(recording), {
+      tripId: newId(),
+      simulated: recording.simulated,
+      startAt,
+      startUtcOffset: clock.utcOffset(startAt),
+    });
+    const next: Recording = {
+      ...recording,
+      ...{ tripId, startAt, startUtcOffset, details },
+      confirmedAt: Math.max(startAt, recording.confirmedAt),
+      chosenStartAt: null,
+      breaks: recording.breaks.filter((later) => later.startAt >= startAt),
+      answers: recording.answers.filter((later) => later.startAt >= startAt),
+      faults: recording.faults.filter(({ at }) => at > end.at),
+    };
+    return {
+      first: { recording: first, fixes, track: trip.track },
+      next: { recording: next, fixes: fixes.filter(({ t }) => t >= startAt) },
+    };
+  }
+  return null;
+}

@@ -1,0 +1,11 @@
+import type { JudgedStretch } from '@logbook/core/recording/summary';
+
+export const stateOf = ({ counts }: JudgedStretch) =>
+  counts === null ? 'open' : counts ? 'counted' : 'leftOut';
+
+/** As on the map. The pattern tells them apart without the colour. */
+export const STRETCH_LOOKS = {
+  counted: { ink: 'brand', borderStyle: 'solid' },
+  leftOut: { ink: 'fieldEdge', borderStyle: 'dotted' },
+  open: { ink: 'caution', borderStyle: 'dashed' },
+} as const;
