@@ -6,6 +6,7 @@ import { DeleteAccountButton } from '@/components/account/DeleteAccountButton';
 import { ProfileFields } from '@/components/account/ProfileFields';
 import { SignOutButton } from '@/components/account/SignOutButton';
 import { useBirthDateQuestion } from '@/components/account/useBirthDateQuestion';
+import { CarryOverFields } from '@/components/carryOver/CarryOverFields';
 import { Button, Label, Screen, Section } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useOnboarding } from '@/hooks/useOnboarding';
@@ -46,6 +47,8 @@ export default function Onboarding() {
         <Label variant="small" ink="quietInk">
           {t('account.onboarding.more')}
         </Label>
+        <Section title={t('protocol.paper.title')} />
+        <CarryOverFields />
         <SignOutButton variant="plain" />
         <DeleteAccountButton />
         {birthDate.dialog}

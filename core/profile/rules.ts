@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { carryOverTextSchema, NO_CARRY_OVER_TEXT, readCarryOver } from '../carryOver';
 import { L17 } from '../l17';
 import { calendarDateSchema, coordinateSchema, TEXT_LIMITS } from '../model/fields';
 import type { Profile } from '../model/profile';
@@ -69,11 +70,18 @@ export function profileFormSchema(today: string) {
 }
 export type ProfileFormValues = z.infer<ReturnType<typeof profileFormSchema>>;
 
-export const onboardingSchema = (today: string) =>
-  profileFormSchema(today).safeExtend(companionFormSchema.shape);
-export type OnboardingValues = ProfileFormValues & CompanionFormValues;
+export function onboardingSchema(today: string) {
+  const fromPaper = carryOverTextSchema
+    .extend({ courseDate: z.string() })
+    .transform(({ courseDate, ...typed }, context) => ({
+      carryOver: readCarryOver(typed, { courseDate, today }, context),
+    }));
+  return profileFormSchema(today).safeExtend(companionFormSchema.shape).and(fromPaper);
+}
+export type OnboardingValues = z.output<ReturnType<typeof onboardingSchema>>;
 
-export const EMPTY_ONBOARDING: OnboardingValues = {
+export const EMPTY_ONBOARDING: z.input<ReturnType<typeof onboardingSchema>> = {
+  ...NO_CARRY_OVER_TEXT,
   displayName: '',
   birthDate: '',
   courseDate: '',
