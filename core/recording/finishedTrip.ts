@@ -1,9 +1,9 @@
 import type { Track } from '../distance/Track';
-import type { Coordinate } from '../model/fields';
 import type { Fix } from '../model/fix';
 import { marksSchema, type AutomaticEnd } from '../model/marks';
 import { NO_DETAILS, withNight, type Trip } from '../model/trip';
-import { nearestPlace } from '../places/nearestPlace';
+import { bothReadings } from '../tripForm/readings';
+import { measuredRoute } from './measured';
 import type { Recording } from './recording';
 import { summaryOf, type Summary } from './summary';
 import type { Clock } from './TripClock';
@@ -20,9 +20,6 @@ export interface FinishedTrip {
 }
 
 export class OpenDoubtError extends Error {}
-
-const coordinateOf = (point: Coordinate | null) => point && { lat: point.lat, lon: point.lon };
-const placeOf = (point: Coordinate | null): string => (point && nearestPlace(point)?.name) ?? '';
 
 /** Nothing is kept from outside the trip, or of a ride that was someone else's. */
 function ownFixes(fixes: readonly Fix[], { startAt, endAt, stretches }: Summary): Fix[] {
@@ -46,13 +43,14 @@ export function finishedTrip(
   const summary = summaryOf(recording, track, recorded.endAt);
   if (summary.hasOpenDoubt) throw new OpenDoubtError('A doubtful stretch has no answer');
 
-  const { startAt, endAt, stretches } = summary;
-  const counted = stretches.filter(({ counts }) => counts);
-  const parkedAt = stretches.length === 0 ? track.reading().start : null;
-  const [start, end] = [counted[0]?.from ?? parkedAt, counted.at(-1)?.to ?? parkedAt];
+  const { startAt, endAt } = summary;
+  const details = recording.details ?? NO_DETAILS;
   const kept = endedBy ? fixes : ownFixes(fixes, summary);
   const trip = withNight({
-    ...(recording.details ?? NO_DETAILS),
+    ...details,
+    // The km of a trip that saves itself may still change.
+    ...(endedBy ? {} : bothReadings(details, summary.km)),
+    ...measuredRoute(summary, track),
     id: recording.tripId,
     companionId: recording.companionId,
     source: recording.examRouteId === null ? ('tracked' as const) : ('practice' as const),
@@ -62,10 +60,6 @@ export function finishedTrip(
     startUtcOffset: recording.startUtcOffset,
     endUtcOffset: clock.utcOffset(endAt),
     distanceKm: summary.km,
-    startPlace: placeOf(start),
-    endPlace: placeOf(end),
-    startCoordinate: coordinateOf(start),
-    endCoordinate: coordinateOf(end),
     examRouteId: recording.examRouteId,
     faults: recording.faults,
     simulated: recording.simulated,

@@ -126,14 +126,3 @@ export const timesFormSchema = (rules: TimeRules) =>
 
 export const sameTimes = (times: TripTimes, other?: TripTimes): boolean =>
   times.startAt === other?.startAt && times.endAt === other.endAt;
-
-/** The first other trip that shares a minute or more with this one. Typed times have no seconds, so less than that means nothing. */
-export const overlappingTrip = <Other extends Trip>(
-  trip: Pick<Trip, 'id' | 'startAt' | 'endAt'>,
-  others: readonly Other[],
-): Other | undefined =>
-  others.find(
-    (other) =>
-      other.id !== trip.id &&
-      Math.min(trip.endAt, other.endAt) - Math.max(trip.startAt, other.startAt) >= MINUTE,
-  );

@@ -1,7 +1,7 @@
-import type { TripDetails } from '@logbook/core/model/trip';
+import { NO_DETAILS, type TripDetails } from '@logbook/core/model/trip';
 import type { TripView } from '@logbook/core/recording/tripView';
-import type { TripWarning } from '@logbook/core/tripForm/warnings';
-import { overlappingTrip } from '@logbook/core/tripForm/times';
+import { bothReadings } from '@logbook/core/tripForm/readings';
+import { warningsAbout, type TripWarning } from '@logbook/core/tripForm/warnings';
 import { useTexts } from '@/contexts/TextsContext';
 import { showToast } from '@/stores/toastStore';
 import { useTrips } from './useLogbook';
@@ -12,12 +12,26 @@ export function useTripSaving(view: TripView) {
   const { t, km } = useTexts();
   const trips = useTrips();
 
-  async function findWarnings(): Promise<TripWarning[]> {
-    const { tripId: id, simulated } = view.recording;
-    // A replay is given made-up times, so an overlap says nothing.
-    const others = simulated ? [] : (trips.data ?? (await trips.refetch()).data ?? []);
-    const other = overlappingTrip({ id, startAt: view.startAt, endAt: view.endAt }, others);
-    const warnings: TripWarning[] = other ? [{ kind: 'overlap', other }] : [];
+  async function findWarnings(
+    details = view.recording.details ?? NO_DETAILS,
+  ): Promise<TripWarning[]> {
+    const { recording, startAt, endAt, km: distanceKm } = view;
+    const trip = {
+      ...details,
+      ...bothReadings(details, distanceKm),
+      id: recording.tripId,
+      simulated: recording.simulated,
+      startAt,
+      endAt,
+      startUtcOffset: recording.startUtcOffset,
+      endUtcOffset: recording.startUtcOffset,
+      distanceKm,
+    };
+    const others = trips.data ?? (await trips.refetch()).data ?? [];
+    // Pace and duration were measured, so they hold no typing mistake to ask about.
+    const warnings = warningsAbout(trip, others).filter(
+      ({ kind }) => kind !== 'tooFast' && kind !== 'tooLong',
+    );
     return view.isShort ? [...warnings, { kind: 'short' }] : warnings;
   }
 

@@ -1,9 +1,12 @@
 import type { Fix } from '@logbook/core/model/fix';
+import { plateField } from '@logbook/core/tripForm/details';
 import { useState, type ReactNode } from 'react';
 import { CompanionForm } from '@/components/account/CompanionForm';
+import { CarField } from '@/components/form/CarField';
 import { CompanionChips } from '@/components/form/CompanionChips';
 import { Button, Card, Dialog, Label, Screen, Waiting } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
+import { useCars } from '@/hooks/useCars';
 import { useCompanions, useTrips } from '@/hooks/useLogbook';
 import { useTripStart } from '@/hooks/useTripStart';
 import { AccessNotice } from './AccessNotice';
@@ -21,25 +24,30 @@ interface StartScreenProps {
 export function StartScreen({ title, examRouteId, replay, children }: StartScreenProps) {
   const { t } = useTexts();
   const companions = useCompanions();
+  const cars = useCars();
   const latestTrip = useTrips(1);
   const { start, isStarting, question } = useTripStart();
   const [chosenId, setChosenId] = useState<string>();
+  const [chosenPlate, setChosenPlate] = useState<string>();
 
   const active = companions.data?.filter((companion) => companion.active) ?? [];
   const withId = (id: string | undefined) => active.find((companion) => companion.id === id);
   const companion = withId(chosenId) ?? withId(latestTrip.data?.[0]?.companionId) ?? active[0];
+  const plate = chosenPlate ?? cars.data?.plateFor(companion?.id) ?? '';
+  const plan = companion && {
+    companionId: companion.id,
+    examRouteId: examRouteId ?? null,
+    plate: plateField.safeParse(plate).data,
+  };
 
   const startButton = (
     <Button
       size="large"
       icon="play"
       label={t(replay ? 'liveTrip.replay.start' : 'liveTrip.start')}
-      disabled={!companion}
+      disabled={!plan || cars.isPending}
       busy={isStarting}
-      onPress={() =>
-        companion &&
-        start({ plan: { companionId: companion.id, examRouteId: examRouteId ?? null }, replay })
-      }
+      onPress={() => plan && start({ plan, replay })}
     />
   );
   return (
@@ -50,7 +58,10 @@ export function StartScreen({ title, examRouteId, replay, children }: StartScree
       {!companions.data ? (
         <Waiting on={[companions]} />
       ) : companion ? (
-        <CompanionChips companions={active} value={companion.id} onChange={setChosenId} />
+        <>
+          <CompanionChips companions={active} value={companion.id} onChange={setChosenId} />
+          {cars.data && <CarField cars={cars.data.all} value={plate} onChange={setChosenPlate} />}
+        </>
       ) : (
         <Card>
           <Label variant="strong">{t('liveTrip.noCompanion')}</Label>

@@ -25,13 +25,14 @@ export const tripForm = inBothLanguages(
     plate: 'Number plate',
     odometerFrom: 'Odometer from',
     odometerTo: 'Odometer to',
-    odometerHint: 'One reading is enough. The other follows from the km.',
+    odometerHint: 'Type one, and the other follows from the km.',
     conditions: 'Road and weather conditions',
     conditionsTyped: 'Conditions in your own words',
     checkFields: 'Not saved yet. Check the fields marked in red.',
     cars: {
       title: 'Cars',
       car: 'Car',
+      none: 'No plate',
       other: 'Another car',
       plate: 'Number plate (optional)',
       newPlate: 'Number plate of another car',
@@ -111,6 +112,7 @@ export const tripForm = inBothLanguages(
     cars: {
       title: 'Autos',
       car: 'Auto',
+      none: 'Kein Kennzeichen',
       other: 'Anderes Auto',
       plate: 'Kennzeichen (optional)',
       newPlate: 'Kennzeichen eines weiteren Autos',

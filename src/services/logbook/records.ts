@@ -8,6 +8,7 @@ import {
   type StoredRecord,
   type SyncRecord,
 } from '@logbook/core/api/records';
+import type { PlateUse } from '@logbook/core/cars/cars';
 import type { DatedDistance } from '@logbook/core/deadlines/derive';
 import type { Countable } from '@logbook/core/distance/total';
 import type { Sql, SqlValue } from '../database/Database';
@@ -100,6 +101,14 @@ export async function hasRealTrip(sql: Sql, accountId: string): Promise<boolean>
   );
   return real.length > 0;
 }
+
+/** Each pair of companion and plate that any trip has, the most recent first. */
+export const readPlateUses = (sql: Sql, accountId: string) =>
+  sql.all<PlateUse>(
+    `SELECT body ->> 'companionId' AS companionId, body ->> 'plate' AS plate ${LIVE_TRIPS}
+     AND body ->> 'plate' <> '' GROUP BY 1, 2 ORDER BY max(start_at) DESC`,
+    accountId,
+  );
 
 /** The plate of the newest trip that has one, or an empty text. */
 export async function readLastPlate(sql: Sql, accountId: string): Promise<string> {
