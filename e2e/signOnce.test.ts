@@ -112,12 +112,14 @@ it(
     expect((await printOnWebsite('Print what is new since the last printout')).map(rowsOf)).toEqual(
       [second],
     );
-    expect((await printOnWebsite('Print all trips'))[0]).toContain('Total km 1,057.5');
+    expect((await printOnWebsite('Print all trips'))[0]).toMatch(
+      / 2 14 May 2026 [^A]* Already handed in 3 12 May .* Total km 1,057\.5/,
+    );
 
     const other = await product.newPhone();
     await signIn(other, credentials);
     await tap(other, 'Export');
-    await tap(other, 'Undo');
+    await tap(other, 'Undo the last one');
     await shown(other, 'Mark as handed in').waitFor();
     await expect
       .poll(
@@ -163,7 +165,7 @@ it('leads from each query to its fix and back, and warns before a handed-in row 
   await shown(page, 'No empty cells and no contradictions.').waitFor();
   await chip(page, 'New since the last printout').click();
   expect((await print('Create PDF')).map(rowsOf)).toEqual([
-    'Carried forward 47.5 2 10 May 2026 CORRECTION: struck out 0.0 km instead of 5.0 –5.0 42.5 Km in this printout -5.0 Total km 42.5',
+    'Carried forward 47.5 2 10 May 2026 CORRECTION: struck out 0.0 km instead of 5.0 -5.0 42.5 Km in this printout -5.0 Total km 42.5',
   ]);
 });
 

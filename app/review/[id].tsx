@@ -2,6 +2,7 @@ import { isUnconfirmed } from '@logbook/core/recording/review';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { ReviewScreen } from '@/components/drive/ReviewScreen';
+import { HandedInWarning } from '@/components/protocol/HandedInWarning';
 import { Screen, Waiting } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -18,7 +19,13 @@ export default function ReviewTrip() {
   const goBack = useEffectEvent(useGoBack());
   useEffect(() => (isOver ? goBack() : undefined), [isOver]);
 
-  if (unconfirmed) return <ReviewScreen trip={unconfirmed} />;
+  if (unconfirmed)
+    return (
+      <>
+        <ReviewScreen trip={unconfirmed} />
+        <HandedInWarning tripId={id} />
+      </>
+    );
   return (
     <Screen title={t('stretches.review.title')}>
       <Waiting on={[trip]} />

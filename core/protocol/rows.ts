@@ -57,17 +57,18 @@ function markTexts({ mark, km, handedIn, isNews }: ProtocolEntry, language: Lang
 }
 
 function cellTexts(entry: ProtocolEntry, companion: string, language: Language): CellTexts {
-  const { number, date, trip, km, addedKm, runningKm } = entry;
+  const { number, date, trip, km, addedKm, runningKm, isNews } = entry;
   const own = trip && !isCarryOver(trip) ? tripTexts(trip, companion, language) : {};
   const paper = number === 0 ? vocabulary[language].source.paper : '';
-  const sign = addedKm === km || addedKm === 0 ? '' : addedKm > 0 ? '+' : '–';
+  const sign = addedKm > 0 && addedKm !== km ? '+' : '';
   return {
     ...own,
     number: number === 0 ? [] : [String(number)],
     date: [formatDate(date, language)],
     route: [...markTexts(entry, language), paper, ...(own.route ?? [])],
-    km: [sign + formatKm(Math.abs(addedKm), language)],
+    km: [sign + formatKm(addedKm, language)],
     runningKm: [formatKm(runningKm, language)],
+    learnerSignature: isNews ? [] : [protocolTranslators[language]('mark.handedIn')],
   };
 }
 

@@ -60,7 +60,7 @@ th, td { border: 0.75pt solid #000; padding: 1.5pt ${CELL_PADDING}pt; text-align
 th { height: ${HEIGHTS.columnHeads}pt; font-size: 7pt }
 td { white-space: pre }
 .number, .km, .runningKm, .odometerFrom, .odometerTo { text-align: right }
-td.companionSignature { vertical-align: top }
+td.companionSignature, td.learnerSignature { vertical-align: top }
 .tiny { font-size: ${TYPE.tiny.size}pt; line-height: ${TYPE.tiny.line}pt }
 .sum { height: ${HEIGHTS.sumRow}pt; font-weight: bold }
 footer { display: flex; justify-content: space-between; align-items: flex-end; height: ${HEIGHTS.signatures}pt; font-size: 9pt }

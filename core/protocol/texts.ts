@@ -33,6 +33,7 @@ export const protocolTranslators = createTranslators({
   ),
   mark: inBothLanguages(
     {
+      handedIn: 'Already handed in',
       addendum: 'ADDENDUM',
       correction: 'CORRECTION',
       deleted: 'CORRECTION: struck out',
@@ -40,6 +41,7 @@ export const protocolTranslators = createTranslators({
       kmInstead: '%{km} km instead of %{before}',
     },
     {
+      handedIn: 'Schon abgegeben',
       addendum: 'NACHTRAG',
       correction: 'KORREKTUR',
       deleted: 'KORREKTUR: gestrichen',

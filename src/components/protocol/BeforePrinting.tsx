@@ -13,6 +13,7 @@ const MORE_SHOWN = 20;
 
 /** Trip Detail is where a trip is deleted. */
 function fixOf({ trip: { id }, remarks, warnings }: Query): Href {
+  if (remarks.includes('unconfirmed')) return `/review/${id}`;
   const mayNotBelong = remarks.length > 0 || warnings.some(({ kind }) => kind === 'overlap');
   return mayNotBelong ? `/trip/${id}` : `/edit-trip/${id}`;
 }

@@ -7,7 +7,7 @@ import { DateTimeField } from '../form/DateTimeField';
 import { OpenTripBanner } from '../drive/OpenTripBanner';
 import { Button, Card, Chips, Label, Notice, Screen } from '../ui';
 import { BeforePrinting } from './BeforePrinting';
-import { HandingIn } from './HandingIn';
+import { HandedInList, LatestPdf } from './HandingIn';
 
 const SELECTIONS = ['allTrips', 'onlyNew'] as const;
 
@@ -99,8 +99,9 @@ export function ExportForm(sources: ProtocolSources) {
       )}
       {onlyNew && isEmpty && <Notice text={t('protocol.nothingNew')} />}
       {!isEmpty && <Summary content={content} />}
-      <HandingIn printouts={sources.printouts} />
+      <LatestPdf printouts={sources.printouts} />
       {!isEmpty && <BeforePrinting entries={content.entries} {...sources} />}
+      <HandedInList printouts={sources.printouts} />
       <Label variant="small" ink="quietInk">
         {t('protocol.about')}
       </Label>

@@ -7,53 +7,66 @@ import { useLogbookEdit, useLogbookQuery } from '@/hooks/useLogbook';
 import { handIn, readLatestPdf, takeBack, type CreatedPdf } from '@/services/protocol/printouts';
 import { Button, ListRow, Notice, Section } from '../ui';
 
-/** The latest PDF, until it is marked as handed in, and the printouts that have been. */
-export function HandingIn({ printouts }: { printouts: readonly Printout[] }) {
+interface Props {
+  printouts: readonly Printout[];
+}
+
+function useDescription() {
   const { t, km, language } = useTexts();
+  return ({ printedOn, rows: { length: count }, totalKm }: CreatedPdf) => ({
+    title: t('protocol.handIn.printout', { date: formatDate(printedOn, language) }),
+    detail: t('protocol.handIn.content', {
+      count,
+      number: formatWhole(count, language),
+      km: km(totalKm),
+    }),
+  });
+}
+
+/** The latest PDF of this phone, until it or a later one is marked as handed in. */
+export function LatestPdf({ printouts }: Props) {
+  const { t } = useTexts();
+  const describe = useDescription();
   const pdf = useLogbookQuery(['latestPdf'], readLatestPdf).data;
   const marking = useLogbookEdit((logbook, made: CreatedPdf) => handIn(logbook, made, randomUUID));
-  const undoing = useLogbookEdit(takeBack);
-  const titleOf = ({ printedOn }: CreatedPdf) =>
-    t('protocol.handIn.printout', { date: formatDate(printedOn, language) });
-  const contentOf = ({ rows: { length: count }, totalKm }: CreatedPdf) =>
-    t('protocol.handIn.content', { count, number: formatWhole(count, language), km: km(totalKm) });
-  const newestFirst = inSequence(printouts).reverse();
+  if (!pdf || pdf.sequence < nextSequence(printouts)) return null;
+  const { title, detail } = describe(pdf);
   return (
-    <>
-      {pdf && pdf.sequence >= nextSequence(printouts) && (
-        <Notice title={titleOf(pdf)} text={`${contentOf(pdf)}. ${t('protocol.handIn.why')}`}>
-          <Button
-            variant="raised"
-            label={t('protocol.handIn.mark')}
-            busy={marking.isPending}
-            onPress={() => marking.mutate(pdf)}
-          />
-        </Notice>
-      )}
-      {printouts.length > 0 && (
-        <Section title={t('protocol.handIn.title')}>
-          {newestFirst.map((printout, index) => (
-            <ListRow
-              key={printout.id}
-              testID="printout"
-              icon="checkmark-done-outline"
-              title={titleOf(printout)}
-              detail={contentOf(printout)}
-              // Later printouts build on the earlier ones, so they are undone first.
-              trailing={
-                index === 0 && (
-                  <Button
-                    variant="plain"
-                    label={t('protocol.handIn.undo')}
-                    busy={undoing.isPending}
-                    onPress={() => undoing.mutate(printout)}
-                  />
-                )
-              }
-            />
-          ))}
-        </Section>
-      )}
-    </>
+    <Notice title={title} text={`${detail}. ${t('protocol.handIn.why')}`}>
+      <Button
+        variant="raised"
+        label={t('protocol.handIn.mark')}
+        busy={marking.isPending}
+        onPress={() => marking.mutate(pdf)}
+      />
+    </Notice>
+  );
+}
+
+export function HandedInList({ printouts }: Props) {
+  const { t } = useTexts();
+  const describe = useDescription();
+  const undoing = useLogbookEdit(takeBack);
+  const oldestFirst = inSequence(printouts);
+  // Later printouts build on the earlier ones, so they are undone first.
+  const latest = oldestFirst.at(-1);
+  if (!latest) return null;
+  return (
+    <Section title={t('protocol.handIn.title')}>
+      {oldestFirst.map((printout) => (
+        <ListRow
+          key={printout.id}
+          testID="printout"
+          icon="checkmark-done-outline"
+          {...describe(printout)}
+        />
+      ))}
+      <Button
+        variant="plain"
+        label={t('protocol.handIn.undo')}
+        busy={undoing.isPending}
+        onPress={() => undoing.mutate(latest)}
+      />
+    </Section>
   );
 }

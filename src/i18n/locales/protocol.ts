@@ -41,7 +41,7 @@ export const protocol = inBothLanguages(
       content: { one: '1 new row, total %{km}', other: '%{number} new rows, total %{km}' },
       why: 'Mark it once the driving school has it. Its rows then keep their numbers.',
       mark: 'Mark as handed in',
-      undo: 'Undo',
+      undo: 'Undo the last one',
     },
     signed: {
       title: 'Already handed in',
@@ -117,7 +117,7 @@ export const protocol = inBothLanguages(
       content: { one: '1 neue Zeile, gesamt %{km}', other: '%{number} neue Zeilen, gesamt %{km}' },
       why: 'Markier ihn, sobald ihn die Fahrschule hat. Seine Zeilen behalten dann ihre Nummern.',
       mark: 'Als abgegeben markieren',
-      undo: 'Rückgängig',
+      undo: 'Letzte Abgabe zurücknehmen',
     },
     signed: {
       title: 'Schon abgegeben',

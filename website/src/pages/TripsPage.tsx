@@ -1,4 +1,5 @@
 import { totalKm } from '@logbook/core/distance/total';
+import { isCarryOver } from '@logbook/core/model/trip';
 import { useState } from 'react';
 import { NoTrips } from '../components/NoTrips';
 import { ProtocolPanel } from '../components/ProtocolPanel';
@@ -18,7 +19,7 @@ export function TripsPage() {
   return (
     <>
       <div className={styles.head}>
-        <h1>{t('site.tripCount', { count: trips.length })}</h1>
+        <h1>{t('site.tripCount', { count: trips.filter((trip) => !isCarryOver(trip)).length })}</h1>
         <p data-testid="total">{km(totalKm(trips))}</p>
       </div>
       <ProtocolPanel />
