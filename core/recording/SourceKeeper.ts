@@ -3,11 +3,17 @@ import type { LocationSource } from './ports';
 import type { Clock } from './TripClock';
 
 const RESTART_AFTER_SILENCE_MS = MINUTE;
-const RETRY_AFTER_FAILURE_MS = 3 * SECOND;
+const REPEAT_AFTER_MS = 3 * SECOND;
+/** Android reports success also when it has refused the service, so a start is made twice. */
+const STARTS = 2;
 
-/** Keeps the wanted source running and any other stopped. A task can look registered and still deliver nothing. */
+/**
+ * Keeps the wanted source running and any other stopped. Fixes do not prove that it was started:
+ * a task that Android has restored delivers them without its service, until the phone is locked.
+ */
 export class SourceKeeper {
-  private restartAt = -Infinity;
+  private startsOwed = STARTS;
+  private startAt = -Infinity;
 
   /** `running` is the phone's GPS at first, since an earlier process may have left it on. */
   constructor(
@@ -16,11 +22,12 @@ export class SourceKeeper {
   ) {}
 
   noteDelivery(): void {
-    this.restartAt = this.clock.steady() + RESTART_AFTER_SILENCE_MS;
+    if (this.startsOwed === 0) this.startIn(RESTART_AFTER_SILENCE_MS);
   }
 
   restartSoon(): void {
-    this.restartAt = -Infinity;
+    this.startsOwed = STARTS;
+    this.startAt = -Infinity;
   }
 
   /** Never rejects: whatever fails is tried again on a later call. */
@@ -31,11 +38,16 @@ export class SourceKeeper {
         this.running = wanted;
         this.restartSoon();
       }
-      if (!wanted || this.clock.steady() < this.restartAt) return;
+      if (!wanted || this.clock.steady() < this.startAt) return;
       await wanted.start();
-      this.noteDelivery();
+      this.startsOwed = Math.max(this.startsOwed - 1, 0);
+      this.startIn(this.startsOwed > 0 ? REPEAT_AFTER_MS : RESTART_AFTER_SILENCE_MS);
     } catch {
-      this.restartAt = this.clock.steady() + RETRY_AFTER_FAILURE_MS;
+      this.startIn(REPEAT_AFTER_MS);
     }
+  }
+
+  private startIn(ms: number): void {
+    this.startAt = this.clock.steady() + ms;
   }
 }

@@ -348,9 +348,9 @@ describe('recovery', () => {
     rig.gps.failing = false;
     await rig.wait(3 * SECOND);
     await rig.drive(fiveKm);
-    expect(rig.gps.starts).toBe(1);
+    expect(rig.gps.starts).toBe(2);
     await rig.wait(MINUTE);
-    expect([rig.gps.starts, rig.view.signal]).toEqual([2, 'silent']);
+    expect([rig.gps.starts, rig.view.signal]).toEqual([3, 'silent']);
   });
 
   test('a source that an earlier process left on is stopped when no trip runs', async () => {
