@@ -3,6 +3,7 @@ import { vocabulary } from '@logbook/core/vocabulary';
 import { account } from './locales/account';
 import { common } from './locales/common';
 import { deadlines } from './locales/deadlines';
+import { diagnostics } from './locales/diagnostics';
 import { examRoutes } from './locales/examRoutes';
 import { history } from './locales/history';
 import { home } from './locales/home';
@@ -19,6 +20,7 @@ const groups = {
   account,
   common,
   deadlines,
+  diagnostics,
   examRoutes,
   history,
   home,

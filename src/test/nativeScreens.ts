@@ -2,6 +2,7 @@
 import { afterEach, beforeEach, jest } from '@jest/globals';
 import { sampleCompanion, sampleProfile, sampleTrip } from '@logbook/core/test/samples';
 import { act, cleanup, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import type { ComponentType, ReactNode } from 'react';
 import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 import '../../index';
 import { openLogbook } from '../services/logbook/openLogbook';
@@ -25,13 +26,14 @@ export const WAIT = { timeout: 20_000 };
 
 export const see = (text: string | RegExp) => screen.findAllByText(text, {}, WAIT);
 
-export async function tap(name: string) {
+export async function tap(name: string | RegExp) {
   const buttons = await screen.findAllByRole('button', { name }, WAIT);
   await act(async () => fireEvent.press(buttons.at(-1)!));
 }
 
-export function open(route: string, id = '') {
+export function open(route: string, id = '', wrapper?: ComponentType<{ children: ReactNode }>) {
   return renderRouter('./app', {
+    wrapper,
     initialUrl: `/${route.replace('index', '').replace('[id]', id)}`,
   });
 }

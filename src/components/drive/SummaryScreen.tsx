@@ -14,6 +14,7 @@ import { useCompanions } from '@/hooks/useLogbook';
 import { useRecorder } from '@/hooks/useOpenTrip';
 import { useTripActions, type TripActions } from '@/hooks/useTripActions';
 import { useTripSummary } from '@/hooks/useTripSummary';
+import { BatterySavingNotice } from './BatterySavingNotice';
 import { DiscardButton } from './DiscardButton';
 import { DoubtQuestion } from './DoubtQuestion';
 import { EndAdjuster } from './EndAdjuster';
@@ -94,6 +95,7 @@ function Summary({
     <Screen title={title} footer={buttons}>
       <TripNotices view={view} />
       <DoubtQuestion view={view} actions={actions} />
+      <BatterySavingNotice view={view} />
       {review && <Notice text={t('stretches.review.hint')} />}
       {recording.end?.reason === 'interrupted' && (
         <Notice tone="caution" text={t('liveTrip.summary.interrupted')}>

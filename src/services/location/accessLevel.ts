@@ -1,6 +1,6 @@
-/** How far the phone lets the app follow a drive. The last two are enough to record. */
-export type LocationAccess =
-  'unasked' | 'refused' | 'servicesOff' | 'approximate' | 'foregroundOnly' | 'full';
+import type { LOCATION_ACCESS } from '@logbook/core/diagnostics/journal';
+
+export type LocationAccess = (typeof LOCATION_ACCESS)[number];
 
 export const canRecord = (access: LocationAccess): access is 'foregroundOnly' | 'full' =>
   access === 'foregroundOnly' || access === 'full';

@@ -7,6 +7,7 @@ import { useOpenTripStore } from '@/stores/openTripStore';
 import { isInFront } from '../appState';
 import { reportError } from '../crashReports';
 import { appDatabase } from '../database/appDatabase';
+import { watchSource } from '../diagnostics/watchSource';
 import { gpsSource, listenForFixes } from '../location/gpsSource';
 import { syncAtRest } from '../sync/rounds';
 import { alerter } from './alerter';
@@ -24,7 +25,7 @@ async function deliver(fixes: Fix[]): Promise<void> {
 /** The app's one recorder. It lives outside React: screens watch it through `useOpenTripStore`. */
 export const recorder: Recorder = new Recorder({
   phone: {
-    source: gpsSource,
+    source: watchSource(gpsSource, () => recorder.runningTrip),
     clock: { now: () => Date.now(), steady: () => performance.now(), utcOffset: deviceUtcOffset },
   },
   store: recordingStore(appDatabase),
