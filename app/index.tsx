@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { TakeOverNotice } from '@/components/account/TakeOverNotice';
 import { AutomaticSaveNotice } from '@/components/drive/AutomaticSaveNotice';
 import { OpenTripBanner } from '@/components/drive/OpenTripBanner';
 import { StartTripButton } from '@/components/drive/StartTripButton';
@@ -33,6 +34,7 @@ export default function Home() {
       }
     >
       <OpenTripBanner />
+      <TakeOverNotice />
       <AutomaticSaveNotice />
       {outlook ? (
         <>

@@ -5,6 +5,7 @@ import { CompanionFields } from '@/components/account/CompanionFields';
 import { DeleteAccountButton } from '@/components/account/DeleteAccountButton';
 import { ProfileFields } from '@/components/account/ProfileFields';
 import { SignOutButton } from '@/components/account/SignOutButton';
+import { TakeOverNotice } from '@/components/account/TakeOverNotice';
 import { useBirthDateQuestion } from '@/components/account/useBirthDateQuestion';
 import { CarryOverFields } from '@/components/carryOver/CarryOverFields';
 import { Button, Label, Screen, Section } from '@/components/ui';
@@ -40,6 +41,7 @@ export default function Onboarding() {
   return (
     <FormProvider {...form}>
       <Screen first title={t('account.onboarding.title')} footer={footer}>
+        <TakeOverNotice />
         <Section title={t('account.onboarding.you')} />
         <ProfileFields />
         <Section title={t('account.onboarding.companion')} />

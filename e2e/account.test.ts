@@ -13,7 +13,7 @@ import {
   submitOnboarding,
   waitForHome,
 } from './support/account';
-import { shown, tap, textOf } from './support/page';
+import { button, shown, tap, textOf } from './support/page';
 import { expectText, runProduct } from './support/product';
 
 const product = runProduct();
@@ -58,14 +58,16 @@ test('signed out, every screen leads to Sign-in', async () => {
   }
 });
 
-test('a sign-in that is given up or fails shows the toast and stays on Sign-in', async () => {
+test('a sign-in that is given up or fails says which, above the button, and stays on Sign-in', async () => {
   const page = await product.newPhone();
   await (await openSignInPage(page)).close();
-  await shown(page, NOT_SIGNED_IN).waitFor();
+  await shown(page, 'You are not signed in. The page was closed before the end.').waitFor();
 
   await page.route('**/auth/session', (route) => route.abort());
   await passSignInPage(page, await seedAccount(product.url));
   await shown(page, NOT_SIGNED_IN).waitFor();
+  const toast = (await page.getByRole('alert').locator('..').boundingBox())!;
+  expect(toast.y + toast.height).toBeLessThan((await button(page, 'Sign in').boundingBox())!.y);
   expect(page.url()).toMatch(/\/sign-in$/);
 });
 

@@ -41,7 +41,10 @@ it('packs an archive whose server and commands run outside the checkout', async 
       'javascript',
     );
   }
-  expect(run('routes', 'import', 'docs/examples/exam-route.json')).toContain('Imported 1');
+  expect(run('routes', 'import', join(folder, 'docs/examples/exam-route.json'))).toContain(
+    'Imported 1',
+  );
+  expect(() => run('recovery-code', 'nobody@example.org')).toThrow('no account');
   expect(run('backup', 'backup.sqlite')).toContain('accounts: 1, trips: 1, exam routes: 1');
   expect(await server.stop('SIGTERM')).toBe(0);
   expect(run('restore', 'backup.sqlite', '--replace')).toContain(

@@ -1,6 +1,7 @@
 import { chunkPath } from '@logbook/core/api/sync';
 import { expect, test } from 'vitest';
 import { Client, sampleChunk, trackedRecord } from '../server/src/test/Client';
+import { translators } from '../src/i18n';
 import { seedAccount, signIn } from './support/account';
 import { shown, tap, tripRows } from './support/page';
 import { runProduct } from './support/product';
@@ -29,4 +30,17 @@ test('a restored trip whose last chunk is missing shows what is there and says s
   await tap(page, 'Try again');
   await notice.waitFor({ state: 'hidden' });
   expect(await drawnLine()).not.toBe(partialLine);
+});
+
+test('a trip that was deleted elsewhere says so when it is opened', async () => {
+  const account = await seedAccount(product.url);
+  const other = new Client(product.url, account.token);
+  await other.upload('drive', 10);
+  const page = await product.newPhone();
+  await signIn(page, account);
+  await tripRows(page).waitFor();
+  await page.waitForLoadState('networkidle');
+  await other.must('DELETE', '/trips/drive');
+  await tripRows(page).click();
+  await shown(page, translators.en('history.detail.gone')).waitFor();
 });

@@ -115,6 +115,7 @@ test.each(LOOKS)(
     await visit('export', 'home.export', 'protocol.create');
     await press('home.settings');
     await inspect('settings', 'settings.licences');
+    await visit('security', 'security.title', 'security.devices.current');
     await visit('replay', 'liveTrip.replay.title', 'liveTrip.replay.intro');
     await press('common.back');
     await page.getByTestId('next-deadline').click();

@@ -205,7 +205,7 @@ test('deleting the account needs a confirmation and a connection', async () => {
   await tap(page, 'Delete everything');
   await shown(
     page,
-    'The deletion could not be completed. Check your connection and try again.',
+    'The server has not confirmed the deletion. Check your connection and try again.',
   ).waitFor();
   expect(await userOnServer()).toMatchObject({ hasProfile: true });
 

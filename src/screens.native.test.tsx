@@ -30,6 +30,8 @@ const SCREENS: [string, string | RegExp][] = [
   ['export', 'Create PDF'],
   ['exam-routes', 'The routes could not be loaded'],
   ['practice/[id]', 'The routes could not be loaded'],
+  ['carry-over', 'Carry-over from paper'],
+  ['security', /^Your devices could not be fetched/],
   ['settings', 'Third-party licences'],
   ['replay', /^Tap Start, put the phone/],
   ['+not-found', 'Nothing here'],

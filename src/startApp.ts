@@ -1,3 +1,5 @@
+import { watchFormerAccounts } from './services/account/formerAccounts';
+import { locateRegionOnOpen } from './services/account/locateRegion';
 import { whenInFront } from './services/appState';
 import { startCrashReports } from './services/crashReports';
 import { showNotificationsInFront } from './services/notifications';
@@ -16,6 +18,8 @@ export function startApp(): void {
   refreshQueriesOnChange(whenInFront);
   advanceStageOnChange();
   startSync();
+  watchFormerAccounts();
+  locateRegionOnOpen();
   showNotificationsInFront();
   startReminders();
   removeSharedFilesAtSignOut();

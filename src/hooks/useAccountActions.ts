@@ -24,14 +24,16 @@ function onSignedInAccount(action: (accountId: string) => Promise<void>) {
 }
 
 export function useSignIn() {
-  const { language } = useTexts();
+  const { language, t } = useTexts();
   return useAction(
-    () => signIn(language),
+    async () => {
+      if (!(await signIn(language))) showToast(t('account.signIn.closed'));
+    },
     serverUrl ? 'account.signIn.failed' : 'account.signIn.noServer',
   );
 }
 
-export const useSignOut = () => useAction(onSignedInAccount(signOut), 'settings.signOut.failed');
+export const useSignOut = () => useAction(onSignedInAccount(signOut), 'account.signOut.failed');
 
 export const useDeleteAccount = () =>
-  useAction(onSignedInAccount(deleteAccount), 'settings.deleteAccount.failed');
+  useAction(onSignedInAccount(deleteAccount), 'account.deletion.failed');

@@ -69,7 +69,7 @@ describe('signing in', () => {
     const account = await signUp(server.url);
     const phone = nativePhone(server.url);
     const app = await phone.launch();
-    await expect(app.signIn('de')).rejects.toThrow('cancel');
+    expect(await app.signIn('de')).toBe(false);
     phone.browser = (address) => typeIn(address.replace(/state=\w+/, 'state=foreign'), account);
     await expect(app.signIn('de')).rejects.toThrow('error');
     phone.network = offline;
@@ -182,14 +182,28 @@ describe('leaving', () => {
     await app.syncAtRest(id);
   });
 
-  test('signing out ends the session on the server too', async () => {
+  test('signing out offline ends the session on the server once it can be reached', async () => {
     const { app, account, id, phone } = await signedInPhone();
     const token = (await app.sessionToken(id))!;
+    const status = () =>
+      tripsOnServer({ ...account, token }).then(
+        () => 200,
+        (error) => error.status,
+      );
+    phone.network = offline;
     await app.signOut(id);
-    expect([app.session().stage, phone.keychain.items.size]).toEqual(['signedOut', 0]);
-    await expect
-      .poll(() => tripsOnServer({ ...account, token }).catch((error) => error.status), eventually)
-      .toBe(401);
+    await app.checkFormerAccounts();
+    expect([app.session().stage, await app.sessionToken(id), await status()]).toEqual([
+      'signedOut',
+      null,
+      200,
+    ]);
+
+    await (await phone.launch()).restoreSession();
+    phone.network = online;
+    phone.system.emit('network', { isConnected: true });
+    await expect.poll(status, eventually).toBe(401);
+    await expect.poll(() => phone.keychain.items.size, eventually).toBe(0);
   });
 
   test.each([

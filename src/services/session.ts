@@ -1,6 +1,8 @@
+import { sessionEndSchema } from '@logbook/core/api/account';
 import type { Session } from '@logbook/core/api/signIn';
 import { z } from 'zod';
 import { SIGNED_OUT, useSessionStore, type SessionStage } from '@/stores/sessionStore';
+import { accountEmail, lastEnding } from './account/localValues';
 import { tokenStore } from './account/tokenStore';
 import { appDatabase } from './database/appDatabase';
 import { localValue, THIS_DEVICE } from './database/localValues';
@@ -18,6 +20,10 @@ const signedIn = localValue('signedIn', accountSchema.nullable());
 
 /** The token is stored with its account, so that it can never be sent with another account's data. */
 const credentialSchema = z.object({ accountId: z.string(), token: z.string() });
+const credentialStore = tokenStore('session');
+
+export const signedInAccount = async () =>
+  (await signedIn.read(await appDatabase(), THIS_DEVICE)) ?? null;
 
 async function stageOf(accountId: string): Promise<SessionStage> {
   const logbook = await openLogbook(accountId);
@@ -29,38 +35,55 @@ async function stageOf(accountId: string): Promise<SessionStage> {
 
 /** Resumes the last session from local data alone. */
 export async function restoreSession(): Promise<void> {
-  const account = await signedIn.read(await appDatabase(), THIS_DEVICE);
+  const account = await signedInAccount();
   useSessionStore.setState(
     account ? { ...account, stage: await stageOf(account.accountId) } : SIGNED_OUT,
   );
 }
 
 export async function beginSession({ token, user }: Session): Promise<void> {
-  await tokenStore.write(JSON.stringify({ accountId: user.id, token }));
-  await signedIn.write(await appDatabase(), THIS_DEVICE, { accountId: user.id, email: user.email });
+  await credentialStore.write(JSON.stringify({ accountId: user.id, token }));
+  await (
+    await appDatabase()
+  ).transaction(async (sql) => {
+    await signedIn.write(sql, THIS_DEVICE, { accountId: user.id, email: user.email });
+    await lastEnding.write(sql, THIS_DEVICE, null);
+  });
   await restoreSession();
 }
 
 /** Forgets the token. The account's records, and a trip that is being recorded, stay on the phone. */
 export async function endSession(): Promise<void> {
-  await tokenStore.clear();
-  await signedIn.write(await appDatabase(), THIS_DEVICE, null);
+  await credentialStore.clear();
+  await (
+    await appDatabase()
+  ).transaction(async (sql) => {
+    const account = await signedIn.read(sql, THIS_DEVICE);
+    if (account) await accountEmail.write(sql, account.accountId, account.email);
+    await signedIn.write(sql, THIS_DEVICE, null);
+  });
   useSessionStore.setState(SIGNED_OUT);
 }
 
 /** Null unless that account is the one signed in. */
 export async function sessionToken(accountId: string | null): Promise<string | null> {
   const credential = credentialSchema.safeParse(
-    JSON.parse((await tokenStore.read()) ?? 'null'),
+    JSON.parse((await credentialStore.read()) ?? 'null'),
   ).data;
   return credential?.accountId === accountId ? credential.token : null;
 }
 
 /** Ends the session whose token was refused or is gone. A late refusal leaves a newer session alone. */
-export async function expireSession(accountId: string | null, token: string | null): Promise<void> {
-  const account = await signedIn.read(await appDatabase(), THIS_DEVICE);
-  if (account?.accountId === accountId && (await sessionToken(accountId)) === token)
-    await endSession();
+export async function expireSession(
+  accountId: string | null,
+  token: string | null,
+  endedBy?: string,
+): Promise<void> {
+  const account = await signedInAccount();
+  if (account?.accountId !== accountId || (await sessionToken(accountId)) !== token) return;
+  const reason = sessionEndSchema.safeParse(endedBy).data ?? 'unknown';
+  await lastEnding.write(await appDatabase(), THIS_DEVICE, { reason, accountId });
+  await endSession();
 }
 
 async function advanceStage(accountId: string): Promise<void> {

@@ -72,16 +72,25 @@ export function nativePhone(serverUrl: string) {
     vi.doMock('../services/recorder', () => ({ recorder: rig.recorder }));
     (await import('../services/session')).advanceStageOnChange();
     (await import('../services/sync/triggers')).startSync();
+    const formerAccounts = await import('../services/account/formerAccounts');
+    formerAccounts.watchFormerAccounts();
+    const { useFormerAccountsStore } = await import('../stores/formerAccountsStore');
     const { signIn } = await import('../services/account/signIn');
     const { useSessionStore } = await import('../stores/sessionStore');
     // A retry that is still waiting would otherwise run during a later test.
-    onTestFinished(() => useSessionStore.setState({ accountId: null }));
+    onTestFinished(async () => {
+      useSessionStore.setState({ accountId: null });
+      await formerAccounts.checkFormerAccounts();
+    });
     return {
       ...(await import('../services/session')),
       ...(await import('../services/sync')),
       ...(await import('../services/account/leave')),
       ...(await import('../services/logbook/openLogbook')),
       ...(await import('../services/logbook/changes')),
+      ...(await import('../services/account/takeOver')),
+      ...formerAccounts,
+      former: useFormerAccountsStore.getState,
       rig,
       signIn,
       session: useSessionStore.getState,

@@ -9,11 +9,7 @@ export function RestoreScreen() {
   const { failed, syncing, syncNow } = useSyncState();
   const signOut = useSignOut();
   const footer = (
-    <Button
-      variant="raised"
-      label={t('settings.signOut.action')}
-      onPress={() => signOut.mutate()}
-    />
+    <Button variant="raised" label={t('account.signOut.action')} onPress={() => signOut.mutate()} />
   );
   return (
     <Screen first title={t('common.appName')} footer={footer}>

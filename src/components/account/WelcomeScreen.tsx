@@ -4,6 +4,7 @@ import { useSignIn } from '@/hooks/useAccountActions';
 import { anyTripRunning, useOpenTripStore } from '@/stores/openTripStore';
 import { space } from '@/theme';
 import { Button, Label, Mark, Notice, Screen } from '../ui';
+import { EndingNotice } from './EndingNotice';
 
 export function WelcomeScreen() {
   const { t } = useTexts();
@@ -24,6 +25,7 @@ export function WelcomeScreen() {
   );
   return (
     <Screen first title={t('common.appName')} footer={footer}>
+      <EndingNotice />
       {recording && <Notice text={t('account.signIn.stillRecording')} />}
       <View style={styles.welcome}>
         <Mark size={2 * space.vast} />

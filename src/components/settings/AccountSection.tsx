@@ -1,13 +1,14 @@
+import { router } from 'expo-router';
 import { openBrowserAsync } from 'expo-web-browser';
-import { useState } from 'react';
 import { useTexts } from '@/contexts/TextsContext';
-import { useDeleteAccount } from '@/hooks/useAccountActions';
 import { useOpenTrip } from '@/hooks/useOpenTrip';
 import { useSyncState } from '@/hooks/useSyncState';
 import { serverUrl } from '@/services/api/serverUrl';
 import { useSessionStore } from '@/stores/sessionStore';
+import { showToast } from '@/stores/toastStore';
+import { DeleteAccountButton } from '../account/DeleteAccountButton';
 import { SignOutButton } from '../account/SignOutButton';
-import { Button, Dialog, ListRow, Section } from '../ui';
+import { Button, ListRow, Section } from '../ui';
 
 function statusOf(
   { refused, unsynced, failed }: ReturnType<typeof useSyncState>,
@@ -26,8 +27,9 @@ export function AccountSection() {
     sync,
     useOpenTrip((view) => view !== undefined),
   );
-  const deletion = useDeleteAccount();
-  const [asking, setAsking] = useState(false);
+  const syncNow = async () => {
+    if (!(await sync.syncNow())) showToast(t('account.syncFailed'), 'danger');
+  };
   return (
     <Section title={t('settings.account')}>
       <ListRow
@@ -40,7 +42,13 @@ export function AccountSection() {
         icon="sync"
         label={t('settings.sync.now')}
         busy={sync.syncing}
-        onPress={() => void sync.syncNow()}
+        onPress={() => void syncNow()}
+      />
+      <Button
+        variant="raised"
+        icon="key-outline"
+        label={t('security.title')}
+        onPress={() => router.navigate('/security')}
       />
       <SignOutButton variant="raised" />
       <Button
@@ -48,22 +56,7 @@ export function AccountSection() {
         label={t('settings.licences')}
         onPress={() => void openBrowserAsync(`${serverUrl}/third-party-licenses.txt`)}
       />
-      <Button
-        variant="plainDestructive"
-        label={t('settings.deleteAccount.action')}
-        onPress={() => setAsking(true)}
-      />
-      <Dialog
-        visible={asking}
-        destructive
-        busy={deletion.isPending}
-        title={t('settings.deleteAccount.title')}
-        text={t('settings.deleteAccount.body')}
-        confirmLabel={t('settings.deleteAccount.confirm')}
-        // Once the request is on its way, closing the dialog would only pretend to cancel it.
-        onCancel={() => setAsking(deletion.isPending)}
-        onConfirm={() => deletion.mutate(undefined, { onSettled: () => setAsking(false) })}
-      />
+      <DeleteAccountButton />
     </Section>
   );
 }

@@ -34,25 +34,6 @@ export const settings = inBothLanguages(
       now: 'Sync now',
     },
     licences: 'Third-party licences',
-    signOut: {
-      action: 'Sign out',
-      title: 'Sign out?',
-      body: 'You need your password and a connection to sign in again.',
-      unsyncedTrips: {
-        one: '1 trip has not reached the server.',
-        other: '%{count} trips have not reached the server.',
-      },
-      unsyncedChanges: 'Some changes have not reached the server.',
-      kept: 'What is missing there stays on this phone and is sent when you sign in here again. Deleting the app before then would lose it.',
-      failed: 'You could not be signed out. Try again.',
-    },
-    deleteAccount: {
-      action: 'Delete account',
-      title: 'Delete your account?',
-      body: 'Your profile and all trips and tracks are deleted from the server and from this phone. This cannot be undone, so export your protocol first.',
-      confirm: 'Delete everything',
-      failed: 'The deletion could not be completed. Check your connection and try again.',
-    },
   },
   {
     title: 'Einstellungen',
@@ -88,25 +69,5 @@ export const settings = inBothLanguages(
       now: 'Jetzt synchronisieren',
     },
     licences: 'Lizenzen Dritter',
-    signOut: {
-      action: 'Abmelden',
-      title: 'Abmelden?',
-      body: 'Zum Anmelden brauchst du wieder dein Passwort und eine Verbindung.',
-      unsyncedTrips: {
-        one: '1 Fahrt ist noch nicht am Server.',
-        other: '%{count} Fahrten sind noch nicht am Server.',
-      },
-      unsyncedChanges: 'Manche Änderungen sind noch nicht am Server.',
-      kept: 'Was dort fehlt, bleibt auf diesem Handy und wird gesendet, wenn du dich hier wieder anmeldest. Löschst du vorher die App, ist es verloren.',
-      failed: 'Du konntest nicht abgemeldet werden. Versuch es noch einmal.',
-    },
-    deleteAccount: {
-      action: 'Konto löschen',
-      title: 'Dein Konto löschen?',
-      body: 'Dein Profil und alle Fahrten und Strecken werden am Server und auf diesem Handy gelöscht. Das ist endgültig. Exportiere also zuerst dein Protokoll.',
-      confirm: 'Alles löschen',
-      failed:
-        'Das Löschen konnte nicht abgeschlossen werden. Prüfe deine Verbindung und versuch es noch einmal.',
-    },
   },
 );

@@ -1,30 +1,23 @@
 import { apiFor } from '../api';
-import { createApi } from '../api/client';
-import { serverUrl } from '../api/serverUrl';
-import { appDatabase } from '../database/appDatabase';
-import { queryClient } from '../queryClient';
-import { recorder } from '../recorder';
-import { endSession, sessionToken } from '../session';
-import { syncAtRest } from '../sync';
-import { eraseAccount } from './eraseAccount';
+import { endSession, expireSession, sessionToken } from '../session';
+import { askAccountState, eraseDeletedAccount } from './formerAccounts';
+import { queueRevocation } from './revocations';
 
-/** Works without a connection. The server is told if it can be reached, and nobody waits for it. */
+/** Works without a connection. The server is told as soon as it can be reached. */
 export async function signOut(accountId: string): Promise<void> {
   const token = await sessionToken(accountId);
+  if (token !== null) await queueRevocation(token);
   await endSession();
-  if (token === null) return;
-  createApi({ serverUrl, token: () => Promise.resolve(token) })
-    .delete('/auth/session')
-    .catch(() => undefined);
 }
 
-/** Removes nothing from the phone unless the server has confirmed the deletion. */
+/** Removes nothing from the phone until the server says that the account is deleted. */
 export async function deleteAccount(accountId: string): Promise<void> {
-  await apiFor(accountId).delete('/me');
-  await endSession();
-  await recorder.discard(accountId);
-  // A round that is under way could otherwise store its last answer after the erasure.
-  await syncAtRest(accountId);
-  await eraseAccount(await appDatabase(), accountId);
-  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(accountId) });
+  try {
+    await apiFor(accountId).delete('/me');
+  } catch (error) {
+    // Only the answer may have been lost.
+    if ((await askAccountState(accountId)) !== 'deleted') throw error;
+  }
+  await expireSession(accountId, await sessionToken(accountId));
+  await eraseDeletedAccount(accountId);
 }

@@ -1,13 +1,14 @@
 import { sessionSchema, SIGN_IN, type SessionRequest } from '@logbook/core/api/signIn';
 import type { Language } from '@logbook/core/model/fields';
 import { AuthRequest } from 'expo-auth-session';
-import { createApi } from '../api/client';
+import { openApi } from '../api';
 import { serverUrl } from '../api/serverUrl';
+import { recorder } from '../recorder';
 import { beginSession } from '../session';
 import { redirectUri } from './redirectUri';
 
-/** Opens the server's sign-in page. Rejects unless the learner ends up signed in. */
-export async function signIn(language: Language): Promise<void> {
+/** Opens the server's sign-in page. Resolves to false if the learner closes it. */
+export async function signIn(language: Language): Promise<boolean> {
   const request = new AuthRequest({
     clientId: SIGN_IN.clientId,
     redirectUri,
@@ -19,8 +20,13 @@ export async function signIn(language: Language): Promise<void> {
     { authorizationEndpoint: serverUrl + SIGN_IN.authorizePath },
     { preferEphemeralSession: true },
   );
+  if (result.type === 'cancel' || result.type === 'dismiss') return false;
   const code = result.type === 'success' ? result.params.code : undefined;
   if (!code || !request.codeVerifier) throw new Error(`Sign-in ended with "${result.type}"`);
   const exchange: SessionRequest = { code, codeVerifier: request.codeVerifier, redirectUri };
-  await beginSession(await createApi({ serverUrl }).post('/auth/session', sessionSchema, exchange));
+  const session = await openApi.post('/auth/session', sessionSchema, exchange);
+  // From here on the phone moves with someone else, whose way must not join another's trip.
+  await recorder.handOverTo(session.user.id);
+  await beginSession(session);
+  return true;
 }

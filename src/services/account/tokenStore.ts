@@ -5,13 +5,11 @@ import {
   setItemAsync,
 } from 'expo-secure-store';
 
-const KEY = 'session';
-
 /** Readable while the phone is locked, when a trip that ends by itself is pushed, and never copied to another phone. */
 const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-export const tokenStore = {
-  read: (): Promise<string | null> => getItemAsync(KEY, OPTIONS),
-  write: (value: string): Promise<void> => setItemAsync(KEY, value, OPTIONS),
-  clear: (): Promise<void> => deleteItemAsync(KEY, OPTIONS),
-};
+export const tokenStore = (key: string) => ({
+  read: (): Promise<string | null> => getItemAsync(key, OPTIONS),
+  write: (value: string): Promise<void> => setItemAsync(key, value, OPTIONS),
+  clear: (): Promise<void> => deleteItemAsync(key, OPTIONS),
+});

@@ -1,9 +1,10 @@
 import type * as Native from './tokenStore';
 
-const KEY = 'logbook.session';
-
-export const tokenStore: typeof Native.tokenStore = {
-  read: () => Promise.resolve(localStorage.getItem(KEY)),
-  write: (value) => Promise.resolve(localStorage.setItem(KEY, value)),
-  clear: () => Promise.resolve(localStorage.removeItem(KEY)),
+export const tokenStore: typeof Native.tokenStore = (name) => {
+  const key = `logbook.${name}`;
+  return {
+    read: () => Promise.resolve(localStorage.getItem(key)),
+    write: (value) => Promise.resolve(localStorage.setItem(key, value)),
+    clear: () => Promise.resolve(localStorage.removeItem(key)),
+  };
 };

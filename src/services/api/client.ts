@@ -26,7 +26,7 @@ export interface ApiOptions {
   serverUrl: string;
   /** Asked before every request. Without it, requests carry no token. */
   token?: () => Promise<string>;
-  onUnauthorized?: (token: string) => Promise<void>;
+  onUnauthorized?: (token: string, reason: ApiError) => Promise<void>;
   fetch?: typeof fetch;
 }
 
@@ -78,7 +78,7 @@ export function createApi(options: ApiOptions) {
     const answer = await exchange(method, path, token, body);
     if (answer.ok) return answer;
     const reason = errorBodySchema.safeParse(answer.json).data?.error;
-    if (answer.status === 401 && reason && token) await options.onUnauthorized?.(token);
+    if (answer.status === 401 && reason && token) await options.onUnauthorized?.(token, reason);
     throw new RequestError(answer.status, reason);
   }
 

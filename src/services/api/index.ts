@@ -12,11 +12,14 @@ async function tokenOf(accountId: string | null): Promise<string> {
   throw new RequestError(401);
 }
 
+/** Calls without a session. */
+export const openApi = createApi({ serverUrl });
+
 const apiOf = (account: () => string | null): Api =>
   createApi({
     serverUrl,
     token: () => tokenOf(account()),
-    onUnauthorized: (token) => expireSession(account(), token),
+    onUnauthorized: (token, { endedBy }) => expireSession(account(), token, endedBy),
   });
 
 /** Calls as whoever is signed in: `api.get('/exam-routes', examRouteListSchema, { region })`. A 401 returns to Sign-in. */

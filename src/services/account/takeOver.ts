@@ -1,0 +1,52 @@
+import { mergeVersions } from '@logbook/core/api/merge';
+import { recordKey, type SyncRecord } from '@logbook/core/api/records';
+import { useFormerAccountsStore } from '@/stores/formerAccountsStore';
+import { appDatabase } from '../database/appDatabase';
+import type { Sql } from '../database/Database';
+import { announceChange } from '../logbook/changes';
+import { offerEverythingAgain, readHeld, readOutbox, writeHeld } from '../logbook/records';
+import { deleteTrack } from '../logbook/tracks';
+import { recorder } from '../recorder';
+import { syncAccount } from '../sync';
+import { eraseRows } from './eraseAccount';
+
+/** A profile has its account's id. */
+const rename = (record: SyncRecord, id: string): SyncRecord =>
+  record.kind === 'profile' ? { ...record, id, body: { ...record.body, id } } : record;
+
+/** Another phone may have brought the same records already, so they are merged as in a sync. */
+async function moveRows(sql: Sql, fromId: string, toId: string): Promise<void> {
+  await offerEverythingAgain(sql, fromId);
+  const records = (await readOutbox(sql, fromId)).map((record) => rename(record, toId));
+  const held = await readHeld(sql, toId, records);
+  const merged = records.map((record) => {
+    const rival = held.get(recordKey(record))?.record;
+    return rival ? mergeVersions(record, rival) : record;
+  });
+  await writeHeld(
+    sql,
+    toId,
+    merged.map((record) => ({ record, pending: true })),
+  );
+  for (const table of ['track_chunks', 'recordings'])
+    await sql.run(
+      `UPDATE OR IGNORE ${table} SET account_id = ? WHERE account_id = ?`,
+      toId,
+      fromId,
+    );
+  for (const { kind, id, body } of merged)
+    if (kind === 'trip' && !body) await deleteTrack(sql, { accountId: toId, tripId: id });
+  await eraseRows(sql, fromId);
+}
+
+/** Gives the signed-in account the logbook of one that the server has lost, in one transaction. */
+export async function takeOver(fromId: string, toId: string): Promise<void> {
+  const database = await appDatabase();
+  await recorder.transfer(fromId, toId, () =>
+    database.transaction((sql) => moveRows(sql, fromId, toId)),
+  );
+  useFormerAccountsStore.setState({ orphan: null });
+  // As with a restored logbook, the km that arrive set off no reminders.
+  announceChange({ accountId: toId, origin: 'server' });
+  void syncAccount(toId);
+}
