@@ -27,7 +27,7 @@ it('finds one total on Home, in History, in the PDF and on the website', async (
     await enterTrip(page, {
       Date: `2026-05-1${index}`,
       'Start time': '06:00',
-      'End time': '21:00',
+      'End time': '17:00',
       'Distance in km': distance,
     });
     await tap(page, 'Save');
