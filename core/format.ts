@@ -38,6 +38,10 @@ export const formatMonth = (date: string, language: Language): string =>
 export const formatShortMonth = (date: string, language: Language): string =>
   calendarDay(date, language).format('MMM YY');
 
+/** `6. Jän.` or `6 Jan`. */
+export const formatDayAndMonth = (date: string, language: Language): string =>
+  calendarDay(date, language).format(language === 'de' ? 'D. MMM' : 'D MMM');
+
 /** `42 min` or `1 h 05 min`. */
 export function formatDuration(ms: number): string {
   const minutes = Math.round(ms / MINUTE);

@@ -39,6 +39,7 @@ const LOGBOOK: Seed = {
       distanceKm: 5.4,
       source: 'practice',
       examRouteId: 'test-loop',
+      examRouteName: 'A route that is gone',
       simulated: true,
       faults: [
         { type: 'lane', at: 1 },
@@ -75,6 +76,25 @@ async function tableOf(page: Page, title: string): Promise<string[]> {
   await panel.getByRole('table').waitFor();
   return panel.locator('tbody tr').allInnerTexts();
 }
+
+it('shows the faults of each practice in their order, also where there were none', async () => {
+  const practice = (day: number, count: number, examRouteId: string, examRouteName = '') =>
+    sampleTrip({
+      id: `day-${day}`,
+      startAt: Date.UTC(2026, 4, day, 8),
+      source: 'practice',
+      examRouteId,
+      examRouteName,
+      faults: Array.from({ length: count }, (_, at) => ({ type: 'lane', at })),
+    });
+  const trips = [practice(9, 0, 'mock-exam'), practice(2, 5, 'old'), practice(5, 2, 'r', 'Ring')];
+  const page = await visit({ trips: [...trips, sampleTrip()] });
+  expect(await tableOf(page, 'Faults in each practice')).toEqual([
+    '2 May 2026, 10:00: Route practice\t5',
+    '5 May 2026, 10:00: Ring\t2',
+    '9 May 2026, 10:00: Mock exam\t0',
+  ]);
+});
 
 it('shows the total, the next deadline and each chart with its figures, and downloads no points', async () => {
   const page = await visit(LOGBOOK);
@@ -123,7 +143,7 @@ it('shows the total, the next deadline and each chart with its figures, and down
   await page.getByRole('link', { name: 'Trips' }).click();
   await shown(page, '3 trips').waitFor();
   expect(await page.getByRole('listitem').allInnerTexts()).toEqual([
-    expect.stringMatching(/^10 May 2026, 10:00 Simulated\s+5.4 km/),
+    expect.stringMatching(/^10 May 2026, 10:00 Simulated\s+5.4 km\s+A route that is gone · /),
     expect.stringContaining(MARKUP_NAME),
     expect.stringMatching(
       /^7 Mar 2026, 10:00\s+850.3 km\s+Krems an der Donau – Melk · 1 h 00 min · Test Companion · Motorway, Night$/,

@@ -72,6 +72,8 @@ export const tripSchema = tripDetailsSchema
     endCoordinate: coordinateSchema.nullable(),
     night: z.boolean(),
     examRouteId: idSchema.nullable(),
+    /** As the route was called when it was practised. */
+    examRouteName: z.string().max(TEXT_LIMITS.place).default(''),
     faults: z.array(faultSchema).max(MAX_FAULTS),
     simulated: z.boolean(),
     pointCount: z.int().min(0).max(MAX_TRIP_POINTS),
@@ -100,6 +102,7 @@ export const TYPED_BY_HAND = {
   source: 'manual',
   status: 'saved',
   examRouteId: null,
+  examRouteName: '',
   faults: [],
   simulated: false,
   pointCount: 0,

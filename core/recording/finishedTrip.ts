@@ -61,6 +61,7 @@ export function finishedTrip(
     endUtcOffset: clock.utcOffset(endAt),
     distanceKm: summary.km,
     examRouteId: recording.examRouteId,
+    examRouteName: recording.examRouteName,
     faults: recording.faults,
     simulated: recording.simulated,
     pointCount: kept.length,

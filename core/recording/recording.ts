@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../model/fields';
 import { AUTOMATIC_ENDS, marksSchema } from '../model/marks';
-import { faultSchema, NO_DETAILS, tripDetailsSchema } from '../model/trip';
+import { faultSchema, NO_DETAILS, tripDetailsSchema, tripSchema } from '../model/trip';
 import { HOUR, MINUTE, SECOND } from '../time/units';
 
 export const RECORDING_RULES = {
@@ -28,6 +28,7 @@ export const recordingSchema = marksSchema.extend({
   tripId: idSchema,
   companionId: idSchema,
   examRouteId: idSchema.nullable(),
+  examRouteName: tripSchema.shape.examRouteName,
   simulated: z.boolean(),
   startAt: instantSchema,
   startUtcOffset: z.int(),
@@ -49,16 +50,25 @@ export const recordingSchema = marksSchema.extend({
 export type Recording = z.infer<typeof recordingSchema>;
 
 /** What is chosen before Start. It also holds for the next trip after a change of driver. */
-export type TripPlan = Pick<Recording, 'companionId' | 'examRouteId'> & { plate?: string };
+export type TripPlan = Pick<Recording, 'companionId' | 'examRouteId'> & {
+  examRouteName?: string;
+  plate?: string;
+};
 
 /** What the summary changes without further rules. */
 export type Amendment = Partial<
   Pick<Recording, 'companionId' | 'details' | 'chosenStartAt' | 'chosenEndAt'>
 >;
 
-export const planOf = ({ companionId, examRouteId, details }: Recording): TripPlan => ({
+export const planOf = ({
   companionId,
   examRouteId,
+  examRouteName,
+  details,
+}: Recording): TripPlan => ({
+  companionId,
+  examRouteId,
+  examRouteName,
   plate: details?.plate,
 });
 

@@ -21,6 +21,7 @@ export const sampleTrip = (changes: Partial<Trip> = {}): Trip =>
     startCoordinate: null,
     endCoordinate: null,
     examRouteId: null,
+    examRouteName: '',
     faults: [],
     simulated: false,
     pointCount: 0,

@@ -1,6 +1,7 @@
 import { formatDate, formatDuration } from '@logbook/core/format';
 import { isCarryOver, type Trip } from '@logbook/core/model/trip';
 import { routeText } from '@logbook/core/places/routeText';
+import { practiceName } from '@logbook/core/practice/practiceName';
 import { tripStart } from '@logbook/core/time/wallTime';
 import {
   IoCreateOutline,
@@ -28,6 +29,7 @@ export function TripRow({ trip }: { trip: Trip }) {
   const details = onPaper
     ? [t('words.source.paper')]
     : [
+        trip.source === 'practice' && practiceName(trip, language),
         routeText(trip),
         formatDuration(trip.endAt - trip.startAt),
         companionName(trip.companionId),

@@ -20,6 +20,7 @@ export const progress = inBothLanguages(
       note: 'A trip counts in full for each of its road types.',
       none: 'No trip has a road type yet.',
     },
+    practices: { title: 'Faults in each practice', column: 'Practice', count: 'Faults' },
     faults: {
       title: 'Practice faults',
       column: 'Fault',
@@ -46,6 +47,7 @@ export const progress = inBothLanguages(
       note: 'Eine Fahrt zählt für jede ihrer Straßenarten ganz.',
       none: 'Noch keine Fahrt hat eine Straßenart.',
     },
+    practices: { title: 'Fehler je Übung', column: 'Übung', count: 'Fehler' },
     faults: {
       title: 'Fehler bei Streckenübungen',
       column: 'Fehler',

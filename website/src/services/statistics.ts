@@ -43,3 +43,7 @@ export const kmByRoadType = (trips: readonly Trip[]) =>
 
 export const faultsByType = (trips: readonly Trip[]) =>
   countFaults(trips.flatMap((trip) => trip.faults));
+
+/** Oldest first. */
+export const practicesOf = (trips: readonly Trip[]): Trip[] =>
+  trips.filter((trip) => trip.source === 'practice').sort((a, b) => a.startAt - b.startAt);

@@ -1,4 +1,12 @@
-import { formatDate, formatMonth, formatShortMonth, formatWhole } from '@logbook/core/format';
+import {
+  formatDate,
+  formatDayAndMonth,
+  formatMonth,
+  formatShortMonth,
+  formatWhole,
+} from '@logbook/core/format';
+import { practiceName } from '@logbook/core/practice/practiceName';
+import { tripStart } from '@logbook/core/time/wallTime';
 import { useTexts } from '../../contexts/TextsContext';
 import { useCompanionName } from '../../hooks/useCompanionName';
 import { useLogbook } from '../../hooks/useAccount';
@@ -7,6 +15,7 @@ import {
   kmByCompanion,
   kmByMonth,
   kmByRoadType,
+  practicesOf,
   runningTotals,
 } from '../../services/statistics';
 import { ChartPanel } from './ChartPanel';
@@ -18,6 +27,7 @@ export default function ProgressCharts() {
   const { t, km, language } = useTexts();
   const { trips } = useLogbook();
   const companionName = useCompanionName();
+  const practices = practicesOf(trips);
   const inKm = (chart: 'cumulative' | 'months' | 'companions' | 'roadTypes') =>
     ({
       title: t(`progress.${chart}.title`),
@@ -74,6 +84,23 @@ export default function ProgressCharts() {
           value: row.count,
         }))}
       />
+      {practices.length > 0 && (
+        <ChartPanel
+          title={t('progress.practices.title')}
+          columns={[t('progress.practices.column'), t('progress.practices.count')]}
+          format={(count) => formatWhole(count, language)}
+          wide
+          chart={ColumnChart}
+          rows={practices.map((trip) => {
+            const { date, time } = tripStart(trip);
+            return {
+              label: `${formatDate(date, language)}, ${time}: ${practiceName(trip, language)}`,
+              shortLabel: formatDayAndMonth(date, language),
+              value: trip.faults.length,
+            };
+          })}
+        />
+      )}
     </>
   );
 }
