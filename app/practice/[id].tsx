@@ -1,5 +1,7 @@
+import { MOCK_EXAM_ID } from '@logbook/core/model/examRoute';
 import { useLocalSearchParams } from 'expo-router';
 import { SummaryScreen } from '@/components/drive/SummaryScreen';
+import { MockExamStartScreen } from '@/components/practice/MockExam';
 import { OtherTripScreen } from '@/components/practice/OtherTripScreen';
 import { PracticeScreen } from '@/components/practice/PracticeScreen';
 import { PracticeStartScreen } from '@/components/practice/PracticeStartScreen';
@@ -8,7 +10,8 @@ import { useOpenTrip, wholeView } from '@/hooks/useOpenTrip';
 export default function RoutePractice() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const view = useOpenTrip(wholeView);
-  if (!view) return <PracticeStartScreen routeId={id} />;
+  if (!view)
+    return id === MOCK_EXAM_ID ? <MockExamStartScreen /> : <PracticeStartScreen routeId={id} />;
   if (view.recording.examRouteId !== id) return <OtherTripScreen />;
   return view.recording.end ? <SummaryScreen view={view} /> : <PracticeScreen view={view} />;
 }

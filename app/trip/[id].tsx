@@ -1,4 +1,5 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
+import { SaveAsRouteButton } from '@/components/ownRoute/SaveAsRouteButton';
 import { DeleteTripButton } from '@/components/trip/DeleteTripButton';
 import { ExportTrackButton } from '@/components/trip/ExportTrackButton';
 import { RepeatTripButtons } from '@/components/trip/RepeatTripButtons';
@@ -28,6 +29,7 @@ export default function TripDetailScreen() {
           <TripDetail trip={trip.data} />
           {!trip.data.simulated && <RepeatTripButtons tripId={id} />}
           <ExportTrackButton trip={trip.data} />
+          <SaveAsRouteButton trip={trip.data} />
           <DeleteTripButton trip={trip.data} />
         </>
       )}

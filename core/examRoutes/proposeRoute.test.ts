@@ -47,7 +47,11 @@ it('finds no turn in a long bend, a wait at the lights or a jump of the GPS', ()
 
 it('keeps nothing of what lies outside the chosen part', () => {
   const waypoints = waypointsOf(proposalFrom(driveAlong(LOOP), { fromM: 1000, toM: 2000 }));
-  expect(waypoints.map((point) => point.instruction)).toEqual(['start', 'left', 'finish']);
+  expect(waypoints.flatMap((point) => point.instruction || [])).toEqual([
+    'start',
+    'left',
+    'finish',
+  ]);
   expect(metresBetween(waypoints[0]!, waypointsAt([900, 100])[0]!)).toBeLessThan(15);
   expect(Object.keys(waypoints[0]!)).toEqual(['lat', 'lon', 'instruction']);
 });

@@ -1,10 +1,10 @@
 import simplify from 'simplify-js';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../distance/haversine';
+import { trackOf } from '../distance/Track';
 import { OWN_ROUTE_LIMITS } from '../model/ownRoute';
 import type { Coordinate } from '../model/fields';
 import type { Fix } from '../model/fix';
 import { RouteLine } from '../practice/RouteLine';
-import { trustedPath } from '../practice/trustedPath';
 import { SECOND } from '../time/units';
 import { findTurns, type Turn } from './findTurns';
 import type { RouteDraft, Span } from './routeDraft';
@@ -37,7 +37,10 @@ const smoothed = (fixes: readonly Fix[]): Fix[] =>
 
 /** The way that a trip took, without its times. Null if it has fewer than two places. */
 export function drivenLine(fixes: readonly Fix[]): RouteLine | null {
-  const points = smoothed(trustedPath(fixes));
+  const counted: Fix[] = [];
+  const last = trackOf(fixes).pointAt(Infinity);
+  for (let point = last ?? undefined; point; point = point.before) counted.push(point.fix);
+  const points = smoothed(counted.reverse());
   return points.length < 2 ? null : new RouteLine(simplified(points, TOLERANCE_M));
 }
 

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { metresBetween } from '../distance/haversine';
+import { trackOf } from '../distance/Track';
 import { DRIVE_START, KREMS, shifted, simulateDrive } from '../test/drives';
 import { SECOND } from '../time/units';
 import { faultPlaces } from './faults';
@@ -13,12 +14,12 @@ it('places a fault where the car was: before the first fix, during a jump, and a
     [30, 10],
   ]);
   const withJump = fixes.with(30, shifted(fixes[30]!, 800, 0));
-  const places = faultPlaces([-5, 30, 100, 200].map(faultAt), withJump);
+  const places = faultPlaces([-5, 30, 100, 200].map(faultAt), trackOf(withJump));
   expect(places.map((place) => metresBetween(KREMS, place))).toEqual(
     [0, 300, 600, 900].map((metres) => expect.closeTo(metres, -1.5)),
   );
 });
 
 it('has no place for a fault of a trip without fixes', () => {
-  expect(faultPlaces([faultAt(1)], [])).toEqual([]);
+  expect(faultPlaces([faultAt(1)], trackOf([]))).toEqual([]);
 });

@@ -24,7 +24,6 @@ export interface TripView extends Summary {
   fixCount: number;
   signal: Signal;
   standstill: Standstill | null;
-  isStandingStill: boolean;
   isInterrupted: boolean;
   canResume: boolean;
   storageFailed: boolean;
@@ -53,7 +52,6 @@ export function viewOf(trip: OpenTrip, storageFailed: boolean): TripView {
     fixCount: trip.fixes.length,
     signal: signalOf(trip, lastUsableAt),
     standstill: trip.standstill,
-    isStandingStill: trip.standstill !== null,
     isInterrupted: trip.isInterrupted,
     canResume: trip.canResume,
     storageFailed,

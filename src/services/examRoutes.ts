@@ -1,5 +1,14 @@
 import { examRouteListSchema } from '@logbook/core/api/resources';
-import { examRouteSchema, type ExamRoute } from '@logbook/core/model/examRoute';
+import {
+  reportResultSchema,
+  routeReportPath,
+  type RouteReport,
+} from '@logbook/core/api/routeReports';
+import {
+  practiceRouteSchema,
+  type ExamRoute,
+  type PracticeRoute,
+} from '@logbook/core/model/examRoute';
 import type { Profile } from '@logbook/core/model/profile';
 import { z } from 'zod';
 import { apiFor } from './api';
@@ -16,8 +25,8 @@ const listed = localValue(
   z.object({ region: z.string(), routes: examRouteListSchema }),
 );
 
-/** A practice keeps its own copy, since the server's list can change while the car is under way. */
-const practised = localValue('practisedRoute', examRouteSchema);
+/** A practice keeps its own copy, since the route can change while the car is under way. */
+const practised = localValue('practisedRoute', practiceRouteSchema);
 
 export async function downloadRoutes(
   { database, accountId }: Logbook,
@@ -38,8 +47,11 @@ export async function keptRoutes(
   return kept?.region === regionKey(region) ? kept.routes : null;
 }
 
-export const keepPractisedRoute = ({ database, accountId }: Logbook, route: ExamRoute) =>
+export const keepPractisedRoute = ({ database, accountId }: Logbook, route: PracticeRoute) =>
   practised.write(database, accountId, route);
 
 export const practisedRoute = async ({ database, accountId }: Logbook) =>
   (await practised.read(database, accountId)) ?? null;
+
+export const sendRouteReport = (accountId: string, routeId: string, report: RouteReport) =>
+  apiFor(accountId).put(routeReportPath(routeId), reportResultSchema, report);

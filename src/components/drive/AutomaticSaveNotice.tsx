@@ -3,6 +3,7 @@ import type { UnconfirmedTrip } from '@logbook/core/recording/review';
 import { tripStart } from '@logbook/core/time/wallTime';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
+import { SavedPractice } from '@/components/practice/SavedPractice';
 import { Button, Label, Notice } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useLogbookQuery } from '@/hooks/useLogbook';
@@ -15,6 +16,7 @@ export function AutomaticSaveNotice() {
   if (!latest) return null;
   return (
     <ReviewNotice trip={latest}>
+      {latest.source === 'practice' && <SavedPractice trip={latest} />}
       {earlier.length > 0 && (
         <Label variant="small" centred>
           {t('stretches.review.more', { count: earlier.length })}

@@ -1,3 +1,4 @@
+import { faultPlaces } from '@logbook/core/practice/faults';
 import type { TripView } from '@logbook/core/recording/tripView';
 import { TripMap } from '@/components/map/TripMap';
 import { useTexts } from '@/contexts/TextsContext';
@@ -19,6 +20,7 @@ export function OpenTripMap({ view, height }: { view: TripView; height: number }
       start={line[0]?.points[0]}
       end={isRunning ? null : line.at(-1)?.points.at(-1)}
       position={isRunning ? position : null}
+      numbered={faultPlaces(recording.faults, view.track)}
     />
   );
 }

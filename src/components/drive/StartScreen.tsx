@@ -15,13 +15,20 @@ import { AutomaticSaveNotice } from './AutomaticSaveNotice';
 interface StartScreenProps {
   title: string;
   examRouteId?: string;
+  examRouteName?: string;
   /** Fixes to play in place of the GPS. */
   replay?: readonly Fix[];
   /** Stands above the choice of companion. */
   children?: ReactNode;
 }
 
-export function StartScreen({ title, examRouteId, replay, children }: StartScreenProps) {
+export function StartScreen({
+  title,
+  examRouteId,
+  examRouteName,
+  replay,
+  children,
+}: StartScreenProps) {
   const { t } = useTexts();
   const companions = useCompanions();
   const cars = useCars();
@@ -37,6 +44,7 @@ export function StartScreen({ title, examRouteId, replay, children }: StartScree
   const plan = companion && {
     companionId: companion.id,
     examRouteId: examRouteId ?? null,
+    examRouteName,
     plate: plateField.safeParse(plate).data,
   };
 

@@ -129,7 +129,7 @@ function Summary({
         <EndAdjuster view={view} actions={actions} isUnfolded={review !== undefined} />
       </Card>
       <StretchList view={view} actions={actions} />
-      {recording.examRouteId !== null && <FaultSummary faults={recording.faults} />}
+      {recording.examRouteId !== null && <FaultSummary withPins practice={recording} />}
       <CompanionChips
         companions={companions}
         value={recording.companionId}

@@ -3,8 +3,10 @@ import type { Coordinate } from '@logbook/core/model/fields';
 import { Fragment } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
+import Svg from 'react-native-svg';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import type { MapDrawingProps } from './mapContent';
+import { NUMBERED_PIN_RADIUS as RADIUS, NumberedPin } from './NumberedPin';
 
 const MARGIN = 1.3;
 const DASH_POINTS = 8;
@@ -20,6 +22,7 @@ interface Line {
 interface Pin {
   at: Coordinate;
   colour: string;
+  number?: number;
 }
 
 const latLng = ({ lat, lon }: Coordinate) => ({ latitude: lat, longitude: lon });
@@ -49,10 +52,15 @@ export function GoogleMap(props: MapDrawingProps) {
     })),
   ];
   const pins = [
+    ...(props.numbered ?? []).map((at, index) => ({
+      at,
+      colour: palette.caution,
+      number: index + 1,
+    })),
     { at: start, colour: palette.good },
     { at: end, colour: palette.danger },
     { at: position, colour: palette.brand },
-  ].filter((pin): pin is Pin => !!pin.at);
+  ].flatMap(({ at, ...look }): Pin[] => (at ? [{ at, ...look }] : []));
   // Google's map for iOS measures dashes in metres on the ground.
   const dash =
     Platform.OS === 'ios'
@@ -80,9 +88,17 @@ export function GoogleMap(props: MapDrawingProps) {
             lineDashPattern={dashed ? [dash, dash] : undefined}
           />
         ))}
-        {pins.map(({ at, colour }, index) => (
-          <Marker key={index} coordinate={latLng(at)} pinColor={colour} />
-        ))}
+        {pins.map(({ at, colour, number }, index) =>
+          number === undefined ? (
+            <Marker key={index} coordinate={latLng(at)} pinColor={colour} />
+          ) : (
+            <Marker key={index} coordinate={latLng(at)} anchor={{ x: 0.5, y: 0.5 }}>
+              <Svg width={2 * RADIUS} height={2 * RADIUS}>
+                <NumberedPin x={RADIUS} y={RADIUS} number={number} />
+              </Svg>
+            </Marker>
+          ),
+        )}
       </Fragment>
     </MapView>
   );

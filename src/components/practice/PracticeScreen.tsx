@@ -1,27 +1,34 @@
 import { formatStopwatch } from '@logbook/core/format';
+import { MOCK_EXAM_ID } from '@logbook/core/model/examRoute';
+import { faultPlaces } from '@logbook/core/practice/faults';
+import { practiceName } from '@logbook/core/practice/practiceName';
 import type { TripView } from '@logbook/core/recording/tripView';
 import { useKeepAwake } from 'expo-keep-awake';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { TripNotices } from '@/components/drive/TripNotices';
 import { TripMap } from '@/components/map/TripMap';
 import { ReplayControls } from '@/components/replay/ReplayControls';
-import { Button, Label, Notice, Screen } from '@/components/ui';
+import { Button, Label, Notice, Screen, screenContent } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useEndPractice, useGuidance } from '@/hooks/usePractice';
+import { space, TOUCH_TARGET } from '@/theme';
 import { FaultButtons } from './FaultButtons';
 import { InstructionCard } from './InstructionCard';
+import { MockExamClock } from './MockExam';
 
-/** A running practice. Faults and the end work without the route too. */
+/** A running practice or mock exam. Faults and the end work without a route. */
 export function PracticeScreen({ view }: { view: TripView }) {
-  const { t, km } = useTexts();
+  const { t, km, language } = useTexts();
   const endPractice = useEndPractice(view);
   const { route, guidance, isLost } = useGuidance(view);
   const { faults, simulated, startAt } = view.recording;
+  const isMockExam = view.recording.examRouteId === MOCK_EXAM_ID;
+  const elapsedMs = view.endAt - startAt;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const figures = [
     km(view.km),
-    formatStopwatch(view.endAt - startAt),
+    formatStopwatch(elapsedMs),
     simulated ? t('words.simulated') : t(`liveTrip.signal.${view.signal}`),
   ];
   // In the top bar, where a thumb that aims at a fault cannot hit it.
@@ -37,7 +44,8 @@ export function PracticeScreen({ view }: { view: TripView }) {
   const isUrgent =
     view.storageFailed ||
     view.isInterrupted ||
-    view.isStandingStill ||
+    view.standstill !== null ||
+    view.hasOpenDoubt ||
     view.signal === 'weak' ||
     view.signal === 'silent';
   return (
@@ -45,35 +53,58 @@ export function PracticeScreen({ view }: { view: TripView }) {
       title={t('examRoutes.practice')}
       actions={end}
       footer={<FaultButtons faults={faults} />}
+      scrollsItself
     >
-      {isUrgent && <TripNotices view={view} />}
-      {guidance && <InstructionCard guidance={guidance} />}
-      {isLost && <Notice tone="caution" text={t('examRoutes.routeLost')} />}
-      <TripMap
-        grows
-        height={140}
-        label={t('examRoutes.map')}
-        route={route?.waypoints}
-        start={route?.waypoints[0]}
-        track={view.line}
-        position={view.position}
-      />
-      <Label
-        testID="practice-figures"
-        variant="smallStrong"
-        ink="quietInk"
-        centred
-        style={styles.figures}
+      <ScrollView
+        tabIndex={0}
+        style={styles.pinned}
+        contentContainerStyle={[screenContent, styles.head]}
       >
-        {figures.join(' · ')}
-      </Label>
-      {!isUrgent && <TripNotices view={view} />}
-      {simulated && <ReplayControls running />}
+        <Label testID="practice-name" variant="smallStrong" ink="quietInk" numberOfLines={1}>
+          {practiceName(view.recording, language)}
+        </Label>
+        {isMockExam && <MockExamClock elapsedMs={elapsedMs} />}
+        {guidance && <InstructionCard guidance={guidance} />}
+      </ScrollView>
+      <ScrollView
+        tabIndex={0}
+        style={styles.rest}
+        contentContainerStyle={[screenContent, styles.stack]}
+      >
+        {isUrgent && <TripNotices view={view} />}
+        {isLost && !isMockExam && <Notice tone="caution" text={t('examRoutes.routeLost')} />}
+        <TripMap
+          grows
+          height={140}
+          label={t('examRoutes.map')}
+          route={route?.waypoints}
+          start={route?.waypoints[0]}
+          track={view.line}
+          position={view.position}
+          numbered={faultPlaces(faults, view.track)}
+        />
+        <Label
+          testID="practice-figures"
+          variant="smallStrong"
+          ink="quietInk"
+          centred
+          style={styles.figures}
+        >
+          {figures.join(' · ')}
+        </Label>
+        {!isUrgent && <TripNotices view={view} />}
+        {simulated && <ReplayControls running />}
+      </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  // The instruction takes the height it needs. Notices and the map scroll in what is left.
+  pinned: { flexGrow: 0, flexShrink: 1 },
+  rest: { flexBasis: 0, minHeight: TOUCH_TARGET },
+  head: { gap: space.hair, paddingVertical: space.tight },
+  stack: { gap: space.tight, paddingTop: 0 },
   end: { maxWidth: '50%' },
   figures: { fontVariant: ['tabular-nums'] },
 });

@@ -1,13 +1,16 @@
 import type { ExamRoute } from '@logbook/core/model/examRoute';
+import type { OwnRoute } from '@logbook/core/model/ownRoute';
 import { driveAlong } from '@logbook/core/practice/driveAlong';
 import { useRouter } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { StartScreen } from '@/components/drive/StartScreen';
+import { OwnRouteActions } from '@/components/ownRoute/OwnRouteActions';
 import { ReplayControls } from '@/components/replay/ReplayControls';
-import { Button, Chips, EmptyState, Label, Screen } from '@/components/ui';
+import { Button, Chips, EmptyState, Label, Screen, Waiting } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useExamRoutes } from '@/hooks/useExamRoutes';
+import { useOwnRoute } from '@/hooks/useOwnRoutes';
 import { useKeptForPractice } from '@/hooks/usePractice';
 import { RouteCard } from './RouteCard';
 import { RoutesNotLoaded } from './RoutesNotLoaded';
@@ -16,11 +19,14 @@ export function PracticeStartScreen({ routeId }: { routeId: string }) {
   const { t } = useTexts();
   const router = useRouter();
   const list = useExamRoutes();
-  const route = list.routes?.find(({ id }) => id === routeId);
+  const own = useOwnRoute(routeId);
+  const route = own.data ?? list.routes?.find(({ id }) => id === routeId);
   if (route) return <RouteStart route={route} />;
   return (
     <Screen title={t('examRoutes.practice')}>
-      {list.routes ? (
+      {own.data === undefined ? (
+        <Waiting on={[own]} />
+      ) : list.routes ? (
         <EmptyState icon="map-outline" title={t('examRoutes.gone.title')}>
           <Button
             variant="raised"
@@ -35,7 +41,7 @@ export function PracticeStartScreen({ routeId }: { routeId: string }) {
   );
 }
 
-function RouteStart({ route }: { route: ExamRoute }) {
+function RouteStart({ route }: { route: ExamRoute | OwnRoute }) {
   const { t } = useTexts();
   const [replaying, setReplaying] = useState(false);
   const replay = useMemo(
@@ -45,8 +51,14 @@ function RouteStart({ route }: { route: ExamRoute }) {
   const replayLabel = t('examRoutes.replay');
   useKeptForPractice(route);
   return (
-    <StartScreen title={t('examRoutes.practice')} examRouteId={route.id} replay={replay}>
+    <StartScreen
+      title={t('examRoutes.practice')}
+      examRouteId={route.id}
+      examRouteName={route.name}
+      replay={replay}
+    >
       <RouteCard route={route} />
+      {!('reportedCount' in route) && <OwnRouteActions routeId={route.id} />}
       <Label ink="quietInk">{t('examRoutes.howTo')}</Label>
       {Platform.OS === 'web' && (
         <Chips

@@ -1,5 +1,6 @@
 import { trackOf } from '@logbook/core/distance/Track';
 import type { Trip } from '@logbook/core/model/trip';
+import { faultPlaces } from '@logbook/core/practice/faults';
 import { isUnconfirmed } from '@logbook/core/recording/review';
 import { savedLines } from '@logbook/core/recording/savedLines';
 import { useMemo } from 'react';
@@ -23,7 +24,7 @@ export function TripDetail({ trip }: { trip: Stored<Trip> }) {
   return (
     <>
       {isUnconfirmed(trip) && <ReviewNotice trip={trip} />}
-      {trip.source === 'practice' && <FaultSummary faults={trip.faults} />}
+      {trip.source === 'practice' && <FaultSummary withPins practice={trip} />}
       <Card>
         <Label testID="trip-km" variant="figure" centred>
           {km(trip.distanceKm)}
@@ -40,6 +41,7 @@ export function TripDetail({ trip }: { trip: Stored<Trip> }) {
           {...(track && savedLines(track, trip))}
           start={trip.startCoordinate}
           end={trip.endCoordinate}
+          numbered={track && faultPlaces(trip.faults, track)}
         />
       </Card>
       {(fixes.isError || incomplete) && (
