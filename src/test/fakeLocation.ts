@@ -71,11 +71,12 @@ export class FakeLocation {
   }
 
   /** Resolves when the events that waited for the app have been handled. They come all at once. */
-  async comeToFront(): Promise<void> {
+  async comeToFront(beforeEvents = async () => {}): Promise<void> {
     this.inFront = true;
     this.hostPaused = false;
     this.headlessUntil = Infinity;
     if (!this.runsJavaScript) await this.bundle.load();
+    await beforeEvents();
     await Promise.all(this.backlog.splice(0).map((event) => this.execute(event)));
     if (this.platform === 'android') await this.report();
   }
@@ -177,10 +178,12 @@ export class FakeLocation {
         return void this.refusedJobs++;
       this.jobs.push(Date.now());
     }
-    const isHeadless = !this.runsJavaScript || this.headlessUntil < Infinity;
-    if (!this.runsJavaScript) await this.bundle.load();
+    if (!this.runsJavaScript) {
+      await this.bundle.load();
+      // Later events do not postpone the teardown.
+      this.headlessUntil = Date.now() + HEADLESS_LINGER_MS;
+    }
     await this.execute(event);
-    if (isHeadless) this.headlessUntil = Date.now() + HEADLESS_LINGER_MS;
   }
 
   private endJavaScript(): void {

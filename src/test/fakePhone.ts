@@ -74,9 +74,9 @@ export class FakePhone {
   }
 
   /** The learner opens the app, or unlocks the phone with it in front. No screen has ticked yet. */
-  async open(): Promise<void> {
+  async open(beforeEvents?: () => Promise<void>): Promise<void> {
     const wasRunning = this.location.runsJavaScript;
-    const handled = this.location.comeToFront();
+    const handled = this.location.comeToFront(beforeEvents);
     if (wasRunning) this.appState.emit('change', 'active');
     await handled;
   }
