@@ -35,12 +35,17 @@ async function dragEndTo(page: Page, share: number) {
     await handle.boundingBox(),
   ];
   const y = pin!.y + pin!.height / 2;
-  await page.mouse.move(pin!.x + pin!.width / 2, y);
-  await page.mouse.down();
-  await page.mouse.move(bar!.x + pin!.width / 2 + share * (bar!.width - pin!.width), y, {
-    steps: 9,
-  });
-  await page.mouse.up();
+  const [from, to] = [
+    pin!.x + pin!.width / 2,
+    bar!.x + pin!.width / 2 + share * (bar!.width - pin!.width),
+  ];
+  // A finger, which the page could take for a scroll.
+  const screen = await page.context().newCDPSession(page);
+  const touch = (type: 'touchStart' | 'touchMove', x: number) =>
+    screen.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
+  await touch('touchStart', from);
+  for (let step = 1; step <= 9; step++) await touch('touchMove', from + ((to - from) * step) / 9);
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 test('the companion’s 20 minutes between Stop and "Keep driving" make two trips', async () => {
@@ -76,7 +81,8 @@ test('a walk and a train after a forgotten Stop are shown, and Save waits for th
     stand(1),
     [230, 1.3],
     stand(5),
-    [1500, 30, -0.05],
+    [20, 10],
+    [1494, 30, -0.05],
     stand(32),
   );
   await play(0);

@@ -75,7 +75,13 @@ export function RangeBar({ length, start, end, bands, onDrag }: RangeBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { height: TOUCH_TARGET, justifyContent: 'center', pointerEvents: 'box-only' },
+  bar: {
+    height: TOUCH_TARGET,
+    justifyContent: 'center',
+    pointerEvents: 'box-only',
+    // A browser would take the drag for a scroll, and drop its last moves.
+    touchAction: 'none',
+  },
   rail: { height: 2, marginHorizontal: HANDLE / 2 },
   band: { position: 'absolute', height: 8 },
   handle: { position: 'absolute', width: HANDLE, height: HANDLE, borderWidth: 3 },
