@@ -1,6 +1,7 @@
 import type { Fix } from '@logbook/core/model/fix';
 import type { UnconfirmedTrip } from '@logbook/core/recording/review';
-import { Button, Notice, Screen, Waiting } from '@/components/ui';
+import { TrackNotice } from '@/components/trip/TrackNotice';
+import { Screen, Waiting } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useReview } from '@/hooks/useReview';
 import { useTrack } from '@/hooks/useTrack';
@@ -13,21 +14,7 @@ export function ReviewScreen({ trip }: { trip: UnconfirmedTrip }) {
   if (fixes.data?.length === trip.pointCount) return <Review trip={trip} fixes={fixes.data} />;
   return (
     <Screen title={t('stretches.review.title')}>
-      {fixes.isPending ? (
-        <Waiting />
-      ) : (
-        <Notice
-          tone="caution"
-          text={t(fixes.data ? 'history.detail.trackIncomplete' : 'history.detail.trackFailed')}
-        >
-          <Button
-            variant="raised"
-            label={t('common.retry')}
-            busy={fixes.isFetching}
-            onPress={() => void fixes.refetch()}
-          />
-        </Notice>
-      )}
+      {fixes.isPending ? <Waiting /> : <TrackNotice fixes={fixes} />}
     </Screen>
   );
 }
