@@ -1,5 +1,5 @@
 import { MAX_BRIDGED_GAP_MS } from '../distance/limits';
-import { Odometer, type OdometerState } from '../distance/Odometer';
+import { Odometer, type OdometerState, type Reading } from '../distance/Odometer';
 import { Track, trackOf } from '../distance/Track';
 import { MAX_TRIP_POINTS, type Fix } from '../model/fix';
 import type { Answer } from '../model/marks';
@@ -41,6 +41,7 @@ export class OpenTrip {
   private readonly clock: TripClock;
   private readonly dater: FixDater;
   private odometer: Odometer;
+  private latestReading: Reading | null = null;
   private deliveredAt: number;
   private hasSource = true;
   /** How far an earlier process got. Android may start a new one for every delivery. */
@@ -98,7 +99,7 @@ export class OpenTrip {
   }
 
   get lastMovedAt(): number {
-    return this.odometer.reading().lastMovedAt ?? this.recording.startAt;
+    return this.reading.lastMovedAt ?? this.recording.startAt;
   }
 
   get stillSince(): number {
@@ -212,8 +213,12 @@ export class OpenTrip {
     this.recording = { ...this.recording, ...changes };
   }
 
+  private get reading(): Reading {
+    return (this.latestReading ??= this.odometer.reading());
+  }
+
   private get lastUsableAt(): number {
-    return Math.max(this.recording.confirmedAt, this.odometer.reading().lastUsableAt ?? 0);
+    return Math.max(this.recording.confirmedAt, this.reading.lastUsableAt ?? 0);
   }
 
   private get listensUntil(): number {
@@ -224,7 +229,7 @@ export class OpenTrip {
   }
 
   private dated(delivery: readonly Fix[]): Fix[] {
-    const fixes = this.dater.date(delivery, this.odometer.reading());
+    const fixes = this.dater.date(delivery, this.reading);
     const { shiftMs: stampShiftMs, lag: stampLag } = this.dater;
     if (stampShiftMs !== this.recording.stampShiftMs || stampLag !== this.recording.stampLag)
       this.change({ stampShiftMs, stampLag });
@@ -252,6 +257,7 @@ export class OpenTrip {
   private add(fix: Fix): void {
     this.fixes.push(fix);
     this.odometer.add(fix);
+    this.latestReading = null;
   }
 
   private noticeCrash(): void {

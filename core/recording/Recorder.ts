@@ -25,7 +25,7 @@ export interface RecorderParts {
 
 /**
  * Owns the open trips: at most one per account, of which at most one takes fixes.
- * Calls take turns, so that a double tap or a delivery in the middle of Save finds the work before it done.
+ * Calls take turns, so that a double tap or a delivery during Save finds the work before it done.
  */
 export class Recorder {
   private readonly open = new Map<string, StoredTrip>();
@@ -47,7 +47,7 @@ export class Recorder {
     return { accountId: running.accountId, tripId: running.trip.recording.tripId };
   }
 
-  /** Does nothing while the account has an open trip. Rejects, with nothing started, if the trip cannot be stored. */
+  /** Does nothing while the account has an open trip. Rejects if the trip cannot be stored. */
   start(accountId: string, plan: TripPlan, replay?: Sensors): Promise<void> {
     return this.inTurn(() => this.begin(accountId, plan, replay));
   }
@@ -59,7 +59,7 @@ export class Recorder {
     return this.inTurn(() => this.sources.noteDelivery());
   }
 
-  /** Judges the time that has passed, repeats failed writes and restarts a silent source. Call it whenever convenient. */
+  /** Judges the time that has passed, repeats failed writes and restarts a silent source. */
   pulse(): Promise<void> {
     return this.inTurn(() => this.running?.trip.checkTime());
   }
@@ -206,7 +206,7 @@ export class Recorder {
     this.loaded = true;
   }
 
-  /** Brings the store, the screens, the alerts and the source in line with the trips, in that order. */
+  /** Brings store, screens, alerts and source in line with the trips, in that order. */
   private async settle(wasRunning: StoredTrip | undefined): Promise<void> {
     for (const stored of [...this.open.values()]) await this.persist(stored);
     if (this.parts.isInFront()) await this.publish();

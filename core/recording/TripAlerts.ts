@@ -3,7 +3,10 @@ import type { Alerter, TripAlert } from './ports';
 import { RECORDING_RULES } from './recording';
 import type { StoredTrip } from './StoredTrip';
 
-/** The silence alert is moved on this often, and is due this long after the prompt, which normally replaces it. */
+/**
+ * The silence alert is moved on this often, and is due this long after the prompt, which normally
+ * replaces it.
+ */
 const SILENCE_SLACK_MS = 2 * MINUTE;
 
 /** Decides which alert stands, and tells the alerter only when that changes. */

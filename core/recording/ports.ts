@@ -5,7 +5,7 @@ import type { Checkpoint, TripData } from './OpenTrip';
 import type { Recording } from './recording';
 import type { Clock } from './TripClock';
 
-/** Delivers to `Recorder.receive`. Both calls may be repeated; starting again restarts the updates. */
+/** Delivers to `Recorder.receive`. Both calls may be repeated; a second start restarts it. */
 export interface LocationSource {
   start(): Promise<void>;
   stop(): Promise<void>;
@@ -45,11 +45,11 @@ export interface Standstill {
 
 export type TripAlert =
   | ({ kind: 'standstill' } & Standstill)
-  /** Handed to the system in advance, so that it is shown even if the app has been stopped by then. */
+  /** Handed to the system in advance, so that it shows even if the app has been stopped. */
   | { kind: 'silence'; inMs: number }
   | { kind: 'storageFailed' }
   | { kind: 'waiting' }
   | { kind: 'saved'; endedBy: AutomaticEnd; km: number };
 
-/** Reaches a learner who is not looking at the app. Each alert replaces the one before, and null withdraws it. */
+/** For a learner who is not looking. Each alert replaces the one before, and null withdraws it. */
 export type Alerter = (alert: TripAlert | null) => Promise<void>;
