@@ -21,7 +21,7 @@ it('packs an archive whose server and commands run outside the checkout', async 
   // Started from another folder, as a service manager does, with a stranger's settings in it.
   const { dataDir: elsewhere } = await storageForTest('sqlite');
   writeFileSync(join(elsewhere, '.env'), 'DATA_DIR=wrong');
-  writeFileSync(join(folder, '.env'), 'PORT=0\nDATA_DIR=logbooks');
+  writeFileSync(join(folder, '.env'), '\uFEFFDATA_DIR=logbooks\r\n  \r\nPORT=0\r\n');
   const options = { cwd: elsewhere, env: { PATH: process.env.PATH } };
   const programOf = (script: string) => join(folder, scripts[script].split(' ').at(-1));
   const run = (script: string, ...args: string[]) =>

@@ -1,6 +1,7 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { parseEnv } from 'node:util';
 import { z } from 'zod';
 import { IN_MEMORY, sqlitePath } from './database/openDatabase';
 
@@ -67,7 +68,10 @@ export function readSettings() {
   // A relative path counts from where it was written.
   const base = process.env.DATA_DIR?.trim() ? process.cwd() : home;
   const file = join(home, '.env');
-  if (existsSync(file)) process.loadEnvFile(file);
+  // Unlike `loadEnvFile`, the decoder drops a byte order mark, which would hide the first setting.
+  const text = existsSync(file) ? new TextDecoder().decode(readFileSync(file)) : '';
+  // Node 20 loses the setting that follows a line of spaces.
+  Object.assign(process.env, { ...parseEnv(text.replace(/^[ \t]+/gm, '')), ...process.env });
   const { dataDir, ...settings } = parseSettings(process.env);
   return { ...settings, dataDir: dataDir === IN_MEMORY ? dataDir : resolve(base, dataDir) };
 }
