@@ -26,16 +26,18 @@ const WAKING_MS = 30 * SECOND;
 /** A throttled app gets a few fixes at a time. Between two tunnels there are more. */
 const TRICKLE_MS = 3 * SECOND;
 
-function silencesOf({ fixes, startAt, endAt }: RecordedTrip): Silence[] {
+function silencesOf({ fixes, startAt, endAt }: RecordedTrip) {
   const inOrder = [...fixes].sort((a, b) => a.t - b.t);
-  const silences: Silence[] = [];
+  const long: Silence[] = [];
+  let longestMs = 0;
   for (let index = 0; index <= inOrder.length; index++) {
     const [before, after] = [inOrder[index - 1], inOrder[index]];
     const from = Math.max(before?.t ?? startAt, startAt);
     const to = Math.min(after?.t ?? endAt, endAt);
-    if (to > from) silences.push({ from, to, before, after });
+    longestMs = Math.max(longestMs, to - from);
+    if (to - from >= LONG_SILENCE_MS) long.push({ from, to, before, after });
   }
-  return silences;
+  return { long, longestMs };
 }
 
 function backgroundMs(journal: Journal, from: number, to: number): number {
@@ -51,9 +53,8 @@ function backgroundMs(journal: Journal, from: number, to: number): number {
  */
 export function withheldMs(trip: RecordedTrip): number {
   const { journal } = trip;
-  const unseen = silencesOf(trip).filter(
+  const unseen = silencesOf(trip).long.filter(
     ({ from, to, before, after }) =>
-      to - from >= LONG_SILENCE_MS &&
       before &&
       after &&
       metresBetween(before, after) >= DRIVEN_M &&
@@ -84,7 +85,7 @@ export function recordingDetails(trip: RecordedTrip) {
   const count = (event: string) => journal.filter((entry) => entry.event === event).length;
   return {
     fixesPerMinute: (fixes.length * MINUTE) / Math.max(endAt - startAt, SECOND),
-    longestSilenceMs: silencesOf(trip).reduce((most, { from, to }) => Math.max(most, to - from), 0),
+    longestSilenceMs: silencesOf(trip).longestMs,
     phone:
       journal.length === 0
         ? null
