@@ -58,7 +58,7 @@ export const RECORD_KINDS = {
     deletable: true,
     together: [
       ['startAt', 'endAt', 'startUtcOffset', 'endUtcOffset'],
-      ['distanceKm', 'pointCount', 'countedSpans', 'unconfirmed'],
+      ['distanceKm', 'pointCount', 'countedSpans', 'kmAbroad', 'unconfirmed'],
       ['roadTypes', 'night'],
       ['startPlace', 'startCoordinate'],
       ['endPlace', 'endCoordinate'],

@@ -79,6 +79,8 @@ export const tripSchema = tripDetailsSchema
     pointCount: z.int().min(0).max(MAX_TRIP_POINTS),
     /** The parts of the track that make up the km. Null means all of it. */
     countedSpans: z.array(spanSchema).max(MAX_SPANS).nullable().default(null),
+    /** The part of `distanceKm` that lay outside Austria. Null where it was not measured. */
+    kmAbroad: z.number().min(0).max(MAX_TRIP_KM).nullable().default(null),
     /** Set on a trip that saved itself, until the learner has reviewed it. */
     unconfirmed: unconfirmedSchema.nullable().default(null),
     updatedAt: instantSchema,
@@ -107,5 +109,6 @@ export const TYPED_BY_HAND = {
   simulated: false,
   pointCount: 0,
   countedSpans: null,
+  kmAbroad: null,
   unconfirmed: null,
 } satisfies Partial<Trip>;

@@ -1,3 +1,4 @@
+import { kmAbroad } from '../border/abroad';
 import type { Track } from '../distance/Track';
 import type { Fix } from '../model/fix';
 import { marksSchema, type AutomaticEnd } from '../model/marks';
@@ -5,6 +6,7 @@ import { NO_DETAILS, withNight, type Trip } from '../model/trip';
 import { bothReadings } from '../tripForm/readings';
 import { measuredRoute } from './measured';
 import type { Recording } from './recording';
+import { savedLines } from './savedLines';
 import { summaryOf, type Summary } from './summary';
 import type { Clock } from './TripClock';
 
@@ -66,6 +68,7 @@ export function finishedTrip(
     simulated: recording.simulated,
     pointCount: kept.length,
     countedSpans: summary.countedSpans,
+    kmAbroad: kmAbroad(savedLines(track, summary).track, summary.km),
     unconfirmed: endedBy && { ...marksSchema.parse(recording), ...recorded, endedBy },
   });
   return { trip, fixes: kept };

@@ -26,6 +26,7 @@ export const sampleTrip = (changes: Partial<Trip> = {}): Trip =>
     simulated: false,
     pointCount: 0,
     countedSpans: null,
+    kmAbroad: null,
     unconfirmed: null,
     updatedAt: START + HOUR,
     ...changes,

@@ -172,6 +172,7 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
         distanceKm: ahead + 2,
         pointCount: ahead + 2,
         countedSpans: ahead + 2,
+        kmAbroad: ahead + 2,
         unconfirmed: ahead + 2,
       };
       expect((await learner.pull(cursor)).records).toEqual([

@@ -1,3 +1,4 @@
+import { kmAbroad } from '@logbook/core/border/abroad';
 import { trackOf } from '@logbook/core/distance/Track';
 import type { Trip } from '@logbook/core/model/trip';
 import { faultPlaces } from '@logbook/core/practice/faults';
@@ -11,6 +12,7 @@ import { Button, Card, Label, Notice } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useTrack } from '@/hooks/useTrack';
 import type { Stored } from '@/services/logbook/records';
+import { AbroadNotice } from './AbroadNotice';
 import { RecordingFacts } from './RecordingFacts';
 import { TripFacts } from './TripFacts';
 
@@ -19,6 +21,10 @@ export function TripDetail({ trip }: { trip: Stored<Trip> }) {
   const fixes = useTrack(trip);
   const track = useMemo(() => (fixes.data?.length ? trackOf(fixes.data) : undefined), [fixes.data]);
   const incomplete = fixes.data !== undefined && fixes.data.length < trip.pointCount;
+  const lines = track && savedLines(track, trip);
+  // Release 0.1.0 did not measure this on saving.
+  const abroad =
+    trip.kmAbroad ?? (lines && !incomplete ? kmAbroad(lines.track, trip.distanceKm) : null);
   const hasPositions =
     trip.pointCount > 0 || trip.startCoordinate !== null || trip.endCoordinate !== null;
   return (
@@ -38,12 +44,13 @@ export function TripDetail({ trip }: { trip: Stored<Trip> }) {
           height={hasPositions ? undefined : 0}
           label={t('history.detail.mapLabel')}
           emptyText={hasPositions ? undefined : t('history.detail.noMap')}
-          {...(track && savedLines(track, trip))}
+          {...lines}
           start={trip.startCoordinate}
           end={trip.endCoordinate}
           numbered={track && faultPlaces(trip.faults, track)}
         />
       </Card>
+      <AbroadNotice {...trip} kmAbroad={abroad} />
       {(fixes.isError || incomplete) && (
         <Notice
           tone="caution"
