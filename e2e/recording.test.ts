@@ -44,6 +44,7 @@ test('check 05: a tracked 5.0 km route is saved with its distance and its line',
   await expectText(page, 'live-km', '5.0 km');
   await expectText(page, 'live-time', /^0:06:[45]\d$|^0:07/);
   await tap(page, 'Stop');
+  await page.getByRole('checkbox', { name: 'Night' }).setChecked(false);
   await page.getByRole('checkbox', { name: 'Country road' }).click();
   await page.getByLabel('Note').fill('<b>First</b> drive');
   await page.getByRole('button', { name: 'Save', exact: true }).dblclick();
@@ -55,7 +56,7 @@ test('check 05: a tracked 5.0 km route is saved with its distance and its line',
   await expectText(page, 'trip-km', '5.0 km');
   const line = await page.getByTestId('map-track').boundingBox();
   expect(Math.max(line!.width, line!.height)).toBeGreaterThan(150);
-  for (const text of ['Country road', '<b>First</b> drive', 'Positions used'])
+  for (const text of ['Town, Country road', '<b>First</b> drive', 'Positions used'])
     await shown(page, text).waitFor();
 });
 

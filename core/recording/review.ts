@@ -1,5 +1,6 @@
 import type { Fix } from '../model/fix';
 import { tripDetailsSchema, type Trip } from '../model/trip';
+import type { Route } from '../places/routeText';
 import { finishedTrip, type FinishedTrip } from './finishedTrip';
 import { OpenTrip } from './OpenTrip';
 import { newRecording, type Recording } from './recording';
@@ -34,18 +35,31 @@ export class Review {
     this.open = new OpenTrip({ recording: this.untouched, fixes: [...fixes] }, this.clock);
   }
 
+  /** The names that stay as they were saved or edited, since their part of the trip is unchanged. */
+  keptPlaces(): Partial<Route> {
+    const { startPlace, via, endPlace } = this.trip;
+    return {
+      ...(this.changed('startAt') ? {} : { startPlace }),
+      ...(this.changed('km') ? {} : { via }),
+      ...(this.changed('endAt') ? {} : { endPlace }),
+    };
+  }
+
   /** The entry as far as the review changes it. A place or a time that was edited before stays. */
   confirmed(): FinishedTrip {
     const { trip } = this;
     const { recording, fixes, track } = this.open;
     const after = finishedTrip({ recording, fixes, track }, this.clock);
-    const before = summaryOf(this.untouched, track, 0);
-    const moved = (end: 'startAt' | 'endAt') => after.trip[end] !== before[end];
-    const { startAt, startPlace, endAt, endPlace } = trip;
     const edited = {
-      ...(moved('startAt') ? {} : { startAt: Math.min(startAt, after.trip.endAt), startPlace }),
-      ...(moved('endAt') ? {} : { endAt: Math.max(endAt, after.trip.startAt), endPlace }),
+      ...this.keptPlaces(),
+      ...(this.changed('startAt') ? {} : { startAt: Math.min(trip.startAt, after.trip.endAt) }),
+      ...(this.changed('endAt') ? {} : { endAt: Math.max(trip.endAt, after.trip.startAt) }),
     };
     return { trip: { ...trip, ...after.trip, ...edited }, fixes: after.fixes };
+  }
+
+  private changed(figure: 'startAt' | 'endAt' | 'km'): boolean {
+    const { recording, track } = this.open;
+    return summaryOf(recording, track, 0)[figure] !== summaryOf(this.untouched, track, 0)[figure];
   }
 }

@@ -14,6 +14,7 @@ export function useReview(trip: UnconfirmedTrip, fixes: readonly Fix[]) {
   const show = () => setView(viewOf(review.open, false));
 
   const actions: TripActions = {
+    keptPlaces: () => review.keptPlaces(),
     amend(amendment) {
       review.open.change(amendment);
       show();

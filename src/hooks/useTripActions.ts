@@ -1,5 +1,6 @@
 import type { Answer } from '@logbook/core/model/marks';
 import type { TripDetails } from '@logbook/core/model/trip';
+import type { Route } from '@logbook/core/places/routeText';
 import type { Amendment } from '@logbook/core/recording/recording';
 import { useTexts } from '@/contexts/TextsContext';
 import { showToast } from '@/stores/toastStore';
@@ -7,6 +8,8 @@ import { currentOpenTrip, useRecorder } from './useOpenTrip';
 
 /** What a summary can do, to the open trip or to a saved one under review. */
 export interface TripActions {
+  /** Names that saving keeps in place of the measured ones. */
+  keptPlaces?: () => Partial<Route>;
   amend: (amendment: Amendment) => void;
   answer: (answer: Answer) => void;
   /** Resolves to whether the trip is in the logbook. */

@@ -1,22 +1,24 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { NO_DETAILS } from '@logbook/core/model/trip';
+import { NO_DETAILS, type TripDetails } from '@logbook/core/model/trip';
 import type { TripView } from '@logbook/core/recording/tripView';
 import { detailsAsText, tripDetailsFormSchema } from '@logbook/core/tripForm/details';
 import type { TripWarning } from '@logbook/core/tripForm/warnings';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useMeasuredRow } from './useMeasuredRow';
 import type { TripActions } from './useTripActions';
 import { useTripSaving } from './useTripSaving';
 
 type Write = TripActions['save'];
 
 /** The summary's form. What is typed goes to the recorder at once, so that a crash loses none of it. */
-export function useTripSummary(view: TripView, actions: TripActions, lastPlate: string) {
+export function useTripSummary(view: TripView, actions: TripActions) {
+  const measured = useMeasuredRow(view);
   const saving = useTripSaving(view);
   const [question, setQuestion] = useState<{ warnings: TripWarning[]; write: Write } | null>(null);
   const form = useForm({
     resolver: zodResolver(tripDetailsFormSchema),
-    defaultValues: detailsAsText(view.recording.details ?? { ...NO_DETAILS, plate: lastPlate }),
+    defaultValues: detailsAsText(view.recording.details ?? NO_DETAILS),
   });
 
   const keepDraft = useEffectEvent(() => {
@@ -25,7 +27,10 @@ export function useTripSummary(view: TripView, actions: TripActions, lastPlate: 
     const draft =
       tripDetailsFormSchema.safeParse(typed).data ??
       tripDetailsFormSchema.safeParse({ ...typed, odometerFrom: '', odometerTo: '' }).data;
-    if (draft) actions.amend({ details: draft });
+    if (!draft) return;
+    // A mere suggestion is not kept: after "Keep driving" it is made anew.
+    const isSuggested = draft.roadTypes.join() === measured.roadTypes.join();
+    actions.amend({ details: isSuggested ? { ...draft, roadTypes: [] } : draft });
   });
   useEffect(
     () => form.subscribe({ formState: { values: true }, callback: () => keepDraft() }),
@@ -38,17 +43,18 @@ export function useTripSummary(view: TripView, actions: TripActions, lastPlate: 
       await saving.save(details, write);
     })();
 
-  async function saveOrAsk(write: Write) {
-    const warnings = await saving.findWarnings();
+  async function saveOrAsk(details: TripDetails, write: Write) {
+    const warnings = await saving.findWarnings(details);
     if (warnings.length === 0) await saveWith(write);
     else setQuestion({ warnings, write });
   }
 
   return {
     form,
+    measured,
     warnings: question?.warnings ?? [],
     /** Checks the form, asks if need be, and then hands the details to `write`. */
-    save: (write: Write) => void form.handleSubmit(() => saveOrAsk(write))(),
+    save: (write: Write) => void form.handleSubmit((details) => saveOrAsk(details, write))(),
     saveAnyway: () => void (question && saveWith(question.write)),
     keepUnsaved: () => setQuestion(null),
   };

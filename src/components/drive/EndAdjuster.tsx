@@ -3,7 +3,6 @@ import { dragEnd, endsAlong, stepEnd, type TripEnd } from '@logbook/core/recordi
 import type { TripView } from '@logbook/core/recording/tripView';
 import { wallTime } from '@logbook/core/time/wallTime';
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { manualTripHref } from '@/components/tripForm/manualTripHref';
 import { Button, IconAction, Label } from '@/components/ui';
@@ -17,7 +16,6 @@ import { timeIn } from './tripTimes';
 interface EndAdjusterProps {
   view: TripView;
   actions: TripActions;
-  isUnfolded?: boolean;
 }
 
 const bandsOf = ({ stretches, track }: TripView) =>
@@ -30,20 +28,9 @@ const bandsOf = ({ stretches, track }: TripView) =>
     }));
 
 /** For a learner who tapped Start or Stop too early or too late. The km are never typed. */
-export function EndAdjuster({ view, actions, isUnfolded }: EndAdjusterProps) {
+export function EndAdjuster({ view, actions }: EndAdjusterProps) {
   const { t } = useTexts();
   const { recording } = view;
-  const isAdjusted = recording.chosenStartAt !== null || recording.chosenEndAt !== null;
-  const [unfolded, setUnfolded] = useState(isUnfolded || isAdjusted);
-  if (!unfolded)
-    return (
-      <Button
-        variant="plain"
-        icon="cut-outline"
-        label={t('stretches.adjust')}
-        onPress={() => setUnfolded(true)}
-      />
-    );
 
   const stepper = (which: TripEnd) => (
     <View style={styles.stepper}>

@@ -1,27 +1,27 @@
-import { formatDuration } from '@logbook/core/format';
 import type { TripDetails } from '@logbook/core/model/trip';
 import type { TripView } from '@logbook/core/recording/tripView';
 import { useRouter } from 'expo-router';
-import { FormProvider } from 'react-hook-form';
+import { Controller, FormProvider } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { CarField } from '@/components/form/CarField';
 import { CompanionChips } from '@/components/form/CompanionChips';
 import { TripDetailsFields } from '@/components/form/TripDetailsFields';
 import { FaultSummary } from '@/components/practice/FaultSummary';
 import { SaveAnywayDialog } from '@/components/tripForm/SaveAnywayDialog';
-import { Button, Card, Label, Notice, Screen, Waiting } from '@/components/ui';
+import { Button, Label, Notice, Screen } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
-import { useLastPlate } from '@/hooks/useLastPlate';
+import { useCars } from '@/hooks/useCars';
 import { useCompanions } from '@/hooks/useLogbook';
 import { useRecorder } from '@/hooks/useOpenTrip';
 import { useTripActions, type TripActions } from '@/hooks/useTripActions';
 import { useTripSummary } from '@/hooks/useTripSummary';
+import { space } from '@/theme';
 import { BatterySavingNotice } from './BatterySavingNotice';
 import { DiscardButton } from './DiscardButton';
 import { DoubtQuestion } from './DoubtQuestion';
-import { EndAdjuster } from './EndAdjuster';
-import { OpenTripMap } from './OpenTripMap';
 import { StretchList } from './StretchList';
+import { SummaryCard } from './SummaryCard';
 import { TripNotices } from './TripNotices';
-import { timesIn } from './tripTimes';
 
 interface SummaryProps {
   view: TripView;
@@ -31,35 +31,19 @@ interface SummaryProps {
 
 /** An ended trip, until it is saved, confirmed or discarded. */
 export function SummaryScreen({ view, review }: SummaryProps) {
-  const { t } = useTexts();
-  const lastPlate = useLastPlate();
-  const title = t(review ? 'stretches.review.title' : 'liveTrip.summary.title');
-  if (lastPlate.isPending)
-    return (
-      <Screen title={title}>
-        <Waiting />
-      </Screen>
-    );
   // A change of driver puts the next trip in this one's place.
-  const key = view.recording.tripId;
-  return (
-    <Summary key={key} title={title} view={view} review={review} lastPlate={lastPlate.data ?? ''} />
-  );
+  return <Summary key={view.recording.tripId} view={view} review={review} />;
 }
 
-function Summary({
-  title,
-  view,
-  review,
-  lastPlate,
-}: SummaryProps & { title: string; lastPlate: string }) {
-  const { t, km } = useTexts();
+function Summary({ view, review }: SummaryProps) {
+  const { t } = useTexts();
   const sendCommand = useRecorder();
   const router = useRouter();
   const companions = useCompanions().data ?? [];
+  const cars = useCars().data?.all;
   const openTripActions = useTripActions();
   const actions = review ?? openTripActions;
-  const summary = useTripSummary(view, actions, lastPlate);
+  const summary = useTripSummary(view, actions);
   const { recording, hasOpenDoubt } = view;
 
   async function saveAndLeave(details: TripDetails) {
@@ -76,23 +60,30 @@ function Summary({
           {t('stretches.answerFirst')}
         </Label>
       )}
-      <Button
-        label={t(review ? 'stretches.review.confirm' : 'common.save')}
-        disabled={hasOpenDoubt}
-        busy={summary.form.formState.isSubmitting}
-        onPress={() => summary.save(saveAndLeave)}
-      />
-      {view.canResume && !review && (
+      <View style={styles.buttons}>
+        {view.canResume && !review && (
+          <Button
+            variant="raised"
+            style={styles.button}
+            label={t('liveTrip.summary.keepDriving')}
+            onPress={() => void sendCommand('resume')}
+          />
+        )}
         <Button
-          variant="raised"
-          label={t('liveTrip.summary.keepDriving')}
-          onPress={() => void sendCommand('resume')}
+          style={styles.button}
+          label={t(review ? 'stretches.review.confirm' : 'common.save')}
+          disabled={hasOpenDoubt}
+          busy={summary.form.formState.isSubmitting}
+          onPress={() => summary.save(saveAndLeave)}
         />
-      )}
+      </View>
     </>
   );
   return (
-    <Screen title={title} footer={buttons}>
+    <Screen
+      title={t(review ? 'stretches.review.title' : 'liveTrip.summary.title')}
+      footer={buttons}
+    >
       <TripNotices view={view} />
       <DoubtQuestion view={view} actions={actions} />
       <BatterySavingNotice view={view} />
@@ -112,32 +103,31 @@ function Summary({
       {recording.awaitsLearner && view.isShort && !hasOpenDoubt && (
         <Notice tone="caution" text={t('liveTrip.summary.endedShort')} />
       )}
-      <Card>
-        <Label testID="summary-km" variant="figure" centred>
-          {km(view.km)}
-        </Label>
-        <Label ink="quietInk" centred>
-          {[
-            timesIn(recording, view),
-            formatDuration(view.endAt - view.startAt),
-            recording.simulated && t('words.simulated'),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
-        </Label>
-        {view.stretches.length > 0 && <OpenTripMap view={view} height={140} />}
-        <EndAdjuster view={view} actions={actions} isUnfolded={review !== undefined} />
-      </Card>
-      <StretchList view={view} actions={actions} />
-      {recording.examRouteId !== null && <FaultSummary withPins practice={recording} />}
+      <FormProvider {...summary.form}>
+        <SummaryCard
+          view={view}
+          actions={actions}
+          route={summary.measured.route}
+          isReview={review !== undefined}
+        />
+        <StretchList view={view} actions={actions} />
+        {recording.examRouteId !== null && <FaultSummary withPins practice={recording} />}
+        <TripDetailsFields km={view.km} suggested={summary.measured.roadTypes} />
+      </FormProvider>
       <CompanionChips
         companions={companions}
         value={recording.companionId}
         onChange={(companionId) => actions.amend({ companionId })}
       />
-      <FormProvider {...summary.form}>
-        <TripDetailsFields />
-      </FormProvider>
+      {cars && (
+        <Controller
+          control={summary.form.control}
+          name="plate"
+          render={({ field }) => (
+            <CarField cars={cars} value={field.value} onChange={field.onChange} />
+          )}
+        />
+      )}
       {!review && <DiscardButton km={view.km} />}
       <SaveAnywayDialog
         warnings={summary.warnings}
@@ -147,3 +137,8 @@ function Summary({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
+  button: { flexGrow: 1 },
+});

@@ -110,12 +110,6 @@ export const readPlateUses = (sql: Sql, accountId: string) =>
     accountId,
   );
 
-/** The plate of the newest trip that has one, or an empty text. */
-export async function readLastPlate(sql: Sql, accountId: string): Promise<string> {
-  const withPlate = "AND body ->> 'plate' <> '' ORDER BY start_at DESC LIMIT 1";
-  return (await selectBodies(sql, accountId, 'trip', withPlate))[0]?.plate ?? '';
-}
-
 /** By `recordKey`. Any number take one statement, since each crosses the bridge to SQLite. */
 export async function readHeld(
   sql: Sql,
