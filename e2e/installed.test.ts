@@ -1,0 +1,104 @@
+import { appendFileSync, cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { createServer, connect, type AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { simulateDrive } from '@logbook/core/test/drives';
+import type { Page } from 'playwright-core';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { ROOT } from '../scripts/run';
+import { startWith, waitForHome } from './support/account';
+import { launchProfile } from './support/chrome';
+import { installGps } from './support/gps';
+import { button, shown, tap } from './support/page';
+import { catchPrinting } from './support/pdf';
+import { expectText, runProduct } from './support/product';
+
+// A copy, since one test releases a new version.
+const publicDir = mkdtempSync(join(tmpdir(), 'logbook-installed-'));
+cpSync(join(ROOT, 'dist/app'), join(publicDir, 'app'), { recursive: true });
+const product = runProduct({ publicDir });
+afterAll(() => rmSync(publicDir, { recursive: true }));
+
+const fiveKm = simulateDrive([[400, 12.5]]).fixes;
+const isKept = (page: Page) => page.waitForFunction('navigator.serviceWorker.controller !== null');
+
+test('the first visit transfers under 1.2 MB, and Chromium offers to install the app', async () => {
+  // Counted on the wire, which includes what the workers fetch.
+  let bytes = 0;
+  const relay = createServer((browser) => {
+    const server = connect(Number(new URL(product.url).port), '127.0.0.1');
+    server.on('data', (data) => (bytes += data.length));
+    for (const socket of [browser, server]) socket.on('error', () => socket.destroy());
+    browser.pipe(server).pipe(browser);
+  });
+  await new Promise<void>((listening) => relay.listen(0, '127.0.0.1', listening));
+  const profile = mkdtempSync(join(tmpdir(), 'logbook-profile-'));
+  const context = await launchProfile(profile);
+  onTestFinished(async () => {
+    await context.close();
+    relay.close();
+    rmSync(profile, { recursive: true });
+  });
+
+  const page = await context.newPage();
+  await page.goto(`http://127.0.0.1:${(relay.address() as AddressInfo).port}/app`);
+  await button(page, 'Sign in').waitFor();
+  await isKept(page);
+  expect(bytes).toBeGreaterThan(500_000);
+  expect(bytes).toBeLessThan(1_200_000);
+  const devTools = await context.newCDPSession(page);
+  expect(await devTools.send('Page.getInstallabilityErrors')).toEqual({ installabilityErrors: [] });
+});
+
+test('after one visit it opens, records, saves and prints with no connection', async () => {
+  const page = await product.newPhone();
+  const gps = await installGps(page);
+  const printed = await catchPrinting(page);
+  await page.addInitScript('navigator.storage.persist = async () => (window.askedToKeep = true)');
+  await startWith(product, page);
+  await isKept(page);
+  await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+  await page.context().setOffline(true);
+
+  await page.goto('/app');
+  await tap(page, 'Start trip');
+  await shown(page, /screen must stay on/).waitFor();
+  await tap(page, 'Start');
+  await gps.drive(fiveKm);
+  await tap(page, 'Stop');
+  await tap(page, 'Save');
+  await expectText(page, 'total-km', '5.0 km');
+  await page.goto('/app/export');
+  await tap(page, 'Create PDF');
+  await expect.poll(() => printed[0]).toContain('5.0');
+  expect(await page.evaluate('window.askedToKeep')).toBe(true);
+});
+
+test('a new version waits for the running trip, and then takes over', async () => {
+  const page = await product.newPhone();
+  const gps = await installGps(page);
+  await startWith(product, page);
+  await isKept(page);
+  await tap(page, 'Start trip');
+  await tap(page, 'Start');
+  await gps.drive(fiveKm.slice(0, 200));
+
+  const [index, worker] = [join(publicDir, 'app/index.html'), join(publicDir, 'app/sw.js')];
+  appendFileSync(index, '<meta name="next-version">');
+  const script = readFileSync(worker, 'utf8');
+  writeFileSync(worker, script.replace(/(?<=index\.html",revision:")\w+/, 'next'));
+  await page.evaluate('document.dispatchEvent(new Event("visibilitychange"))');
+  const isWaiting = 'navigator.serviceWorker.ready.then(({ waiting }) => waiting !== null)';
+  await expect.poll(() => page.evaluate(isWaiting)).toBe(true);
+
+  const newVersion = page.locator('meta[name=next-version]');
+  await tap(page, 'Back');
+  await tap(page, 'Back to your trip');
+  await gps.drive(fiveKm.slice(200));
+  await tap(page, 'Stop');
+  expect([await newVersion.count(), await page.evaluate(isWaiting)]).toEqual([0, true]);
+  await tap(page, 'Save');
+  await newVersion.waitFor({ state: 'attached' });
+  await waitForHome(page);
+  await expectText(page, 'total-km', '5.0 km');
+});
