@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { carryOverTrip } from '../carryOver';
 import { totalKm } from '../distance/total';
+import { unconfirmedSchema } from '../model/marks';
 import type { Trip } from '../model/trip';
 import { sampleCompanion, sampleProfile, sampleTrip } from '../test/samples';
 import { ALL_TRIPS, protocolEntries, rowsToHandIn, type Selection } from './entries';
@@ -170,13 +171,18 @@ describe('protocolQueries', () => {
         tripOn(1, 20, other('A')),
         tripOn(9, 20, { startPlace: '', endPlace: '', companionId: 'nobody' }),
         tripOn(10, 20, FILLED),
-        tripOn(10, 20, { ...other('B'), id: 'twice' }),
+        tripOn(10, 20, { ...other('B'), id: 'twice', kmAbroad: 3 }),
         tripOn(12, 20, { ...other('C'), simulated: true }),
+        tripOn(13, 20, {
+          ...other('D'),
+          unconfirmed: unconfirmedSchema.parse({ startAt: 1, endAt: 2, endedBy: 'standstill' }),
+        }),
       ]),
     ).toEqual([
       '1 onPaperToo',
-      '4 overlap',
+      '4 abroad overlap',
       '5 simulated',
+      '6 unconfirmed',
       '2 route odometer plate conditions companion',
     ]);
   });

@@ -6,7 +6,7 @@ import type { ProtocolEntry } from './entries';
 import type { Protocol } from './html';
 
 export type EmptyCell = 'route' | 'odometer' | 'plate' | 'conditions' | 'companion';
-export type Remark = 'unconfirmed' | 'simulated' | 'beforeCourse' | 'onPaperToo';
+export type Remark = 'unconfirmed' | 'simulated' | 'abroad' | 'beforeCourse' | 'onPaperToo';
 
 /** What a driving school would ask about one row. */
 export interface Query {
@@ -40,8 +40,9 @@ export function protocolQueries(
   const queries = entries.flatMap(({ number, date, trip, isNews }): Query[] => {
     if (!trip || isCarryOver(trip)) return [];
     const remarks = thoseTrue<Remark>({
-      unconfirmed: Boolean(trip.unconfirmed),
+      unconfirmed: trip.unconfirmed !== null,
       simulated: trip.simulated,
+      abroad: (trip.kmAbroad ?? 0) > 0,
       beforeCourse: date < profile.courseDate,
       onPaperToo: date < paperUntil,
     });

@@ -25,7 +25,7 @@ function QueryRow({ query }: { query: Query }) {
   const { number, trip, remarks, warnings, emptyCells } = query;
   const cells = emptyCells.map((cell) => t(`protocol.check.cell.${cell}`)).join(', ');
   const lines = [
-    ...remarks.map((remark) => t(`protocol.check.${remark}`)),
+    ...remarks.map((remark) => t(`protocol.check.${remark}`, { km: km(trip.kmAbroad ?? 0) })),
     ...warnings.map(warningText),
   ];
   const date = formatDate(tripStart(trip).date, language);
