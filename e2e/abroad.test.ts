@@ -21,6 +21,7 @@ it('says offline how many km lay outside Austria, keeps them all, and names both
   await tap(page, 'Start');
   await gps.drive(TO_FREILASSING);
   await tap(page, 'Stop');
+  await shown(page, KM_ABROAD).waitFor();
   await tap(page, 'Save');
   await expectText(page, 'total-km', '6.6 km');
 

@@ -1,3 +1,4 @@
+import { kmAbroad } from '@logbook/core/border/abroad';
 import type { TripDetails } from '@logbook/core/model/trip';
 import type { TripView } from '@logbook/core/recording/tripView';
 import { useRouter } from 'expo-router';
@@ -7,6 +8,7 @@ import { CarField } from '@/components/form/CarField';
 import { CompanionChips } from '@/components/form/CompanionChips';
 import { TripDetailsFields } from '@/components/form/TripDetailsFields';
 import { FaultSummary } from '@/components/practice/FaultSummary';
+import { AbroadNotice } from '@/components/trip/AbroadNotice';
 import { SaveAnywayDialog } from '@/components/tripForm/SaveAnywayDialog';
 import { Button, Label, Notice, Screen } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
@@ -110,6 +112,7 @@ function Summary({ view, review }: SummaryProps) {
           route={summary.measured.route}
           isReview={review !== undefined}
         />
+        <AbroadNotice kmAbroad={kmAbroad(view.line, view.km)} />
         <StretchList view={view} actions={actions} />
         {recording.examRouteId !== null && <FaultSummary withPins practice={recording} />}
         <TripDetailsFields km={view.km} suggested={summary.measured.roadTypes} />

@@ -74,7 +74,7 @@ export const examRoutes = inBothLanguages(
     map: 'Karte der Strecke',
     none: {
       title: 'Für deine Region sind noch keine Strecken bekannt.',
-      text: 'Mach eine Probeprüfung ohne Strecke, oder öffne im Verlauf eine aufgezeichnete Fahrt und speichere sie als eigene Strecke.',
+      text: 'Mach eine Probeprüfung ohne Strecke, oder öffne unter „Fahrten“ eine aufgezeichnete Fahrt und speichere sie als eigene Strecke.',
     },
     notLoaded: {
       title: 'Die Strecken konnten nicht geladen werden',

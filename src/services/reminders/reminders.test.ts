@@ -1,5 +1,6 @@
 import type { Deadline } from '@logbook/core/model/deadline';
 import type { Profile } from '@logbook/core/model/profile';
+import { sampleDeadline } from '@logbook/core/test/deadlines';
 import { sampleProfile, sampleTrip } from '@logbook/core/test/samples';
 import { inTimeZone } from '@logbook/core/test/timeZones';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
@@ -105,17 +106,7 @@ async function startApp() {
     setProfile: (changes: Partial<Profile>) =>
       done(logbook.save('profile', sampleProfile(changes))),
     setDeadline: (kind: Deadline['kind'], changes: Partial<Deadline>) =>
-      done(
-        logbook.save('deadline', {
-          id: kind,
-          kind,
-          title: '',
-          dueAt: null,
-          remindAt: [],
-          done: false,
-          ...changes,
-        }),
-      ),
+      done(logbook.save('deadline', sampleDeadline(kind, changes))),
     async pull(id: string, distanceKm: number) {
       const body = sampleTrip({ id, distanceKm });
       const record = { kind: 'trip', id, updatedAt: body.updatedAt, body };
