@@ -123,7 +123,7 @@ it('makes a private route from part of a trip, which outlasts the trip, syncs an
   await tap(second, 'Delete route');
   await tap(second, 'Delete route');
   await shown(second, 'No routes known for your region yet.').waitFor();
-  expect(await shown(second, 'Your routes').count()).toBe(0);
+  await shown(second, 'Your routes').waitFor({ state: 'detached' });
   await second.goto('/app');
   await tripRows(second).first().click();
   await expectText(second, 'practice-name', 'Round the block');

@@ -151,6 +151,13 @@ test.each(LOOKS)(
     await tripRows(page).first().click();
     await inspect('trip', 'history.detail.used');
     await visit('edit-trip', 'history.detail.edit', 'tripForm.distanceMeasured');
+    await press('ownRoutes.saveAs');
+    await inspect('new-route', 'ownRoutes.pickHowTo');
+    await press('ownRoutes.next');
+    await press('ownRoutes.another');
+    await inspect('route-editor', 'ownRoutes.add');
+    await press('common.save');
+    await visit('report-route', 'ownRoutes.report.action', 'ownRoutes.report.cutTitle');
 
     await page.goto('/app/drive');
     await press('liveTrip.start');
@@ -175,6 +182,7 @@ test.each(LOOKS)(
     await page.goto('/app/exam-routes');
     await shown(page, ROUTE.name).waitFor();
     await inspect('exam-routes', 'examRoutes.title');
+    await visit('mock-exam', 'examRoutes.mockExam.offer', 'words.mockExam');
     await tap(page, new RegExp(`^${ROUTE.name}`));
     await inspect('practice-start', 'examRoutes.howTo');
     await press('liveTrip.start');

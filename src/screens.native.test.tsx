@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { expect, jest, test } from '@jest/globals';
+import { MOCK_EXAM_ID } from '@logbook/core/model/examRoute';
 import { simulateDrive } from '@logbook/core/test/drives';
 import { sampleRoute } from '@logbook/core/test/routes';
 import { act, screen } from 'expo-router/testing-library';
@@ -30,6 +31,9 @@ const SCREENS: [string, string | RegExp][] = [
   ['export', 'Create PDF'],
   ['exam-routes', 'The routes could not be loaded'],
   ['practice/[id]', 'The routes could not be loaded'],
+  ['new-route/[id]', /^This trip has no line/],
+  ['edit-route/[id]', 'This route has been deleted'],
+  ['report-route/[id]', 'This route has been deleted'],
   ['carry-over', 'Carry-over from paper'],
   ['security', /^Your devices could not be fetched/],
   ['settings', 'Third-party licences'],
@@ -106,12 +110,39 @@ test('a route can be practised', async () => {
       ? new Response(JSON.stringify([sampleRoute()]))
       : flightMode();
   open('practice/[id]', sampleRoute().id);
-  await see('Test Companion');
+  await see(/^Number plate/);
   await tap('Start');
   await see('Drive off');
   await tap('Priority');
   await tap('End practice');
   expect(await see('1 fault')).toHaveLength(1);
+});
+
+test('a mock exam pins its fault, and can be saved as a route and reported', async () => {
+  open('practice/[id]', MOCK_EXAM_ID);
+  await see(/^Number plate/);
+  await tap('Start');
+  await see('left of 25 minutes');
+  const legs = [
+    [100, 10],
+    [6, 5, 15],
+    [100, 10],
+  ] as const;
+  const { fixes } = simulateDrive(legs, { startAt: Date.now() });
+  jest.setSystemTime(fixes.at(-1)!.t);
+  await act(() => phone.deliver(fixes));
+  await tap('Priority');
+  await tap('End practice');
+  await see('Priority · pin 1');
+  if (Platform.OS === 'android')
+    expect(await screen.findAllByTestId('map-number', {}, WAIT)).toHaveLength(1);
+
+  await tap('Save as route');
+  await tap('Propose instructions');
+  await screen.findByDisplayValue('At the next junction turn right', {}, WAIT);
+  await tap('Save');
+  await tap('Report as exam route');
+  expect(await see('2. At the next junction turn right')).toHaveLength(1);
 });
 
 test('every route has a test', () => {

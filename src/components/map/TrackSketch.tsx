@@ -94,9 +94,6 @@ function Sketch({
           {...{ start, end, width, height, project, metresPerPoint }}
           keepClear={[scaleBox]}
         />
-        {numbered.map((pin, index) => (
-          <NumberedPin key={index} {...project(pin)} number={index + 1} />
-        ))}
         {endPin && (
           <Rect
             testID="map-end"
@@ -118,6 +115,9 @@ function Sketch({
             {...rim}
           />
         )}
+        {numbered.map((pin, index) => (
+          <NumberedPin key={index} {...project(pin)} number={index + 1} />
+        ))}
         {car && (
           <Circle
             testID="map-position"

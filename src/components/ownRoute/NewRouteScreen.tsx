@@ -4,6 +4,7 @@ import { formatDate } from '@logbook/core/format';
 import { TEXT_LIMITS } from '@logbook/core/model/fields';
 import { OWN_ROUTE_LIMITS } from '@logbook/core/model/ownRoute';
 import type { Trip } from '@logbook/core/model/trip';
+import { shortName } from '@logbook/core/places/shortName';
 import type { RouteLine } from '@logbook/core/practice/RouteLine';
 import { tripStart } from '@logbook/core/time/wallTime';
 import { randomUUID } from 'expo-crypto';
@@ -42,7 +43,7 @@ function PickAndCorrect({ trip, line }: { trip: Trip; line: RouteLine }) {
   const [proposal, setProposal] = useState<RouteDraft | null>(null);
 
   if (proposal) {
-    const name = [trip.startPlace, formatDate(tripStart(trip).date, language)]
+    const name = [shortName(trip.startPlace), formatDate(tripStart(trip).date, language)]
       .filter(Boolean)
       .join(', ');
     return (

@@ -6,7 +6,7 @@ import { useTrip } from '@/hooks/useLogbook';
 
 export default function NewRoute() {
   const { t } = useTexts();
-  const trip = useTrip(useLocalSearchParams<{ tripId: string }>().tripId);
+  const trip = useTrip(useLocalSearchParams<{ id: string }>().id);
   if (trip.data) return <NewRouteScreen trip={trip.data} />;
   return (
     <Screen title={t('ownRoutes.saveAs')}>
