@@ -98,12 +98,13 @@ export class Track extends Odometer {
 
   private wholeLine(): Line {
     const points = this.points();
-    const line = this.lines.at(-1)?.copy() ?? new Line();
-    for (const point of points.slice(this.lines.length * POINTS_PER_LINE)) {
-      line.add(point);
-      if ((point.index + 1) % POINTS_PER_LINE === 0) this.lines.push(line.copy());
+    for (;;) {
+      const from = this.lines.length * POINTS_PER_LINE;
+      const next = points.slice(from, from + POINTS_PER_LINE);
+      const line = (this.lines.at(-1) ?? new Line()).through(next);
+      if (next.length < POINTS_PER_LINE) return line;
+      this.lines.push(line);
     }
-    return line;
   }
 }
 

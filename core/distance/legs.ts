@@ -11,6 +11,7 @@ import {
   MAX_ROLLING_FIXES,
   MIN_DOUBT_M,
   MIN_HALT_MS,
+  MIN_JOLT_MS,
   MIN_LEG_M,
   MIN_SPEED_MS,
   VEHICLE_SPEED_MS,
@@ -32,14 +33,16 @@ export interface Path {
   lastMovedAt: number | null;
   /** The speed of the latest step if it seemed real, else 0. Any is believable before the first. */
   pace: number;
+  /** The point after which the pace last changed abruptly, as it does around a stray fix. */
+  joltIndex: number;
   /** From 0 while standing to 1 or more while moving. */
   evidence: number;
   /** The fixes from the last standing one on. They count after all if the movement proves real. */
   rolling: readonly Fix[];
   /** Where the phone has stayed since, within the shortest leg. */
   spot: Fix;
-  /** When it was last seen to halt. */
-  haltedAt: number | null;
+  /** When it was last seen to halt, or else the start. */
+  haltedAt: number;
   /** How many fixes were given up before `start`, and how many skipped since. */
   badStart: number;
   standing: number;
@@ -67,10 +70,11 @@ export function pathFrom(fix: Fix, badStart: number): Path {
     moves: movesFrom(end),
     lastMovedAt: null,
     pace: TOP_SPEED_MS,
+    joltIndex: 0,
     evidence: 0,
     rolling: NO_FIXES,
     spot: fix,
-    haltedAt: null,
+    haltedAt: fix.t,
     badStart,
     standing: 0,
     jitter: 0,
@@ -90,29 +94,36 @@ export function partsOfPath(path: Path): Part[] {
   return partsOf(moves);
 }
 
-/** Takes a fix that follows the path's last one, `step` metres away. */
-export function extendPath(path: Path, fix: Fix, step: number): void {
+/** Takes a fix that follows the path's last one, so many metres and milliseconds later. */
+export function extendPath(path: Path, fix: Fix, step: number, ms: number): void {
   const { last } = path;
-  takeStep(path, fix, step);
-  const { end, pace, rolling } = path;
-  const isMoving = path.evidence >= 1;
-  const leg = end.fix.t === last.t ? step : metresBetween(end.fix, fix);
-  if (leg > (isMoving ? shortestLeg(last, fix) : driftBetween(end.fix, fix)))
-    countLeg(path, fix, leg, fix.t - last.t);
-  else if (isMoving) path.jitter++;
+  if (takeStep(path, fix, step, ms)) {
+    const from = path.end.fix;
+    const leg = from.t === last.t ? step : metresBetween(from, fix);
+    if (isLongEnough(leg, ms)) countLeg(path, fix, leg, ms);
+    else path.jitter++;
+    return;
+  }
+  // A phone that is still at its spot cannot have drifted off.
+  const leg = leavesSpot(path, fix) ? metresBetween(path.end.fix, fix) : 0;
+  if (leg > MAX_DRIFT_M && leg > doubtAbout(path.end.fix, fix)) countLeg(path, fix, leg, ms);
   else {
     path.standing++;
-    const rollsOn = pace > 0 && fix.t - last.t <= VISIBLE_GAP_MS;
-    path.rolling = rollsOn ? [...rolling, fix].slice(-MAX_ROLLING_FIXES) : [fix];
+    if (path.pace === 0 || ms > VISIBLE_GAP_MS) path.rolling = NO_FIXES;
+    else
+      path.rolling = [...(path.rolling.length > 0 ? path.rolling : [last]), fix].slice(
+        -MAX_ROLLING_FIXES,
+      );
   }
 }
 
 /** A copy of the path that reaches a fix by a straight line, after so long without a position. */
 export function bridgedPath(from: Path, fix: Fix, silenceMs: number): Path {
   const path = copyOfPath(from);
-  takeStep(path, fix, metresBetween(from.last, fix));
+  takeStep(path, fix, metresBetween(from.last, fix), fix.t - from.last.t);
   countLeg(path, fix, metresBetween(path.end.fix, fix), silenceMs);
   path.pace = TOP_SPEED_MS;
+  path.spot = fix;
   return path;
 }
 
@@ -123,40 +134,52 @@ export function brokenPath(from: Path, fix: Fix, isLongGap: boolean): Path {
   if (isLongGap && leg >= MIN_DOUBT_M && isPossible(leg, fix.t - from.last.t))
     addPoint(path, fix, leg, 'longGap');
   else addPoint(path, fix, 0, 'none');
-  return {
-    ...path,
-    last: fix,
-    beforeLast: null,
-    pace: TOP_SPEED_MS,
-    evidence: 0,
-    rolling: NO_FIXES,
-  };
+  path.last = path.spot = fix;
+  path.beforeLast = null;
+  path.pace = TOP_SPEED_MS;
+  path.evidence = 0;
+  path.rolling = NO_FIXES;
+  return path;
 }
 
 /** Noise adds up with the number of legs, so a slow source needs no thinning. */
-const shortestLeg = (last: Fix, fix: Fix) => (fix.t - last.t > MAX_INTERVAL_MS ? 0 : MIN_LEG_M);
+const isLongEnough = (leg: number, stepMs: number) => leg > MIN_LEG_M || stepMs > MAX_INTERVAL_MS;
 
 /** An accuracy holds for two fixes out of three; twice as much holds for nearly all. */
-const driftBetween = (a: Fix, b: Fix) =>
-  Math.max(MAX_DRIFT_M, 2 * ((a.accuracyM || 0) + (b.accuracyM || 0)));
+const doubtAbout = (a: Fix, b: Fix) => 2 * ((a.accuracyM || 0) + (b.accuracyM || 0));
 
-function takeStep(path: Path, fix: Fix, step: number): void {
-  const pace = (step * SECOND) / (fix.t - path.last.t);
-  const evidence = pace < MIN_SPEED_MS ? null : evidenceAfter(path, fix, step, pace);
+/** Makes `fix` the last one, and says whether the phone is surely moving. */
+function takeStep(path: Path, fix: Fix, step: number, ms: number): boolean {
+  const pace = (step * SECOND) / ms;
+  let evidence: number | null = path.evidence;
+  if (pace < MIN_SPEED_MS) evidence = null;
+  // A car at speed needs no further proof, and over a long step it may have turned or pulled up.
+  else if (evidence < 1 || (pace < VEHICLE_SPEED_MS && ms <= MAX_INTERVAL_MS))
+    evidence = evidenceAfter(path, fix, step, pace);
+  const jolt = pace - path.pace;
+  if (jolt > MIN_JOLT_MS || jolt < -MIN_JOLT_MS) path.joltIndex = path.end.index;
   path.evidence = evidence ?? 0;
   path.pace = evidence === null ? 0 : pace;
   path.beforeLast = path.last;
   path.last = fix;
-  if (path.evidence >= 1 || metresBetween(path.spot, fix) > MIN_LEG_M) path.spot = fix;
+  if (path.evidence < 1) return false;
+  path.spot = fix;
+  if (path.rolling.length > 0) countRolling(path);
+  return true;
+}
+
+function leavesSpot(path: Path, fix: Fix): boolean {
+  const leaves = metresBetween(path.spot, fix) > MIN_LEG_M;
+  if (leaves) path.spot = fix;
   else if (fix.t - path.spot.t >= MIN_HALT_MS) path.haltedAt = fix.t;
-  if (path.evidence >= 1 && path.rolling.length > 0) countRolling(path);
+  return leaves;
 }
 
 function countRolling(path: Path): void {
   const { rolling } = path;
   rolling.forEach((fix, index) => {
     const leg = metresBetween(path.end.fix, fix);
-    if (leg <= shortestLeg(rolling[index - 1] ?? fix, fix)) return;
+    if (!isLongEnough(leg, fix.t - (rolling[index - 1] ?? fix).t)) return;
     path.standing--;
     countLeg(path, fix, leg, 0);
   });
@@ -166,10 +189,6 @@ function countRolling(path: Path): void {
 /** How sure it is that the phone moves and its position does not just wander. Null if it does. */
 function evidenceAfter(path: Path, fix: Fix, step: number, pace: number): number | null {
   const { beforeLast, last, evidence } = path;
-  const isLongStep = fix.t - last.t > MAX_INTERVAL_MS;
-  // A car at speed needs no further proof, and over a long step it may have turned or pulled up.
-  if (evidence >= 1 && (pace >= VEHICLE_SPEED_MS || isLongStep)) return evidence;
-
   // One step supplies one length at most, since it may be a jump.
   const lengths = Math.min(1, step / CAR_LENGTH_M);
   const speed = measuredSpeed(fix);
@@ -177,7 +196,7 @@ function evidenceAfter(path: Path, fix: Fix, step: number, pace: number): number
     return speed >= MIN_SPEED_MS && pace * 2 >= speed
       ? evidence + lengths / LENGTHS_WITH_SPEED
       : null;
-  if (!isLongStep)
+  if (fix.t - last.t <= MAX_INTERVAL_MS)
     return !beforeLast || holdsCourse(beforeLast, last, fix)
       ? evidence + lengths / LENGTHS_WITHOUT_SPEED
       : null;
@@ -195,7 +214,12 @@ function countLeg(path: Path, fix: Fix, leg: number, silenceMs: number): void {
   if (silenceMs > VISIBLE_GAP_MS) {
     path.bridgedGaps++;
     addPoint(path, fix, leg, 'bridged');
-  } else if (legStart && end.join === 'followed' && swerves(legStart.fix, end.fix, fix)) {
+  } else if (
+    legStart &&
+    path.joltIndex >= legStart.index &&
+    end.join === 'followed' &&
+    swerves(legStart.fix, end.fix, fix)
+  ) {
     // No car can have passed through the end, so the latest leg is drawn straight to this fix.
     path.jitter++;
     drawLeg(path, legStart, fix, metresBetween(legStart.fix, fix), 'followed');
@@ -208,7 +232,7 @@ function addPoint(path: Path, fix: Fix, leg: number, join: Join): void {
 }
 
 function drawLeg(path: Path, before: TrackPoint, fix: Fix, leg: number, join: Join): void {
-  const halted = path.haltedAt !== null && path.haltedAt > before.fix.t;
+  const halted = path.haltedAt > before.fix.t;
   path.legStart = before;
   path.end = { fix, along: before.along + leg, join, halted, index: before.index + 1, before };
 }

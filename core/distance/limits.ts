@@ -36,6 +36,10 @@ export const PROVING_DRIVE_M = 500;
 export const MIN_SPEED_MS = 1;
 /** Half of gravity: more than a car brakes or corners with in traffic. */
 export const MAX_ACCELERATION_MS2 = 5;
+/** A stray fix that changes the pace by less adds no length worth taking back. */
+export const MIN_JOLT_MS = MAX_ACCELERATION_MS2 / 2;
+/** A car turns less than this in a second. A wandering position turns any way. */
+export const MAX_TURN_DEGREES = 60;
 export const CAR_LENGTH_M = 4;
 /** Shorter legs add more noise than shape. */
 export const MIN_LEG_M = 2 * CAR_LENGTH_M;

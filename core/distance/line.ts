@@ -1,7 +1,7 @@
 /** The line on the map: the path, thinned to a bounded number of points. */
 import type { Coordinate } from '../model/fields';
 import { METRES_PER_DEGREE, metresBetween, RADIANS_PER_DEGREE } from './haversine';
-import type { Join, TrackPoint } from './stretches';
+import { placeOf, type Join, type TrackPoint } from './stretches';
 
 export interface TrackSegment {
   points: Coordinate[];
@@ -16,7 +16,9 @@ export const MAX_LINE_POINTS = MAX_VERTICES + MAX_LINE_SEGMENTS;
 
 /** Thinning begins at what no map shows, and gets coarser by this factor when the line is full. */
 const INVISIBLE_M = 1;
-const COARSER = 1.5;
+const COARSER = 1.3;
+/** Points are looked at every so many tolerances. A corner is cut by half of that at most. */
+const SPACING = 4;
 
 /** A thinned path. Its last vertex moves on for as long as the way to it is nearly straight. */
 export class Line {
@@ -28,13 +30,24 @@ export class Line {
   private shortestGapM = 0;
   private metresPerDegreeEast = 0;
 
-  copy(): Line {
-    return Object.assign(new Line(), this, { points: [...this.points], joins: [...this.joins] });
-  }
-
-  add(point: TrackPoint): void {
-    this.draw(point, point.join);
-    while (this.points.length > MAX_VERTICES || this.segments > MAX_LINE_SEGMENTS) this.coarsen();
+  /** A new line that goes on through the path's next points. */
+  through(next: readonly TrackPoint[]): Line {
+    const line = Object.assign(new Line(), this);
+    [line.points, line.joins] = [[...this.points], [...this.joins]];
+    let skipUntil = 0;
+    next.forEach((point, index) => {
+      // Points that lie closer together than the line is exact need no look, except beside a gap.
+      if (
+        point.along < skipUntil &&
+        point.join === 'followed' &&
+        next[index + 1]?.join === 'followed'
+      )
+        return;
+      line.draw(point, point.join);
+      while (line.points.length > MAX_VERTICES || line.segments > MAX_LINE_SEGMENTS) line.coarsen();
+      skipUntil = point.along + SPACING * line.toleranceM;
+    });
+    return line;
   }
 
   /** The line between two of the path's points. A long gap is drawn only `withLongGaps`. */
@@ -46,11 +59,12 @@ export class Line {
       if (vertex.index <= from.index || before === to) return;
       const point = vertex.index < to.index ? vertex : to;
       const join = this.joins[index];
-      if (join === 'none' || (join === 'longGap' && !withLongGaps)) {
-        // Nothing is drawn across it.
-      } else if (join === joinBefore) segments.at(-1)?.points.push(placeOf(point));
-      else segments.push({ points: [before, point].map(placeOf), bridged: join !== 'followed' });
-      [before, joinBefore] = [point, join];
+      const isDrawn = join !== 'none' && (join !== 'longGap' || withLongGaps);
+      if (isDrawn && join !== joinBefore)
+        segments.push({ points: [placeOf(before)], bridged: join !== 'followed' });
+      if (isDrawn) segments.at(-1)?.points.push(placeOf(point));
+      before = point;
+      joinBefore = join;
     });
     return segments;
   }
@@ -96,5 +110,3 @@ export class Line {
     points.forEach((point, index) => this.draw(point, joins[index] ?? 'none'));
   }
 }
-
-const placeOf = ({ fix: { lat, lon } }: TrackPoint): Coordinate => ({ lat, lon });

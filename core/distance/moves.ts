@@ -24,7 +24,6 @@ interface Move {
   /** After a first leg that holds the halt. The figures below begin here. */
   setsOff: TrackPoint;
   to: TrackPoint;
-  metres: number;
   aboveWalkingM: number;
   atVehicleSpeedM: number;
 }
@@ -45,7 +44,6 @@ const newMove = (from: TrackPoint, to: TrackPoint): Move => ({
   from,
   setsOff: to,
   to,
-  metres: 0,
   aboveWalkingM: 0,
   atVehicleSpeedM: 0,
 });
@@ -56,27 +54,33 @@ export const copyOfMoves = ({ parts, open }: Moves): Moves => ({ parts, open: { 
 
 /** Takes the path's next leg, which ends at `to`. */
 export function addLeg(moves: Moves, to: TrackPoint): void {
-  const from = moves.open.to;
-  const metres = to.along - from.along;
-  const ms = to.fix.t - from.fix.t;
-  const speed = Math.max(measuredSpeed(to.fix), (metres * SECOND) / ms);
-  // Where a standing receiver wanders too much to show a halt, the time that is missing does.
-  const holdsHalt = to.halted || ms - (metres / MIN_SPEED_MS) * SECOND >= MIN_HALT_MS;
-
+  const { open } = moves;
   if (to.join === 'longGap') {
-    moves.parts = extended(allParts(moves), LONG_GAP, from, to);
+    moves.parts = extended(allParts(moves), LONG_GAP, open.to, to);
     moves.open = newMove(to, to);
-  } else if (to.join === 'bridged') {
-    // Any silence may hide a halt. A slow one may be a walk as well as a jam in a tunnel.
-    beginMove(moves, from);
-    if (speed > MAX_WALKING_SPEED_MS) lengthenMove(moves.open, to, metres, speed);
-    else {
-      moves.open = newMove(moves.open.from, to);
-      beginMove(moves, to);
-    }
-  } else if (holdsHalt) beginMove(moves, to);
-  else lengthenMove(moves.open, to, metres, speed);
+  } else if (to.join === 'bridged') addSilence(moves, open.to, to);
+  else if (to.halted || lacksTime(open.to, to)) beginMove(moves, to);
+  else lengthenMove(open, to);
 }
+
+/** Where a standing receiver wanders too much to show a halt, the time that is missing does. */
+function lacksTime(from: TrackPoint, to: TrackPoint): boolean {
+  const spareMs = to.fix.t - from.fix.t - MIN_HALT_MS;
+  return spareMs > 0 && to.along - from.along <= (MIN_SPEED_MS * spareMs) / SECOND;
+}
+
+/** Any silence may hide a halt. A slow one may be a walk as well as a jam in a tunnel. */
+function addSilence(moves: Moves, from: TrackPoint, to: TrackPoint): void {
+  beginMove(moves, from);
+  if (speedOf(from, to) > MAX_WALKING_SPEED_MS) lengthenMove(moves.open, to);
+  else {
+    moves.open = newMove(moves.open.from, to);
+    beginMove(moves, to);
+  }
+}
+
+const speedOf = (from: TrackPoint, to: TrackPoint) =>
+  Math.max(measuredSpeed(to.fix), ((to.along - from.along) * SECOND) / (to.fix.t - from.fix.t));
 
 /** The stretches so far. A ride that is too short to ask about stays part of the walk before it. */
 export const partsOf = (moves: Moves): Part[] =>
@@ -91,11 +95,14 @@ function beginMove(moves: Moves, setsOff: TrackPoint): void {
   moves.open = newMove(moves.parts.at(-1)?.to ?? moves.open.from, setsOff);
 }
 
-function lengthenMove(move: Move, to: TrackPoint, metres: number, speed: number): void {
+function lengthenMove(move: Move, to: TrackPoint): void {
+  const from = move.to;
   move.to = to;
-  move.metres += metres;
-  if (speed > MAX_WALKING_SPEED_MS) move.aboveWalkingM += metres;
-  if (speed > VEHICLE_SPEED_MS) move.atVehicleSpeedM += metres;
+  // A proven ride lasts until the next halt, however slow it gets.
+  if (move.atVehicleSpeedM >= PROVING_RIDE_M) return;
+  const speed = speedOf(from, to);
+  if (speed > MAX_WALKING_SPEED_MS) move.aboveWalkingM += to.along - from.along;
+  if (speed > VEHICLE_SPEED_MS) move.atVehicleSpeedM += to.along - from.along;
 }
 
 /** With the open move. Movement that nothing has shown to be a walk is driving. */
@@ -106,7 +113,7 @@ function allParts({ parts, open }: Moves): Parts {
 
 function withMove(parts: Parts, move: Move): Parts {
   const { from, setsOff, to } = move;
-  if (move.atVehicleSpeedM >= PROVING_RIDE_M || move.aboveWalkingM > move.metres / 2)
+  if (move.atVehicleSpeedM >= PROVING_RIDE_M || move.aboveWalkingM > (to.along - setsOff.along) / 2)
     return withRide(continued(parts, setsOff), move);
   if (to.fix.t - setsOff.fix.t >= MIN_WALK_MS) return extended(parts, ON_FOOT, from, to);
   return continued(parts, to);

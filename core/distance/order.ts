@@ -31,19 +31,27 @@ export const emptyWindow = (): Window => ({
   refused: { invalid: 0, inaccurate: 0, repeated: 0, outOfOrder: 0 },
 });
 
+const { isFinite } = Number;
+
 /** 0,0 is what a receiver reports before it knows where it is. */
 const isValid = ({ t, lat, lon, accuracyM }: Fix) =>
-  Number.isFinite(t) &&
-  Math.abs(lat) <= 90 &&
-  Math.abs(lon) <= 180 &&
+  isFinite(t) &&
+  lat >= -90 &&
+  lat <= 90 &&
+  lon >= -180 &&
+  lon <= 180 &&
   (lat !== 0 || lon !== 0) &&
   !((accuracyM ?? 0) < 0);
+
+const isAmong = (fixes: Fix[], fix: Fix) =>
+  fixes.some(({ t, lat }) => t === fix.t && lat === fix.lat);
 
 export class Order {
   /** What the later stages have made of all fixes so far. */
   runs: Runs;
   /** The same halfway through the window, which is what will be settled next. */
   private halfway: Runs;
+  private latestAt = -Infinity;
 
   constructor(readonly window: Window) {
     this.runs = this.halfway = window.settled;
@@ -51,16 +59,17 @@ export class Order {
   }
 
   add(fix: Fix): void {
-    const { recent, misdated, refused } = this.window;
+    const { misdated, refused } = this.window;
     if (!isValid(fix)) refused.invalid++;
     else if ((fix.accuracyM ?? 0) > MAX_ACCURACY_M) refused.inaccurate++;
-    else if (misdated.some(({ t, lat }) => t === fix.t && lat === fix.lat)) refused.repeated++;
-    else if (fix.t > (recent[recent.length - 1]?.t ?? -Infinity)) this.append(fix);
+    else if (misdated.length > 0 && isAmong(misdated, fix)) refused.repeated++;
+    else if (fix.t > this.latestAt) this.append(fix);
     else this.insert(fix);
   }
 
   private append(fix: Fix): void {
     const { window } = this;
+    this.latestAt = fix.t;
     siftFix(this.runs, fix);
     if (window.recent.push(fix) % REORDER_WINDOW !== 0) return;
     const lastSettled = window.recent.splice(0, window.recent.length - REORDER_WINDOW).at(-1);

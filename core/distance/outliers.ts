@@ -83,13 +83,18 @@ export const lastUsableAt = ({ trusted, candidate }: Runs): number | null =>
 /** Takes the next usable fix in order of time. */
 export function siftFix(runs: Runs, fix: Fix): void {
   const { trusted, candidate } = runs;
-  const contender = trusted && candidate && contenderFor(trusted, candidate, fix);
   if (!trusted) propose(runs, newStart(runs, fix, AT_ONCE));
   else if (fix.t - (candidate ?? trusted).path.last.t < MIN_INTERVAL_MS) runs.tooSoon++;
-  else if (contender && extendRun(contender, fix, true)) propose(runs, contender);
+  else if (candidate) decideBetween(runs, trusted, candidate, fix);
+  else if (!extendRun(trusted, fix, false)) propose(runs, candidateAt(runs, trusted, fix));
+  runs.fixes++;
+}
+
+function decideBetween(runs: Runs, trusted: Run, candidate: Run, fix: Fix): void {
+  const contender = contenderFor(trusted, candidate, fix);
+  if (contender && extendRun(contender, fix, true)) propose(runs, contender);
   else if (extendRun(trusted, fix, false)) dropCandidate(runs);
   else propose(runs, candidateAt(runs, trusted, fix));
-  runs.fixes++;
 }
 
 /**
@@ -97,16 +102,16 @@ export function siftFix(runs: Runs, fix: Fix): void {
  * further than a position errs. With `acrossGaps`, a possible speed is enough after a silence.
  */
 function extendRun(run: Run, fix: Fix, acrossGaps: boolean): boolean {
-  const { last, pace } = run.path;
-  const ms = fix.t - last.t;
-  const step = metresBetween(last, fix);
+  const { path } = run;
+  const ms = fix.t - path.last.t;
+  const step = metresBetween(path.last, fix);
   const follows =
-    ms <= MAX_INTERVAL_MS
-      ? step <= MAX_ACCURACY_M + (pace * ms) / SECOND
-      : ms <= MAX_BRIDGED_GAP_MS &&
-        (acrossGaps || step <= (isUnderWay(run.path) ? MAX_ACCURACY_M : MAX_DRIFT_M));
-  if (!follows || !isPossible(step, ms)) return false;
-  extendPath(run.path, fix, step);
+    step <= MAX_ACCURACY_M ||
+    (ms <= MAX_INTERVAL_MS
+      ? step <= MAX_ACCURACY_M + (path.pace * ms) / SECOND
+      : acrossGaps || (step <= MAX_DRIFT_M && !isUnderWay(path)));
+  if (!follows || ms > MAX_BRIDGED_GAP_MS || !isPossible(step, ms)) return false;
+  extendPath(path, fix, step, ms);
   run.fixes++;
   return true;
 }

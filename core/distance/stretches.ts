@@ -56,7 +56,7 @@ export const lengthOf = ({ from, to }: Part): number => to.along - from.along;
 export const metresOf = (stretches: readonly Stretch[]): number =>
   stretches.reduce((sum, { metres }) => sum + metres, 0);
 
-const placeOf = ({ fix: { lat, lon } }: TrackPoint): Coordinate => ({ lat, lon });
+export const placeOf = ({ fix: { lat, lon } }: TrackPoint): Coordinate => ({ lat, lon });
 
 export const stretchOf = (part: Part): Stretch => ({
   kind: part.kind,
