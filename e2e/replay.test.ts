@@ -1,11 +1,17 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { simulateDrive } from '@logbook/core/test/drives';
+import { writeGpx } from '@logbook/core/traces/writeGpx';
 import type { Page } from 'playwright-core';
-import { expect, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { signUp } from './support/account';
 import { shown, tap, textOf } from './support/page';
 import { runProduct } from './support/product';
 
 const product = runProduct();
+const folder = mkdtempSync(join(tmpdir(), 'replay-'));
+afterAll(() => rmSync(folder, { recursive: true }));
 
 async function atReplay(): Promise<Page> {
   const page = await product.newPhone();
@@ -78,6 +84,19 @@ test('a replay whose last row is an old fix has its real duration', async () => 
   await tap(page, 'Stop');
   await shown(page, /· 4 min · Simulated$/).waitFor();
   expect(await textOf(page, 'summary-km')).toBe('3.6 km');
+});
+
+test('the screen takes taps while it reads 200,000 points, and counts incomplete ones', async () => {
+  const page = await atReplay();
+  const { fixes } = simulateDrive([[199_999, 15, 0.1]]);
+  const file = join(folder, 'long.gpx');
+  writeFileSync(file, writeGpx('Long', fixes).replace('</trkseg>', '<trkpt lat="48" lon="15"/>$&'));
+  await chooseFile(page, file);
+  await page.getByRole('radio', { name: '60×' }).click();
+  await page.getByRole('button', { name: 'Start replay', disabled: true }).waitFor();
+  await shown(page, 'long.gpx').waitFor({ timeout: 90_000 });
+  await shown(page, 'One point without a time or position is skipped.').waitFor();
+  await page.getByRole('button', { name: 'Start replay', disabled: false }).waitFor();
 });
 
 const { REAL_TRACE_FILE, REAL_TRACE_KM } = process.env;

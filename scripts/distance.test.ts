@@ -46,6 +46,24 @@ test('prints a line of JSON for each file', () => {
   expect(status).toBe(0);
 });
 
+test('names the doubtful part of the metres, the walk beside them, and incomplete points', () => {
+  const { fixes } = simulateDrive([
+    [100, 20],
+    [60, 0],
+    [240, 1.25],
+    [60, 0],
+    [100, 30],
+  ]);
+  const rows = [...fixes.map(packFix), [fixes[0]!.t, '', ''], ['', 48, 15], ['', 48, 15]];
+  const { stdout } = distance(saved('train.csv', ['t,lat,lon,accuracy,speed', ...rows].join('\n')));
+  expect(JSON.parse(stdout)).toMatchObject({
+    km: 5,
+    doubtfulMetres: expect.closeTo(3000, -2),
+    onFootMetres: expect.closeTo(300, -2),
+    skipped: { noTime: 2, noPosition: 1 },
+  });
+});
+
 test('names each file that it cannot read and the cause, measures the others, and fails', () => {
   const { stdout, stderr, status } = distance(
     saved('bad.csv', 't,lat,lon\n1778313600000,north,15'),

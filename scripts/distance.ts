@@ -5,10 +5,14 @@ import { readTrace } from '@logbook/core/traces/readTrace';
 
 function measure(file: string) {
   const odometer = new Odometer();
-  for (const fix of readTrace(readFileSync(file, 'utf8'))) odometer.add(fix);
-  const { doubtfulMetres, onFootMetres, used, skipped, bridgedGaps, ...reading } =
-    odometer.reading();
+  const incomplete = { noTime: 0, noPosition: 0 };
+  for (const fix of readTrace(readFileSync(file, 'utf8'), (lack) => incomplete[lack]++))
+    odometer.add(fix);
+  const reading = odometer.reading();
+  const { doubtfulMetres, onFootMetres, used, bridgedGaps } = reading;
+  // Nobody can be asked here, so the doubtful part is counted and named.
   const metres = reading.metres + doubtfulMetres;
+  const skipped = { ...incomplete, ...reading.skipped };
   return {
     file,
     metres,

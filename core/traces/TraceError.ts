@@ -1,4 +1,5 @@
-export const MAX_TRACE_CHARACTERS = 50_000_000;
+/** The app's own GPX export of its longest trip has about half of this. */
+export const MAX_TRACE_CHARACTERS = 100_000_000;
 
 export interface TraceProblem {
   /** The line of a CSV file or the number of a GPX point, from 1. */
@@ -10,6 +11,8 @@ const where = ({ row }: TraceProblem) => (row === undefined ? '' : `Row ${row}: 
 
 const MESSAGES = {
   empty: () => 'The file holds no GPS points.',
+  noTime: () => 'Its points have no times, so it is no recording. A planned route has none.',
+  noPosition: () => 'None of its points has both a time and a position. The receiver had no fix.',
   tooLarge: () => `The file is larger than ${MAX_TRACE_CHARACTERS / 1e6} MB.`,
   missingColumn: ({ value }) =>
     `No "${value}" column was found. Expected GPX, or CSV in UTF-8 with the columns t, lat and lon.`,

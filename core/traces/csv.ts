@@ -1,7 +1,6 @@
 import Papa from 'papaparse';
-import type { Fix } from '../model/fix';
 import { TraceError } from './TraceError';
-import { readCoordinate, readInstant, readMeasurement } from './values';
+import { isMissing, type PointText } from './values';
 
 /** Headers are compared in lower case, without spaces and punctuation. */
 const HEADERS = {
@@ -16,6 +15,8 @@ type Column = keyof typeof HEADERS;
 const REQUIRED: Column[] = ['t', 'lat', 'lon'];
 const SEPARATORS = [',', ';', '\t', '|'];
 const MAX_TITLE_ROWS = 50;
+/** A column in any other unit, such as km/h, is left unread. */
+const METRIC = /^[[(]?(m|m\/s|mps|met(er|re)s?)?[\])]?$/i;
 
 function indexOf(column: Column, header: string[]): number {
   const matches = header.map((cell) =>
@@ -42,7 +43,7 @@ function findHeader(text: string): { delimiter: string; header: string[]; index:
   throw new TraceError('missingColumn', { value: missing[0] });
 }
 
-export function readCsvFixes(file: string): Fix[] {
+export function readCsvPoints(file: string): PointText[] {
   // Papa Parse takes one kind of line end for the whole file.
   const text = file.replace(/\r\n?/g, '\n');
   const { delimiter, header, index } = findHeader(text);
@@ -50,28 +51,34 @@ export function readCsvFixes(file: string): Fix[] {
   const [error] = errors;
   if (error) throw new TraceError('badRow', { row: (error.row ?? 0) + 1 });
 
-  const reader = (column: Column) => {
+  const cellOf = (column: Column) => {
     const position = indexOf(column, header);
     return (cells: string[]) => cells[position]?.trim() ?? '';
   };
-  const [t, lat, lon, accuracy, speed] = [
-    reader('t'),
-    reader('lat'),
-    reader('lon'),
-    reader('accuracyM'),
-    reader('speedMs'),
-  ];
+  const [time, lat, lon] = [cellOf('t'), cellOf('lat'), cellOf('lon')];
+  const rows = data
+    .map((cells, line) => ({ cells, row: line + 1 }))
+    .slice(index + 1)
+    .filter(({ cells }) => cells.some((cell) => cell.trim()) && time(cells) !== time(header));
 
-  return data.flatMap((cells, line) => {
-    const filled = cells.findLastIndex((cell) => cell.trim() !== '') + 1;
-    if (line <= index || filled === 0 || t(cells) === t(header)) return [];
-    const row = line + 1;
-    if (filled > header.length) throw new TraceError('badRow', { row });
+  const first = rows[0]?.cells ?? [];
+  const required = [time(first), lat(first), lon(first)];
+  // A unit may have digits, as in WGS84 or ISO 8601, but does not begin with one.
+  const hasUnits = !required.every(isMissing) && !required.some((cell) => /^[+-]?\d/.test(cell));
+  const measurementOf = (column: Column) =>
+    hasUnits && !METRIC.test(cellOf(column)(first)) ? () => '' : cellOf(column);
+  const [accuracy, speed] = [measurementOf('accuracyM'), measurementOf('speedMs')];
+
+  return rows.slice(hasUnits ? 1 : 0).map(({ cells, row }) => {
+    if (cells.findLastIndex((cell) => cell.trim()) >= header.length)
+      throw new TraceError('badRow', { row });
     return {
-      t: readInstant(t(cells), row),
-      ...readCoordinate(lat(cells), lon(cells), row),
-      accuracyM: readMeasurement(accuracy(cells), row),
-      speedMs: readMeasurement(speed(cells), row),
+      row,
+      time: time(cells),
+      lat: lat(cells),
+      lon: lon(cells),
+      accuracy: accuracy(cells),
+      speed: speed(cells),
     };
   });
 }

@@ -1,15 +1,13 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import type { Coordinate } from '../model/fields';
 import { MAX_TRACE_CHARACTERS, TraceError } from './TraceError';
-import { readCoordinate } from './values';
+import { readCoordinate, type PointText } from './values';
 
 /** Texts are trimmed, and empty where the file has none. */
 export interface GpxPoint extends Coordinate {
   name: string;
   desc: string;
-  time: string;
-  speed: string;
-  accuracy: string;
+  cmt: string;
 }
 
 export interface GpxPath {
@@ -23,6 +21,8 @@ export interface Gpx {
   tracks: GpxPath[];
   /** Each `<rte>`. */
   routes: GpxPath[];
+  /** Each `<wpt>`. */
+  waypoints: GpxPoint[];
 }
 
 const parser = new XMLParser({
@@ -58,25 +58,22 @@ function parse(text: string): unknown {
 
 export const looksLikeXml = (text: string): boolean => /^\s*</.test(text);
 
-/** The tracks and routes of a GPX 1.0 or 1.1 file. Throws `TraceError`. */
-export function readGpx(text: string): Gpx {
+function rootOf(text: string): unknown {
   if (text.length > MAX_TRACE_CHARACTERS) throw new TraceError('tooLarge');
   const [gpx] = children(parse(text.trimStart()), 'gpx');
   if (gpx === undefined) throw new TraceError('badGpx');
+  return gpx;
+}
 
+/** The tracks, routes and waypoints of a GPX 1.0 or 1.1 file. Throws `TraceError`. */
+export function readGpx(text: string): Gpx {
+  const gpx = rootOf(text);
   let row = 0;
   const readPoint = (node: unknown): GpxPoint => ({
     ...readCoordinate(textOf(node, 'lat'), textOf(node, 'lon'), ++row),
     name: textOf(node, 'name'),
     desc: textOf(node, 'desc'),
-    time: textOf(node, 'time'),
-    speed:
-      textOf(node, 'speed') ||
-      textOf(node, 'extensions', 'speed') ||
-      textOf(node, 'extensions', 'TrackPointExtension', 'speed'),
-    accuracy:
-      textOf(node, 'extensions', 'accuracy') ||
-      textOf(node, 'extensions', 'TrackPointExtension', 'accuracy_horizontal'),
+    cmt: textOf(node, 'cmt'),
   });
   const readPaths = (tag: string, ...pointPath: string[]) =>
     children(gpx, tag).map((node) => ({
@@ -84,5 +81,28 @@ export function readGpx(text: string): Gpx {
       desc: textOf(node, 'desc'),
       points: children(node, ...pointPath).map(readPoint),
     }));
-  return { tracks: readPaths('trk', 'trkseg', 'trkpt'), routes: readPaths('rte', 'rtept') };
+  return {
+    tracks: readPaths('trk', 'trkseg', 'trkpt'),
+    routes: readPaths('rte', 'rtept'),
+    waypoints: children(gpx, 'wpt').map(readPoint),
+  };
+}
+
+/** The points of all tracks, or those of the routes if there is no track. Throws `TraceError`. */
+export function readGpxPoints(text: string): PointText[] {
+  const gpx = rootOf(text);
+  const tracked = children(gpx, 'trk', 'trkseg', 'trkpt');
+  return (tracked.length > 0 ? tracked : children(gpx, 'rte', 'rtept')).map((node, index) => ({
+    row: index + 1,
+    time: textOf(node, 'time'),
+    lat: textOf(node, 'lat'),
+    lon: textOf(node, 'lon'),
+    speed:
+      textOf(node, 'speed') ||
+      textOf(node, 'extensions', 'speed') ||
+      textOf(node, 'extensions', 'TrackPointExtension', 'speed'),
+    accuracy:
+      textOf(node, 'extensions', 'accuracy') ||
+      textOf(node, 'extensions', 'TrackPointExtension', 'accuracy_horizontal'),
+  }));
 }

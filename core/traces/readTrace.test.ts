@@ -28,6 +28,8 @@ test.each([
   ['mixed line ends', CSV.replace('\n', '\r\n')],
   ['blank rows', `\n${CSV.replaceAll('\n', '\n\n,,,,\n')}`],
   ['a title', `Drive to Melk, 9 May\n\n${CSV}`],
+  ['units under the header', CSV.replace('\n', '\nms,°,°,m,m/s\n')],
+  ['bracketed units, some left out', CSV.replace('\n', '\n,WGS84,WGS84,[m],\n')],
   ['spaces', CSV.replaceAll(',', ' , ')],
   ['a header repeated by joining files', CSV.replace('25\n', `25\n${HEADER}`)],
   [
@@ -52,6 +54,26 @@ test.each([
   expect(readTrace(text)).toEqual(FIXES);
 });
 
+test.each([
+  ['noPosition', CSV.replace('48.4103,15.6038', ',')],
+  ['noPosition', CSV.replace('48.4103,15.6038', 'NaN,NaN')],
+  ['noPosition', CSV.slice(0, -11)],
+  ['noPosition', GPX.replace(' lon="15.6038" lat="48.4103"', '')],
+  ['noTime', CSV.replace('1778313601500', '')],
+  ['noTime', GPX.replace('<time>2026-05-09T10:00:01.5+02:00</time>', '')],
+])('skips and reports a point with %s', (lack, text) => {
+  const reported: string[] = [];
+  expect(readTrace(text, (skipped) => reported.push(skipped))).toEqual([FIXES[0]]);
+  expect(reported).toEqual([lack]);
+});
+
+test('does not take km/h for metres a second', () => {
+  expect(readTrace(CSV.replace('\n', '\nms,°,°,m,km/h\n'))[0]).toEqual({
+    ...FIXES[0],
+    speedMs: null,
+  });
+});
+
 test('keeps the order of delivery and the fixes that the rule will skip', () => {
   expect(readTrace('t,lat,lon,accuracyM\n1778313601000,0,0,-1\n1778313600000,48,15,99')).toEqual([
     { t: 1778313601000, lat: 0, lon: 0, accuracyM: -1, speedMs: null },
@@ -74,7 +96,7 @@ test.each(
       `${HEADER}1778313600000,48,4102,15,6036,4,5,12`,
       { code: 'badRow', row: 2 },
     ],
-    ['a row that was cut off', CSV.slice(0, -11), { code: 'badNumber', row: 3, value: '' }],
+    ['rows without positions', `${HEADER}1778313600000,,\n,48,15`, { code: 'noPosition' }],
     ['an open quote', CSV.replace('48.4103', '"48.4103'), { code: 'badRow', row: 3 }],
     [
       'a word for a number',
@@ -103,18 +125,14 @@ test.each(
     ],
     ['GPX that was cut off', GPX.slice(0, -20), { code: 'badGpx' }],
     ['other XML', '<kml></kml>', { code: 'badGpx' }],
-    [
-      'GPX without times',
-      GPX.replace(/<time>.*?<\/time>/, ''),
-      { code: 'badTime', row: 1, value: '' },
-    ],
+    ['GPX without times', GPX.replace(/<time>.*?<\/time>/g, ''), { code: 'noTime' }],
     ['GPX nested without end', gpx('<a>'.repeat(5000) + '</a>'.repeat(5000)), { code: 'badGpx' }],
     [
       'GPX that refers to another file',
       '<!DOCTYPE gpx [<!ENTITY a SYSTEM "other.xml">]><gpx>&a;</gpx>',
       { code: 'badGpx' },
     ],
-    ['a planned route', gpx('<rte><rtept lat="48" lon="15"/></rte>'), { code: 'empty' }],
+    ['a planned route', gpx('<rte><rtept lat="48" lon="15"/></rte>'), { code: 'noTime' }],
     ['too much', ' '.repeat(MAX_TRACE_CHARACTERS + 1), { code: 'tooLarge' }],
   ].map(([name, text, problem]) => ({ name, text: text as string, problem: problem as object })),
 )('refuses $name', ({ text, problem }) => {
@@ -123,6 +141,12 @@ test.each(
 });
 
 describe('readGpx', () => {
+  test('gives waypoints with their comments', () => {
+    expect(readGpx(gpx('<wpt lat="48.41" lon="15.6"><cmt>Links</cmt></wpt>')).waypoints).toEqual([
+      { lat: 48.41, lon: 15.6, name: '', desc: '', cmt: 'Links' },
+    ]);
+  });
+
   test('gives routes with their names and descriptions as text', () => {
     const { routes } = readGpx(
       gpx(`<rte><name>007</name><desc>Stein &amp; Und</desc>

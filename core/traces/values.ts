@@ -2,6 +2,16 @@ import { calendarDateSchema, instantSchema, type Coordinate } from '../model/fie
 import { SECOND } from '../time/units';
 import { TraceError } from './TraceError';
 
+/** A point as its file words it. Texts are trimmed, and empty where the file has none. */
+export interface PointText {
+  row: number;
+  time: string;
+  lat: string;
+  lon: string;
+  accuracy: string;
+  speed: string;
+}
+
 const DECIMAL = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
 const UNKNOWN = /^(|-|nan|null|none|n\/?a)$/i;
 const PLAIN_DIGITS = /^\d+([.,]\d+)?$/;
@@ -16,8 +26,10 @@ function readNumber(value: string, row: number, limit = Number.MAX_VALUE): numbe
   return number;
 }
 
+export const isMissing = (value: string): boolean => UNKNOWN.test(value);
+
 export const readMeasurement = (value: string, row: number): number | null =>
-  UNKNOWN.test(value) ? null : readNumber(value, row);
+  isMissing(value) ? null : readNumber(value, row);
 
 export const readCoordinate = (lat: string, lon: string, row: number): Coordinate => ({
   lat: readNumber(lat, row, 90),

@@ -1,17 +1,19 @@
 import type { Fix } from '@logbook/core/model/fix';
 import { sampleDrive } from '@logbook/core/recording/sampleDrive';
-import { readTrace } from '@logbook/core/traces/readTrace';
-import { MAX_TRACE_CHARACTERS, TraceError } from '@logbook/core/traces/TraceError';
+import { TraceError } from '@logbook/core/traces/TraceError';
 import { useState } from 'react';
 import { useTexts } from '@/contexts/TextsContext';
+import { readTraceFile } from '@/services/traceFile/readTraceFile.web';
 
 /** The drive to replay: the bundled one until the learner chooses a file that can be read. */
 export function useReplayDrive() {
   const { t } = useTexts();
-  const [drive, setDrive] = useState<{ fileName?: string; fixes: Fix[] }>(() => ({
+  const [drive, setDrive] = useState<{ fileName?: string; fixes: Fix[]; skipped: number }>(() => ({
     fixes: sampleDrive(),
+    skipped: 0,
   }));
   const [problem, setProblem] = useState('');
+  const [isReading, setIsReading] = useState(false);
 
   function causeOf(error: unknown): string {
     if (!(error instanceof TraceError)) return '';
@@ -20,13 +22,14 @@ export function useReplayDrive() {
   }
 
   async function read(file: File) {
+    setProblem('');
+    setIsReading(true);
     try {
-      if (file.size > MAX_TRACE_CHARACTERS) throw new TraceError('tooLarge');
-      setDrive({ fileName: file.name, fixes: readTrace(await file.text()) });
-      setProblem('');
+      setDrive({ fileName: file.name, ...(await readTraceFile(file)) });
     } catch (error) {
       setProblem(t('liveTrip.replay.unreadable', { file: file.name, cause: causeOf(error) }));
     }
+    setIsReading(false);
   }
 
   function chooseFile() {
@@ -38,5 +41,5 @@ export function useReplayDrive() {
     input.click();
   }
 
-  return { drive, problem, chooseFile };
+  return { drive, problem, isReading, chooseFile };
 }

@@ -18,6 +18,8 @@ interface StartScreenProps {
   examRouteName?: string;
   /** Fixes to play in place of the GPS. */
   replay?: readonly Fix[];
+  /** Holds Start back, as while a file is being read. */
+  isPreparing?: boolean;
   /** Stands above the choice of companion. */
   children?: ReactNode;
 }
@@ -27,6 +29,7 @@ export function StartScreen({
   examRouteId,
   examRouteName,
   replay,
+  isPreparing,
   children,
 }: StartScreenProps) {
   const { t } = useTexts();
@@ -53,7 +56,7 @@ export function StartScreen({
       size="large"
       icon="play"
       label={t(replay ? 'liveTrip.replay.start' : 'liveTrip.start')}
-      disabled={!plan || cars.isPending}
+      disabled={!plan || cars.isPending || isPreparing}
       busy={isStarting}
       onPress={() => plan && start({ plan, replay })}
     />

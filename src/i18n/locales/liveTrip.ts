@@ -108,11 +108,17 @@ export const liveTrip = inBothLanguages(
       speed: 'Replay speed',
       start: 'Start replay',
       finished: 'The replay has finished. Tap Stop to see the summary.',
+      skipped: {
+        one: 'One point without a time or position is skipped.',
+        other: '%{count} points without a time or position are skipped.',
+      },
       unreadable: '%{file} cannot be read. %{cause}',
       row: 'Row %{row}: %{cause}',
       problems: {
         empty: 'It holds no GPS points.',
-        tooLarge: 'It is larger than 50 MB.',
+        noTime: 'Its points have no times. Choose a recorded drive, not a planned route.',
+        noPosition: 'None of its points has both a time and a position.',
+        tooLarge: 'It is larger than 100 MB.',
         missingColumn:
           'There is no column “%{value}”. Use GPX, or CSV in UTF-8 with the columns t, lat and lon.',
         duplicateColumn: 'There is more than one column for “%{value}”.',
@@ -233,11 +239,18 @@ export const liveTrip = inBothLanguages(
       speed: 'Abspieltempo',
       start: 'Abspielen',
       finished: 'Das Abspielen ist fertig. Tipp auf Stopp, um die Zusammenfassung zu sehen.',
+      skipped: {
+        one: 'Ein Punkt ohne Uhrzeit oder Position wird übersprungen.',
+        other: '%{count} Punkte ohne Uhrzeit oder Position werden übersprungen.',
+      },
       unreadable: '%{file} lässt sich nicht lesen. %{cause}',
       row: 'Zeile %{row}: %{cause}',
       problems: {
         empty: 'Die Datei enthält keine GPS-Punkte.',
-        tooLarge: 'Die Datei ist größer als 50 MB.',
+        noTime:
+          'Die Punkte haben keine Uhrzeit. Wähle eine aufgezeichnete Fahrt, keine geplante Route.',
+        noPosition: 'Kein Punkt hat zugleich eine Uhrzeit und eine Position.',
+        tooLarge: 'Die Datei ist größer als 100 MB.',
         missingColumn:
           'Die Spalte „%{value}“ fehlt. Nimm GPX oder CSV in UTF-8 mit den Spalten t, lat und lon.',
         duplicateColumn: 'Für „%{value}“ gibt es mehr als eine Spalte.',
