@@ -8,12 +8,13 @@ import { useMemo } from 'react';
 import { ReviewNotice } from '@/components/drive/AutomaticSaveNotice';
 import { TripMap } from '@/components/map/TripMap';
 import { FaultSummary } from '@/components/practice/FaultSummary';
-import { Button, Card, Label, Notice } from '@/components/ui';
+import { Card, Label, Notice } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useTrack } from '@/hooks/useTrack';
 import type { Stored } from '@/services/logbook/records';
 import { AbroadNotice } from './AbroadNotice';
 import { RecordingFacts } from './RecordingFacts';
+import { TrackNotice } from './TrackNotice';
 import { TripFacts } from './TripFacts';
 
 export function TripDetail({ trip }: { trip: Stored<Trip> }) {
@@ -51,19 +52,7 @@ export function TripDetail({ trip }: { trip: Stored<Trip> }) {
         />
       </Card>
       <AbroadNotice {...trip} kmAbroad={abroad} />
-      {(fixes.isError || incomplete) && (
-        <Notice
-          tone="caution"
-          text={t(incomplete ? 'history.detail.trackIncomplete' : 'history.detail.trackFailed')}
-        >
-          <Button
-            variant="raised"
-            label={t('common.retry')}
-            busy={fixes.isFetching}
-            onPress={() => void fixes.refetch()}
-          />
-        </Notice>
-      )}
+      {(fixes.isError || incomplete) && <TrackNotice fixes={fixes} />}
       {trip.refusal !== null ? (
         <Notice
           tone="danger"
