@@ -1,4 +1,4 @@
-import { formatDate } from '@logbook/core/format';
+import { formatDate, formatDuration } from '@logbook/core/format';
 import { routeText, type Route } from '@logbook/core/places/routeText';
 import { isNotable } from '@logbook/core/recording/summary';
 import type { TripView } from '@logbook/core/recording/tripView';
@@ -28,7 +28,9 @@ export function SummaryCard({ view, actions, route, isReview }: SummaryCardProps
   const { t, km, language } = useTexts();
   const { recording, stretches, startAt } = view;
   const companion = useCompanionNames().get(recording.companionId);
-  const plate = plateField.safeParse(useWatch<TripDetailsText>({ name: 'plate' })).data;
+  const [plate, roadTypes] = useWatch<TripDetailsText, ['plate', 'roadTypes']>({
+    name: ['plate', 'roadTypes'],
+  });
   const [isAdjusting, setAdjusting] = useState(
     isReview || recording.chosenStartAt !== null || recording.chosenEndAt !== null,
   );
@@ -36,9 +38,12 @@ export function SummaryCard({ view, actions, route, isReview }: SummaryCardProps
     recording.examRouteId === null &&
     stretches.filter(isNotable).every(({ kind }) => kind === 'driven');
   const way = routeText({ ...route, ...actions.keptPlaces?.() });
-  const who = [
+  const hasMap = (isAdjusting || !isOrdinary) && stretches.length > 0;
+  const facts = [
     companion,
-    plate || t('tripForm.cars.none'),
+    plateField.safeParse(plate).data || t('tripForm.cars.none'),
+    // A map pushes the chips off the screen, and no suggestion may be saved unseen.
+    hasMap && roadTypes.map((type) => t(`words.roadType.${type}`)).join(', '),
     recording.simulated && t('words.simulated'),
   ];
   return (
@@ -51,16 +56,16 @@ export function SummaryCard({ view, actions, route, isReview }: SummaryCardProps
           <Label variant="small">
             {formatDate(tripStart({ ...recording, startAt }).date, language)}
           </Label>
-          <Label variant="small">{timesIn(recording, view)}</Label>
+          <Label variant="small">
+            {timesIn(recording, view)} · {formatDuration(view.endAt - startAt)}
+          </Label>
         </View>
       </View>
       {way !== '' && <Label variant="strong">{way}</Label>}
       <Label variant="small" ink="quietInk">
-        {who.filter(Boolean).join(' · ')}
+        {facts.filter(Boolean).join(' · ')}
       </Label>
-      {(isAdjusting || !isOrdinary) && stretches.length > 0 && (
-        <OpenTripMap view={view} height={140} />
-      )}
+      {hasMap && <OpenTripMap view={view} height={140} />}
       {isAdjusting ? (
         <EndAdjuster view={view} actions={actions} />
       ) : (
