@@ -9,7 +9,7 @@ import { readOutbox } from '../logbook/records';
 import { prepareDatabase } from './migrations';
 
 vi.mock('expo-localization', () => ({}));
-vi.mock('../account/tokenStore', () => ({}));
+vi.mock('../account/tokenStore', () => ({ tokenStore: () => ({}) }));
 
 /** Launches today's code on a copy of the database that a release wrote. Neither that file nor its expectations ever change. */
 async function launchOn(release: string) {

@@ -59,7 +59,7 @@ vi.mock('react-native', () => ({
 vi.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 vi.mock('../database/appDatabase', () => ({ appDatabase: async () => phone.database }));
 vi.mock('../account/tokenStore', () => ({
-  tokenStore: { read: async () => null, write: async () => {}, clear: async () => {} },
+  tokenStore: () => ({ read: async () => null, write: async () => {}, clear: async () => {} }),
 }));
 vi.mock('../crashReports', () => ({ reportError: (error: unknown) => phone.errors.push(error) }));
 vi.mock('../api', () => ({
