@@ -26,7 +26,9 @@ export function followsRoute(report: readonly Coordinate[], route: readonly Coor
     SAME_STREET_M,
   );
   for (let along = 0; along < reported.lengthM + STEP_M; along += STEP_M) {
-    leads.add(reported.pointAt(along), STEP_M);
+    // A lead that began any later could not match.
+    if (along <= SPARE_SHARE * reported.lengthM) leads.add(reported.pointAt(along), STEP_M);
+    else leads.advance(reported.pointAt(along), STEP_M);
     const isMatch = leads.all.some(({ followedM, movedM }) => {
       const [missingM, addedM] = [known.lengthM - followedM, reported.lengthM - movedM];
       return (
@@ -36,7 +38,6 @@ export function followsRoute(report: readonly Coordinate[], route: readonly Coor
       );
     });
     if (isMatch) return true;
-    if (leads.all.length === 0 && along > SPARE_SHARE * reported.lengthM) return false;
   }
   return false;
 }

@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { sampleRoute } from '../test/routes';
-import { readExamRoutes, RouteFileError } from './readExamRoutes';
+import { sampleRoute, waypointsAt, type Corner } from '../test/routes';
+import { readExamRoutes } from './readExamRoutes';
+import { draftOf } from './routeDraft';
+import { RouteFileError } from './RouteFileError';
 
 const route = sampleRoute();
 const json = (...routes: unknown[]) => JSON.stringify(routes);
@@ -10,6 +12,12 @@ const withSecondWaypoint = (changes: object) => ({
 });
 const gpx = (content: string) =>
   `<?xml version="1.0"?><gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1">${content}</gpx>`;
+
+const pointsAt = (tag: string, ...corners: Corner[]) =>
+  waypointsAt(...corners)
+    .map(({ lat, lon, instruction }) => `<${tag} lat="${lat}" lon="${lon}">${instruction}</${tag}>`)
+    .join('');
+const square = `<rte><name>A</name>${pointsAt('rtept', [0, 0], [500, 0, '<desc>Left</desc>'], [500, 500], [0, 500], [0, 0])}</rte>`;
 
 describe('JSON', () => {
   it('computes the length, whatever the file says', () => {
@@ -74,6 +82,23 @@ describe('GPX', () => {
     expect(read?.waypoints.map(({ instruction }) => instruction)).toEqual(['', 'Links & halten']);
   });
 
+  it('puts each <wpt> on the line, and where that passes twice, in the order of the file', () => {
+    const signs = pointsAt(
+      'wpt',
+      [0, 0, '<name>Go</name>'],
+      [505, -5, '<desc>Left</desc>'],
+      [520, 250, '<name>WPT003</name><desc>Park</desc>'],
+      [300, 500],
+      [0, 500, '<name>WPT005</name><cmt>Left again</cmt>'],
+      [0, 0, '<name>Stop</name>'],
+    );
+    const [read] = readExamRoutes(gpx(signs + square), { regionName: 'Melk' });
+    expect(read?.lengthKm).toBe(2);
+    expect(
+      draftOf(read!.waypoints).cues.map((cue) => `${Math.round(cue.along)} ${cue.instruction}`),
+    ).toEqual(['0 Go', '500 Left', '750 Park', '1500 Left again', '2000 Stop']);
+  });
+
   it('reads a track where there is no route', () => {
     expect(readExamRoutes(gpx(track), { regionName: 'Melk' })).toMatchObject([
       { name: 'Track', lengthKm: 2.2 },
@@ -100,6 +125,8 @@ it.each([
     gpx('<rte><name>A</name><rtept lat="48" lon="15"/><rtept lat="48.1" lon="15"/></rte>'),
     /^Route 1, regionName: missing/,
   ],
+  [gpx(pointsAt('wpt', [250, 250, '<name>Café</name>']) + square), /^<wpt> 1 \("Café"\) is more/],
+  [gpx(pointsAt('wpt', [250, 0, '<name>Stop</name>']) + square + square), /on several routes/],
   [gpx('<rte>'), /not well-formed GPX/],
   [gpx('<wpt lat="48" lon="15"/>'), /holds no routes/],
 ])('names the fault of bad file %#', (text, message) => {

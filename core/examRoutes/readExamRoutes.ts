@@ -8,16 +8,13 @@ import {
   type ExamRoute,
 } from '../model/examRoute';
 import { RouteLine } from '../practice/RouteLine';
-import { looksLikeXml, readGpx } from '../traces/gpx';
-import { TraceError } from '../traces/TraceError';
+import { looksLikeXml } from '../traces/gpx';
+import { gpxRoutes } from './gpxRoutes';
+import { RouteFileError } from './RouteFileError';
 
 const MAX_ROUTES = 1000;
 /** An exam takes under an hour, so a longer line has a mistyped coordinate. */
 const LENGTH_KM = { least: 0.1, most: 200 };
-
-export class RouteFileError extends Error {
-  override readonly name = 'RouteFileError';
-}
 
 /** These win over what the file says. */
 export type RouteOverrides = Partial<Pick<ExamRoute, 'regionName' | 'name' | 'reportedCount'>>;
@@ -43,18 +40,6 @@ const fileRouteSchema = z.strictObject({
   reportedCount: reportedCount.optional(),
   waypoints: z.array(waypointSchema.extend({ instruction }).strict()).min(2).max(MAX_WAYPOINTS),
 });
-
-function gpxRoutes(text: string): unknown[] {
-  try {
-    const { routes, tracks } = readGpx(text);
-    return (routes.length > 0 ? routes : tracks).map((path) => ({
-      ...(path.name && { name: path.name }),
-      waypoints: path.points.map(({ lat, lon, desc }) => ({ lat, lon, instruction: desc })),
-    }));
-  } catch (failure) {
-    throw failure instanceof TraceError ? new RouteFileError(failure.message) : failure;
-  }
-}
 
 function jsonRoutes(text: string): unknown[] {
   try {

@@ -27,17 +27,22 @@ export class Leads {
   }
 
   add(position: Coordinate, movedM: number): void {
+    this.advance(position, movedM);
+    const spots = this.line.spotsNear(position, this.radiusM).sort((a, b) => a.offset - b.offset);
+    for (const { along } of spots) {
+      if (this.all.every((lead) => Math.abs(lead.along - along) > SAME_LEAD_M))
+        this.all.push({ along, followedM: 0, movedM: 0 });
+    }
+  }
+
+  /** Follows the leads that there are, without searching the whole line for new ones. */
+  advance(position: Coordinate, movedM: number): void {
     this.all = this.all.flatMap((lead) => {
       const spot = this.line.spotAhead(lead.along, position, movedM, this.radiusM);
       if (!spot) return [];
       const followedM = lead.followedM + spot.along - lead.along;
       return { along: spot.along, followedM, movedM: lead.movedM + movedM };
     });
-    const spots = this.line.spotsNear(position, this.radiusM).sort((a, b) => a.offset - b.offset);
-    for (const { along } of spots) {
-      if (this.all.every((lead) => Math.abs(lead.along - along) > SAME_LEAD_M))
-        this.all.push({ along, followedM: 0, movedM: 0 });
-    }
   }
 
   clear(): void {

@@ -3,10 +3,10 @@ import { createHash } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
 import {
   readExamRoutes,
-  RouteFileError,
   type FileRoute,
   type RouteOverrides,
 } from '@logbook/core/examRoutes/readExamRoutes';
+import { RouteFileError } from '@logbook/core/examRoutes/RouteFileError';
 import { regionKey, type NewRoute } from './store';
 
 const MAX_FILE_BYTES = 20_000_000;
