@@ -56,7 +56,7 @@ test('check 05: a tracked 5.0 km route is saved with its distance and its line',
   await expectText(page, 'trip-km', '5.0 km');
   const line = await page.getByTestId('map-track').boundingBox();
   expect(Math.max(line!.width, line!.height)).toBeGreaterThan(150);
-  for (const text of ['Town, Country road', '<b>First</b> drive', 'Positions used'])
+  for (const text of ['Town, Country road', '<b>First</b> drive', 'Recording details'])
     await shown(page, text).waitFor();
 });
 
@@ -150,7 +150,14 @@ test('after a crash the trip is offered, and continuing bridges the gap with a d
   await tap(page, 'Save');
   await tripRows(page).click();
   await page.getByTestId('map-gaps').waitFor();
-  expect(await shown(page, 'Gaps bridged (dashed)').locator('..').innerText()).toMatch(/\s1$/);
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await tap(page, 'Recording details');
+  await tap(page, 'Share as text');
+  await shown(page, 'Copied').waitFor();
+  const details = await page.evaluate(() => navigator.clipboard.readText());
+  expect(details.split('\n')).toEqual(
+    expect.arrayContaining(['Restarts of the app: 1', 'Gaps bridged (dashed): 1']),
+  );
 });
 
 test('after a night with a flat battery the trip is saved, and the next one starts', async () => {

@@ -149,7 +149,10 @@ test.each(LOOKS)(
     await tripRows(page).nth(4).waitFor();
     await inspect('history', 'history.title');
     await tripRows(page).first().click();
-    await inspect('trip', 'history.detail.used');
+    await inspect('trip', 'diagnostics.title');
+    await press('diagnostics.title');
+    await shown(page, t('diagnostics.shareHint')).scrollIntoViewIfNeeded();
+    await inspect('recording-details', 'diagnostics.share');
     await visit('edit-trip', 'history.detail.edit', 'tripForm.distanceMeasured');
     await press('ownRoutes.saveAs');
     await inspect('new-route', 'ownRoutes.pickHowTo');

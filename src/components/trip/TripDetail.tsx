@@ -13,7 +13,7 @@ import { useTexts } from '@/contexts/TextsContext';
 import { useTrack } from '@/hooks/useTrack';
 import type { Stored } from '@/services/logbook/records';
 import { AbroadNotice } from './AbroadNotice';
-import { RecordingFacts } from './RecordingFacts';
+import { RecordingDetails } from './RecordingDetails';
 import { TrackNotice } from './TrackNotice';
 import { TripFacts } from './TripFacts';
 
@@ -26,6 +26,7 @@ export function TripDetail({ trip }: { trip: Stored<Trip> }) {
   // Release 0.1.0 did not measure this on saving.
   const abroad =
     trip.kmAbroad ?? (lines && !incomplete ? kmAbroad(lines.track, trip.distanceKm) : null);
+  const wasRecorded = trip.source === 'tracked' || trip.source === 'practice';
   const hasPositions =
     trip.pointCount > 0 || trip.startCoordinate !== null || trip.endCoordinate !== null;
   return (
@@ -63,7 +64,13 @@ export function TripDetail({ trip }: { trip: Stored<Trip> }) {
         trip.pendingSync && <Notice text={t('history.detail.unsyncedText')} />
       )}
       <TripFacts trip={trip} />
-      {track && !incomplete && <RecordingFacts reading={track.reading()} />}
+      {wasRecorded && fixes.data && !incomplete && (
+        <RecordingDetails
+          trip={trip}
+          fixes={fixes.data}
+          reading={(track ?? trackOf([])).reading()}
+        />
+      )}
     </>
   );
 }

@@ -1,0 +1,113 @@
+import { recordingDetails } from '@logbook/core/diagnostics/recordingDetails';
+import { SKIP_REASONS, type Reading } from '@logbook/core/distance/Odometer';
+import { formatDuration, formatStopwatch, formatWhole } from '@logbook/core/format';
+import type { Fix } from '@logbook/core/model/fix';
+import type { Trip } from '@logbook/core/model/trip';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { Button, Facts, Icon, Label, ListRow } from '@/components/ui';
+import type { Fact } from '@/components/ui/Facts';
+import { useTexts } from '@/contexts/TextsContext';
+import { useJournal } from '@/hooks/useJournal';
+import { describeDevice, shareText } from '@/services/diagnostics/share';
+import { showToast } from '@/stores/toastStore';
+
+interface RecordingDetailsProps {
+  trip: Trip;
+  fixes: readonly Fix[];
+  reading: Reading;
+}
+
+/** How well a trip was recorded, behind one row. */
+export function RecordingDetails(props: RecordingDetailsProps) {
+  const { t } = useTexts();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon="pulse-outline"
+        title={t('diagnostics.title')}
+        trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />}
+        expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+      />
+      {isOpen && <OpenDetails {...props} />}
+    </>
+  );
+}
+
+function OpenDetails({ trip, fixes, reading }: RecordingDetailsProps) {
+  const { t, km, language } = useTexts();
+  const journal = useJournal(trip.id);
+  const share = useMutation({
+    mutationFn: shareText,
+    onSuccess: (how) => how === 'copied' && showToast(t('diagnostics.copied')),
+    onError: () => showToast(t('diagnostics.notShared'), 'danger'),
+  });
+  if (!journal) return null;
+
+  const { fixesPerMinute, longestSilenceMs, phone } = recordingDetails({ ...trip, fixes, journal });
+  const count = (value: number) => formatWhole(value, language);
+  const reasons = SKIP_REASONS.filter((reason) => reading.skipped[reason] > 0);
+  const phoneFacts = phone && [
+    { label: t('diagnostics.background'), value: formatStopwatch(phone.backgroundMs) },
+    { label: t('diagnostics.appRestarts'), value: count(phone.appRestarts) },
+    { label: t('diagnostics.gpsRestarts'), value: count(phone.gpsRestarts) },
+    { label: t('diagnostics.refusals'), value: phone.refusals ? count(phone.refusals) : undefined },
+    {
+      label: t('diagnostics.permission'),
+      value: phone.access.map((access) => t(`diagnostics.access.${access}`)).join(', '),
+    },
+    {
+      label: t('diagnostics.batterySaver'),
+      value: phone.batterySaver ? t('diagnostics.on') : undefined,
+    },
+    {
+      label: t('diagnostics.withheld'),
+      value: phone.withheldMs ? formatStopwatch(phone.withheldMs) : undefined,
+    },
+  ];
+  const facts: Fact[] = [
+    { label: t('diagnostics.fixesPerMinute'), value: count(fixesPerMinute) },
+    { label: t('diagnostics.longestSilence'), value: formatStopwatch(longestSilenceMs) },
+    ...(phoneFacts ?? []),
+    { label: t('history.detail.used'), value: count(reading.used) },
+    {
+      label: t('history.detail.skipped'),
+      value: count(reasons.reduce((sum, reason) => sum + reading.skipped[reason], 0)),
+    },
+    ...reasons.map((reason) => ({
+      label: t(`history.skipReason.${reason}`),
+      value: count(reading.skipped[reason]),
+      nested: true,
+    })),
+    { label: t('history.detail.gaps'), value: count(reading.bridgedGaps) },
+  ];
+  const text = [
+    `${t('common.appName')} ${describeDevice()}`,
+    `${km(trip.distanceKm)}, ${formatDuration(trip.endAt - trip.startAt)}`,
+    ...facts.flatMap(({ label, value, nested }) =>
+      value ? `${nested ? '- ' : ''}${label}: ${value}` : [],
+    ),
+  ].join('\n');
+
+  return (
+    <>
+      <Facts facts={facts} />
+      {!phone && (
+        <Label variant="small" ink="quietInk">
+          {t('diagnostics.noJournal')}
+        </Label>
+      )}
+      <Button
+        variant="raised"
+        icon="share-outline"
+        label={t('diagnostics.share')}
+        onPress={() => share.mutate(text)}
+      />
+      <Label variant="small" ink="quietInk" centred>
+        {t('diagnostics.shareHint')}
+      </Label>
+    </>
+  );
+}
