@@ -18,6 +18,10 @@ export const TOOLTIP = {
   separator: '',
   cursor: { fill: 'var(--raised)', stroke: 'var(--hairline)' },
   contentStyle: {
+    // A label can hold a long name, which would leave a phone's screen.
+    maxWidth: 220,
+    whiteSpace: 'normal',
+    overflowWrap: 'anywhere',
     background: 'var(--bar)',
     borderColor: 'var(--hairline)',
     borderRadius: 'var(--corner-control)',
