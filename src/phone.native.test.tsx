@@ -109,7 +109,7 @@ test('Start asks for location, for background location, and then once for notifi
   Object.assign(phone, { foreground: 'undetermined', background: 'undetermined' });
   Object.assign(notifications, { permission: 'undetermined', answer: 'denied', questions: 0 });
   open('drive');
-  await see('Test Companion');
+  await see(/^Number plate/);
   await tap('Start');
   await tap('Continue');
   await see('Record with the screen locked');
