@@ -1,4 +1,5 @@
-// Jest runs only the tests that render the app as a phone does, since Vitest cannot load expo-router.
+// Jest runs only the tests that render the app as a phone does, since Vitest cannot load
+// expo-router.
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const project = (platform) => ({

@@ -8,7 +8,10 @@ import { Screen, Waiting } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useOutlook } from '@/hooks/useOutlook';
 
-/** The list, or with `?edit=ID` that deadline's form. An id that is not in the list makes a new deadline. */
+/**
+ * The list, or with `?edit=ID` that deadline's form. An id that is not in the list makes a new
+ * deadline.
+ */
 export default function Deadlines() {
   const { t } = useTexts();
   const editedId = idSchema.safeParse(useLocalSearchParams().edit).data;

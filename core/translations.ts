@@ -27,7 +27,10 @@ export const inBothLanguages = <Texts>(en: Texts, de: NoInfer<Texts>): Record<La
 type Groups = Record<string, Record<Language, object>>;
 export type TextsOf<G extends Groups> = { [Name in keyof G]: G[Name]['en'] };
 
-/** One translate function per language, over groups of texts. Values fill `%{name}`, and `count` picks the plural. */
+/**
+ * One translate function per language, over groups of texts. Values fill `%{name}`, and `count`
+ * picks the plural.
+ */
 export function createTranslators<G extends Groups>(
   groups: G,
 ): Record<Language, Translate<TextsOf<G>>> {

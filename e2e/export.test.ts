@@ -21,7 +21,9 @@ const TRIPS = [42.5, 30.1, 47.4].map((distanceKm, index) =>
   }),
 );
 
-/** A phone whose print dialog is replaced by "Save as PDF". `createPdf` gives the text of each page. */
+/**
+ * A phone whose print dialog is replaced by "Save as PDF". `createPdf` gives the text of each page.
+ */
 async function phoneWithPrinter(seed: Seed) {
   const page: Page = await product.newPhone();
   const createPdf = await attachPrinter(page);

@@ -24,7 +24,10 @@ beforeAll(async () => {
 });
 afterAll(() => browser.close());
 
-/** Prints, and checks that the browser made the pages that were planned, with all text inside its cell. */
+/**
+ * Prints, and checks that the browser made the pages that were planned, with all text inside its
+ * cell.
+ */
 async function print(html: string): Promise<string[]> {
   const pages = await pdfPages(await printPdf(page, html));
   const heights = await page

@@ -33,7 +33,10 @@ async function chooseFile(page: Page, file: string | { name: string; text: strin
   );
 }
 
-/** Replays and saves, and returns the km on Live Trip, Home, History and Trip Detail, then on the last three after a reload. */
+/**
+ * Replays and saves, and returns the km on Live Trip, Home, History and Trip Detail, then on the
+ * last three after a reload.
+ */
 async function kmOnEveryScreen(page: Page): Promise<string[]> {
   await tap(page, 'Start replay');
   await shown(page, /^The replay has finished/).waitFor({ timeout: 90_000 });

@@ -64,7 +64,10 @@ async function phoneWith(language: Language, colorScheme: 'dark' | 'light') {
   const problems: string[] = [];
   let seen = 0;
 
-  /** Checks the screen once it shows that text. With SCREENSHOTS set to a folder, it keeps pictures too. */
+  /**
+   * Checks the screen once it shows that text. With SCREENSHOTS set to a folder, it keeps pictures
+   * too.
+   */
   async function inspect(name: string, text: AppTextKey) {
     await shown(page, t(text)).first().waitFor();
     // Dialogs fade in, and a half-faded one has too little contrast.

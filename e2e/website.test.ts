@@ -49,7 +49,8 @@ const LOGBOOK: Seed = {
     }),
   ],
   tracks: { practice: simulateDrive([[540, 10]]).fixes },
-  // Far from the earliest exam date, so that the next deadline does not depend on the day of the test.
+  // Far from the earliest exam date, so that the next deadline does not depend on the day of the
+  // test.
   deadlines: [
     {
       id: 'examEarliest',

@@ -1,4 +1,7 @@
-/** Writes core/border/outlineData.ts: Austria's border, thinned out until it is small enough to ship. */
+/**
+ * Writes core/border/outlineData.ts: Austria's border, thinned out until it is small enough to
+ * ship.
+ */
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { OUTLINE, toPlane } from '@logbook/core/border/plane';

@@ -14,7 +14,10 @@ const PROGRAMS = {
   routes: 'commands/routes',
 };
 
-/** Native code, and a file that is read at run time. Everything else is bundled, in the versions that were tested. */
+/**
+ * Native code, and a file that is read at run time. Everything else is bundled, in the versions
+ * that were tested.
+ */
 const INSTALLED = ['better-sqlite3', '@fontsource-variable/inter'];
 
 interface Manifest {

@@ -1,5 +1,5 @@
-// The screens together with the phone: its dialogs, browser, share sheet, splash screen and keyboard.
-// Expo's JavaScript is the real one here, down to the native module.
+// The screens together with the phone: its dialogs, browser, share sheet, splash screen and
+// keyboard. Expo's JavaScript is the real one here, down to the native module.
 import { createHash } from 'node:crypto';
 import { expect, jest, test } from '@jest/globals';
 import { SIGN_IN } from '@logbook/core/api/signIn';

@@ -16,7 +16,9 @@ function changedFields(kind: string, before: Fields, after: Fields): Fields {
   );
 }
 
-/** Whether `seen` is a reading of `stored`, which may have more fields or lack one with a default. */
+/**
+ * Whether `seen` is a reading of `stored`, which may have more fields or lack one with a default.
+ */
 const readsAs = (stored: unknown, seen: unknown) =>
   isFields(stored) && isFields(seen)
     ? Object.keys(seen).every((key) => !(key in stored) || sameValue(stored[key], seen[key]))

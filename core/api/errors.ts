@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
-/** Each code with its HTTP status. Repeating a request can help only after 429 (see `Retry-After`), a 5xx or no answer. */
+/**
+ * Each code with its HTTP status. Repeating a request can help only after 429 (see `Retry-After`),
+ * a 5xx or no answer.
+ */
 export const ERROR_STATUS = {
   /** Bad input. `field` names it, and nothing was stored. */
   invalid: 400,
@@ -9,7 +12,10 @@ export const ERROR_STATUS = {
   /** A write with the website's cookie that came from another site. */
   forbidden: 403,
   not_found: 404,
-  /** A change to what is fixed once saved: a trip's source and points, and its km unless it is manual. */
+  /**
+   * A change to what is fixed once saved: a trip's source and points, and its km unless it is
+   * manual.
+   */
   immutable: 409,
   /** The account holds as many records or points as it may. */
   logbook_full: 409,

@@ -31,7 +31,9 @@ export const recordKey = ({ kind, id }: RecordKey) => `${kind} ${id}`;
 export const pointCountOf = (record: SyncRecord | undefined): number =>
   record?.kind === 'trip' ? Number(record.body?.pointCount ?? 0) : 0;
 
-/** A list loses the items that cannot be read. Any other field gives way to its stand-in or default. */
+/**
+ * A list loses the items that cannot be read. Any other field gives way to its stand-in or default.
+ */
 function withoutUnreadable(kind: RecordKind, body: Fields, { issues }: z.ZodError): Fields {
   const readable = { ...body };
   for (const field of new Set(issues.map(({ path }) => String(path[0])))) {

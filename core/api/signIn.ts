@@ -4,8 +4,9 @@ import { profileSchema } from '../model/profile';
 
 /**
  * The app signs in with the authorization code flow, PKCE (S256) and `state`.
- * It opens `authorizePath` with the usual parameters and `lang=de` or `lang=en`. The page always asks for a password
- * and leaves no cookie behind, so it needs no `prompt`. It then redirects with `code` and `state`.
+ * It opens `authorizePath` with the usual parameters and `lang=de` or `lang=en`. The page always
+ * asks for a password and leaves no cookie behind, so it needs no `prompt`. It then redirects with
+ * `code` and `state`.
  */
 export const SIGN_IN = {
   clientId: 'l17-logbook',
@@ -29,7 +30,10 @@ export const websiteSignInPath = (language: Language, returnTo = '/'): string =>
 
 const account = { id: idSchema, email: z.string(), createdAt: instantSchema };
 
-/** `hasProfile` is false until onboarding has been saved. With a profile, `profileSchema.parse(user)` gives that part. */
+/**
+ * `hasProfile` is false until onboarding has been saved. With a profile,
+ * `profileSchema.parse(user)` gives that part.
+ */
 export const userSchema = z.discriminatedUnion('hasProfile', [
   z.object({ ...account, hasProfile: z.literal(false) }),
   profileSchema.extend({ ...account, hasProfile: z.literal(true) }),
@@ -45,8 +49,8 @@ export const sessionRequestSchema = z.object({
 export type SessionRequest = z.infer<typeof sessionRequestSchema>;
 
 /**
- * The token goes into `Authorization: Bearer TOKEN`. It lasts until a year after its last use, until
- * `DELETE /auth/session` (204), or until the password is reset or the account deleted.
+ * The token goes into `Authorization: Bearer TOKEN`. It lasts until a year after its last use,
+ * until `DELETE /auth/session` (204), or until the password is reset or the account deleted.
  */
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;

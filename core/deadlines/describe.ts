@@ -82,7 +82,9 @@ export const pastTargetText = (neededKm: number, language: Language): string =>
     target: formatWhole(L17.targetKm, language),
   });
 
-/** The day that the recent pace leads to, and the pace that is needed if there is a date to meet. */
+/**
+ * The day that the recent pace leads to, and the pace that is needed if there is a date to meet.
+ */
 export function forecastFigures(
   { goalKm, kmPerWeek, reachedOn, needed }: Forecast,
   language: Language,

@@ -24,7 +24,9 @@ export interface Forecast {
   needed: { by: 'examEarliest' | 'permitEnd'; date: string; kmPerWeek: number } | null;
 }
 
-/** Over the last eight weeks, or since the first trip if that is later. Null for too little data. */
+/**
+ * Over the last eight weeks, or since the first trip if that is later. Null for too little data.
+ */
 function kmPerDay(trips: readonly DatedDistance[], today: string): number | null {
   const driven = trips.filter(
     ({ source, status }) => status === 'saved' && PACED_SOURCES.includes(source),
@@ -38,7 +40,9 @@ function kmPerDay(trips: readonly DatedDistance[], today: string): number | null
   return enough ? km / days : null;
 }
 
-/** Takes the result of `deriveDeadlines`. Null once the goal is reached, and with too little data. */
+/**
+ * Takes the result of `deriveDeadlines`. Null once the goal is reached, and with too little data.
+ */
 export function forecast(
   { profile, trips, today }: DeadlineSources,
   deadlines: readonly CurrentDeadline[],

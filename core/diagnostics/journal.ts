@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 /**
- * `launched`: a run of the app took the trip up, the first at Start. `restarted`: it asked for fixes
- * anew. `refused`: the system would not start them. `switched`: the app left the front or came back.
+ * `launched`: a run of the app took the trip up, the first at Start. `restarted`: it asked for
+ * fixes anew. `refused`: the system would not start them. `switched`: the app left the front or
+ * came back.
  */
 const JOURNAL_EVENTS = ['launched', 'restarted', 'refused', 'switched'] as const;
 export type JournalEvent = (typeof JOURNAL_EVENTS)[number];

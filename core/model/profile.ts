@@ -16,7 +16,9 @@ export const profileSchema = z.object({
   displayName: nameSchema,
   birthDate: calendarDateSchema,
   courseDate: calendarDateSchema,
-  /** The day on which the permit for accompanied drives was issued, if the learner has entered it. */
+  /**
+   * The day on which the permit for accompanied drives was issued, if the learner has entered it.
+   */
   permitDate: calendarDateSchema.nullable().default(null),
   regionName: z.string().trim().min(1).max(TEXT_LIMITS.place),
   /** Null for a name that the gazetteer lacks, or has more than once. */

@@ -62,7 +62,10 @@ export const tripSchema = tripDetailsSchema
     status: z.enum(['recording', 'saved']),
     startAt: instantSchema,
     endAt: instantSchema,
-    /** Minutes east of UTC where the trip was driven. Two, since a drive can cross a daylight-saving change. */
+    /**
+     * Minutes east of UTC where the trip was driven. Two, since a drive can cross a daylight-saving
+     * change.
+     */
     startUtcOffset: utcOffsetSchema,
     endUtcOffset: utcOffsetSchema,
     distanceKm: z.number().min(0).max(MAX_TRIP_KM).multipleOf(0.1),
@@ -96,7 +99,10 @@ export const tripSchema = tripDetailsSchema
 export type Trip = z.infer<typeof tripSchema>;
 export type TripSource = Trip['source'];
 
-/** The one entry that stands for all the km of a paper protocol. It has no times, places or companion. */
+/**
+ * The one entry that stands for all the km of a paper protocol. It has no times, places or
+ * companion.
+ */
 export const isCarryOver = (trip: Pick<Trip, 'source'>): boolean => trip.source === 'paper';
 
 /** What every new manual trip starts with, from the app's form or through the server's routes. */

@@ -2,7 +2,9 @@ import type { BrokenRule } from '../api/kinds';
 import { MANUAL_KM } from '../tripForm/distance';
 import { isCarryOver, type Trip } from './trip';
 
-/** The rules that depend on nothing but the trip, so that one which passed once can always be sent. */
+/**
+ * The rules that depend on nothing but the trip, so that one which passed once can always be sent.
+ */
 export function brokenTripRules(trip: Trip): BrokenRule<Trip>[] {
   if (trip.source !== 'manual') return [];
   const broken: BrokenRule<Trip>[] = [];

@@ -410,7 +410,8 @@ describe.runIf(routes.length > 0)('the routes in EXAM_ROUTES_FILE', () => {
             );
             const path = [...waypoints.slice(0, leave + 1), away, ...waypoints.slice(rejoin)];
             const cards = cardsShown(waypoints, scattered(driveAlong(path), 8, seed));
-            // The first 60 m prove that the car has rejoined, and a card goes 40 m before its waypoint.
+            // The first 60 m prove that the car has rejoined, and a card goes 40 m before its
+            // waypoint.
             const due = everyCard(
               waypoints.filter((_, at) => line.alongOfPoint(at) > line.alongOfPoint(rejoin) + 130),
             );

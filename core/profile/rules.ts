@@ -15,7 +15,10 @@ const problem = (name: ProfileProblem) => ({ error: name });
 const isDate = (date: string) => calendarDateSchema.safeParse(date).success && date >= '1900';
 const dateField = z.string().refine(isDate, problem('notADate'));
 
-/** Whole months of age. A birthday that a short month lacks counts from the first of the next, which is never too early. */
+/**
+ * Whole months of age. A birthday that a short month lacks counts from the first of the next, which
+ * is never too early.
+ */
 function monthsOld(birthDate: string, date: string): number {
   const [born, then] = [dayjs.utc(birthDate), dayjs.utc(date)];
   return (

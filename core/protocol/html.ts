@@ -50,8 +50,8 @@ function headerLines({ profile, entries, language }: Protocol): string[] {
 }
 
 /**
- * The protocol as one HTML document that loads nothing. Pages are made here, each with its own heads and number,
- * because iOS prints neither a repeating `thead` nor the margin boxes of `@page`.
+ * The protocol as one HTML document that loads nothing. Pages are made here, each with its own
+ * heads and number, because iOS prints neither a repeating `thead` nor the margin boxes of `@page`.
  */
 export function protocolHtml(protocol: Protocol): string {
   const { entries, carriedKm, totalKm, simulatedKm, language } = protocol;

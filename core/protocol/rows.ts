@@ -94,7 +94,10 @@ export function layOutRow(entry: ProtocolEntry, companion: string, language: Lan
   return row.lines <= MOST_LINES_IN_NORMAL_TYPE ? row : setIn('tiny');
 }
 
-/** Fills pages with whole rows. The last row takes the total and the signature lines along, so that they never stand alone. */
+/**
+ * Fills pages with whole rows. The last row takes the total and the signature lines along, so that
+ * they never stand alone.
+ */
 export function paginate(rows: readonly Row[], room: { page: number; afterLast: number }): Row[][] {
   let page: Row[] = [];
   const pages = [page];

@@ -37,8 +37,9 @@ export const widestWord = (text: string): number =>
   Math.max(0, ...wordsOf(text).map((word) => widthOf(word.trim())));
 
 /**
- * Breaks text into lines of at most `maxEm`: between words, after a hyphen, or within a word that is longer than a line.
- * The printer then has nothing to wrap, so a row has the same height in every engine and typeface.
+ * Breaks text into lines of at most `maxEm`: between words, after a hyphen, or within a word that
+ * is longer than a line. The printer then has nothing to wrap, so a row has the same height in
+ * every engine and typeface.
  */
 export function wrap(text: string, maxEm: number): string[] {
   const lines: string[] = [];

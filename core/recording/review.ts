@@ -35,7 +35,9 @@ export class Review {
     this.open = new OpenTrip({ recording: this.untouched, fixes: [...fixes] }, this.clock);
   }
 
-  /** The names that stay as they were saved or edited, since their part of the trip is unchanged. */
+  /**
+   * The names that stay as they were saved or edited, since their part of the trip is unchanged.
+   */
   keptPlaces(): Partial<Route> {
     const { startPlace, via, endPlace } = this.trip;
     return {

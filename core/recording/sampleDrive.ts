@@ -4,7 +4,10 @@ import { SECOND } from '../time/units';
 
 const START = { lat: 48.4102, lon: 15.6036 };
 
-/** Seconds, metres per second and degrees turned per second: a town, a red light and a country road, 5,000 m in all. */
+/**
+ * Seconds, metres per second and degrees turned per second: a town, a red light and a country road,
+ * 5,000 m in all.
+ */
 const LEGS = [
   [40, 10, 0],
   [10, 5, 9],

@@ -6,8 +6,9 @@ const measured = (value: number | null) =>
   value !== null && Number.isFinite(value) ? rounded(value, 3) : null;
 
 /**
- * A fix exactly as it will read back from storage, to the centimetre, so that the live and the recovered distance agree.
- * Null for what is no position at all, which the server would refuse together with the whole trip.
+ * A fix exactly as it will read back from storage, to the centimetre, so that the live and the
+ * recovered distance agree. Null for what is no position at all, which the server would refuse
+ * together with the whole trip.
  */
 export function storableFix(fix: Fix): Fix | null {
   const storable = {

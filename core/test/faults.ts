@@ -17,7 +17,9 @@ export interface FaultyDrive extends Drive {
 
 type Fault = (fixes: Fix[]) => Fix[];
 
-/** Eleven minutes through town and over a country road, which runs straight from fix 130 to fix 430. */
+/**
+ * Eleven minutes through town and over a country road, which runs straight from fix 130 to fix 430.
+ */
 const COMMUTE: Leg[] = [
   [120, 13],
   [10, 6, 9],
@@ -76,7 +78,10 @@ const withSpeed = (speedMs: number | null) => each((fix) => ({ ...fix, speedMs }
 const delayed = (ms: number) => (fix: Fix) => ({ ...fix, t: fix.t + ms });
 const frozen = (fix: Fix, { lat, lon }: Fix) => ({ ...fix, lat, lon });
 
-/** Faults that phones produce, on drives of known length. The seed varies the noise, the heading and the faults' sizes. */
+/**
+ * Faults that phones produce, on drives of known length. The seed varies the noise, the heading and
+ * the faults' sizes.
+ */
 export function faultyDrives(seed: number): Record<string, () => FaultyDrive> {
   const random = seededRandom(seed);
   const between = (low: number, high: number) => low + random() * (high - low);
@@ -99,7 +104,9 @@ export function faultyDrives(seed: number): Record<string, () => FaultyDrive> {
         ...fixes,
       ];
     };
-  /** Now and then the position hops to somewhere nearby, and stays there for up to half a minute. */
+  /**
+   * Now and then the position hops to somewhere nearby, and stays there for up to half a minute.
+   */
   const reflections =
     (from: number, to: number, maxMetres: number): Fault =>
     (fixes) => {

@@ -20,7 +20,10 @@ const sizes =
   declare('type-', typeSize, (value) => `${value / 16}rem`) +
   `--touch-target:${pixels(TOUCH_TARGET)};`;
 
-/** The tokens for web pages, such as `--quiet-ink` and `--space-wide`. `data-scheme` on the root overrides the system's theme. */
+/**
+ * The tokens for web pages, such as `--quiet-ink` and `--space-wide`. `data-scheme` on the root
+ * overrides the system's theme.
+ */
 export const cssVariables =
   `:root{${sizes}${colours('light')}}` +
   `:root[data-scheme=dark]{${colours('dark')}}` +

@@ -9,7 +9,9 @@ const dark = {
   ink: '#e2e8f0',
   quietInk: '#94a3b8',
   brand: '#6366f1',
-  /** The accent under white text, and as text: each a shade off `brand` to reach a contrast of 4.5. */
+  /**
+   * The accent under white text, and as text: each a shade off `brand` to reach a contrast of 4.5.
+   */
   brandFill: '#5b5eec',
   brandInk: '#a5b4fc',
   brandTint: '#171935',

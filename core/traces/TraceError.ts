@@ -28,7 +28,10 @@ const MESSAGES = {
 
 export type TraceErrorCode = keyof typeof MESSAGES;
 
-/** Why a file cannot be read. The message is English; `code`, `row` and `value` let a screen word it in its own language. */
+/**
+ * Why a file cannot be read. The message is English; `code`, `row` and `value` let a screen word it
+ * in its own language.
+ */
 export class TraceError extends Error {
   override readonly name = 'TraceError';
   readonly row: number | undefined;

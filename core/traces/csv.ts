@@ -27,7 +27,10 @@ function indexOf(column: Column, header: string[]): number {
   return matches.indexOf(true);
 }
 
-/** The separator is the one that splits a row into the required columns: counting would mistake decimal commas for it. */
+/**
+ * The separator is the one that splits a row into the required columns: counting would mistake
+ * decimal commas for it.
+ */
 function findHeader(text: string): { delimiter: string; header: string[]; index: number } {
   let missing = REQUIRED;
   for (const delimiter of SEPARATORS) {

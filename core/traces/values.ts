@@ -47,7 +47,10 @@ function toEpochMs(value: string, row: number): number {
   return Date.parse(`${date}T${time}${zone.toUpperCase()}`) + Number(`0.${fraction}`) * SECOND;
 }
 
-/** Whole milliseconds since 1970, from milliseconds, seconds or ISO 8601. A time without a zone is UTC, as in GPX. */
+/**
+ * Whole milliseconds since 1970, from milliseconds, seconds or ISO 8601. A time without a zone is
+ * UTC, as in GPX.
+ */
 export function readInstant(value: string, row: number): number {
   const instant = Math.round(toEpochMs(value, row));
   if (!instantSchema.safeParse(instant).success) throw new TraceError('badTime', { row, value });

@@ -6,7 +6,10 @@ export const MANUAL_KM = { min: 0.1, max: 1500 } as const;
 
 /** `1.500` is one and a half to some and fifteen hundred to others. */
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
-/** A mark between thousands is plain where it is a space, or where the other mark follows: `1 200`, `1.200,5`, `1,200.5`. */
+/**
+ * A mark between thousands is plain where it is a space, or where the other mark follows: `1 200`,
+ * `1.200,5`, `1,200.5`.
+ */
 const THOUSANDS_MARK = /^(\d)(?:\s(?=\d{3}\b)|\.(?=\d{3},)|,(?=\d{3}\.))/;
 const DECIMAL = /^-?(\d+\.?\d*|\.\d+)$/;
 

@@ -38,7 +38,10 @@ const shows = ({ at, utcOffset }: Moment, wanted: WallTime) => {
   return date === wanted.date && time === wanted.time;
 };
 
-/** The moment at which a clock showed `wall`, or null if daylight saving skipped it. `before` is what the field held until now. */
+/**
+ * The moment at which a clock showed `wall`, or null if daylight saving skipped it. `before` is
+ * what the field held until now.
+ */
 function momentOf(wall: WallTime, before?: Moment): Moment | null {
   if (before && shows(before, wall)) return before;
   const text = `${wall.date}T${wall.time}`;
@@ -91,7 +94,10 @@ function nightsOf(typed: TimesText, original?: TripTimes): number {
 const endDateOf = (typed: TimesText, original?: TripTimes) =>
   dayjs.utc(typed.date).add(nightsOf(typed, original), 'day').format('YYYY-MM-DD');
 
-/** Turns a date and two clock times into instants. Whatever an edit leaves alone keeps its seconds and its UTC offset. */
+/**
+ * Turns a date and two clock times into instants. Whatever an edit leaves alone keeps its seconds
+ * and its UTC offset.
+ */
 export const timesFormSchema = (rules: TimeRules) =>
   timesText.transform((typed, context): TripTimes => {
     const { original } = rules;

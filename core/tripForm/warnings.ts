@@ -33,7 +33,9 @@ export interface Finding<T extends CheckedTrip> {
 
 const MAX_KM_PER_HOUR = 130;
 const MAX_DURATION_MS = 12 * HOUR;
-/** Readings are whole km, an odometer errs by a few per cent, and the GPS misses the first metres. */
+/**
+ * Readings are whole km, an odometer errs by a few per cent, and the GPS misses the first metres.
+ */
 const ODOMETER_SLACK = { km: 2, share: 0.05 };
 /** A reading that follows from rounded km may lie this far below the one before it. */
 const ROUNDING_KM = 1;

@@ -144,7 +144,10 @@ export async function seedAccount(serverUrl: string, seed: Seed = {}): Promise<T
   return account;
 }
 
-/** Seeds an account, in the page's language, and opens the app on Home. `product` is what `runProduct()` or `startServer()` returns. */
+/**
+ * Seeds an account, in the page's language, and opens the app on Home. `product` is what
+ * `runProduct()` or `startServer()` returns.
+ */
 export async function startWith(
   product: { url: string },
   page: Page,

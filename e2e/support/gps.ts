@@ -3,7 +3,10 @@ import type { Page } from 'playwright-core';
 
 type Permission = 'granted' | 'denied' | 'prompt';
 
-/** Runs in the page. Its clock offset and permission are kept in localStorage, so that they outlast a reload. */
+/**
+ * Runs in the page. Its clock offset and permission are kept in localStorage, so that they outlast
+ * a reload.
+ */
 const FAKE_GPS = `{
   const realNow = Date.now;
   const realSteady = performance.now.bind(performance);
@@ -39,14 +42,20 @@ const FAKE_GPS = `{
   };
 }`;
 
-/** Replaces the browser's location, and lets the page's clocks follow the fixes. Call it before the app is opened. */
+/**
+ * Replaces the browser's location, and lets the page's clocks follow the fixes. Call it before the
+ * app is opened.
+ */
 export async function installGps(page: Page, permission: Permission = 'granted') {
   await page.addInitScript(
     `if (location.protocol === 'http:') ${FAKE_GPS.replace('INITIAL_PERMISSION', JSON.stringify(permission))}`,
   );
   let shiftMs: number | undefined;
   return {
-    /** The first fix ever given, or given `anew`, happens now, and all later ones keep their distance in time from it. */
+    /**
+     * The first fix ever given, or given `anew`, happens now, and all later ones keep their
+     * distance in time from it.
+     */
     async drive(fixes: readonly Fix[], { anew = false } = {}): Promise<void> {
       if (anew) shiftMs = undefined;
       await page.waitForFunction('fakeGps.isWatched()');

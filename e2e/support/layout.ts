@@ -1,6 +1,9 @@
 import type { Page } from 'playwright-core';
 
-/** Enlarges all text as a phone's accessibility setting does, where the app caps its two largest styles at 1.2. */
+/**
+ * Enlarges all text as a phone's accessibility setting does, where the app caps its two largest
+ * styles at 1.2.
+ */
 export const enlargeText = (page: Page, factor: number) =>
   page.evaluate((by) => {
     const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea')].filter(
@@ -28,7 +31,10 @@ export const restoreText = (page: Page) =>
     }
   });
 
-/** Texts that leave the screen or their own box, or were not translated, and controls too small for a thumb. */
+/**
+ * Texts that leave the screen or their own box, or were not translated, and controls too small for
+ * a thumb.
+ */
 export const layoutFaults = (page: Page): Promise<string[]> =>
   page.evaluate(() => {
     const visible = (selector: string) =>

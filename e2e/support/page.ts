@@ -6,7 +6,10 @@ export const PHONE: BrowserContextOptions = {
   timezoneId: 'Europe/Vienna',
 };
 
-/** Screens further down the stack stay in the page, hidden, so a search has to keep to what is visible. */
+/**
+ * Screens further down the stack stay in the page, hidden, so a search has to keep to what is
+ * visible.
+ */
 export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
 

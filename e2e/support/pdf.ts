@@ -3,7 +3,9 @@ import type { Page } from 'playwright-core';
 import { extractText } from 'unpdf';
 import { tap } from './page';
 
-/** Replaces the print dialog. The returned list gets the HTML of each document that the page prints. */
+/**
+ * Replaces the print dialog. The returned list gets the HTML of each document that the page prints.
+ */
 export async function catchPrinting(page: Page): Promise<string[]> {
   const printed: string[] = [];
   await page.exposeFunction('sendToPrinter', (html: string) => printed.push(html));
@@ -23,7 +25,10 @@ export async function printPdf(page: Page, html: string): Promise<Buffer> {
 export const pdfPages = async (pdf: Buffer): Promise<string[]> =>
   (await extractText(new Uint8Array(pdf))).text.map((text) => text.replace(/\s+/g, ' '));
 
-/** Replaces a page's print dialog by "Save as PDF". The result taps a button and gives each page's text. */
+/**
+ * Replaces a page's print dialog by "Save as PDF". The result taps a button and gives each page's
+ * text.
+ */
 export async function attachPrinter(page: Page): Promise<(button: string) => Promise<string[]>> {
   const printed = await catchPrinting(page);
   return async (button) => {

@@ -15,7 +15,10 @@ export interface Product {
   newPhone(options?: BrowserContextOptions): Promise<Page>;
 }
 
-/** Runs the real server and Chromium for one test file. A test fails if a page throws or contacts another host. */
+/**
+ * Runs the real server and Chromium for one test file. A test fails if a page throws or contacts
+ * another host.
+ */
 export function runProduct({ publicDir = join(ROOT, 'dist') } = {}): Product {
   let browser: Browser;
   let server: RunningServer;

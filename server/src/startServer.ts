@@ -27,7 +27,10 @@ export interface RunningServer {
 }
 
 const CLOSING_GRACE_MS = 2 * SECOND;
-/** Longer than a proxy or phone keeps an idle connection, so that none is closed under a request that is on its way. */
+/**
+ * Longer than a proxy or phone keeps an idle connection, so that none is closed under a request
+ * that is on its way.
+ */
 const KEEP_ALIVE_MS = 310 * SECOND;
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {

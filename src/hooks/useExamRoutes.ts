@@ -3,7 +3,10 @@ import { downloadRoutes, keptRoutes, regionKey } from '@/services/examRoutes';
 import { openLogbook } from '@/services/logbook/openLogbook';
 import { useLogbookQuery, useProfile } from './useLogbook';
 
-/** The routes of the learner's region: those on the phone at once, and the server's when they arrive. */
+/**
+ * The routes of the learner's region: those on the phone at once, and the server's when they
+ * arrive.
+ */
 export function useExamRoutes() {
   const profileQuery = useProfile();
   const profile = profileQuery.data;

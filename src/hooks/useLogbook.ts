@@ -5,7 +5,10 @@ import { logbookKey } from '@/services/queryClient';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useFailureToast } from './useFailureToast';
 
-/** Reads from the signed-in account's logbook, with or without a connection, and again whenever it changes. */
+/**
+ * Reads from the signed-in account's logbook, with or without a connection, and again whenever it
+ * changes.
+ */
 export function useLogbookQuery<Result>(
   key: readonly (string | number)[],
   read: (logbook: Logbook) => Promise<Result>,
@@ -19,7 +22,10 @@ export function useLogbookQuery<Result>(
   });
 }
 
-/** Writes to the signed-in account's logbook. A failure shows a toast and leaves the screen as it is. */
+/**
+ * Writes to the signed-in account's logbook. A failure shows a toast and leaves the screen as it
+ * is.
+ */
 export function useLogbookEdit<Input = void, Result = void>(
   write: (logbook: Logbook, input: Input) => Promise<Result>,
 ) {

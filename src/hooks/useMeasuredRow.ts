@@ -10,7 +10,9 @@ const measure = (view: TripView) => ({
   roadTypes: suggestedRoadTypes(view, view.fixes),
 });
 
-/** A summary's suggestions. Every fix and keystroke makes a new view, but few change what counts. */
+/**
+ * A summary's suggestions. Every fix and keystroke makes a new view, but few change what counts.
+ */
 export function useMeasuredRow(view: TripView) {
   const [row, setRow] = useState(() => measure(view));
   if (row.key !== keyOf(view)) setRow(measure(view));

@@ -6,12 +6,16 @@ import { saveCarryOver } from '@/services/logbook/saveCarryOver';
 import { askToNotify } from '@/services/notifications';
 import { useLogbookEdit } from './useLogbook';
 
-/** Saves the profile, the first companion and any km on paper together. The route guard then opens Home. */
+/**
+ * Saves the profile, the first companion and any km on paper together. The route guard then opens
+ * Home.
+ */
 export function useOnboarding() {
   const { language } = useTexts();
   return useLogbookEdit(
     async (logbook, { name, relation, carryOver, ...learner }: OnboardingValues) => {
-      // First, so that the reminders which follow from the profile can be scheduled. The answer never stops the save.
+      // First, so that the reminders which follow from the profile can be scheduled. The answer
+      // never stops the save.
       await askToNotify().catch(() => false);
       // Another phone may have finished onboarding while this one was asking.
       if (await logbook.profile()) return;

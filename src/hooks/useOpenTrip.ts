@@ -4,7 +4,10 @@ import { useOpenTripStore } from '@/stores/openTripStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useFailureToast } from './useFailureToast';
 
-/** Picks from the signed-in account's open trip. The trip changes every second, so pick no more than is shown. */
+/**
+ * Picks from the signed-in account's open trip. The trip changes every second, so pick no more than
+ * is shown.
+ */
 export function useOpenTrip<Picked>(pick: (view: TripView | undefined) => Picked): Picked {
   const accountId = useSessionStore((session) => session.accountId);
   return useOpenTripStore(({ views }) => pick(accountId === null ? undefined : views[accountId]));
@@ -32,7 +35,10 @@ const commands: {
   [Name in Command]: (accountId: string, ...values: ArgumentsOf<Name>) => Promise<void>;
 } = recorder;
 
-/** Gives the recorder a command for the signed-in account. It resolves to whether that worked; a failure shows a toast. */
+/**
+ * Gives the recorder a command for the signed-in account. It resolves to whether that worked; a
+ * failure shows a toast.
+ */
 export function useRecorder() {
   const onError = useFailureToast();
   const accountId = useSessionStore((session) => session.accountId);

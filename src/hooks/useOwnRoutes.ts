@@ -10,7 +10,9 @@ export const useOwnRoutes = () =>
 export const useOwnRoute = (id: string) =>
   useLogbookQuery(['ownRoute', id], (logbook) => logbook.find('ownRoute', id));
 
-/** Sends at once or fails. A line that was queued could leave long after the learner has seen it. */
+/**
+ * Sends at once or fails. A line that was queued could leave long after the learner has seen it.
+ */
 export function useRouteReport(routeId: string) {
   const accountId = useSessionStore((session) => session.accountId);
   const queryClient = useQueryClient();

@@ -22,7 +22,10 @@ export interface ProtocolSources extends QuerySources {
   printouts: readonly Printout[];
 }
 
-/** What is selected, what it holds, and the making of its PDF. An end that the learner has not set follows the first or last trip. */
+/**
+ * What is selected, what it holds, and the making of its PDF. An end that the learner has not set
+ * follows the first or last trip.
+ */
 export function useProtocolExport({ trips, printouts, profile, companions }: ProtocolSources) {
   const { language } = useTexts();
   const today = useToday();

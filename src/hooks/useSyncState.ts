@@ -17,7 +17,9 @@ export function useSyncState() {
     unsyncedTrips: pending?.trips ?? 0,
     /** How many records the server turned down. */
     refused: pending?.refused ?? 0,
-    /** The account's logbook has not reached this phone yet. Sign-in stays on screen until it has. */
+    /**
+     * The account's logbook has not reached this phone yet. Sign-in stays on screen until it has.
+     */
     restoring: stage === 'restoring',
     syncing: round?.syncing ?? false,
     /** The latest round failed, so the server may hold something newer. */

@@ -18,8 +18,8 @@ async function readOrFetch(accountId: string, trip: Pick<Trip, 'id' | 'pointCoun
 }
 
 /**
- * A saved trip's points. A restored trip fetches them when it is first opened, and is in the error state if that fails.
- * They are fewer than `pointCount` while the server lacks some.
+ * A saved trip's points. A restored trip fetches them when it is first opened, and is in the error
+ * state if that fails. They are fewer than `pointCount` while the server lacks some.
  */
 export function useTrack(trip: Pick<Trip, 'id' | 'pointCount'>) {
   const accountId = useSessionStore((session) => session.accountId);

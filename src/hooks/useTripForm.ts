@@ -28,7 +28,8 @@ export function useTripForm({ initial, courseDate, original }: TripFormOptions) 
   const [held, setHeld] = useState<HeldTrip | null>(null);
   const form = useForm({
     defaultValues: initial,
-    // A change from another phone updates the fields that have not been touched here, so that saving does not undo it.
+    // A change from another phone updates the fields that have not been touched here, so that
+    // saving does not undo it.
     values: original && initial,
     resetOptions: { keepDirtyValues: true },
     resolver: zodResolver(tripFormSchema(id, { courseDate, now: Date.now, original })),

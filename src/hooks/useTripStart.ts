@@ -16,7 +16,10 @@ interface Question {
   answer: (goAhead: boolean) => void;
 }
 
-/** From the tap on Start to a running trip, with the questions on the way. A replay needs no permission. */
+/**
+ * From the tap on Start to a running trip, with the questions on the way. A replay needs no
+ * permission.
+ */
 export function useTripStart() {
   const onError = useFailureToast('liveTrip.startFailed');
   const sendCommand = useRecorder();

@@ -11,7 +11,9 @@ import { useTripSaving } from './useTripSaving';
 
 type Write = TripActions['save'];
 
-/** The summary's form. What is typed goes to the recorder at once, so that a crash loses none of it. */
+/**
+ * The summary's form. What is typed goes to the recorder at once, so that a crash loses none of it.
+ */
 export function useTripSummary(view: TripView, actions: TripActions) {
   const measured = useMeasuredRow(view);
   const saving = useTripSaving(view);

@@ -1,7 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
 import { onLogbookChange } from './logbook/changes';
 
-// By default all work would wait while offline. Local work must go on, and a request should fail and say so.
+// By default all work would wait while offline. Local work must go on, and a request should fail
+// and say so.
 export const queryClient = new QueryClient({
   defaultOptions: { queries: { networkMode: 'always' }, mutations: { networkMode: 'always' } },
 });

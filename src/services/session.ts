@@ -13,12 +13,14 @@ import { pullCursor } from './sync/cursor';
 const accountSchema = z.object({ accountId: z.string(), email: z.string() });
 
 /**
- * Who is signed in is kept apart from the token: a keychain that fails must not lock the learner out of
- * the logbook, and one that outlives a reinstall, as iOS's does, must not sign anyone in.
+ * Who is signed in is kept apart from the token: a keychain that fails must not lock the learner
+ * out of the logbook, and one that outlives a reinstall, as iOS's does, must not sign anyone in.
  */
 const signedIn = localValue('signedIn', accountSchema.nullable());
 
-/** The token is stored with its account, so that it can never be sent with another account's data. */
+/**
+ * The token is stored with its account, so that it can never be sent with another account's data.
+ */
 const credentialSchema = z.object({ accountId: z.string(), token: z.string() });
 const credentialStore = tokenStore('session');
 
@@ -27,7 +29,8 @@ export const signedInAccount = async () =>
 
 async function stageOf(accountId: string): Promise<SessionStage> {
   const logbook = await openLogbook(accountId);
-  // In this order, because a restore that commits between the two reads brings cursor and profile together.
+  // In this order, because a restore that commits between the two reads brings cursor and profile
+  // together.
   const hasPulled = (await pullCursor.read(logbook.database, accountId)) !== undefined;
   if (await logbook.profile()) return 'ready';
   return hasPulled ? 'onboarding' : 'restoring';
@@ -52,7 +55,9 @@ export async function beginSession({ token, user }: Session): Promise<void> {
   await restoreSession();
 }
 
-/** Forgets the token. The account's records, and a trip that is being recorded, stay on the phone. */
+/**
+ * Forgets the token. The account's records, and a trip that is being recorded, stay on the phone.
+ */
 export async function endSession(): Promise<void> {
   await credentialStore.clear();
   await (
@@ -73,7 +78,9 @@ export async function sessionToken(accountId: string | null): Promise<string | n
   return credential?.accountId === accountId ? credential.token : null;
 }
 
-/** Ends the session whose token was refused or is gone. A late refusal leaves a newer session alone. */
+/**
+ * Ends the session whose token was refused or is gone. A late refusal leaves a newer session alone.
+ */
 export async function expireSession(
   accountId: string | null,
   token: string | null,

@@ -2,7 +2,10 @@ import type * as SecureStore from 'expo-secure-store';
 
 const LEVELS = { AFTER_FIRST_UNLOCK: 0, AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1, WHEN_UNLOCKED: 5 };
 
-/** expo-secure-store as its iOS source behaves: the first write fixes an item's accessibility, and a locked item cannot be read. */
+/**
+ * expo-secure-store as its iOS source behaves: the first write fixes an item's accessibility, and a
+ * locked item cannot be read.
+ */
 export function fakeKeychain() {
   const items = new Map<string, { value: string; level: number }>();
   const keychain = { items, locked: false, broken: false };

@@ -13,7 +13,10 @@ type Network = (request: string, send: () => Promise<Response>) => Promise<Respo
 /** Bypasses the phone's network. */
 export const realFetch = fetch;
 
-/** A phone with fake native modules under the app's real services, expo-auth-session's real request, and real SQLite. */
+/**
+ * A phone with fake native modules under the app's real services, expo-auth-session's real request,
+ * and real SQLite.
+ */
 export function nativePhone(serverUrl: string) {
   const phone = {
     keychain: fakeKeychain(),
@@ -62,7 +65,10 @@ export function nativePhone(serverUrl: string) {
     }));
   }
 
-  /** Loads the app's modules afresh, as the system does for the background task. Nothing has been restored yet. */
+  /**
+   * Loads the app's modules afresh, as the system does for the background task. Nothing has been
+   * restored yet.
+   */
   async function launch() {
     vi.resetModules();
     phone.system.removeAllListeners();

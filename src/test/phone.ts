@@ -13,7 +13,9 @@ interface PhoneOptions {
   file?: string;
 }
 
-/** A clean phone that is signed in: the app's own database, API client and sync, without screens. */
+/**
+ * A clean phone that is signed in: the app's own database, API client and sync, without screens.
+ */
 export async function openPhone(
   serverUrl: string,
   { token, user }: Session,

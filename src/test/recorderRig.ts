@@ -13,7 +13,10 @@ export const PLAN = { companionId: 'companion-1', examRouteId: null };
 
 let tripsStarted = 0;
 
-/** The real recorder on a real database, in a phone whose time the test moves. A second rig on the same database is a relaunch. */
+/**
+ * The real recorder on a real database, in a phone whose time the test moves. A second rig on the
+ * same database is a relaunch.
+ */
 export class RecorderRig {
   /** True time. The phone's clock shows `time + clockErrorMs`. */
   time: number;

@@ -89,7 +89,9 @@ export class Accounts {
     return { session: await asOwner((id) => this.sessions.open(id, device)) };
   }
 
-  /** A double tap sends a form twice. Both get the same code, which tells the second of the first. */
+  /**
+   * A double tap sends a form twice. Both get the same code, which tells the second of the first.
+   */
   private codeOf({ formId }: Visitor, email: string): string {
     return deriveRecoveryCode(this.store.secret, `${formId} ${email}`);
   }

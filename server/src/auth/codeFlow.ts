@@ -4,7 +4,10 @@ import type { Db } from '../database/tables';
 import { hashSecret, newSecret } from './secrets';
 import { PICK_UP_MS } from './Sessions';
 
-/** The one client's request. It can only be sent back to the phone app or to this server's own browser build. */
+/**
+ * The one client's request. It can only be sent back to the phone app or to this server's own
+ * browser build.
+ */
 export const authorizationSchema = (origin: string) =>
   z.object({
     client_id: z.literal(SIGN_IN.clientId),

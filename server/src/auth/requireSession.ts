@@ -4,7 +4,10 @@ import { refuseCrossSiteWrite } from '../http/caller';
 import type { Guarded, Services } from '../http/context';
 import { sessionCookie } from './cookies';
 
-/** The browser build also sends the website's cookie, which may be someone else's. So a dead bearer token never falls back to it. */
+/**
+ * The browser build also sends the website's cookie, which may be someone else's. So a dead bearer
+ * token never falls back to it.
+ */
 export function requireSession({ accounts }: Services): MiddlewareHandler<Guarded> {
   return async (c, next) => {
     const authorization = c.req.header('Authorization');

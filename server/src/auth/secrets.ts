@@ -3,7 +3,9 @@ import { z } from 'zod';
 
 export const newSecret = (): string => randomBytes(32).toString('base64url');
 
-/** For random secrets, which are too long to guess and so need no slow hash. It is also PKCE's S256. */
+/**
+ * For random secrets, which are too long to guess and so need no slow hash. It is also PKCE's S256.
+ */
 export const hashSecret = (secret: string): string =>
   createHash('sha256').update(secret).digest('base64url');
 

@@ -3,8 +3,8 @@ import { sql, type Kysely } from 'kysely';
 import type { Db, Tables } from '../database/tables';
 
 /**
- * Each table with its key, parents first. Checkpoints stay behind on purpose: without them every phone
- * sees its cursor refused, and offers its records again.
+ * Each table with its key, parents first. Checkpoints stay behind on purpose: without them every
+ * phone sees its cursor refused, and offers its records again.
  */
 const TABLE_KEYS: Record<
   Exclude<keyof Tables, 'schemaVersion' | 'checkpoint' | 'signInCode' | 'sentForm'>,
@@ -56,7 +56,10 @@ async function copyTable(
   }
 }
 
-/** Replaces all that `to` holds, a page at a time and between any two engines. Both must be transactions. */
+/**
+ * Replaces all that `to` holds, a page at a time and between any two engines. Both must be
+ * transactions.
+ */
 export async function copyTables(from: Db, to: Db): Promise<void> {
   const [source, target] = [from, to] as unknown as [AnyTables, AnyTables];
   for (const table of Object.keys(TABLE_KEYS)) await target.deleteFrom(table).execute();

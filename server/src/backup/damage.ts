@@ -20,7 +20,10 @@ export function isDamaged(path: string): boolean {
   }
 }
 
-/** Renames a SQLite file together with its side files, so that they can still be salvaged, and returns its new path. */
+/**
+ * Renames a SQLite file together with its side files, so that they can still be salvaged, and
+ * returns its new path.
+ */
 export function moveAside(path: string): string {
   const aside = resolve(`${path}.damaged-${new Date().toISOString().replaceAll(':', '')}`);
   for (const suffix of ['-wal', '-shm', ''])

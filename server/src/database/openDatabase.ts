@@ -84,7 +84,8 @@ function connectToPostgres({ databaseUrl, timeouts }: DatabaseSettings): Databas
     lock_timeout: timeouts?.lockMs,
     statement_timeout: timeouts?.statementMs,
   });
-  // Unheard, a dropped connection would end the process. Its query fails, and the pool opens another.
+  // Unheard, a dropped connection would end the process. Its query fails, and the pool opens
+  // another.
   pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
   return { db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }), engine: 'postgres' };
 }

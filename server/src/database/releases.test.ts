@@ -9,7 +9,10 @@ import { enter, signIn } from '../test/signUp';
 import { ENGINES } from '../test/storage';
 import { sqlitePath, type DatabaseSettings } from './openDatabase';
 
-/** A database written by each release, beside the answers that the release gave from it. Neither is ever changed. */
+/**
+ * A database written by each release, beside the answers that the release gave from it. Neither is
+ * ever changed.
+ */
 const FOLDER = fileURLToPath(new URL('../test/releases', import.meta.url));
 const releases = readdirSync(FOLDER).flatMap((name) => /^(.*)\.sqlite$/.exec(name)?.[1] ?? []);
 

@@ -43,7 +43,10 @@ export interface Tables extends AuthTables {
     pointCount: number;
     byteCount: number;
   };
-  /** A random name for each revision that a cursor was issued at. A restored database does not know the later ones. */
+  /**
+   * A random name for each revision that a cursor was issued at. A restored database does not know
+   * the later ones.
+   */
   checkpoint: { userId: string; revision: number; name: string };
   /** `body` is JSON, or null for a tombstone. `revision` is that of the last change. */
   record: {
@@ -57,7 +60,9 @@ export interface Tables extends AuthTables {
   /** `body` is the gzipped JSON of a `ChunkBody`. */
   chunk: { userId: string; tripId: string; chunkIndex: number; body: Buffer };
   device: { userId: string; platform: string; pushToken: string };
-  /** The start is kept beside the JSON `body`, so that a search reads only the routes it returns. */
+  /**
+   * The start is kept beside the JSON `body`, so that a search reads only the routes it returns.
+   */
   examRoute: {
     id: string;
     regionKey: string;

@@ -4,7 +4,8 @@ import type { Database } from './openDatabase';
 
 /**
  * Empties SQLite's write-ahead log, which still holds what has been deleted or overwritten.
- * While another process is reading, it gives up at once: the driver would wait with the whole server stopped.
+ * While another process is reading, it gives up at once: the driver would wait with the whole
+ * server stopped.
  */
 export async function tryEmptyingLog({ db, engine }: Database): Promise<void> {
   if (engine !== 'sqlite') return;
@@ -20,7 +21,10 @@ export async function tryEmptyingLog({ db, engine }: Database): Promise<void> {
   });
 }
 
-/** Tries every second, which covers each kind of deletion, a busy log and one left by a crash. Returns the function that stops it. */
+/**
+ * Tries every second, which covers each kind of deletion, a busy log and one left by a crash.
+ * Returns the function that stops it.
+ */
 export function keepLogEmpty(database: Database): () => void {
   const report = (error: NodeJS.ErrnoException) =>
     console.error(`Emptying the write-ahead log failed: ${error.code ?? error.name}`);

@@ -11,7 +11,9 @@ import { regionKey, type NewRoute } from './store';
 
 const MAX_FILE_BYTES = 20_000_000;
 
-/** The same region and name give the same id, so that importing a file again replaces its routes. */
+/**
+ * The same region and name give the same id, so that importing a file again replaces its routes.
+ */
 const idOf = ({ id, regionName, name }: FileRoute) =>
   id ??
   createHash('sha256')

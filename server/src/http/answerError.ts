@@ -4,13 +4,19 @@ import { routePath } from 'hono/route';
 import { ApiFailure, signedOut } from '../ApiFailure';
 import type { Open } from './context';
 
-/** Where it happened, without the message: a database or parser quotes its input there, and that may be a location. */
+/**
+ * Where it happened, without the message: a database or parser quotes its input there, and that may
+ * be a location.
+ */
 function describeError(error: Error): string {
   const code = 'code' in error ? ` ${String(error.code)}` : '';
   return [error.name + code, ...(error.stack?.match(/^ {4}at .*/gm) ?? [])].join('\n');
 }
 
-/** Every foreign key names an account or a session, so a violation means that one ended during the request. */
+/**
+ * Every foreign key names an account or a session, so a violation means that one ended during the
+ * request.
+ */
 const FOREIGN_KEY_VIOLATIONS: unknown[] = ['23503', 'SQLITE_CONSTRAINT_FOREIGNKEY'];
 
 function asFailure(error: Error): ApiFailure {

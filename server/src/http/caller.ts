@@ -6,7 +6,10 @@ import type { Open } from './context';
 export interface ProxySettings {
   /** The address under which people reach the server, if that is not the one it listens on. */
   publicUrl?: string;
-  /** How many proxies add to `X-Forwarded-For`. The server speaks no TLS, so an `https` address implies one. */
+  /**
+   * How many proxies add to `X-Forwarded-For`. The server speaks no TLS, so an `https` address
+   * implies one.
+   */
   proxyHops?: number;
 }
 

@@ -50,7 +50,10 @@ export function createApp(services: Services, settings: AppSettings): Hono<Open>
   const app = new Hono<Open>().onError(answerError).notFound(noSuchRoute);
   app.use(securityHeaders, compress(), identifyCaller(settings));
 
-  /** Gives the API a path with everything below it, so that a mistyped call gets an error and not the website. */
+  /**
+   * Gives the API a path with everything below it, so that a mistyped call gets an error and not
+   * the website.
+   */
   function mount<Env extends Open>(
     path: string,
     guards: MiddlewareHandler<Env>[],

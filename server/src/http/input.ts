@@ -14,7 +14,8 @@ export function limitBody(maxSize: number): MiddlewareHandler {
       throw tooLarge();
     },
   });
-  // Hono's limit opens the body, and an opened body that is left unread breaks the connection for the next request.
+  // Hono's limit opens the body, and an opened body that is left unread breaks the connection for
+  // the next request.
   return (c, next) => {
     if (c.req.header('Transfer-Encoding')) return limitStream(c, next);
     if (Number(c.req.header('Content-Length')) > maxSize) throw tooLarge();
@@ -22,7 +23,10 @@ export function limitBody(maxSize: number): MiddlewareHandler {
   };
 }
 
-/** zod reports on every item of a list, so one longer than any that we take is refused before zod sees it. */
+/**
+ * zod reports on every item of a list, so one longer than any that we take is refused before zod
+ * sees it.
+ */
 function checkShape(value: object, path: string[]): void {
   const refuse = (reason: string) =>
     new ApiFailure('invalid', reason, path.join('.').slice(0, 200) || undefined);

@@ -6,7 +6,10 @@ import { Hono, type MiddlewareHandler } from 'hono';
 /** Metro and Vite put a hash of the content into the name of every file in these folders. */
 const HASHED_FILE = /^(\/app)?\/(_expo\/static|assets)\//;
 
-/** Only our own scripts run. zod compiles its parsers and SQLite is WebAssembly, and both count as `eval`. */
+/**
+ * Only our own scripts run. zod compiles its parsers and SQLite is WebAssembly, and both count as
+ * `eval`.
+ */
 const CONTENT_POLICY =
   "script-src 'self' 'unsafe-eval'; worker-src 'self' blob:; object-src 'none'; base-uri 'self'";
 

@@ -12,8 +12,9 @@ export interface LockedLogbook {
 const inTurn = takeTurns();
 
 /**
- * Runs `work` in a transaction that holds the account's row until it commits. An account's revisions therefore become
- * visible in their order, also with several processes, and a pull can never pass one that is still on its way.
+ * Runs `work` in a transaction that holds the account's row until it commits. An account's
+ * revisions therefore become visible in their order, also with several processes, and a pull can
+ * never pass one that is still on its way.
  */
 export function changeLogbook<Result>(
   db: Db,

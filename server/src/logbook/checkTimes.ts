@@ -3,7 +3,10 @@ import { tripEnd, tripStart, wallTime } from '@logbook/core/time/wallTime';
 import { dateProblem, sameTimes } from '@logbook/core/tripForm/times';
 import { ApiFailure } from '../ApiFailure';
 
-/** Stands in for the course date until there is a profile. Times that were sent in seconds fall before it. */
+/**
+ * Stands in for the course date until there is a profile. Times that were sent in seconds fall
+ * before it.
+ */
 const EARLIEST_DATE = '2000-01-01';
 
 /** The rules of the app's form, for a new manual trip and for times that an edit changes. */

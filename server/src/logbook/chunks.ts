@@ -22,7 +22,10 @@ const findChunk = (db: Db, key: ChunkKey) =>
     .where((row) => row.and(key))
     .executeTakeFirst();
 
-/** Reads which chunks the trips have, and returns a function that gives the indexes that one of them lacks. */
+/**
+ * Reads which chunks the trips have, and returns a function that gives the indexes that one of them
+ * lacks.
+ */
 export async function readMissingChunks(
   db: Db,
   userId: string,

@@ -7,7 +7,9 @@ import { bodyFor010 } from './release010';
 
 /** How the server talks to the phones of one sync format. */
 export interface Dialect {
-  /** Ends its cursors. After an update, a phone's old cursor thus tells that it has not seen all. */
+  /**
+   * Ends its cursors. After an update, a phone's old cursor thus tells that it has not seen all.
+   */
   cursorMark: string;
   /** The record as these phones can take it, or null if they cannot. */
   show(record: SyncRecord): SyncRecord | null;

@@ -11,7 +11,10 @@ import { findRecord } from './records';
 /** A JSON object whose fields are checked once the missing ones have been filled in. */
 export const fieldsSchema = z.looseObject({});
 
-/** A record written by hand: fields that it leaves out keep their stored value, or else take the default. */
+/**
+ * A record written by hand: fields that it leaves out keep their stored value, or else take the
+ * default.
+ */
 export const completeFields = (
   defaults: object,
   held: { updatedAt: number } | null | undefined,

@@ -90,7 +90,10 @@ async function dropPoints({ trx, userId }: LockedLogbook, tripIds: string[]): Pr
 /** The merged version, or why the offered one was refused. */
 export type MergeOutcome = SyncRecord | ApiFailure;
 
-/** Merges each offer with what the logbook holds, and answers in the same order. A failure among the offers is passed on. */
+/**
+ * Merges each offer with what the logbook holds, and answers in the same order. A failure among the
+ * offers is passed on.
+ */
 export async function mergeRecords(
   logbook: LockedLogbook,
   limits: Limits,

@@ -70,8 +70,9 @@ async function latestCheckpoint(db: Db, userId: string): Promise<Checkpoint> {
 }
 
 /**
- * One page of the changes after the cursor. A revision alone would not reveal a restore, since other phones may
- * have counted past it again. The checkpoint's random name does, by whatever means the database was put back.
+ * One page of the changes after the cursor. A revision alone would not reveal a restore, since
+ * other phones may have counted past it again. The checkpoint's random name does, by whatever means
+ * the database was put back.
  */
 export async function pull(
   db: Db,

@@ -44,7 +44,8 @@ export const cookiesOf = (response: Response): string =>
 
 /**
  * Opens a page and sends its form, as a browser would. `page` is the sign-in page that the answer
- * redirects to, `problem` the first that it names, and `next` where a visitor who got in goes on to.
+ * redirects to, `problem` the first that it names, and `next` where a visitor who got in goes on
+ * to.
  */
 export async function sendForm(
   address: string,

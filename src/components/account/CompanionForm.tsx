@@ -36,7 +36,8 @@ export function CompanionForm({ companion, mayDeactivate, onSaved, onCancel }: C
   const guard = useLeaveGuard(form.formState.isDirty || active !== wasActive);
   const save = useLogbookEdit(async (logbook, values: CompanionFormValues) => {
     await logbook.save('companion', { ...shown, id, active, ...values }, shown);
-    // Not in the mutation's callback, which is skipped if the new companion has already replaced this form.
+    // Not in the mutation's callback, which is skipped if the new companion has already replaced
+    // this form.
     onSaved(id);
   });
   const submit = form.handleSubmit((values) => save.mutate(values));

@@ -3,7 +3,10 @@ import { useSignOut } from '@/hooks/useAccountActions';
 import { useSyncState } from '@/hooks/useSyncState';
 import { Button, EmptyState, Notice, Screen, Waiting } from '../ui';
 
-/** Stands between Sign-in and whatever follows, until the server has said whether the account has a logbook. */
+/**
+ * Stands between Sign-in and whatever follows, until the server has said whether the account has a
+ * logbook.
+ */
 export function RestoreScreen() {
   const { t } = useTexts();
   const { failed, syncing, syncNow } = useSyncState();

@@ -14,7 +14,8 @@ export function BatterySavingNotice({ view: { recording, fixes } }: { view: Trip
   const { t } = useTexts();
   const { tripId, startAt, end } = recording;
   const journal = useJournal(tripId);
-  // `fixes` grows in place. The first fix after the end can still close a silence; no later one can.
+  // `fixes` grows in place. The first fix after the end can still close a silence; no later one
+  // can.
   const endAt = Math.min(end?.at ?? startAt, fixes.at(-1)?.t ?? startAt);
   const lostMs = useMemo(
     () => (journal ? withheldMs({ startAt, endAt, fixes, journal }) : 0),

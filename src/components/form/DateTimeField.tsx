@@ -13,7 +13,9 @@ import type { DateTimeFieldProps } from './dateTimeFieldProps';
 
 const PICKER_LOCALES = { de: 'de-AT', en: 'en-GB' } as const;
 
-/** The picker works on instants. Noon, and a day without a clock change, exist in every time zone. */
+/**
+ * The picker works on instants. Noon, and a day without a clock change, exist in every time zone.
+ */
 const toInstant = (mode: DateTimeFieldProps['mode'], value: string) =>
   dayjs(mode === 'date' ? `${value}T12:00` : `2001-01-15T${value}`).toDate();
 
@@ -35,7 +37,8 @@ export function DateTimeField({ mode, value, onChange, opensAt, ...field }: Date
         is24Hour: true,
         onValueChange,
       });
-    // iOS reports only a turn of the wheels, so what they show at first has to be the value already.
+    // iOS reports only a turn of the wheels, so what they show at first has to be the value
+    // already.
     if (!value) onChange(start);
     setWheelsOpen(!wheelsOpen);
   }

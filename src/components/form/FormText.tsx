@@ -3,7 +3,10 @@ import { useController } from 'react-hook-form';
 import { TextField } from '../ui';
 import { useProblemText } from './useProblemText';
 
-/** A text field of the surrounding `FormProvider`'s form. `affects` names fields whose errors depend on this one. */
+/**
+ * A text field of the surrounding `FormProvider`'s form. `affects` names fields whose errors depend
+ * on this one.
+ */
 export function FormText({
   name,
   affects,

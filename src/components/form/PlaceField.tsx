@@ -20,7 +20,9 @@ interface PlaceFieldProps extends FieldProps {
 }
 
 const SUGGESTIONS = 4;
-/** The tap that takes the focus away must land before the list closes and moves what is below it. */
+/**
+ * The tap that takes the focus away must land before the list closes and moves what is below it.
+ */
 const CLOSE_AFTER_MS = 250;
 
 /** Suggests places while the learner types. Any text is accepted. */

@@ -17,7 +17,10 @@ interface LeaveGuard {
 const useQuestion = create<{ guardId?: string; action?: NavigationAction }>(() => ({}));
 const closeQuestion = () => useQuestion.setState({}, true);
 
-/** Asks before the screen is left, by button, gesture or Android's back key, while it holds unsaved input. */
+/**
+ * Asks before the screen is left, by button, gesture or Android's back key, while it holds unsaved
+ * input.
+ */
 export function useLeaveGuard(unsaved: boolean): LeaveGuard {
   const { t } = useTexts();
   const navigation = useNavigation();

@@ -18,7 +18,9 @@ const PIN = 7;
 const SCALE_ROOM = { width: 64, height: 20 };
 const ROUNDED = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
-/** The track, its pins and the nearby towns to scale, with no map beneath and so no tile service. */
+/**
+ * The track, its pins and the nearby towns to scale, with no map beneath and so no tile service.
+ */
 export function TrackSketch(props: MapDrawingProps) {
   const [size, setSize] = useState<LayoutRectangle | null>(null);
   return (

@@ -68,7 +68,8 @@ export function PreferencesSections({ profile }: { profile: Profile }) {
           <Button
             variant="raised"
             label={t('settings.notifications.allow')}
-            // After a refusal the system no longer asks, and only its settings can change the answer.
+            // After a refusal the system no longer asks, and only its settings can change the
+            // answer.
             onPress={() =>
               void switchOn().then((granted) => (granted ? undefined : Linking.openSettings()))
             }

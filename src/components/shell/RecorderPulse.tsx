@@ -8,7 +8,10 @@ import { canRecord } from '@/services/location/accessLevel';
 import { recorder } from '@/services/recorder';
 import { useOpenTripStore } from '@/stores/openTripStore';
 
-/** While the app is open, lets the recorder notice time, and what the learner changes in the phone's settings. */
+/**
+ * While the app is open, lets the recorder notice time, and what the learner changes in the phone's
+ * settings.
+ */
 export function RecorderPulse() {
   const inFront = useIsInFront();
   const anyOpen = useOpenTripStore(({ views }) => Object.keys(views).length > 0);

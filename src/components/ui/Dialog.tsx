@@ -33,7 +33,8 @@ export function Dialog({
 }: DialogProps) {
   const { t } = useTexts();
   const { palette } = useAppearance();
-  // Unmounting skips the closing animation, during which iOS would refuse to present the next screen or dialog.
+  // Unmounting skips the closing animation, during which iOS would refuse to present the next
+  // screen or dialog.
   if (!visible) return null;
   return (
     <Modal

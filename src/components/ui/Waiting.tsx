@@ -6,7 +6,10 @@ import { space } from '@/theme';
 import { Button } from './Button';
 import { Notice } from './Notice';
 
-/** Stands in for content until its queries have answered: a spinner, or the failure with a way to try again. */
+/**
+ * Stands in for content until its queries have answered: a spinner, or the failure with a way to
+ * try again.
+ */
 export function Waiting({
   on = [],
 }: {

@@ -15,7 +15,8 @@ export async function signIn(language: Language): Promise<boolean> {
     scopes: [SIGN_IN.scope],
     extraParams: { [SIGN_IN.languageParameter]: language },
   });
-  // A private session spares the learner iOS's question about sharing cookies, which the page does not need.
+  // A private session spares the learner iOS's question about sharing cookies, which the page does
+  // not need.
   const result = await request.promptAsync(
     { authorizationEndpoint: serverUrl + SIGN_IN.authorizePath },
     { preferEphemeralSession: true },

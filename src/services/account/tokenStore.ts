@@ -5,7 +5,10 @@ import {
   setItemAsync,
 } from 'expo-secure-store';
 
-/** Readable while the phone is locked, when a trip that ends by itself is pushed, and never copied to another phone. */
+/**
+ * Readable while the phone is locked, when a trip that ends by itself is pushed, and never copied
+ * to another phone.
+ */
 const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const tokenStore = (key: string) => ({

@@ -5,12 +5,18 @@ import type { z } from 'zod';
 /** Enough for a full chunk of points on a poor mobile connection. */
 const TIMEOUT_MS = 45 * SECOND;
 
-/** The request did not do its job. Whether the server acted on it is unknown unless it gave a `reason`. */
+/**
+ * The request did not do its job. Whether the server acted on it is unknown unless it gave a
+ * `reason`.
+ */
 export class RequestError extends Error {
   constructor(
     /** Null if no answer came. */
     readonly status: number | null,
-    /** Set only if the answer came from the API itself, and not from a proxy or a hotspot's login page. */
+    /**
+     * Set only if the answer came from the API itself, and not from a proxy or a hotspot's login
+     * page.
+     */
     readonly reason?: ApiError,
   ) {
     super(
@@ -47,7 +53,10 @@ function parseJson(text: string): unknown {
   }
 }
 
-/** Every call rejects with a `RequestError` unless the server answered with success and in the given shape. */
+/**
+ * Every call rejects with a `RequestError` unless the server answered with success and in the given
+ * shape.
+ */
 export function createApi(options: ApiOptions) {
   async function exchange(method: string, path: string, token: string | undefined, body: unknown) {
     const headers: Record<string, string> = {};

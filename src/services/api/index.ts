@@ -22,8 +22,14 @@ const apiOf = (account: () => string | null): Api =>
     onUnauthorized: (token, { endedBy }) => expireSession(account(), token, endedBy),
   });
 
-/** Calls as whoever is signed in: `api.get('/exam-routes', examRouteListSchema, { region })`. A 401 returns to Sign-in. */
+/**
+ * Calls as whoever is signed in: `api.get('/exam-routes', examRouteListSchema, { region })`. A 401
+ * returns to Sign-in.
+ */
 export const api = apiOf(() => useSessionStore.getState().accountId);
 
-/** For work on one account's data. Once that account is signed out, its calls fail without leaving the phone. */
+/**
+ * For work on one account's data. Once that account is signed out, its calls fail without leaving
+ * the phone.
+ */
 export const apiFor = (accountId: string): Api => apiOf(() => accountId);

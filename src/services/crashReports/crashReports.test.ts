@@ -3,7 +3,10 @@ import { afterEach, expect, test, vi } from 'vitest';
 
 const sdk = { loaded: false, sent: [] as string[] };
 
-/** The React Native SDK is this same client with a native transport, which is replaced by one that keeps what it is given. */
+/**
+ * The React Native SDK is this same client with a native transport, which is replaced by one that
+ * keeps what it is given.
+ */
 async function launch(dsn: string) {
   Object.assign(sdk, { loaded: false, sent: [] });
   vi.resetModules();

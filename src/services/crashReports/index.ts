@@ -10,7 +10,8 @@ async function startSentry(dsn: string): Promise<typeof Sentry> {
     maxBreadcrumbs: 0,
     sendClientReports: false,
     enableAutoSessionTracking: false,
-    // What the native SDKs report by themselves would not pass through `beforeSend`. They only queue and send.
+    // What the native SDKs report by themselves would not pass through `beforeSend`. They only
+    // queue and send.
     enableNativeCrashHandling: false,
     enableNdk: false,
     enableAppHangTracking: false,
@@ -27,7 +28,10 @@ export function startCrashReports(): void {
   if (dsn) reporter = startSentry(dsn).catch(() => null);
 }
 
-/** For an error that was caught but points to a bug in the app. Uncaught ones are reported by themselves. */
+/**
+ * For an error that was caught but points to a bug in the app. Uncaught ones are reported by
+ * themselves.
+ */
 export function reportError(error: unknown): void {
   void reporter?.then((sentry) => sentry?.captureException(error));
 }

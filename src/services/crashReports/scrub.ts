@@ -18,7 +18,9 @@ const scrubException = ({ type, mechanism, stacktrace }: Exception): Exception =
   stacktrace: { frames: stacktrace?.frames?.map(scrubFrame) },
 });
 
-/** Copies the few fields that may leave the phone, so that whatever a later SDK adds stays behind. */
+/**
+ * Copies the few fields that may leave the phone, so that whatever a later SDK adds stays behind.
+ */
 export function scrubReport(event: ErrorEvent): ErrorEvent {
   const { os, device } = event.contexts ?? {};
   return {

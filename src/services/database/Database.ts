@@ -19,7 +19,10 @@ export interface Transaction extends Sql {
   exec(statements: string): Promise<void>;
 }
 
-/** Runs one piece of work at a time: on a single connection, any other statement would join an open transaction. */
+/**
+ * Runs one piece of work at a time: on a single connection, any other statement would join an open
+ * transaction.
+ */
 export class Database implements Sql {
   private readonly lock = new Mutex();
   private readonly direct: Transaction;

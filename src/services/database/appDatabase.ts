@@ -12,7 +12,10 @@ async function open(): Promise<Database> {
 
 let opening: Promise<Database> | undefined;
 
-/** The phone's one database, shared by the screens and the background task. A failed opening is tried again. */
+/**
+ * The phone's one database, shared by the screens and the background task. A failed opening is
+ * tried again.
+ */
 export function appDatabase(): Promise<Database> {
   opening ??= open().catch((error: unknown) => {
     opening = undefined;

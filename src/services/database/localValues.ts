@@ -4,7 +4,10 @@ import type { Sql } from './Database';
 /** The owner of values that belong to the phone and to no account. */
 export const THIS_DEVICE = '';
 
-/** A named value that stays on this phone. `read` gives undefined until one of the right shape is written. */
+/**
+ * A named value that stays on this phone. `read` gives undefined until one of the right shape is
+ * written.
+ */
 export function localValue<Value>(name: string, schema: z.ZodType<Value>) {
   return {
     async read(sql: Sql, owner: string): Promise<Value | undefined> {

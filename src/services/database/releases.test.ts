@@ -11,7 +11,10 @@ import { prepareDatabase } from './migrations';
 vi.mock('expo-localization', () => ({}));
 vi.mock('../account/tokenStore', () => ({ tokenStore: () => ({}) }));
 
-/** Launches today's code on a copy of the database that a release wrote. Neither that file nor its expectations ever change. */
+/**
+ * Launches today's code on a copy of the database that a release wrote. Neither that file nor its
+ * expectations ever change.
+ */
 async function launchOn(release: string) {
   const folder = mkdtempSync(join(tmpdir(), 'release-'));
   copyFileSync(

@@ -2,7 +2,10 @@ import type * as Native from './access';
 
 const ANSWER_WITHIN_MS = 3000;
 
-/** Safari and Firefox go on reporting "prompt" after the learner has allowed location for this visit. */
+/**
+ * Safari and Firefox go on reporting "prompt" after the learner has allowed location for this
+ * visit.
+ */
 let allowedThisVisit = false;
 
 /** A page never gets fixes in the background, so a browser's best is `foregroundOnly`. */

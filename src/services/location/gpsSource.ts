@@ -14,12 +14,14 @@ const TASK = 'record-trip';
 
 /**
  * Defines the background task. Call this while the bundle loads:
- * the system may start the app for a delivery alone, and unregisters a task that it does not find then.
+ * the system may start the app for a delivery alone, and unregisters a task that it does not find
+ * then.
  */
 export function listenForFixes(deliver: (fixes: Fix[]) => Promise<void>): void {
   defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, async ({ data }) => {
-    // An error comes without locations and needs no answer: the screens explain a silence, and the recorder restarts after one.
-    // A rejection would be logged by the task manager; the recorder keeps these fixes for its next turn.
+    // An error comes without locations and needs no answer: the screens explain a silence, and the
+    // recorder restarts after one. A rejection would be logged by the task manager; the recorder
+    // keeps these fixes for its next turn.
     if (data?.locations) await deliver(data.locations.map(fixFrom)).catch(reportError);
   });
 }
@@ -36,7 +38,8 @@ export const gpsSource: LocationSource = {
       // of a limited number of jobs. A batch waits in memory, so it must stay short.
       deferredUpdatesInterval: 5 * SECOND,
       activityType: Location.ActivityType.AutomotiveNavigation,
-      // iOS pauses unless told not to, whatever the documentation says, and does not resume by itself.
+      // iOS pauses unless told not to, whatever the documentation says, and does not resume by
+      // itself.
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,
       foregroundService: {

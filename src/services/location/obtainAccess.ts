@@ -10,7 +10,8 @@ const backgroundOffered = localValue('backgroundOffered', z.boolean());
 
 /**
  * Asks for "while using", then once for background location.
- * `explain` gives the reason before each of the system's questions, and resolves to whether the learner goes ahead.
+ * `explain` gives the reason before each of the system's questions, and resolves to whether the
+ * learner goes ahead.
  */
 export async function obtainAccess(
   explain: (reason: AccessReason) => Promise<boolean>,

@@ -73,7 +73,9 @@ export async function readUnconfirmedTrips(sql: Sql, accountId: string) {
   return trips.sort((a, b) => b.startAt - a.startAt);
 }
 
-/** A few numbers of each trip, in one row: whole trips would slow Home down as the logbook grows. */
+/**
+ * A few numbers of each trip, in one row: whole trips would slow Home down as the logbook grows.
+ */
 async function selectOfTrips<Figures>(sql: Sql, accountId: string, columns: string) {
   const [row] = await sql.all<{ trips: string }>(
     `SELECT json_group_array(json_object(${columns})) AS trips ${LIVE_TRIPS}`,

@@ -12,7 +12,10 @@ export interface TrackKey {
   tripId: string;
 }
 
-/** Stores fixes that follow `firstPoint` earlier ones. It only inserts, so it costs the same in any hour of a trip. */
+/**
+ * Stores fixes that follow `firstPoint` earlier ones. It only inserts, so it costs the same in any
+ * hour of a trip.
+ */
 export async function appendFixes(
   sql: Sql,
   key: TrackKey,
@@ -33,7 +36,8 @@ export async function appendFixes(
 
 /** `firstPoint` must be where a stored chunk begins, or the track's end. */
 export async function readTrack(sql: Sql, key: TrackKey, firstPoint = 0): Promise<Fix[]> {
-  // A running trip has a row per delivery; joining them in SQLite spares the bridge tens of thousands of rows.
+  // A running trip has a row per delivery; joining them in SQLite spares the bridge tens of
+  // thousands of rows.
   const groups = await sql.all<{ chunks: string }>(
     `SELECT '[' || group_concat(points, ',' ORDER BY first_point) || ']' AS chunks FROM track_chunks
      WHERE account_id = ? AND trip_id = ? AND first_point >= ?

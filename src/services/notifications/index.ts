@@ -43,7 +43,9 @@ export async function askToNotify(): Promise<boolean> {
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 
-/** Shows a notification now, or has the system show it at `at`, whether or not the app still runs. */
+/**
+ * Shows a notification now, or has the system show it at `at`, whether or not the app still runs.
+ */
 export async function notify({ id, title, body }: SystemNotice, at?: number): Promise<void> {
   await createChannel();
   const immediately = Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null;

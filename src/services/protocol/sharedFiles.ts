@@ -3,7 +3,10 @@ import { shareAsync } from 'expo-sharing';
 import { useSessionStore } from '@/stores/sessionStore';
 import { FILE_TYPES, type FileType } from './fileTypes';
 
-/** The latest file of a type. It outlives the share sheet, since the receiving app may read it later. */
+/**
+ * The latest file of a type. It outlives the share sheet, since the receiving app may read it
+ * later.
+ */
 export const sharedFile = (type: FileType) => new File(Paths.cache, FILE_TYPES[type].name);
 
 export function openShareSheet(type: FileType): Promise<void> {

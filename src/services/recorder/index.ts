@@ -18,7 +18,8 @@ const UPLOAD_WAIT_MS = 10 * SECOND;
 
 async function deliver(fixes: Fix[]): Promise<void> {
   await recorder.receive(fixes);
-  // A trip that has just saved itself is being uploaded, and the phone may suspend the app once the task returns.
+  // A trip that has just saved itself is being uploaded, and the phone may suspend the app once the
+  // task returns.
   if (!recorder.runningTrip) await syncAtRest(undefined, UPLOAD_WAIT_MS);
 }
 

@@ -47,7 +47,9 @@ function recordUntil(fatalStep: number): Promise<Progress> {
   });
 }
 
-/** Launches on what the dead process left, and drives on from the first fix that it had not stored. */
+/**
+ * Launches on what the dead process left, and drives on from the first fix that it had not stored.
+ */
 async function recoverAndFinish(fatalStep: number, progress: Progress) {
   const connection = connect(join(scratch, `${fatalStep}.db`));
   const database = await prepareDatabase(connection);

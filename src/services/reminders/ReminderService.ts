@@ -9,7 +9,10 @@ import { SharedRun } from '../SharedRun';
 import { planReminders } from './plan';
 import type { RemindedDeadline, Reminders } from './Reminders';
 
-/** The logbook as it was last looked at. It is stored, so that what changed while the app was closed is still noticed. */
+/**
+ * The logbook as it was last looked at. It is stored, so that what changed while the app was closed
+ * is still noticed.
+ */
 const lastSeen = localValue(
   'remindersLastSeen',
   z.object({ totalKm: z.number(), paperKm: z.number().default(0) }),
@@ -41,7 +44,8 @@ export class ReminderService {
 
   /**
    * Runs one at a time, and calls that come during a run share the next. It never rejects.
-   * What the `server` brought, as in a restore, fires no km reminder: the phone that made it did that.
+   * What the `server` brought, as in a restore, fires no km reminder: the phone that made it did
+   * that.
    */
   refresh(origin: 'phone' | 'server'): Promise<void> {
     this.changedOnPhone ||= origin === 'phone';
@@ -72,7 +76,8 @@ export class ReminderService {
       wanted ? planReminders({ ...sources, today }, earlierKm, profile.language) : [],
     );
 
-    // Last, so that a km reminder that failed is tried again. Nothing is written for an account that may just have been erased.
+    // Last, so that a km reminder that failed is tried again. Nothing is written for an account
+    // that may just have been erased.
     const moved = before?.totalKm !== seen.totalKm || before.paperKm !== seen.paperKm;
     if (moved && signedInAccount() === accountId)
       await lastSeen.write(logbook.database, accountId, seen);

@@ -9,7 +9,10 @@ export interface Reminder extends Omit<SystemNotice, 'id'> {
 
 export interface RemindedDeadline {
   id: string;
-  /** Those whose time has passed are listed too: the system may deliver one late, so it is neither repeated nor cancelled. */
+  /**
+   * Those whose time has passed are listed too: the system may deliver one late, so it is neither
+   * repeated nor cancelled.
+   */
   reminders: Reminder[];
 }
 

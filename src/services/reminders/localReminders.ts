@@ -41,7 +41,8 @@ export const localReminders: Reminders = {
   },
 
   async registerDevice(accountId) {
-    // A build without push credentials has no token. Reminders are scheduled on the phone and need none.
+    // A build without push credentials has no token. Reminders are scheduled on the phone and need
+    // none.
     const pushToken = await Notifications.getDevicePushTokenAsync().then(
       ({ data }) => String(data),
       () => '',

@@ -49,7 +49,9 @@ function kmReminder(
   return { key: 'km', title: deadlineTitle(deadline, language), body: `${distance} ${advice}` };
 }
 
-/** Every open deadline with its reminders. A km reminder is due if its mark lies past `earlierKm`. */
+/**
+ * Every open deadline with its reminders. A km reminder is due if its mark lies past `earlierKm`.
+ */
 export const planReminders = (
   sources: DeadlineSources,
   earlierKm: number,

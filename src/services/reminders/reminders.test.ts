@@ -15,7 +15,9 @@ interface Request {
   trigger: { date?: number } | null;
 }
 
-/** What outlives a run of the app: the system's notifications, the database and the stored session. */
+/**
+ * What outlives a run of the app: the system's notifications, the database and the stored session.
+ */
 const phone = vi.hoisted(() => ({
   waiting: new Map<string, Request>(),
   shown: new Map<string, Request>(),
@@ -72,7 +74,9 @@ vi.mock('../api', () => ({
 const ACCOUNT = sampleProfile().id;
 const FIRST_TRAINING = 'First training drive: Due in 95.0 km. Book it with your driving school.';
 
-/** Every part is a fake or SQLite in memory, so all work is over by the next turn of the event loop. */
+/**
+ * Every part is a fake or SQLite in memory, so all work is over by the next turn of the event loop.
+ */
 const settled = () => new Promise((resolve) => setImmediate(resolve));
 const waiting = () =>
   [...phone.waiting.values()].map(

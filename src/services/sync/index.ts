@@ -18,7 +18,10 @@ async function round(accountId: string): Promise<boolean> {
   }
 }
 
-/** Resolves to whether a round that began after this call succeeded. It never rejects, and needs no screen. */
+/**
+ * Resolves to whether a round that began after this call succeeded. It never rejects, and needs no
+ * screen.
+ */
 export const syncAccount = (accountId: string): Promise<boolean> => queueRound(accountId, round);
 
 /** Also offers what the server refused, in case the cause was on its side. */

@@ -19,8 +19,9 @@ async function fetchPage(api: Api, cursor: string | undefined): Promise<Pull> {
 }
 
 /**
- * Brings what changed on the server. All pages are stored together, so that no screen or reminder sees half a logbook's total.
- * The receipts of a push count only with the cursor that follows it: an earlier one would not reveal that the server has lost them.
+ * Brings what changed on the server. All pages are stored together, so that no screen or reminder
+ * sees half a logbook's total. The receipts of a push count only with the cursor that follows it:
+ * an earlier one would not reveal that the server has lost them.
  */
 export async function pull(
   { database, accountId }: Logbook,

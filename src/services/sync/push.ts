@@ -13,7 +13,9 @@ import { RequestError, type Api } from '../api/client';
 import type { Logbook } from '../logbook/Logbook';
 import { uploadChunks } from './tracks';
 
-/** The server holds this version and needs nothing more from this phone, unless it gave a `refusal`. */
+/**
+ * The server holds this version and needs nothing more from this phone, unless it gave a `refusal`.
+ */
 export interface Receipt {
   record: SyncRecord;
   refusal?: ApiError;
@@ -30,14 +32,20 @@ const REFUSALS: readonly string[] = [
   'too_large',
 ] satisfies ErrorCode[];
 
-/** The server's reason for turning down what was sent. Any other failure says nothing about the record and is thrown on. */
+/**
+ * The server's reason for turning down what was sent. Any other failure says nothing about the
+ * record and is thrown on.
+ */
 function refusalIn(error: unknown): ApiError {
   if (error instanceof RequestError && error.reason && REFUSALS.includes(error.reason.code))
     return error.reason;
   throw error;
 }
 
-/** A batch that is turned down as a whole, for its size, is halved until the record at fault stands alone. */
+/**
+ * A batch that is turned down as a whole, for its size, is halved until the record at fault stands
+ * alone.
+ */
 async function offer(api: Api, records: SyncRecord[]): Promise<PushResult[]> {
   try {
     const request: PushRequest = { format: SYNC_FORMAT, records };
@@ -56,13 +64,19 @@ async function offer(api: Api, records: SyncRecord[]): Promise<PushResult[]> {
 export const stopsEveryRequest = (failure: unknown): boolean =>
   failure instanceof RequestError && (failure.status === 401 || failure.status === 429);
 
-/** Throws unless the failure may be one track's own. A small request tells that from a dead connection or server. */
+/**
+ * Throws unless the failure may be one track's own. A small request tells that from a dead
+ * connection or server.
+ */
 async function checkOthersMayPass(api: Api, failure: unknown): Promise<void> {
   if (stopsEveryRequest(failure)) throw failure;
   await api.get('/health', z.object({ status: z.literal('ok') }));
 }
 
-/** Sends the records and reports each one that is done with. Every trip's km are on the server before the first track is sent. */
+/**
+ * Sends the records and reports each one that is done with. Every trip's km are on the server
+ * before the first track is sent.
+ */
 export async function push(
   logbook: Logbook,
   api: Api,
@@ -82,7 +96,8 @@ export async function push(
   const failures: unknown[] = [];
   for (const { record, missingChunks } of lackingPoints) {
     try {
-      // A trip that was deleted meanwhile is refused here, and the pull that follows brings its tombstone.
+      // A trip that was deleted meanwhile is refused here, and the pull that follows brings its
+      // tombstone.
       onReceipt({
         record,
         refusal: await uploadChunks(logbook, api, record.id, missingChunks).then(

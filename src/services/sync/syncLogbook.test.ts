@@ -27,7 +27,10 @@ type Interference = (
 
 const offline = () => Promise.reject(new TypeError('Network request failed'));
 
-/** A new account on a phone whose requests, such as `GET /sync`, are listed and can be interfered with. */
+/**
+ * A new account on a phone whose requests, such as `GET /sync`, are listed and can be interfered
+ * with.
+ */
 async function setUp(url = () => server.url) {
   const account = await signUp(url());
   const line = { requests: [] as string[], interfere: undefined as Interference | undefined };

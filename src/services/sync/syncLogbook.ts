@@ -15,7 +15,10 @@ async function sendPending(logbook: Logbook, api: Api): Promise<void> {
   }
 }
 
-/** One round of sync. It may fail at any point and be repeated. Two must not run at once for one account. */
+/**
+ * One round of sync. It may fail at any point and be repeated. Two must not run at once for one
+ * account.
+ */
 export async function syncLogbook(logbook: Logbook, api: Api): Promise<void> {
   try {
     await pull(logbook, api);

@@ -44,7 +44,10 @@ async function fetchChunk(api: Api, tripId: string, index: number): Promise<Fix[
   }
 }
 
-/** The trip's points from this phone, or else as many as the server has. A fetched track is stored whole or not at all. */
+/**
+ * The trip's points from this phone, or else as many as the server has. A fetched track is stored
+ * whole or not at all.
+ */
 export async function loadTrack(
   logbook: Logbook,
   api: Api,

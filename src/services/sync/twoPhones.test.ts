@@ -26,7 +26,10 @@ const change = fc.record({
 });
 type Change = typeof change extends fc.Arbitrary<infer Value> ? Value : never;
 
-/** What befalls one request of a round. `meanwhile` happens on either phone while the answer is on its way. */
+/**
+ * What befalls one request of a round. `meanwhile` happens on either phone while the answer is on
+ * its way.
+ */
 const mishap = fc.record({
   request: fc.nat(3),
   fate: fc.constantFrom('arrives', 'lost', 'replyLost', 'sentTwice', 'repeatedLater'),

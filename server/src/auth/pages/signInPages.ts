@@ -36,7 +36,10 @@ interface PageRequest extends Open {
 const AUTHORIZE_PATH = SIGN_IN.authorizePath.replace('/auth', '');
 const KEEP_CODE_PATH = '/keep-code';
 
-/** The pages run no script. `form-action` also covers the redirect that answers a form, so it names the app's scheme. */
+/**
+ * The pages run no script. `form-action` also covers the redirect that answers a form, so it names
+ * the app's scheme.
+ */
 const CONTENT_POLICY =
   "default-src 'none'; style-src 'self'; font-src 'self'; img-src 'self'; base-uri 'none'; frame-ancestors 'none'; " +
   `form-action 'self' ${new URL(SIGN_IN.nativeRedirectUri).protocol}`;

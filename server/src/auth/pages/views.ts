@@ -100,7 +100,10 @@ function fieldView(
   </div>`;
 }
 
-/** `search` is the address's query, which carries the language and the app's request from page to page. */
+/**
+ * `search` is the address's query, which carries the language and the app's request from page to
+ * page.
+ */
 export function formPage(
   language: Language,
   search: string,

@@ -4,7 +4,9 @@ import type { SeriesProps } from './series';
 
 const ROW_HEIGHT = 40;
 
-/** Names take two lines and two fifths of the width at most. The table has the whole of any name. */
+/**
+ * Names take two lines and two fifths of the width at most. The table has the whole of any name.
+ */
 function NameAxis() {
   const width = 0.4 * (useChartWidth() ?? 0);
   return (
