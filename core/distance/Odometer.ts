@@ -16,7 +16,7 @@ export const SKIP_REASONS = [
 ] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];
 
-/** The trip as it stands. Any figure may step back when a later fix shows what earlier ones were. */
+/** The trip so far. A figure may step back when a later fix shows what earlier ones were. */
 export interface Reading {
   /** What was surely driven. The other two are not part of it. */
   metres: number;

@@ -9,6 +9,7 @@ import {
   MAX_DRIFT_M,
   MAX_INTERVAL_MS,
   MAX_ROLLING_FIXES,
+  MAX_WALKING_SPEED_MS,
   MIN_DOUBT_M,
   MIN_HALT_MS,
   MIN_JOLT_MS,
@@ -106,15 +107,14 @@ export function extendPath(path: Path, fix: Fix, step: number, ms: number): void
   }
   // A phone that is still at its spot cannot have drifted off.
   const leg = leavesSpot(path, fix) ? metresBetween(path.end.fix, fix) : 0;
-  if (leg > MAX_DRIFT_M && leg > doubtAbout(path.end.fix, fix)) countLeg(path, fix, leg, ms);
-  else {
-    path.standing++;
-    if (path.pace === 0 || ms > VISIBLE_GAP_MS) path.rolling = NO_FIXES;
-    else
-      path.rolling = [...(path.rolling.length > 0 ? path.rolling : [last]), fix].slice(
-        -MAX_ROLLING_FIXES,
-      );
+  if (leg > MAX_DRIFT_M && leg > errorBetween(path.end.fix, fix)) {
+    countLeg(path, fix, leg, ms);
+    return;
   }
+  path.standing++;
+  if (path.pace === 0 || ms > VISIBLE_GAP_MS) path.rolling = NO_FIXES;
+  else if (path.rolling.length === 0) path.rolling = [last, fix];
+  else path.rolling = [...path.rolling, fix].slice(-MAX_ROLLING_FIXES);
 }
 
 /** A copy of the path that reaches a fix by a straight line, after so long without a position. */
@@ -146,7 +146,7 @@ export function brokenPath(from: Path, fix: Fix, isLongGap: boolean): Path {
 const isLongEnough = (leg: number, stepMs: number) => leg > MIN_LEG_M || stepMs > MAX_INTERVAL_MS;
 
 /** An accuracy holds for two fixes out of three; twice as much holds for nearly all. */
-const doubtAbout = (a: Fix, b: Fix) => 2 * ((a.accuracyM || 0) + (b.accuracyM || 0));
+const errorBetween = (a: Fix, b: Fix) => 2 * ((a.accuracyM || 0) + (b.accuracyM || 0));
 
 /** Makes `fix` the last one, and says whether the phone is surely moving. */
 function takeStep(path: Path, fix: Fix, step: number, ms: number): boolean {
@@ -200,11 +200,12 @@ function evidenceAfter(path: Path, fix: Fix, step: number, pace: number): number
     return !beforeLast || holdsCourse(beforeLast, last, fix)
       ? evidence + lengths / LENGTHS_WITHOUT_SPEED
       : null;
-  // Long steps show no course, but two in a row show a vehicle's speed.
+  // Long steps show no course, only a pace. At a vehicle's speed, two in a row are enough.
   const outruns =
     beforeLast &&
     metresBetween(beforeLast, fix) * SECOND > VEHICLE_SPEED_MS * (fix.t - beforeLast.t);
-  return outruns && path.pace > 0 ? 1 : 0;
+  if (outruns && path.pace > 0) return 1;
+  return pace > MAX_WALKING_SPEED_MS ? evidence + lengths / LENGTHS_WITHOUT_SPEED : 0;
 }
 
 function countLeg(path: Path, fix: Fix, leg: number, silenceMs: number): void {

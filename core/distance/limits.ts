@@ -47,7 +47,7 @@ export const MIN_LEG_M = 2 * CAR_LENGTH_M;
 export const LENGTHS_WITH_SPEED = 2;
 /** Without a measured speed it takes more, because noise can line up a few positions. */
 export const LENGTHS_WITHOUT_SPEED = 4;
-/** That proof takes no more fixes than this, from a standstill. */
+/** So many fixes from before that proof count after all: 8 s of pulling away. */
 export const MAX_ROLLING_FIXES = 8;
 /** A standing receiver wanders, but not this far unless it owns up to a poor accuracy. */
 export const MAX_DRIFT_M = 50;
@@ -58,7 +58,7 @@ export const VISIBLE_GAP_MS = 30 * SECOND;
 
 /** 6.5 km/h. Anyone who has to be faster breaks into a run. */
 export const MAX_WALKING_SPEED_MS = 1.8;
-/** Neither drift nor somebody hurrying for a bus keeps up this speed. */
+/** Twice a brisk walk. Neither drift nor somebody hurrying for a bus keeps it up. */
 export const VEHICLE_SPEED_MS = 3.5;
 /** A position that jumps about does not cover this much at a vehicle's speed. */
 export const PROVING_RIDE_M = 100;
@@ -66,7 +66,9 @@ export const PROVING_RIDE_M = 100;
 export const MIN_HALT_MS = 12 * SECOND;
 /** A queue does not creep on at walking pace for this long without halting or speeding up. */
 export const MIN_WALK_MS = MINUTE;
-/** A car is found again this near to where it was left, even if a garage hid the last of the way. */
+/** A car is found this near to where it was left, even if a garage hid the last of the way. */
 export const NEAR_CAR_M = 150;
+/** A red light is over sooner. A wait for a bus or a train rarely is. */
+export const MAX_QUEUE_HALT_MS = 2 * MINUTE;
 /** Less is not worth a question. */
 export const MIN_DOUBT_M = 200;

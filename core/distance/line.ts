@@ -16,7 +16,7 @@ export const MAX_LINE_POINTS = MAX_VERTICES + MAX_LINE_SEGMENTS;
 
 /** Thinning begins at what no map shows, and gets coarser by this factor when the line is full. */
 const INVISIBLE_M = 1;
-const COARSER = 1.4;
+const COARSER = 1.3;
 /** Points are looked at every so many tolerances. A corner is cut by half of that at most. */
 const SPACING = 4;
 

@@ -7,6 +7,7 @@
 import { SECOND } from '../time/units';
 import { metresBetween } from './haversine';
 import {
+  MAX_QUEUE_HALT_MS,
   MAX_WALKING_SPEED_MS,
   MIN_DOUBT_M,
   MIN_HALT_MS,
@@ -130,12 +131,17 @@ function withRide(parts: Parts, { from, setsOff, to }: Move): Parts {
   const fromCarM = metresBetween(car.fix, from.fix);
   if (before.kind === 'doubtful' || fromCarM > NEAR_CAR_M)
     return extended(parts, AWAY_FROM_CAR, setsOff, to);
-  // A walk comes back to the car. What only led away from it was the car itself, creeping.
-  const hasCrept =
-    before.from.index === car.index && before === parts.at(-1) && fromCarM > lengthOf(before) / 2;
-  return hasCrept
+  // A walk to the learner's car comes back to it.
+  if (
+    before.from.index !== car.index ||
+    before !== parts.at(-1) ||
+    fromCarM <= lengthOf(before) / 2
+  )
+    return extended(parts, DRIVEN, setsOff, to);
+  // This one led straight away: it was the car creeping in a queue, or the way to a platform.
+  return setsOff.fix.t - from.fix.t <= MAX_QUEUE_HALT_MS
     ? extended(parts.slice(0, -1), DRIVEN, car, to)
-    : extended(parts, DRIVEN, setsOff, to);
+    : extended(parts, AWAY_FROM_CAR, setsOff, to);
 }
 
 /** What is too short or slow to judge goes on as before. At the start, it joins what follows. */

@@ -18,7 +18,7 @@ export interface Window {
   /** What the later stages had made of the fixes before those, and the time of the last. */
   settled: Runs;
   settledUntil: number | null;
-  /** The latest fixes that were dropped for their time, so that a repeat does not bring them back. */
+  /** The latest fixes dropped for their time, so that a repeat does not bring them back. */
   misdated: Fix[];
   refused: { invalid: number; inaccurate: number; repeated: number; outOfOrder: number };
 }

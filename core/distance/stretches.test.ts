@@ -76,6 +76,15 @@ describe.each(Object.entries(SOURCES))('%s', (_, deliver) => {
   });
 });
 
+test('asks about a ride after a few steps from the car and a wait on a platform', () => {
+  const fixes = fixesOf([...ROAD, stand(60), walk(125), stand(300), ...ROAD]);
+  expectRow(trackOf(fixes).stretches(), [
+    ['driven', 3000],
+    ['onFoot', 125],
+    ['awayFromCar', 3000],
+  ]);
+});
+
 describe('a silence', () => {
   test('at walking pace is a jam in a tunnel, and no walk', () => {
     const fixes = fixesOf([...ROAD, stand(60), walk(750), stand(60), ...ROAD]);
