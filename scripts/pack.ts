@@ -47,7 +47,7 @@ async function assemble(folder: string, { name, version, engines }: Manifest): P
       js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
     },
   });
-  for (const path of ['dist/app', 'dist/website', 'docs', 'deploy'])
+  for (const path of ['dist/app', 'dist/website', 'docs', 'deploy', 'CHANGELOG.md'])
     cpSync(join(ROOT, path), join(folder, path), { recursive: true });
   writeFileSync(
     join(folder, 'README.md'),
