@@ -60,14 +60,14 @@ it('fills a whole row with four taps, one number and one chip, on one screen', a
   expect(await chosen(page)).toEqual(['Ortsgebiet', 'Freilandstraße', 'Nacht', 'Papa', 'S 99 X']);
   const save = await button(page, 'Speichern').boundingBox();
   expect(await bottomOf(chip(page, 'Nebel'))).toBeLessThan(save!.y - 12);
-  await fill(page, { 'Kilometerstand bis': '80.021' });
+  await fill(page, { 'km-Stand bis': '80.021' });
   await chip(page, 'Nass').click();
 
   // What was typed is kept. What follows from it is worked out again.
   await expect.poll(() => chosen(page)).toContain('Nass');
   await page.waitForTimeout(500);
   await page.reload();
-  await expect.poll(() => field(page, 'Kilometerstand von').inputValue()).toBe('80000');
+  await expect.poll(() => field(page, 'km-Stand von').inputValue()).toBe('80000');
   expect(await textOf(page, 'summary-km')).toBe('21,1 km');
   await tap(page, 'Speichern');
   await expect

@@ -108,7 +108,7 @@ export const account = inBothLanguages(
       action: 'Anmelden',
       hint: 'Neu hier? Auf der nächsten Seite kannst du dein Konto erstellen.',
       failed: 'Du bist nicht angemeldet. Prüfe deine Verbindung und versuch es noch einmal.',
-      closed: 'Du bist nicht angemeldet. Die Seite wurde vorher geschlossen.',
+      closed: 'Du bist nicht angemeldet. Die Anmeldeseite wurde zu früh geschlossen.',
       stillRecording:
         'Eine Fahrt wird noch aufgezeichnet. Melde dich wieder an, um sie zu beenden und zu speichern.',
       noServer:
@@ -118,7 +118,7 @@ export const account = inBothLanguages(
       newPassword: 'Du wurdest abgemeldet, weil dein Passwort geändert oder zurückgesetzt wurde.',
       otherDevice: 'Dieses Handy wurde von einem deiner anderen Geräte aus abgemeldet.',
       unknown: 'Der Server nimmt die Anmeldung dieses Handys nicht mehr an. Melde dich neu an.',
-      lost: 'Der Server kennt dein Konto nicht mehr, vielleicht weil eine Sicherung eingespielt wurde. Dein Fahrtenbuch ist noch auf diesem Handy. Erstell ein Konto mit derselben E-Mail, um es zu übernehmen.',
+      lost: 'Der Server kennt dein Konto nicht mehr, vielleicht weil eine Sicherung eingespielt wurde. Dein Fahrtenbuch ist noch auf diesem Handy. Erstelle ein Konto mit derselben E-Mail, um es zu übernehmen.',
       deleted: 'Das Konto wurde gelöscht, und sein Fahrtenbuch ist von diesem Handy entfernt.',
       unsent: {
         one: '1 Fahrt ist noch nicht am Server. Sie bleibt auf diesem Handy und wird gesendet, sobald du angemeldet bist.',
@@ -140,7 +140,7 @@ export const account = inBothLanguages(
       action: 'Übernehmen',
     },
     syncFailed:
-      'Das Synchronisieren ist fehlgeschlagen. Prüfe deine Verbindung und versuch es noch einmal. Es geht nichts verloren.',
+      'Das Synchronisieren hat nicht geklappt. Prüfe deine Verbindung und versuch es noch einmal. Es geht nichts verloren.',
     signOut: {
       action: 'Abmelden',
       title: 'Abmelden?',
@@ -161,7 +161,7 @@ export const account = inBothLanguages(
     deletion: {
       action: 'Konto löschen',
       title: 'Dein Konto löschen?',
-      body: 'Dein Profil und alle Fahrten und Strecken werden am Server und auf diesem Handy gelöscht. Das ist endgültig. Exportiere also zuerst dein Protokoll.',
+      body: 'Dein Profil und alle Fahrten und Strecken werden am Server und auf diesem Handy gelöscht. Das ist endgültig. Erstelle also zuerst dein Fahrtenprotokoll als PDF.',
       confirm: 'Alles löschen',
       failed:
         'Der Server hat das Löschen nicht bestätigt. Prüfe deine Verbindung und versuch es noch einmal.',
@@ -185,10 +185,10 @@ export const account = inBothLanguages(
     },
     profile: {
       name: 'Dein Name',
-      nameHint: 'So, wie er im Protokoll stehen soll.',
+      nameHint: 'So, wie er im Fahrtenprotokoll stehen soll.',
       birthDate: 'Geburtsdatum',
       courseDate: 'Kursdatum',
-      courseDateHint: 'Der Tag, an dem dein L17-Kurs geendet hat.',
+      courseDateHint: 'Der letzte Tag deines L17-Kurses.',
       region: 'Region',
       regionHint: 'Wo du zur Prüfung antrittst.',
     },

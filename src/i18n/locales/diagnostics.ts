@@ -42,10 +42,10 @@ export const diagnostics = inBothLanguages(
   {
     title: 'Details zur Aufzeichnung',
     fixesPerMinute: 'Positionen pro Minute',
-    longestSilence: 'Längste Funkstille',
+    longestSilence: 'Längste Zeit ohne Position',
     appRestarts: 'Neustarts der App',
     gpsRestarts: 'Neustarts des GPS',
-    refusals: 'GPS-Starts verweigert',
+    refusals: 'Verweigerte GPS-Starts',
     background: 'Zeit im Hintergrund',
     withheld: 'Wohl durch Energiesparen verloren',
     batterySaver: 'Energiesparmodus',
@@ -66,7 +66,7 @@ export const diagnostics = inBothLanguages(
     notShared: 'Der Text konnte nicht geteilt werden.',
     batterySaving: {
       title: 'Dein Handy hat die Aufzeichnung unterbrochen',
-      text: '%{duration} lang kam keine Position, obwohl das Auto fuhr, wahrscheinlich um Akku zu sparen. Dieses Stück wird höchstens als Luftlinie gemessen.',
+      text: '%{duration} lang ist während der Fahrt keine Position gekommen. Wahrscheinlich wollte das Handy Akku sparen. Dieses Stück wird höchstens als Luftlinie gemessen.',
       android:
         'Schalte den Energiesparmodus zum Fahren aus und stell die Akkunutzung dieser App auf „Nicht eingeschränkt“.',
       ios: 'Schalte den Stromsparmodus zum Fahren aus, erlaube den Standort „Immer“ und wisch die App nicht weg.',

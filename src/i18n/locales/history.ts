@@ -18,6 +18,7 @@ export const history = inBothLanguages(
     detail: {
       title: 'Trip',
       edit: 'Edit',
+      reuse: 'More with this trip',
       delete: 'Delete',
       deleteTitle: 'Delete this trip?',
       deleteText: 'Your total drops by %{km}. This cannot be undone.',
@@ -72,6 +73,7 @@ export const history = inBothLanguages(
     detail: {
       title: 'Fahrt',
       edit: 'Bearbeiten',
+      reuse: 'Mehr zu dieser Fahrt',
       delete: 'Löschen',
       deleteTitle: 'Diese Fahrt löschen?',
       deleteText: 'Deine Summe sinkt um %{km}. Das lässt sich nicht rückgängig machen.',
@@ -80,11 +82,11 @@ export const history = inBothLanguages(
       mapLabel: 'Karte der Fahrt',
       noMap: 'Zu dieser Fahrt gibt es keine Positionen.',
       trackFailed:
-        'Die Strecke liegt auf dem Server und braucht eine Verbindung. Die Kilometer hängen nicht davon ab.',
+        'Die Aufzeichnung liegt am Server. Zum Anzeigen brauchst du eine Verbindung. Die Kilometer hängen nicht davon ab.',
       trackIncomplete:
-        'Die Strecke ist unvollständig: Das Handy, das sie aufgezeichnet hat, hat nicht alles hochgeladen. Die Kilometer hängen nicht davon ab.',
+        'Die Aufzeichnung ist unvollständig: Das Handy, von dem sie stammt, hat nicht alles gesendet. Die Kilometer hängen nicht davon ab.',
       unsyncedText:
-        'Diese Fahrt ist bisher nur auf diesem Handy. Sie wird hochgeladen, sobald der Server erreichbar ist.',
+        'Diese Fahrt ist bisher nur auf diesem Handy. Sie wird gesendet, sobald der Server erreichbar ist.',
       refusedText: 'Diese Fahrt ist nur auf diesem Handy. Der Server hat geantwortet: %{reason}',
       date: 'Datum',
       time: 'Uhrzeit',

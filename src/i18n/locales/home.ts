@@ -48,7 +48,7 @@ export const home = inBothLanguages(
     export: 'Fahrtenprotokoll',
     comingUp: 'Als Nächstes',
     recentTrips: 'Letzte Fahrten',
-    allTrips: 'Fahrten',
+    allTrips: 'Alle Fahrten',
     noTrips: 'Hier erscheint deine erste Fahrt.',
   },
 );

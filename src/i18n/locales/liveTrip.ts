@@ -146,7 +146,7 @@ export const liveTrip = inBothLanguages(
     },
     noFix: {
       title: 'Keine brauchbare Position',
-      weak: 'Das Signal ist zu schwach zum Zählen. Gib dem Handy freie Sicht zum Himmel. Eine kurze Lücke wird geradlinig überbrückt.',
+      weak: 'Das Signal ist zu schwach zum Zählen. Gib dem Handy freie Sicht zum Himmel. Eine kurze Lücke wird als Luftlinie überbrückt.',
       silent:
         'Im Tunnel oder in der Garage ist das normal, und die Lücke wird überbrückt. Sonst schalte das Energiesparen für diese App aus.',
     },
@@ -187,7 +187,7 @@ export const liveTrip = inBothLanguages(
         'Ohne Standort im Hintergrund wird nur verlässlich aufgezeichnet, solange die App offen ist. Der Bildschirm bleibt an.',
       browserOnly:
         'Der Bildschirm muss an bleiben und die App im Vordergrund. Bei gesperrtem Handy zeichnet ein Browser nichts auf.',
-      browserSettings: 'Wähl das Symbol neben der Adresse und erlaube dieser Seite den Standort.',
+      browserSettings: 'Wähle das Symbol neben der Adresse und erlaube dieser Seite den Standort.',
     },
     standstill: {
       title: 'Bist du angekommen?',
@@ -207,15 +207,15 @@ export const liveTrip = inBothLanguages(
       continueAsNew: 'Speichern und neue Fahrt starten',
       interrupted:
         'Die Aufzeichnung wurde unterbrochen. Die Fahrt endet daher bei der letzten Bewegung.',
-      endedShort: 'Diese kurze Fahrt hat von selbst geendet. Speichere oder verwirf sie.',
+      endedShort: 'Diese kurze Fahrt wurde automatisch beendet. Speichere oder verwirf sie.',
       discard: 'Verwerfen',
       discardTitle: 'Diese Fahrt verwerfen?',
-      discardText: 'Die %{km} und die Strecke werden endgültig gelöscht.',
+      discardText: 'Die %{km} und die Aufzeichnung werden endgültig gelöscht.',
       discardConfirm: 'Fahrt verwerfen',
     },
     ended: {
       title: 'Fahrt gespeichert: %{km}',
-      standstill: 'Das Auto ist 30 Minuten gestanden. Die Fahrt hat daher von selbst geendet.',
+      standstill: 'Das Auto ist 30 Minuten gestanden. Die Fahrt wurde daher automatisch beendet.',
       gap: 'Über 30 Minuten ist keine Position gekommen. Die Fahrt endet daher bei der letzten Bewegung. Starte eine neue, falls du noch fährst.',
       limit:
         'Die Fahrt hat ihre Grenze von 24 Stunden oder 200.000 Positionen erreicht. Starte eine neue, falls du noch fährst.',
@@ -233,8 +233,8 @@ export const liveTrip = inBothLanguages(
     replay: {
       title: 'Fahrt abspielen',
       intro:
-        'Spielt eine Fahrt durch die echte Aufzeichnung. Sie wird als simuliert gekennzeichnet.',
-      sample: 'Simulierte Strecke, 5 km',
+        'Spielt eine Fahrt ab und zeichnet sie auf wie eine echte. Sie wird als simuliert gekennzeichnet.',
+      sample: 'Simulierte Fahrt, 5 km',
       chooseFile: 'CSV- oder GPX-Datei wählen',
       speed: 'Abspieltempo',
       start: 'Abspielen',
@@ -248,7 +248,7 @@ export const liveTrip = inBothLanguages(
       problems: {
         empty: 'Die Datei enthält keine GPS-Punkte.',
         noTime:
-          'Die Punkte haben keine Uhrzeit. Wähle eine aufgezeichnete Fahrt, keine geplante Route.',
+          'Die Punkte haben keine Uhrzeit. Wähle eine aufgezeichnete Fahrt, keine geplante Strecke.',
         noPosition: 'Kein Punkt hat zugleich eine Uhrzeit und eine Position.',
         tooLarge: 'Die Datei ist größer als 100 MB.',
         missingColumn:

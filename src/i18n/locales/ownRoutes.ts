@@ -69,8 +69,8 @@ export const ownRoutes = inBothLanguages(
   {
     saveAs: 'Als Strecke speichern',
     pickHowTo: 'Wähle, wo die Strecke beginnt und endet. Nur du kannst sie sehen.',
-    noTrack: 'Diese Fahrt hat keine Linie, die für eine Strecke lang genug ist.',
-    start: 'Anfang',
+    noTrack: 'Die Aufzeichnung dieser Fahrt ist für eine Strecke zu kurz.',
+    start: 'Start',
     end: 'Ende',
     place: '%{label}: bei %{metres} m',
     earlier: '%{label}: %{metres} m früher',
@@ -106,16 +106,16 @@ export const ownRoutes = inBothLanguages(
     },
     report: {
       action: 'Als Prüfungsstrecke melden',
-      cutTitle: 'Schneide dein Zuhause weg',
+      cutTitle: 'Lass dein Zuhause weg',
       cutText:
-        'Andere werden diese Linie sehen. Wenn sie dort beginnt oder endet, wo du wohnst oder sonst jemand, verschiebe Anfang und Ende.',
+        'Andere werden diese Linie sehen. Beginnt oder endet sie bei dir oder bei jemand anderem zu Hause, verschiebe Start und Ende.',
       whatIsSent: 'Was gesendet wird',
       onlyThis:
         'Die farbige Linie und diese Anweisungen, ohne Zeiten und ohne Namen. Andere sehen sie erst, wenn der Betreiber des Servers sie freigegeben hat, und nie, von wem sie stammt.',
       noHome: 'Linie und Anweisungen verraten keine Wohnadresse',
       send: 'Meldung senden',
       failed:
-        'Die Meldung ist nicht durchgegangen. Prüfe die Verbindung und versuch es noch einmal.',
+        'Die Meldung wurde nicht gesendet. Prüfe deine Verbindung und versuch es noch einmal.',
       tooMany: '%{count} deiner Meldungen warten noch auf Freigabe. Versuch es später noch einmal.',
       tooOften: 'Du hast viele Meldungen gesendet. Versuch es in einer Stunde noch einmal.',
       pending: {

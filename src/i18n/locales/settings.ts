@@ -25,6 +25,7 @@ export const settings = inBothLanguages(
     },
     language: 'Language',
     theme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
+    app: 'App',
     account: 'Account',
     sync: {
       done: 'Everything is saved on the server.',
@@ -60,12 +61,13 @@ export const settings = inBothLanguages(
     },
     language: 'Sprache',
     theme: { title: 'Darstellung', system: 'System', light: 'Hell', dark: 'Dunkel' },
+    app: 'App',
     account: 'Konto',
     sync: {
       done: 'Alles ist am Server gespeichert.',
       pending: 'Manche Änderungen sind bisher nur auf diesem Handy.',
       refused: 'Der Server hat manche Änderungen abgelehnt. Sie sind nur auf diesem Handy.',
-      unreachable: 'Der Server ist nicht erreichbar. Es wartet nichts aufs Senden.',
+      unreachable: 'Der Server ist nicht erreichbar. Deine Änderungen sind aber schon dort.',
       now: 'Jetzt synchronisieren',
     },
     licences: 'Lizenzen Dritter',

@@ -37,7 +37,7 @@ export const progress = inBothLanguages(
     nextDeadline: 'Nächster Termin',
     noDeadline: 'Nichts ist fällig',
     asTable: 'Als Tabelle anzeigen',
-    km: 'Strecke',
+    km: 'Kilometer',
     cumulative: { title: 'Kilometer im Verlauf', column: 'Datum' },
     months: { title: 'Kilometer pro Monat', column: 'Monat' },
     companions: { title: 'Kilometer nach Begleitperson', column: 'Begleitperson' },

@@ -72,7 +72,7 @@ export const site = inBothLanguages(
     },
     noTrips: {
       title: 'Noch keine Fahrten',
-      text: 'Zeichne in der App eine Fahrt auf. Sie erscheint hier, sobald sie hochgeladen ist.',
+      text: 'Zeichne in der App eine Fahrt auf. Sie erscheint hier, sobald die App sie gesendet hat.',
     },
     failed: {
       title: 'Dein Fahrtenbuch konnte nicht geladen werden',

@@ -86,13 +86,13 @@ const page = inBothLanguages(
       link: 'Passwort vergessen?',
     },
     keepCode: {
-      title: 'Dein Code zur Wiederherstellung',
+      title: 'Wieder\u00adherstellungs\u00adcode',
       lead: 'Schreib ihn auf und bewahre ihn getrennt von deinem Handy auf. Nur damit kannst du ein vergessenes Passwort zurücksetzen.',
       once: 'Er wird nur jetzt angezeigt und ersetzt jeden früheren Code.',
       next: 'Weiter',
     },
     codeGone: {
-      title: 'Dein Code zur Wiederherstellung',
+      title: 'Wieder\u00adherstellungs\u00adcode',
       lead: 'Der Code wird nur einmal angezeigt. Wenn du ihn nicht aufgeschrieben hast, hol dir in den Einstellungen der App einen neuen.',
     },
     badLink: {
