@@ -28,6 +28,8 @@ export interface KindRules<Body> {
   brokenRules?(body: Body): BrokenRule<Body>[];
   /** The fields of a stored record that no edit may change. */
   fixedFields?(held: Body): readonly (keyof Body & string)[];
+  /** Worked out along with the fixed fields, and so given up with an edit of those that is late. */
+  followFixed?: readonly (keyof Body & string)[];
 }
 
 const kind = <Body, const Rules extends Omit<KindRules<Body>, 'schema'>>(
@@ -67,6 +69,7 @@ export const RECORD_KINDS = {
     standIns: { ...NO_DETAILS, source: 'manual', status: 'saved', startPlace: '', endPlace: '' },
     brokenRules: brokenTripRules,
     fixedFields: fixedTripFields,
+    followFixed: ['startAt', 'startPlace', 'via', 'endPlace'],
   }),
 };
 

@@ -1,3 +1,4 @@
+import { NO_DETAILS, type TripDetails } from '@logbook/core/model/trip';
 import { dragEnd } from '@logbook/core/recording/dragEnd';
 import { Review } from '@logbook/core/recording/review';
 import { simulateDrive } from '@logbook/core/test/drives';
@@ -39,10 +40,15 @@ async function twoPhones() {
   return { first, second, session };
 }
 
-async function confirmAt({ logbook, api }: Phone, metres: number) {
+async function confirmAt(
+  { logbook, api }: Phone,
+  metres: number | null,
+  typed: Partial<TripDetails> = {},
+) {
   const [trip] = await unconfirmedTrips(logbook);
   const review = new Review(trip!, await loadTrack(logbook, api, trip!));
-  review.open.change(dragEnd(review.open, 'end', metres, 20));
+  if (metres !== null) review.open.change(dragEnd(review.open, 'end', metres, 20));
+  review.open.change({ details: { ...NO_DETAILS, ...typed } });
   await confirmReview(logbook, review);
 }
 
@@ -76,11 +82,11 @@ test('a review on another phone changes km and points everywhere, and only once'
   }
 });
 
-test('of two reviews made offline the first to arrive stands, and other edits survive', async () => {
+test('of two reviews made offline the first to arrive sets the km, and both keep their details', async () => {
   const { first, second } = await twoPhones();
-  await confirmAt(second, 5000);
+  await confirmAt(second, 5000, { plate: 'KR 1 AB' });
   await new Promise((resolve) => setTimeout(resolve, 5));
-  await confirmAt(first, 10_000);
+  await confirmAt(first, 10_000, { conditions: 'Wet', roadTypes: ['town'], odometerFrom: 500 });
   await first.logbook.update('trip', (await stateOf(first)).trip.id, { note: 'Rain' });
   await second.sync();
   const { endAt } = (await stateOf(second)).trip;
@@ -88,8 +94,29 @@ test('of two reviews made offline the first to arrive stands, and other edits su
 
   const state = await stateOf(first);
   expect(state).toMatchObject({
-    trip: { distanceKm: 5, endAt, note: 'Rain' },
+    trip: {
+      distanceKm: 5,
+      endAt,
+      note: 'Rain',
+      plate: 'KR 1 AB',
+      conditions: 'Wet',
+      roadTypes: ['town'],
+      odometerFrom: 500,
+    },
     unsynced: { records: 0 },
   });
+  expect(await stateOf(second)).toEqual(state);
+});
+
+test('an earlier review that arrives second leaves the times and places that go with the km', async () => {
+  const { first, second } = await twoPhones();
+  await confirmAt(first, 5000, { note: 'Rain' });
+  await new Promise((resolve) => setTimeout(resolve, 5));
+  await confirmAt(second, null);
+  const { endAt, endCoordinate } = (await stateOf(second)).trip;
+  for (const phone of [second, first, second]) await phone.sync();
+
+  const state = await stateOf(first);
+  expect(state.trip).toMatchObject({ distanceKm: 14, endAt, endCoordinate, note: 'Rain' });
   expect(await stateOf(second)).toEqual(state);
 });

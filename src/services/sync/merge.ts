@@ -1,5 +1,5 @@
 import { brokenRule } from '@logbook/core/api/edit';
-import { isKnownKind } from '@logbook/core/api/kinds';
+import { isKnownKind, rulesOf } from '@logbook/core/api/kinds';
 import {
   fromParts,
   includesVersion,
@@ -14,25 +14,28 @@ import { deleteTrack } from '../logbook/tracks';
 
 /**
  * Two phones can review one trip. The first to reach the server makes its km final, so the other
- * gives up that one edit, with the times and places that came with it.
+ * gives up its own, with the times and places that came with them. What it typed stays.
  */
-function withoutOvertakenEdit(record: SyncRecord, mixed: SyncRecord): SyncRecord {
-  const broken = isKnownKind(record.kind) ? brokenRule(record.kind, record, mixed) : undefined;
+function mergedWithPending(ours: SyncRecord, theirs: SyncRecord): SyncRecord {
+  const mixed = mergeVersions(ours, theirs);
+  const { kind } = theirs;
+  if (!isKnownKind(kind)) return mixed;
+  const broken = brokenRule(kind, theirs, ours);
   if (broken?.code !== 'immutable') return mixed;
-  const parts = partsOf(mixed);
-  const editedAt = [...parts.values()].find(({ body }) => broken.field in body)?.updatedAt;
-  for (const [name, theirs] of partsOf(record))
-    if (parts.get(name)?.updatedAt === editedAt) parts.set(name, theirs);
+
+  const overtaken = [broken.field, ...(rulesOf(kind).followFixed ?? [])];
+  const [parts, ourParts] = [partsOf(mixed), partsOf(ours)];
+  const editedAt = [...ourParts.values()].find(({ body }) => broken.field in body)?.updatedAt;
+  for (const [name, part] of partsOf(theirs))
+    if (overtaken.some((field) => field in part.body) && ourParts.get(name)?.updatedAt === editedAt)
+      parts.set(name, part);
   return fromParts(mixed, parts);
 }
 
 function merged(held: Held | undefined, record: SyncRecord, tracksSettled: boolean): Held {
   if (!held?.pending) return { record, pending: false };
   if (!includesVersion(record, held.record))
-    return {
-      record: withoutOvertakenEdit(record, mergeVersions(held.record, record)),
-      pending: true,
-    };
+    return { record: mergedWithPending(held.record, record), pending: true };
   return { record, pending: pointCountOf(record) > 0 && !tracksSettled };
 }
 
