@@ -1,8 +1,23 @@
+import { agreesWithOdometer } from '../tripForm/readings';
 import type { EndedTrip } from './finishedTrip';
 import type { OpenTrip, TripData } from './OpenTrip';
 import { newRecording, planOf, RECORDING_RULES, type Recording } from './recording';
 import { overlaps, summaryOf } from './summary';
 import type { Clock } from './TripClock';
+
+/**
+ * What was typed before the trip became two. While it still runs, that was at the first Stop. On
+ * the last summary it is about the whole way, so the reading at the end goes to the second trip.
+ */
+function dividedDetails({ details, end }: Recording, firstKm: number) {
+  if (!details || !end) return { first: details, next: null };
+  const { odometerFrom: from, odometerTo: to } = details;
+  const endsFirst = from !== null && to !== null && agreesWithOdometer(firstKm, to - from);
+  return {
+    first: { ...details, odometerTo: endsFirst ? to : null },
+    next: { ...details, roadTypes: [], odometerFrom: null, odometerTo: endsFirst ? null : to },
+  };
+}
 
 /**
  * The two trips that one becomes when someone else drove during a break, since a protocol row has
@@ -36,6 +51,7 @@ export function splitAtDriverChange(
     const goesOn = trip.isRunning || after.km >= RECORDING_RULES.shortBelowKm;
     if (before.isShort || before.hasOpenDoubt || !goesOn) continue;
 
+    const typed = dividedDetails(recording, before.km);
     const { tripId, startUtcOffset, details } = newRecording(planOf(recording), {
       tripId: newId(),
       simulated: recording.simulated,
@@ -44,7 +60,7 @@ export function splitAtDriverChange(
     });
     const next: Recording = {
       ...recording,
-      ...{ tripId, startAt, startUtcOffset, details },
+      ...{ tripId, startAt, startUtcOffset, details: typed.next ?? details },
       confirmedAt: Math.max(startAt, recording.confirmedAt),
       chosenStartAt: null,
       breaks: recording.breaks.filter((later) => later.startAt >= startAt),
@@ -52,7 +68,7 @@ export function splitAtDriverChange(
       faults: recording.faults.filter(({ at }) => at > end.at),
     };
     return {
-      first: { recording: first, fixes, track: trip.track },
+      first: { recording: { ...first, details: typed.first }, fixes, track: trip.track },
       next: { recording: next, fixes: fixes.filter(({ t }) => t >= startAt) },
     };
   }

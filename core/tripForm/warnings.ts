@@ -1,6 +1,7 @@
 import { carId } from '../cars/cars';
 import type { Trip } from '../model/trip';
 import { HOUR, MINUTE } from '../time/units';
+import { agreesWithOdometer } from './readings';
 
 /** All that the rules read of a trip. */
 export type CheckedTrip = Pick<
@@ -33,10 +34,6 @@ export interface Finding<T extends CheckedTrip> {
 
 const MAX_KM_PER_HOUR = 130;
 const MAX_DURATION_MS = 12 * HOUR;
-/**
- * Readings are whole km, an odometer errs by a few per cent, and the GPS misses the first metres.
- */
-const ODOMETER_SLACK = { km: 2, share: 0.05 };
 /** A reading that follows from rounded km may lie this far below the one before it. */
 const ROUNDING_KM = 1;
 
@@ -49,7 +46,7 @@ function ownWarnings(trip: CheckedTrip): TripWarning[] {
   if (ms > MAX_DURATION_MS) warnings.push({ kind: 'tooLong', ms });
   if (odometerFrom === null || odometerTo === null) return warnings;
   const odometerKm = odometerTo - odometerFrom;
-  if (Math.abs(odometerKm - distanceKm) > ODOMETER_SLACK.km + ODOMETER_SLACK.share * distanceKm)
+  if (!agreesWithOdometer(distanceKm, odometerKm))
     warnings.push({ kind: 'odometerMismatch', odometerKm, distanceKm });
   return warnings;
 }

@@ -2,6 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { metresBetween } from '@logbook/core/distance/haversine';
 import { trackOf, type TrackSegment } from '@logbook/core/distance/Track';
 import type { Fix } from '@logbook/core/model/fix';
+import { NO_DETAILS } from '@logbook/core/model/trip';
 import { dragEnd, stepEnd } from '@logbook/core/recording/dragEnd';
 import { OpenDoubtError } from '@logbook/core/recording/finishedTrip';
 import { Review } from '@logbook/core/recording/review';
@@ -79,6 +80,29 @@ describe('Stop, the car goes on for 20 minutes, "Keep driving"', () => {
       expect(kept.filter(({ t }) => t > at(1029) && t < at(2299))).toEqual([]);
     },
   );
+
+  test.each([
+    { from: null, to: 5057, first: [null, null], next: [5054, 5057] },
+    { from: 5000, to: 5057, first: [5000, 5025], next: [5054, 5057] },
+    { from: 5000, to: 5026, first: [5000, 5026], next: [null, null] },
+    { from: 5000, to: null, first: [5000, 5025], next: [null, null] },
+  ])('readings $from and $to on the last summary go to the trip they belong to', async (row) => {
+    const { rig, rest } = await resumed();
+    await rig.drive(rest, 10);
+    await rig.recorder.stop(ACCOUNT);
+    const both = { plate: 'KR 1 AB', conditions: 'Wet' };
+    const details = { ...NO_DETAILS, ...both, odometerFrom: row.from, odometerTo: row.to };
+    await rig.recorder.amend(ACCOUNT, { details });
+    await rig.answer(false);
+    await rig.recorder.save(ACCOUNT);
+
+    const trips = (await rig.logbook.trips()).reverse();
+    expect(trips.map((trip) => [trip.odometerFrom, trip.odometerTo])).toEqual([
+      row.first,
+      row.next,
+    ]);
+    expect(trips).toMatchObject([both, both]);
+  });
 
   test('"I drove" counts the real way', async () => {
     const { rig, rest } = await resumed();
