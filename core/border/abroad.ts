@@ -1,5 +1,6 @@
 import { metresToKm } from '../distance/total';
 import type { Coordinate } from '../model/fields';
+import type { Trip } from '../model/trip';
 import { OUTLINE_RINGS } from './outlineData';
 import { OUTLINE, toPlane, type PlanePoint } from './plane';
 
@@ -53,6 +54,13 @@ function metresOutside({ x, y }: PlanePoint): number {
 
 export const isAbroad = (place: Coordinate): boolean =>
   metresOutside(toPlane(place)) > CLEARLY_OUTSIDE_M;
+
+export type TripEnds = Pick<Trip, 'kmAbroad'> &
+  Partial<Pick<Trip, 'startCoordinate' | 'endCoordinate'>>;
+
+/** All that can be said of a trip whose km abroad were not measured. */
+export const endsAbroad = ({ kmAbroad, startCoordinate, endCoordinate }: TripEnds): boolean =>
+  kmAbroad === null && [startCoordinate, endCoordinate].some((end) => end && isAbroad(end));
 
 type Line = readonly { points: readonly Coordinate[] }[];
 

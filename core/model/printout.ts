@@ -14,6 +14,8 @@ const printedRowSchema = z.object({
   km: z.number().min(0),
   /** Tells whether a cell has changed since. It is empty for a row that was struck out. */
   fingerprint: z.string().max(32),
+  /** Whether the row said that another one has the same number. */
+  toldOfSharedNumber: z.boolean().default(false),
 });
 export type PrintedRow = z.infer<typeof printedRowSchema>;
 

@@ -2,7 +2,13 @@ import { totalKm } from '../distance/total';
 import type { PrintedRow } from '../model/printout';
 import { isCarryOver, type Trip } from '../model/trip';
 import { tripStart } from '../time/wallTime';
-import { fingerprintOf, handedInRows, isStruck, type HandedIn } from './handedIn';
+import {
+  fingerprintOf,
+  handedInRows,
+  isStruck,
+  rowsSharingNumbers,
+  type HandedIn,
+} from './handedIn';
 
 /** Calendar dates, both included. An empty one leaves that end open. */
 export interface DateRange {
@@ -16,7 +22,7 @@ export const ALL_TRIPS: DateRange = { from: '', to: '' };
 export type Selection = DateRange | 'new';
 
 /** A row of the protocol as it stands today. */
-interface CurrentRow extends Omit<PrintedRow, 'fingerprint'> {
+interface CurrentRow extends Omit<PrintedRow, 'fingerprint' | 'toldOfSharedNumber'> {
   /** Null for a row that is struck out. */
   trip: Trip | null;
   /** The row as the school holds it. */
@@ -25,6 +31,8 @@ interface CurrentRow extends Omit<PrintedRow, 'fingerprint'> {
   isNews: boolean;
   /** `repeated` is struck out because two phones handed its trip in under different numbers. */
   mark?: 'addendum' | 'correction' | 'deleted' | 'repeated';
+  /** The other rows that were handed in under this number. A signed number cannot change. */
+  sharesNumberWith?: PrintedRow[];
 }
 
 export interface ProtocolEntry extends CurrentRow {
@@ -57,7 +65,7 @@ const rowOf = (trip: Trip) => ({
 function rowsWithNumber(trips: readonly Trip[], held: readonly PrintedRow[]): CurrentRow[] {
   const byId = new Map(trips.map((trip) => [trip.id, trip]));
   const placed = new Set<string>();
-  return held.map((handedIn) => {
+  const rows = held.map((handedIn): CurrentRow => {
     const trip = byId.get(handedIn.tripId);
     if (!trip || isStruck(handedIn) || placed.has(trip.id)) {
       const mark = trip ? 'repeated' : 'deleted';
@@ -75,7 +83,17 @@ function rowsWithNumber(trips: readonly Trip[], held: readonly PrintedRow[]): Cu
       ...(isNews && { mark: 'correction' }),
     };
   });
+  const shared = rowsSharingNumbers(held);
+  return rows.map((row) => {
+    const others = shared.get(row.number)?.filter((other) => other !== row.handedIn);
+    return others ? { ...row, sharesNumberWith: others } : row;
+  });
 }
+
+const hasUntoldNumber = ({ sharesNumberWith, handedIn }: CurrentRow): boolean =>
+  sharesNumberWith !== undefined && !handedIn?.toldOfSharedNumber;
+
+const isToBeHandedIn = (row: CurrentRow): boolean => row.isNews || hasUntoldNumber(row);
 
 /** Every row by number. A trip that has not been handed in takes the lowest that is free. */
 function currentRows(trips: readonly Trip[], printouts: readonly HandedIn[]): CurrentRow[] {
@@ -117,7 +135,7 @@ export function protocolEntries(
   const onlyNew = selection === 'new';
   const { from, to } = onlyNew ? ALL_TRIPS : selection;
   const rows = currentRows(trips, printouts).filter(({ date }) => to === '' || date <= to);
-  const isPrinted = (row: CurrentRow) => (onlyNew ? row.isNews : row.date >= from);
+  const isPrinted = (row: CurrentRow) => (onlyNew ? isToBeHandedIn(row) : row.date >= from);
   const carriedOf = (row: CurrentRow) => {
     if (onlyNew) return row.handedIn?.km ?? 0;
     return isPrinted(row) ? 0 : row.km;
@@ -143,11 +161,17 @@ export function periodOf(entries: readonly ProtocolEntry[]): DateRange {
   return { from: dates[0] ?? '', to: dates.at(-1) ?? '' };
 }
 
+/** The numbers that stand on more than one row, until a printout has told the school so. */
+export const untoldSharedNumbers = (entries: readonly ProtocolEntry[]): number[] => [
+  ...new Set(entries.filter(hasUntoldNumber).map(({ number }) => number)),
+];
+
 /** What handing in these entries would tell the school. */
 export const rowsToHandIn = (entries: readonly ProtocolEntry[]): PrintedRow[] =>
   entries
-    .filter(({ isNews }) => isNews)
-    .map(({ tripId, number, date, startAt, km, trip }) => {
+    .filter(isToBeHandedIn)
+    .map(({ tripId, number, date, startAt, km, trip, sharesNumberWith }) => {
       const fingerprint = trip ? fingerprintOf(trip) : '';
-      return { tripId, number, date, startAt, km, fingerprint };
+      const toldOfSharedNumber = sharesNumberWith !== undefined;
+      return { tripId, number, date, startAt, km, fingerprint, toldOfSharedNumber };
     });

@@ -5,8 +5,15 @@ import { totalKm } from '../distance/total';
 import { unconfirmedSchema } from '../model/marks';
 import type { Trip } from '../model/trip';
 import { sampleCompanion, sampleProfile, sampleTrip } from '../test/samples';
-import { ALL_TRIPS, protocolEntries, rowsToHandIn, type Selection } from './entries';
+import {
+  ALL_TRIPS,
+  protocolEntries,
+  rowsToHandIn,
+  untoldSharedNumbers,
+  type Selection,
+} from './entries';
 import { fingerprintOf, nextSequence, type HandedIn } from './handedIn';
+import { protocolHtml } from './html';
 import { protocolQueries } from './queries';
 
 const tripOn = (day: number, distanceKm: number, changes: Partial<Trip> = {}) =>
@@ -68,6 +75,42 @@ describe('after a printout has been handed in', () => {
   });
 });
 
+describe('after two phones have handed in different trips under one number', () => {
+  const [first, ours, theirs] = [tripOn(10, 40), tripOn(12, 20), tripOn(14, 30)];
+  const before = handIn([first]);
+  const other = { ...handIn([first, theirs], before)[1]!, id: 'other-phone' };
+  const printouts = [...handIn([first, ours], before), other];
+  const trips = [first, ours, theirs, tripOn(20, 5)];
+  const untold = (handedIn: HandedIn[]) =>
+    untoldSharedNumbers(protocolEntries(trips, ALL_TRIPS, handedIn).entries);
+  const html = (selection: Selection, handedIn: HandedIn[]) =>
+    protocolHtml({
+      ...protocolEntries(trips, selection, handedIn),
+      profile: sampleProfile(),
+      companions: [],
+      language: 'en',
+    }).replaceAll('\n', ' ');
+
+  it('says so on the next printout, without counting either again', () => {
+    expect(untold(printouts)).toEqual([2]);
+    expect(printed(trips, 'new', printouts)).toEqual(['2 0 90', '2 0 90', '3 5 95']);
+    expect(html('new', printouts)).toMatch(
+      /No\. 2 was also given to another trip, of 14 May 2026\. 20\.0 km already carried forward.*No\. 2 was also given to another trip, of 12 May 2026\. 30\.0 km already carried forward/,
+    );
+  });
+
+  it('is done with it once that is handed in, except in a printout of all trips', () => {
+    const told = handIn(trips, printouts);
+    expect([untold(told), printed(trips, 'new', told)]).toEqual([[], []]);
+    expect(html(ALL_TRIPS, told).match(/No\. 2 was also given/g)).toHaveLength(2);
+  });
+
+  it('does not take a carry-over that was entered anew for such a case', () => {
+    const anew = [{ ...PAPER, id: 'paper-2' }];
+    expect(printed(anew, 'new', handIn(anew, handIn([PAPER])))).toEqual([]);
+  });
+});
+
 it('gives a row the same fingerprint in every release, since printouts store it', () => {
   expect(fingerprintOf(sampleTrip())).toBe('yq0f59');
 });
@@ -103,7 +146,7 @@ it('adds up to the total, whatever two phones add, change, delete and hand in', 
       phone.printouts = [...phone.printouts, { id, sequence, rows }];
       papers.set(
         id,
-        entries.filter(({ isNews }) => isNews),
+        entries.filter((entry) => rowsToHandIn([entry]).length > 0),
       );
       for (const { mark } of entries) seen.add(mark);
     };
@@ -185,6 +228,11 @@ describe('protocolQueries', () => {
       '6 unconfirmed',
       '2 route odometer plate conditions companion',
     ]);
+  });
+
+  it('names a typed trip that ends abroad', () => {
+    const endCoordinate = { lat: 48.1, lon: 11.6 };
+    expect(queried([tripOn(10, 20, { ...FILLED, endCoordinate })])).toEqual(['1 endsAbroad']);
   });
 
   it('leaves the empty cells of a handed-in row alone, but checks new rows against it', () => {

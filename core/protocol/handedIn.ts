@@ -23,6 +23,17 @@ export function handedInRows(printouts: readonly HandedIn[]): PrintedRow[] {
   return [...rows.values()].sort((a, b) => a.number - b.number || a.startAt - b.startAt);
 }
 
+/** The rows under each number that two phones gave out without knowing of each other. */
+export function rowsSharingNumbers(held: readonly PrintedRow[]): Map<number, PrintedRow[]> {
+  const shared = new Map<number, PrintedRow[]>();
+  held.forEach((row, at) => {
+    const before = held[at - 1];
+    if (row.number > 0 && before?.number === row.number)
+      shared.set(row.number, [...(shared.get(row.number) ?? [before]), row]);
+  });
+  return shared;
+}
+
 export const isStruck = (row: PrintedRow): boolean => row.fingerprint === '';
 
 export const handedInRowOf = (tripId: string, printouts: readonly HandedIn[]) =>

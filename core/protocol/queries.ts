@@ -1,3 +1,4 @@
+import { endsAbroad } from '../border/abroad';
 import { isCarryOver, type Trip } from '../model/trip';
 import { routeText } from '../places/routeText';
 import { tripStart } from '../time/wallTime';
@@ -6,7 +7,8 @@ import type { ProtocolEntry } from './entries';
 import type { Protocol } from './html';
 
 export type EmptyCell = 'route' | 'odometer' | 'plate' | 'conditions' | 'companion';
-export type Remark = 'unconfirmed' | 'simulated' | 'abroad' | 'beforeCourse' | 'onPaperToo';
+export type Remark =
+  'unconfirmed' | 'simulated' | 'abroad' | 'endsAbroad' | 'beforeCourse' | 'onPaperToo';
 
 /** What a driving school would ask about one row. */
 export interface Query {
@@ -43,6 +45,7 @@ export function protocolQueries(
       unconfirmed: trip.unconfirmed !== null,
       simulated: trip.simulated,
       abroad: (trip.kmAbroad ?? 0) > 0,
+      endsAbroad: endsAbroad(trip),
       beforeCourse: date < profile.courseDate,
       onPaperToo: date < paperUntil,
     });

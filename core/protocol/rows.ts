@@ -48,12 +48,19 @@ function tripTexts(trip: Trip, companion: string, language: Language): CellTexts
 }
 
 /** What tells the school that a row is not simply the next one. */
-function markTexts({ mark, km, handedIn, isNews }: ProtocolEntry, language: Language): string[] {
-  if (!mark) return [];
+function markTexts(entry: ProtocolEntry, language: Language): string[] {
+  const { mark, number, km, addedKm, handedIn, isNews, sharesNumberWith = [] } = entry;
   const t = protocolTranslators[language];
   const before = handedIn && isNews ? handedIn.km : km;
   const figures = { km: formatKm(km, language), before: formatKm(before, language) };
-  return [t(`mark.${mark}`), before === km ? '' : t('mark.kmInstead', figures)];
+  return [
+    mark ? t(`mark.${mark}`) : '',
+    before === km ? '' : t('mark.kmInstead', figures),
+    ...sharesNumberWith.map(({ date }) =>
+      t('mark.sharedNumber', { number, date: formatDate(date, language) }),
+    ),
+    addedKm === 0 && km > 0 ? t('mark.kmCarried', figures) : '',
+  ];
 }
 
 function cellTexts(entry: ProtocolEntry, companion: string, language: Language): CellTexts {

@@ -39,6 +39,8 @@ export const protocolTranslators = createTranslators({
       deleted: 'CORRECTION: struck out',
       repeated: 'CORRECTION: struck out, entered twice',
       kmInstead: '%{km} km instead of %{before}',
+      kmCarried: '%{km} km already carried forward',
+      sharedNumber: 'NOTE: No. %{number} was also given to another trip, of %{date}.',
     },
     {
       handedIn: 'Schon abgegeben',
@@ -47,6 +49,8 @@ export const protocolTranslators = createTranslators({
       deleted: 'KORREKTUR: gestrichen',
       repeated: 'KORREKTUR: gestrichen, doppelt eingetragen',
       kmInstead: '%{km} km statt %{before}',
+      kmCarried: '%{km} km schon im Übertrag',
+      sharedNumber: 'HINWEIS: Nr. %{number} trägt auch eine andere Fahrt, vom %{date}.',
     },
   ),
   csv: inBothLanguages(

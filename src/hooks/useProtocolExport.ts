@@ -4,6 +4,7 @@ import {
   periodOf,
   protocolEntries,
   rowsToHandIn,
+  untoldSharedNumbers,
   type DateRange,
 } from '@logbook/core/protocol/entries';
 import { nextSequence } from '@logbook/core/protocol/handedIn';
@@ -63,6 +64,7 @@ export function useProtocolExport({ trips, printouts, profile, companions }: Pro
     chooseAll: () => setChosen({}),
     chooseNew: () => setChosen('new'),
     content,
+    sharedNumbers: untoldSharedNumbers(all.entries),
     creating,
   };
 }

@@ -34,8 +34,17 @@ function Summary({ content }: { content: ProtocolEntries }) {
 export function ExportForm(sources: ProtocolSources) {
   const { t } = useTexts();
   const { unsynced, failed, syncing } = useSyncState();
-  const { onlyNew, range, narrowed, choose, chooseAll, chooseNew, content, creating } =
-    useProtocolExport(sources);
+  const {
+    onlyNew,
+    range,
+    narrowed,
+    choose,
+    chooseAll,
+    chooseNew,
+    content,
+    sharedNumbers,
+    creating,
+  } = useProtocolExport(sources);
   const isEmpty = content.entries.length === 0;
   const backwards = range.to !== '' && range.to < range.from;
   const anyHandedIn = sources.printouts.length > 0;
@@ -64,6 +73,13 @@ export function ExportForm(sources: ProtocolSources) {
           tone="caution"
           title={t('protocol.offline.title')}
           text={t('protocol.offline.body')}
+        />
+      )}
+      {sharedNumbers.length > 0 && (
+        <Notice
+          tone="caution"
+          title={t('protocol.sharedNumber.title', { numbers: sharedNumbers.join(', ') })}
+          text={t('protocol.sharedNumber.body')}
         />
       )}
       {anyHandedIn && (

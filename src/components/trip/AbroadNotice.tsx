@@ -1,17 +1,12 @@
-import { isAbroad } from '@logbook/core/border/abroad';
-import type { Trip } from '@logbook/core/model/trip';
+import { endsAbroad, type TripEnds } from '@logbook/core/border/abroad';
 import { Notice } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 
-type AbroadNoticeProps = Pick<Trip, 'kmAbroad'> &
-  Partial<Pick<Trip, 'startCoordinate' | 'endCoordinate'>>;
-
 /** Says what lay outside Austria. Where no track tells the km, an end that is abroad is named. */
-export function AbroadNotice({ kmAbroad, startCoordinate, endCoordinate }: AbroadNoticeProps) {
+export function AbroadNotice(trip: TripEnds) {
   const { t, km } = useTexts();
-  const endsAbroad =
-    kmAbroad === null && [startCoordinate, endCoordinate].some((end) => end && isAbroad(end));
-  if (!kmAbroad && !endsAbroad) return null;
+  const { kmAbroad } = trip;
+  if (!kmAbroad && !endsAbroad(trip)) return null;
   return (
     <Notice
       tone="caution"

@@ -24,6 +24,7 @@ export const protocol = inBothLanguages(
       unconfirmed: 'This trip saved itself, and you have not checked it yet.',
       simulated: 'This trip is simulated. Delete it before you hand the protocol in.',
       abroad: '%{km} of it lie outside Austria, where the permit is not valid.',
+      endsAbroad: 'This trip begins or ends outside Austria, where the permit is not valid.',
       beforeCourse: 'This trip is dated before your course.',
       onPaperToo: 'This trip is from the time of your paper protocol. Is it counted there too?',
       empty: 'Empty: %{cells}',
@@ -42,6 +43,10 @@ export const protocol = inBothLanguages(
       why: 'Mark it once the driving school has it. Its rows then keep their numbers.',
       mark: 'Mark as handed in',
       undo: 'Undo the last one',
+    },
+    sharedNumber: {
+      title: 'Given twice: No. %{numbers}',
+      body: 'Two phones gave the same number to different trips. Each trip counts once in your total. A signed number cannot change, so your next printout explains it to the driving school.',
     },
     signed: {
       title: 'Already handed in',
@@ -100,6 +105,8 @@ export const protocol = inBothLanguages(
       unconfirmed: 'Diese Fahrt hat sich selbst gespeichert, und du hast sie noch nicht geprüft.',
       simulated: 'Diese Fahrt ist simuliert. Lösch sie, bevor du das Protokoll abgibst.',
       abroad: '%{km} davon liegen außerhalb Österreichs, wo die Bewilligung nicht gilt.',
+      endsAbroad:
+        'Diese Fahrt beginnt oder endet außerhalb Österreichs, wo die Bewilligung nicht gilt.',
       beforeCourse: 'Diese Fahrt liegt vor deinem Kursdatum.',
       onPaperToo: 'Diese Fahrt fällt in die Zeit deines Papierprotokolls. Zählt sie dort auch?',
       empty: 'Leer: %{cells}',
@@ -118,6 +125,10 @@ export const protocol = inBothLanguages(
       why: 'Markier ihn, sobald ihn die Fahrschule hat. Seine Zeilen behalten dann ihre Nummern.',
       mark: 'Als abgegeben markieren',
       undo: 'Letzte Abgabe zurücknehmen',
+    },
+    sharedNumber: {
+      title: 'Doppelt vergeben: Nr. %{numbers}',
+      body: 'Zwei Handys haben verschiedene Fahrten unter derselben Nummer abgegeben. Jede Fahrt zählt einmal zu deiner Summe. Eine unterschriebene Nummer bleibt, daher erklärt es dein nächster Ausdruck der Fahrschule.',
     },
     signed: {
       title: 'Schon abgegeben',
