@@ -29,15 +29,17 @@ interface SummaryProps {
   view: TripView;
   /** Given for a trip that saved itself, which is no longer the recorder's. */
   review?: TripActions;
+  /** A row that is signed gets no suggestions, which would print it again as a correction. */
+  isHandedIn?: boolean;
 }
 
 /** An ended trip, until it is saved, confirmed or discarded. */
-export function SummaryScreen({ view, review }: SummaryProps) {
+export function SummaryScreen(props: SummaryProps) {
   // A change of driver puts the next trip in this one's place.
-  return <Summary key={view.recording.tripId} view={view} review={review} />;
+  return <Summary key={props.view.recording.tripId} {...props} />;
 }
 
-function Summary({ view, review }: SummaryProps) {
+function Summary({ view, review, isHandedIn }: SummaryProps) {
   const { t } = useTexts();
   const sendCommand = useRecorder();
   const router = useRouter();
@@ -115,7 +117,7 @@ function Summary({ view, review }: SummaryProps) {
         <AbroadNotice kmAbroad={kmAbroad(view.line, view.km)} />
         <StretchList view={view} actions={actions} />
         {recording.examRouteId !== null && <FaultSummary withPins practice={recording} />}
-        <TripDetailsFields km={view.km} suggested={summary.measured.roadTypes} />
+        <TripDetailsFields km={view.km} suggested={isHandedIn ? [] : summary.measured.roadTypes} />
       </FormProvider>
       <CompanionChips
         companions={companions}
