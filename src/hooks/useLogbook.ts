@@ -1,8 +1,10 @@
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
-import type { Logbook } from '@/services/logbook/Logbook';
+import { useTexts } from '@/contexts/TextsContext';
+import { RecordDeletedError, type Logbook } from '@/services/logbook/Logbook';
 import { openLogbook } from '@/services/logbook/openLogbook';
 import { logbookKey } from '@/services/queryClient';
 import { useSessionStore } from '@/stores/sessionStore';
+import { showToast } from '@/stores/toastStore';
 import { useFailureToast } from './useFailureToast';
 
 /**
@@ -29,14 +31,18 @@ export function useLogbookQuery<Result>(
 export function useLogbookEdit<Input = void, Result = void>(
   write: (logbook: Logbook, input: Input) => Promise<Result>,
 ) {
-  const onError = useFailureToast();
+  const { t } = useTexts();
+  const showFailure = useFailureToast();
   const accountId = useSessionStore((session) => session.accountId);
   return useMutation({
     mutationFn: async (input: Input) => {
       if (accountId === null) throw new Error('Nobody is signed in');
       return write(await openLogbook(accountId), input);
     },
-    onError,
+    onError: (error) =>
+      error instanceof RecordDeletedError
+        ? showToast(t('common.deletedElsewhere'), 'danger')
+        : showFailure(error),
   });
 }
 

@@ -10,18 +10,23 @@ import {
 } from '@logbook/core/deadlines/form';
 import { formatWhole } from '@logbook/core/format';
 import { L17 } from '@logbook/core/l17';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTexts } from '@/contexts/TextsContext';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useLogbookEdit } from '@/hooks/useLogbook';
+import { RecordDeletedError } from '@/services/logbook/Logbook';
 import { FormText } from '../form/FormText';
 import { useLeaveGuard } from '../form/useLeaveGuard';
-import { Button, Chips, Dialog, Field, Label, Screen } from '../ui';
+import { Button, Chips, Dialog, Field, Label, Notice, Screen } from '../ui';
 import { DeadlineDate } from './DeadlineDate';
 
 const STATES = ['open', 'done'] as const;
 const [FIRST_TRAINING, SECOND_TRAINING] = L17.trainings;
+
+const isBlank = ({ kind, title, dueAt }: EditableDeadline) =>
+  kind === 'custom' && title === '' && dueAt === null;
 
 interface DeadlineFormProps {
   deadline: EditableDeadline;
@@ -47,14 +52,19 @@ export function DeadlineForm({ deadline: latest, context }: DeadlineFormProps) {
 
   const { kind } = deadline;
   const custom = kind === 'custom';
-  const isNew = custom && deadline.title === '' && deadline.dueAt === null;
-  const saving = useLogbookEdit((logbook, draft: DeadlineDraft) =>
-    logbook.save(
-      'deadline',
-      draft,
-      isNew ? undefined : { ...deadlineFromText(deadline, shown), dueAt: deadline.ownDueAt },
-    ),
-  );
+  const isNew = isBlank(deadline);
+  const saving = useLogbookEdit(async (logbook, draft: DeadlineDraft) => {
+    const before = { ...deadlineFromText(deadline, shown), dueAt: deadline.ownDueAt };
+    try {
+      await logbook.save('deadline', draft, isNew ? undefined : before);
+    } catch (error) {
+      if (!custom || !(error instanceof RecordDeletedError)) throw error;
+      // A deletion is final, so what was typed becomes a new deadline.
+      await logbook.save('deadline', { ...draft, id: randomUUID() });
+    }
+  });
+  const deletion = useLogbookEdit((logbook) => logbook.delete('deadline', deadline.id));
+  const isDeletedElsewhere = !isNew && isBlank(latest) && deletion.isIdle;
   const save = form.handleSubmit((draft) => saving.mutate(draft, { onSuccess: leave }));
 
   return (
@@ -66,6 +76,7 @@ export function DeadlineForm({ deadline: latest, context }: DeadlineFormProps) {
         <Button label={t('common.save')} busy={saving.isPending} onPress={() => void save()} />
       }
     >
+      {isDeletedElsewhere && <Notice tone="caution" text={t('deadlines.deletedElsewhere')} />}
       <FormProvider {...form}>
         {custom ? (
           <>
@@ -107,22 +118,20 @@ export function DeadlineForm({ deadline: latest, context }: DeadlineFormProps) {
           />
         )}
       </FormProvider>
-      {custom && !isNew && <DeleteButton deadline={deadline} onDeleted={leave} />}
+      {custom && !isNew && !isDeletedElsewhere && (
+        <DeleteButton
+          title={deadline.title}
+          onDelete={() => deletion.mutate(undefined, { onSuccess: leave })}
+        />
+      )}
       {guard.dialog}
     </Screen>
   );
 }
 
-function DeleteButton({
-  deadline: { id, title },
-  onDeleted,
-}: {
-  deadline: EditableDeadline;
-  onDeleted: () => void;
-}) {
+function DeleteButton({ title, onDelete }: { title: string; onDelete: () => void }) {
   const { t } = useTexts();
   const [asking, setAsking] = useState(false);
-  const deletion = useLogbookEdit((logbook) => logbook.delete('deadline', id));
   return (
     <>
       <Button
@@ -139,7 +148,7 @@ function DeleteButton({
         confirmLabel={t('deadlines.delete.confirm')}
         onConfirm={() => {
           setAsking(false);
-          deletion.mutate(undefined, { onSuccess: onDeleted });
+          onDelete();
         }}
         onCancel={() => setAsking(false)}
       />

@@ -12,6 +12,7 @@ export const common = inBothLanguages(
     km: '%{km} km',
     choose: 'Choose',
     saveFailed: 'Not saved. Check that your phone has free storage, then try again.',
+    deletedElsewhere: 'Not saved: this has been deleted on another phone.',
     loadFailed: 'Your logbook could not be read. Nothing has been changed.',
     toHome: 'Go to Home',
     notFound: { title: 'Nothing here', body: 'This page does not exist.' },
@@ -45,6 +46,7 @@ export const common = inBothLanguages(
     choose: 'Auswählen',
     saveFailed:
       'Nicht gespeichert. Prüfe, ob dein Handy freien Speicher hat, und versuch es noch einmal.',
+    deletedElsewhere: 'Nicht gespeichert: Das wurde auf einem anderen Handy gelöscht.',
     loadFailed: 'Dein Fahrtenbuch konnte nicht gelesen werden. Es wurde nichts verändert.',
     toHome: 'Zur Übersicht',
     notFound: { title: 'Hier ist nichts', body: 'Diese Seite gibt es nicht.' },

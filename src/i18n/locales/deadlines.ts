@@ -21,6 +21,7 @@ export const deadlines = inBothLanguages(
       text: '“%{title}” and its reminders are removed.',
       confirm: 'Delete deadline',
     },
+    deletedElsewhere: 'This deadline has been deleted on another phone. Saving adds it again.',
     examDateRemoved:
       'Your exam date, %{date}, is now before your 17th birthday, so it has been removed.',
     permit: {
@@ -72,6 +73,8 @@ export const deadlines = inBothLanguages(
       text: '„%{title}“ wird samt Erinnerungen entfernt.',
       confirm: 'Termin löschen',
     },
+    deletedElsewhere:
+      'Dieser Termin wurde auf einem anderen Handy gelöscht. Speichern legt ihn wieder an.',
     examDateRemoved:
       'Dein Prüfungstermin am %{date} liegt jetzt vor deinem 17. Geburtstag und wurde entfernt.',
     permit: {
