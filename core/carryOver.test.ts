@@ -1,6 +1,9 @@
 import { expect, it } from 'vitest';
 import { carryOverAsText, carryOverFormSchema, carryOverTrip } from './carryOver';
+import { deriveDeadlines } from './deadlines/derive';
+import { deadlineNote } from './deadlines/describe';
 import { LANGUAGES } from './model/fields';
+import { doneOn, sampleSources, TODAY } from './test/deadlines';
 
 const schema = carryOverFormSchema({ courseDate: '2026-02-01', today: '2026-06-01' });
 
@@ -29,3 +32,18 @@ it.each(LANGUAGES)('reads back what it shows, in %s', (language) => {
   const trip = { ...carryOverTrip('paper-1', carryOver), updatedAt: 1 };
   expect(schema.parse(carryOverAsText(trip, language))).toEqual({ carryOver });
 });
+
+it.each([
+  [1900, '2026-03-15', 2000, expect.stringContaining('Check your paper protocol')],
+  [1900, '2026-04-30', 2900, expect.stringContaining('You had it at 1,900.0 km')],
+  [1000, '2026-03-15', 2000, null],
+])(
+  'with %d km on paper and a first training on %s, the second is due at %d',
+  (km, day, dueAtKm, note) => {
+    const trips = [carryOverTrip('paper-1', { km, date: '2026-04-30' })];
+    const second = deriveDeadlines(
+      sampleSources({ trips, stored: [doneOn('trainingDrive1000', day)] }),
+    ).find(({ kind }) => kind === 'trainingDrive2000')!;
+    expect([second.training?.dueAtKm, deadlineNote(second, TODAY, 'en')]).toEqual([dueAtKm, note]);
+  },
+);

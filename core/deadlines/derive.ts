@@ -2,7 +2,7 @@ import { kmLeft, totalKm, type Countable } from '../distance/total';
 import { L17 } from '../l17';
 import type { Deadline, DeadlineKind } from '../model/deadline';
 import type { Profile } from '../model/profile';
-import type { Trip } from '../model/trip';
+import { isCarryOver, type Trip } from '../model/trip';
 import { addDays, startsFrom } from '../time/calendar';
 import { deviceWallTime, tripStart } from '../time/wallTime';
 import { earliestExamDate, permitEndDate } from './dates';
@@ -31,6 +31,8 @@ export interface TrainingProgress {
   waitsFor: TrainingKind | null;
   /** The total at the training before, where that has moved `dueAtKm`. */
   countedFromKm: number | null;
+  /** The training before lies within the paper protocol, which alone knows the total of that day. */
+  countsFromPaper: boolean;
 }
 
 /** A deadline as it stands. */
@@ -89,6 +91,7 @@ function current(
 function trainingsOf({ trips, stored, today }: DeadlineSources): CurrentDeadline[] {
   const oldestFirst = [...trips].sort((a, b) => a.startAt - b.startAt);
   const total = totalKm(trips);
+  const paper = trips.find(isCarryOver);
   let waitsFor: TrainingKind | null = null;
   let previous: { record?: Deadline; dueAtKm: number } = { dueAtKm: 0 };
   return L17.trainings.map((rule) => {
@@ -104,6 +107,11 @@ function trainingsOf({ trips, stored, today }: DeadlineSources): CurrentDeadline
       kmAfterPrevious: rule.kmAfterPrevious,
       waitsFor,
       countedFromKm: counted > rule.dueAtKm ? fromKm : null,
+      countsFromPaper:
+        paper !== undefined &&
+        day !== null &&
+        day < tripStart(paper).date &&
+        paper.distanceKm + rule.kmAfterPrevious > dueAtKm,
     };
     if (!record?.done) waitsFor ??= rule.kind;
     previous = { record, dueAtKm };

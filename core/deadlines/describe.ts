@@ -67,6 +67,8 @@ export function deadlineNote(deadline: CurrentDeadline, today: string, language:
     return t('note.birthday', { date: formatDate(calculatedDueAt, language) });
   if (!training) return null;
   if (training.waitsFor) return t(`note.after.${training.waitsFor}`);
+  if (training.countsFromPaper && !ownDueAt)
+    return t('note.countsFromPaper', { further: formatWhole(training.kmAfterPrevious, language) });
   if (isOverdue(deadline, today)) return t(ownDueAt ? 'note.markDone' : 'note.book');
   if (training.countedFromKm === null || training.kmLeft === 0) return null;
   return t('note.countedFrom', {

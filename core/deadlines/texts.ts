@@ -55,6 +55,8 @@ export const deadlineTexts = {
       markDone: 'Mark it as done if it took place, or enter the new date.',
       countedFrom:
         'The law asks for %{further} km after the first training. You had it at %{km} km.',
+      countsFromPaper:
+        'Check your paper protocol before you book: the law asks for %{further} km after the first training.',
       pastTarget:
         'You need at least %{km} km in all, not %{target}: the kilometres for the second training count from the first.',
       birthday: 'You turn 17 on %{date}.',
@@ -71,6 +73,8 @@ export const deadlineTexts = {
       markDone: 'Hak sie ab, wenn sie stattgefunden hat, oder trag den neuen Termin ein.',
       countedFrom:
         'Vorgeschrieben sind %{further} km nach der ersten Schulung. Die hattest du bei %{km} km.',
+      countsFromPaper:
+        'Schau vor dem Termin ins Papierprotokoll: Vorgeschrieben sind %{further} km nach der ersten Schulung.',
       pastTarget:
         'Du brauchst insgesamt mindestens %{km} km statt %{target}: Die Kilometer für die zweite Schulung zählen ab der ersten.',
       birthday: 'Dein 17. Geburtstag: %{date}',

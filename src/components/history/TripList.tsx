@@ -1,6 +1,6 @@
 import { totalKm } from '@logbook/core/distance/total';
 import { formatMonth } from '@logbook/core/format';
-import type { Trip } from '@logbook/core/model/trip';
+import { isCarryOver, type Trip } from '@logbook/core/model/trip';
 import { byMonth } from '@logbook/core/groupTrips';
 import { tripSearch } from '@logbook/core/searchTrips';
 import { useDeferredValue, useMemo, useState } from 'react';
@@ -26,6 +26,8 @@ export function TripList({ trips }: { trips: Stored<Trip>[] }) {
     () => byMonth(found).map((month) => ({ ...month, key: month.month, data: month.trips })),
     [found],
   );
+  const count = trips.filter((trip) => !isCarryOver(trip)).length;
+  const isAnyOnPaper = count < trips.length;
   return (
     <SectionList
       sections={sections}
@@ -42,7 +44,14 @@ export function TripList({ trips }: { trips: Stored<Trip>[] }) {
             <Label testID="total-km" variant="figure">
               {km(totalKm(trips))}
             </Label>
-            <Label ink="quietInk">{t('history.tripCount', { count: trips.length })}</Label>
+            <Label ink="quietInk">
+              {[
+                count > 0 && t('history.tripCount', { count }),
+                isAnyOnPaper && t('protocol.paper.title'),
+              ]
+                .filter(Boolean)
+                .join(' + ')}
+            </Label>
           </Card>
           <TextField
             label={t('history.search.label')}
