@@ -34,7 +34,6 @@ export default function EditTrip() {
     );
   return (
     <>
-      {' '}
       <TripForm
         title={title}
         original={trip.data}
