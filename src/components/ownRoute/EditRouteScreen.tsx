@@ -2,7 +2,7 @@ import { draftOf } from '@logbook/core/examRoutes/routeDraft';
 import type { OwnRoute } from '@logbook/core/model/ownRoute';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
-import { Button, Dialog } from '@/components/ui';
+import { DeleteButton } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useLogbookEdit } from '@/hooks/useLogbook';
@@ -13,10 +13,8 @@ export function EditRouteScreen({ route }: { route: OwnRoute }) {
   const router = useRouter();
   const goBack = useGoBack();
   const [draft] = useState(() => draftOf(route.waypoints));
-  const [asking, setAsking] = useState(false);
   const deletion = useLogbookEdit((logbook) => logbook.delete('ownRoute', route.id));
   const confirm = (release: () => void) => {
-    setAsking(false);
     // The promise, since this screen is gone by the time that a callback would run.
     deletion.mutateAsync().then(
       () => {
@@ -29,23 +27,14 @@ export function EditRouteScreen({ route }: { route: OwnRoute }) {
   return (
     <RouteEditor route={route} draft={draft} onSaved={goBack}>
       {(release) => (
-        <>
-          <Button
-            variant="plainDestructive"
-            icon="trash-outline"
-            label={t('ownRoutes.delete.action')}
-            onPress={() => setAsking(true)}
-          />
-          <Dialog
-            visible={asking}
-            destructive
-            title={t('ownRoutes.delete.title')}
-            text={t('ownRoutes.delete.text')}
-            confirmLabel={t('ownRoutes.delete.action')}
-            onConfirm={() => confirm(release)}
-            onCancel={() => setAsking(false)}
-          />
-        </>
+        <DeleteButton
+          icon="trash-outline"
+          label={t('ownRoutes.delete.action')}
+          title={t('ownRoutes.delete.title')}
+          text={t('ownRoutes.delete.text')}
+          confirmLabel={t('ownRoutes.delete.action')}
+          onConfirm={() => confirm(release)}
+        />
       )}
     </RouteEditor>
   );

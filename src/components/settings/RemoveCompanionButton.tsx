@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useTexts } from '@/contexts/TextsContext';
 import { useLogbookEdit, useTrips } from '@/hooks/useLogbook';
 import { useOpenTrip } from '@/hooks/useOpenTrip';
-import { Button, Dialog } from '../ui';
+import { DeleteButton } from '../ui';
 
 interface RemoveCompanionButtonProps {
   id: string;
@@ -13,7 +12,6 @@ interface RemoveCompanionButtonProps {
 /** Shown only for a companion whom no trip names. */
 export function RemoveCompanionButton({ id, name, onRemoved }: RemoveCompanionButtonProps) {
   const { t } = useTexts();
-  const [asking, setAsking] = useState(false);
   const trips = useTrips().data;
   const isRiding = useOpenTrip((view) => view?.recording.companionId === id);
   const remove = useLogbookEdit(async (logbook) => {
@@ -22,22 +20,13 @@ export function RemoveCompanionButton({ id, name, onRemoved }: RemoveCompanionBu
   });
   if (!trips || isRiding || trips.some(({ companionId }) => companionId === id)) return null;
   return (
-    <>
-      <Button
-        variant="plainDestructive"
-        label={t('settings.companions.remove')}
-        onPress={() => setAsking(true)}
-      />
-      <Dialog
-        visible={asking}
-        destructive
-        busy={remove.isPending}
-        title={t('settings.companions.removeQuestion', { name })}
-        text={t('settings.companions.removeText')}
-        confirmLabel={t('settings.companions.remove')}
-        onCancel={() => setAsking(false)}
-        onConfirm={() => remove.mutate()}
-      />
-    </>
+    <DeleteButton
+      label={t('settings.companions.remove')}
+      busy={remove.isPending}
+      title={t('settings.companions.removeQuestion', { name })}
+      text={t('settings.companions.removeText')}
+      confirmLabel={t('settings.companions.remove')}
+      onConfirm={() => remove.mutate()}
+    />
   );
 }

@@ -1,6 +1,7 @@
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chips } from './Chips';
+export { DeleteButton } from './DeleteButton';
 export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
 export { Facts } from './Facts';
