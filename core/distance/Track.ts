@@ -1,4 +1,5 @@
 import type { Fix } from '../model/fix';
+import { lastIndexThat } from '../numbers';
 import { partsOfPath } from './legs';
 import { Line, type TrackSegment } from './line';
 import { Odometer } from './Odometer';
@@ -74,14 +75,7 @@ export class Track extends Odometer {
 
   private lastPointThat(holds: (point: TrackPoint) => boolean): TrackPoint | null {
     const points = this.points();
-    let [low, high] = [0, points.length - 1];
-    while (low < high) {
-      const middle = Math.ceil((low + high) / 2);
-      const point = points[middle];
-      if (point && holds(point)) low = middle;
-      else high = middle - 1;
-    }
-    return points[low] ?? null;
+    return points[lastIndexThat(points, holds)] ?? null;
   }
 
   /** Brings the list up to date, from the path's end back to the first point that it has. */

@@ -1,5 +1,6 @@
 import { METRES_PER_DEGREE, metresBetween, RADIANS_PER_DEGREE } from '../distance/haversine';
 import type { Coordinate } from '../model/fields';
+import { clamp, lastIndexThat } from '../numbers';
 import { heading } from './headings';
 
 const MIN_LOOK_AHEAD_M = 60;
@@ -99,18 +100,9 @@ export class RouteLine {
   }
 
   private legAt(along: number): number {
-    let [low, high] = [0, this.legs.length - 1];
-    while (low < high) {
-      const middle = Math.ceil((low + high) / 2);
-      if ((this.legs[middle]?.startM ?? Infinity) <= along) low = middle;
-      else high = middle - 1;
-    }
-    return low;
+    return lastIndexThat(this.legs, ({ startM }) => startM <= along);
   }
 }
-
-export const clamp = (least: number, value: number, most: number) =>
-  Math.min(most, Math.max(least, value));
 
 const shareOf = (leg: Leg, along: number) =>
   leg.lengthM === 0 ? 0 : clamp(0, (along - leg.startM) / leg.lengthM, 1);

@@ -1,7 +1,7 @@
 import { waypointsOf, type DraftCue, type RouteDraft } from '@logbook/core/examRoutes/routeDraft';
 import { TEXT_LIMITS } from '@logbook/core/model/fields';
 import { OWN_ROUTE_LIMITS, type OwnRoute } from '@logbook/core/model/ownRoute';
-import { clamp } from '@logbook/core/practice/RouteLine';
+import { clamp } from '@logbook/core/numbers';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Controller, useFieldArray, useForm, type ControllerRenderProps } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';

@@ -1,6 +1,7 @@
 import type { Span } from '@logbook/core/examRoutes/routeDraft';
 import { OWN_ROUTE_LIMITS } from '@logbook/core/model/ownRoute';
-import { clamp, type RouteLine } from '@logbook/core/practice/RouteLine';
+import { clamp } from '@logbook/core/numbers';
+import type { RouteLine } from '@logbook/core/practice/RouteLine';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import type { MapContent } from '@/components/map/mapContent';
