@@ -8,6 +8,7 @@ import { isInFront } from '../appState';
 import { appDatabase } from '../database/appDatabase';
 import { localValue } from '../database/localValues';
 import { readAccess } from '../location/access';
+import { tripExistsSql } from '../logbook/records';
 import type { TrackKey } from '../logbook/tracks';
 import { isBatterySaverOn } from './batterySaver';
 
@@ -44,7 +45,6 @@ export async function tidyJournals(): Promise<void> {
   await database.run(
     `DELETE FROM local_values AS journal WHERE name GLOB '${PREFIX}*'
      AND NOT EXISTS (SELECT 1 FROM recordings WHERE state ->> 'tripId' = ${TRIP_ID})
-     AND NOT EXISTS (SELECT 1 FROM records WHERE account_id = journal.account_id
-       AND kind = 'trip' AND id = ${TRIP_ID} AND body IS NOT NULL)`,
+     AND NOT ${tripExistsSql('journal.account_id', TRIP_ID)}`,
   );
 }

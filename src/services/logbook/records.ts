@@ -199,6 +199,11 @@ export async function offerRefusedAgain(sql: Sql, accountId: string): Promise<vo
   );
 }
 
+/** A condition for a statement on another table. Both arguments are SQL, and never input. */
+export const tripExistsSql = (accountId: string, tripId: string): string =>
+  `EXISTS (SELECT 1 FROM records
+     WHERE account_id = ${accountId} AND kind = 'trip' AND id = ${tripId} AND body IS NOT NULL)`;
+
 /** For a server that was restored from a backup and may have lost what it once acknowledged. */
 export async function offerEverythingAgain(sql: Sql, accountId: string): Promise<void> {
   await sql.run('UPDATE records SET pending = 1, refusal = NULL WHERE account_id = ?', accountId);
