@@ -5,7 +5,6 @@ import { tripStart } from '@logbook/core/time/wallTime';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTexts } from '@/contexts/TextsContext';
-import { useGoBack } from '@/hooks/useGoBack';
 import { useLogbookEdit } from '@/hooks/useLogbook';
 import { useToday } from '@/hooks/useToday';
 import { saveCarryOver } from '@/services/logbook/saveCarryOver';
@@ -17,7 +16,6 @@ import { CarryOverFields } from './CarryOverFields';
 /** Adds or changes the carry-over. Saving it without km removes it. */
 export function CarryOverForm({ stored, courseDate }: { stored?: Trip; courseDate: string }) {
   const { t, language } = useTexts();
-  const goBack = useGoBack();
   const [original] = useState(stored);
   const form = useForm({
     defaultValues: carryOverAsText(original, language),
@@ -30,12 +28,7 @@ export function CarryOverForm({ stored, courseDate }: { stored?: Trip; courseDat
     else if (original) await logbook.delete('trip', original.id);
   });
   const submit = form.handleSubmit(({ carryOver }) =>
-    saving.mutate(carryOver, {
-      onSuccess: () => {
-        guard.release();
-        goBack();
-      },
-    }),
+    saving.mutate(carryOver, { onSuccess: guard.leave }),
   );
   return (
     <Screen

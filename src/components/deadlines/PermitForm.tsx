@@ -4,7 +4,6 @@ import { L17 } from '@logbook/core/l17';
 import type { Profile } from '@logbook/core/model/profile';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTexts } from '@/contexts/TextsContext';
-import { useGoBack } from '@/hooks/useGoBack';
 import { useProfileEdit } from '@/hooks/useProfileEdit';
 import { useLeaveGuard } from '../form/useLeaveGuard';
 import { Button, Screen } from '../ui';
@@ -12,21 +11,13 @@ import { DeadlineDate } from './DeadlineDate';
 
 export function PermitForm({ profile, today }: { profile: Profile; today: string }) {
   const { t } = useTexts();
-  const goBack = useGoBack();
   const form = useForm({
     defaultValues: { permitDate: profile.permitDate ?? '' },
     resolver: zodResolver(permitFormSchema({ profile, today })),
   });
   const guard = useLeaveGuard(form.formState.isDirty);
   const edit = useProfileEdit();
-  const save = form.handleSubmit((changes) =>
-    edit.mutate(changes, {
-      onSuccess: () => {
-        guard.release();
-        goBack();
-      },
-    }),
-  );
+  const save = form.handleSubmit((changes) => edit.mutate(changes, { onSuccess: guard.leave }));
   return (
     <Screen
       title={t('deadlines.permit.title')}

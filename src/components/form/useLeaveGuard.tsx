@@ -3,6 +3,7 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useId, useRef, type ReactNode } from 'react';
 import { create } from 'zustand';
 import { useTexts } from '@/contexts/TextsContext';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useWarnOnClose } from '@/hooks/useWarnOnClose';
 import { Dialog } from '../ui';
 
@@ -11,6 +12,8 @@ interface LeaveGuard {
   dialog: ReactNode;
   /** Call after saving, before navigating away. */
   release: () => void;
+  /** Goes back without a question, after saving. */
+  leave: () => void;
 }
 
 /** A screen may have several forms, which all hear of one Back. Only the last of them asks. */
@@ -24,6 +27,7 @@ const closeQuestion = () => useQuestion.setState({}, true);
 export function useLeaveGuard(unsaved: boolean): LeaveGuard {
   const { t } = useTexts();
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const released = useRef(false);
   const guardId = useId();
   const held = useQuestion((asked) => (asked.guardId === guardId ? asked.action : undefined));
@@ -33,8 +37,13 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
       : useQuestion.setState({ guardId, action: data.action }),
   );
   useWarnOnClose(unsaved);
+  const release = () => void (released.current = true);
   return {
-    release: () => void (released.current = true),
+    release,
+    leave() {
+      release();
+      goBack();
+    },
     dialog: (
       <Dialog
         visible={held !== undefined}
