@@ -29,13 +29,13 @@ for (const platform of ['ios', 'android']) {
       (name) =>
         (JSON.parse(readFileSync(join(folder, name), 'utf8')) as { sources: string[] }).sources,
     );
-  const faults = [
+  const problems = [
     ...modules
       .filter((path) => BROWSER_ONLY.test(path))
       .map((path) => `holds browser-only ${path}`),
     ...MUST_HOLD.filter((needed) => !modules.includes(needed)).map((path) => `lacks ${path}`),
   ];
-  for (const fault of faults) console.error(`The ${platform} bundle ${fault}`);
-  if (faults.length > 0) process.exitCode = 1;
+  for (const problem of problems) console.error(`The ${platform} bundle ${problem}`);
+  if (problems.length > 0) process.exitCode = 1;
   else console.log(`${platform}: ${modules.length} modules, none of them for the browser`);
 }

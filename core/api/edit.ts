@@ -80,7 +80,7 @@ export function editRecord(
   return held && changesNothing ? null : withEdit(base, seen, wanted, stamp);
 }
 
-export class RecordRuleError extends Error {
+class RecordRuleError extends Error {
   constructor(
     readonly code: 'invalid' | 'immutable',
     readonly reason: string,

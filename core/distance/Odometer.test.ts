@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import type { Fix } from '../model/fix';
 import { DRIVE_START, KREMS, repeated, shifted, simulateDrive } from '../test/drives';
-import { faultyDrives } from '../test/faults';
+import { glitchyDrives } from '../test/glitches';
 import { HOUR, MINUTE, SECOND } from '../time/units';
 import { metresBetween } from './haversine';
 import { MAX_BRIDGED_GAP_MS } from './limits';
@@ -34,9 +34,9 @@ const stretch = (
 /** A minute at 20 m/s, to the 1,200th metre. */
 const firstMinute = stretch(0, 0, 61, 20);
 
-test.each(Object.keys(faultyDrives(0)))('measures %s', (name) => {
+test.each(Object.keys(glitchyDrives(0)))('measures %s', (name) => {
   for (let seed = 1; seed <= 8; seed++) {
-    const { fixes, metres, allowedM } = faultyDrives(seed)[name]!();
+    const { fixes, metres, allowedM } = glitchyDrives(seed)[name]!();
     expect(Math.abs(readingOf(fixes).metres - metres), `seed ${seed}`).toBeLessThanOrEqual(
       allowedM,
     );
@@ -141,10 +141,10 @@ describe('movement', () => {
   const parkedAtEnd = [...firstMinute, ...stretch(61, 1200, 60, 0)];
   const stoppedAt = DRIVE_START + MINUTE;
 
-  test.each(Object.keys(faultyDrives(0)).filter((name) => name.startsWith('parked')))(
+  test.each(Object.keys(glitchyDrives(0)).filter((name) => name.startsWith('parked')))(
     'is never shown by a car %s',
     (name) => {
-      const { fixes } = faultyDrives(1)[name]!();
+      const { fixes } = glitchyDrives(1)[name]!();
       const readings = readingsOf(fixes);
       expect(readings.filter(({ lastMovedAt }) => lastMovedAt !== null)).toEqual([]);
       expect(fixes.at(-1)!.t - readings.at(-1)!.lastUsableAt!).toBeLessThanOrEqual(SECOND);

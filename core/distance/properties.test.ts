@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { packFix, unpackFix, type Fix } from '../model/fix';
 import { DRIVE_START, KREMS, seededRandom, shifted, simulateDrive } from '../test/drives';
-import { faultyDrives } from '../test/faults';
+import { glitchyDrives } from '../test/glitches';
 import { seededRuns } from '../test/seededRuns';
 import { SECOND } from '../time/units';
 import { metresBetween } from './haversine';
@@ -13,9 +13,9 @@ import { Track, trackOf } from './Track';
 
 const RUNS = { seed: 17, numRuns: 100 };
 
-const faulty = fc
-  .tuple(fc.nat(), fc.constantFrom(...Object.keys(faultyDrives(0))))
-  .map(([seed, name]) => faultyDrives(seed)[name]!().fixes);
+const glitchy = fc
+  .tuple(fc.nat(), fc.constantFrom(...Object.keys(glitchyDrives(0))))
+  .map(([seed, name]) => glitchyDrives(seed)[name]!().fixes);
 
 const leg = fc.tuple(
   fc.integer({ min: 1, max: 90 }),
@@ -62,7 +62,7 @@ const outcome = (track: Track) => ({
 
 test('any split into batches gives the same result, however often it is read or restored from storage', () => {
   fc.assert(
-    fc.property(faulty, fc.array(fc.nat(1500)), (fixes, cuts) => {
+    fc.property(glitchy, fc.array(fc.nat(1500)), (fixes, cuts) => {
       const live = new Track();
       let delivered = 0;
       for (const cut of [...cuts.toSorted((a, b) => a - b), fixes.length]) {
@@ -81,7 +81,7 @@ test('an odometer that is saved as JSON and resumed, however often, reads the sa
   const asJson = (value: unknown): unknown => JSON.parse(JSON.stringify(value));
   fc.assert(
     fc.property(
-      fc.oneof(chaotic, faulty, ordinary),
+      fc.oneof(chaotic, glitchy, ordinary),
       fc.integer({ min: 20, max: 400 }),
       (fixes, every) => {
         const track = new Track();
@@ -114,7 +114,7 @@ test.each([null, 'text', {}, { version: 0 }])('does not resume from %j', (state)
 
 test('repeated fixes change nothing', () => {
   fc.assert(
-    fc.property(fc.oneof(ordinary, faulty), fc.nat(), (fixes, seed) => {
+    fc.property(fc.oneof(ordinary, glitchy), fc.nat(), (fixes, seed) => {
       const random = seededRandom(seed);
       const anEarlierBatch = (index: number) =>
         fixes.slice(Math.floor(random() * index), index + 1).slice(0, 20);
@@ -153,7 +153,7 @@ test('the order of batches does not matter within the window', () => {
 
 test('the result is never negative or NaN, and every fix is accounted for', () => {
   fc.assert(
-    fc.property(fc.oneof(chaotic, faulty), (fixes) => {
+    fc.property(fc.oneof(chaotic, glitchy), (fixes) => {
       const track = new Track();
       const wrong = fixes.filter((fix, index) => {
         track.add(fix);
@@ -176,7 +176,7 @@ test('the result is never negative or NaN, and every fix is accounted for', () =
 
 test('the distance is the haversine sum between delivered fixes, each accurate to 30 m and reached at up to 60 m/s', () => {
   fc.assert(
-    fc.property(fc.oneof(chaotic, faulty), (fixes) => {
+    fc.property(fc.oneof(chaotic, glitchy), (fixes) => {
       const track = trackOf(fixes);
       const delivered = new Set(fixes.filter(({ accuracyM }) => !(accuracyM! > 30)));
       let [metres, used, fastest] = [0, 0, 0];

@@ -129,7 +129,7 @@ it.each([
   [gpx(pointsAt('wpt', [250, 0, '<name>Stop</name>']) + square + square), /on several routes/],
   [gpx('<rte>'), /not well-formed GPX/],
   [gpx('<wpt lat="48" lon="15"/>'), /holds no routes/],
-])('names the fault of bad file %#', (text, message) => {
+])('names what is wrong with bad file %#', (text, message) => {
   expect(() => readExamRoutes(text)).toThrow(message);
   expect(() => readExamRoutes(text)).toThrow(RouteFileError);
 });

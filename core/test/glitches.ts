@@ -10,12 +10,12 @@ import {
   type Leg,
 } from './drives';
 
-/** A drive as a faulty phone delivers it, and how far the measured length may be off. */
-export interface FaultyDrive extends Drive {
+/** A drive as a phone with glitches delivers it, and how far the measured length may be off. */
+interface GlitchyDrive extends Drive {
   allowedM: number;
 }
 
-type Fault = (fixes: Fix[]) => Fix[];
+type Glitch = (fixes: Fix[]) => Fix[];
 
 /**
  * Eleven minutes through town and over a country road, which runs straight from fix 130 to fix 430.
@@ -53,21 +53,21 @@ const PARKED: Leg[] = [[25 * 60, 0]];
 const ERRAND: Leg[] = [[100, 14], [3, 6], ...PARKED, [3, 6], [100, 14]];
 
 const each =
-  (change: (fix: Fix, index: number) => Fix): Fault =>
+  (change: (fix: Fix, index: number) => Fix): Glitch =>
   (fixes) =>
     fixes.map(change);
 const during =
-  (from: number, count: number, change: (fix: Fix, first: Fix) => Fix): Fault =>
+  (from: number, count: number, change: (fix: Fix, first: Fix) => Fix): Glitch =>
   (fixes) =>
     fixes.map((fix, index) =>
       index >= from && index < from + count ? change(fix, fixes[from]!) : fix,
     );
 const without =
-  (from: number, count: number): Fault =>
+  (from: number, count: number): Glitch =>
   (fixes) =>
     fixes.toSpliced(from, count);
 const everyNth =
-  (n: number): Fault =>
+  (n: number): Glitch =>
   (fixes) =>
     fixes.filter((_, index) => index % n === 0);
 const inBatches = (size: number, fixes: Fix[]) =>
@@ -79,10 +79,10 @@ const delayed = (ms: number) => (fix: Fix) => ({ ...fix, t: fix.t + ms });
 const frozen = (fix: Fix, { lat, lon }: Fix) => ({ ...fix, lat, lon });
 
 /**
- * Faults that phones produce, on drives of known length. The seed varies the noise, the heading and
- * the faults' sizes.
+ * Glitches that phones produce, on drives of known length. The seed varies the noise, the heading
+ * and the glitches' sizes.
  */
-export function faultyDrives(seed: number): Record<string, () => FaultyDrive> {
+export function glitchyDrives(seed: number): Record<string, () => GlitchyDrive> {
   const random = seededRandom(seed);
   const between = (low: number, high: number) => low + random() * (high - low);
   const away = (metres: number) => {
@@ -94,7 +94,7 @@ export function faultyDrives(seed: number): Record<string, () => FaultyDrive> {
     return (fix: Fix, first: Fix) => ({ ...frozen(fix, move(first)), speedMs: null });
   };
   const cached =
-    (count: number, waitMs: number, metres: number): Fault =>
+    (count: number, waitMs: number, metres: number): Glitch =>
     (fixes) => {
       const stale = { ...away(metres)(fixes[0]!), speedMs: 0 };
       return [
@@ -108,7 +108,7 @@ export function faultyDrives(seed: number): Record<string, () => FaultyDrive> {
    * Now and then the position hops to somewhere nearby, and stays there for up to half a minute.
    */
   const reflections =
-    (from: number, to: number, maxMetres: number): Fault =>
+    (from: number, to: number, maxMetres: number): Glitch =>
     (fixes) => {
       for (let index = from; index < to - 30; index += Math.ceil(between(30, 90))) {
         fixes = during(index, Math.ceil(between(0, 30)), away(between(10, maxMetres)))(fixes);
@@ -116,10 +116,14 @@ export function faultyDrives(seed: number): Record<string, () => FaultyDrive> {
       return fixes;
     };
   const drive =
-    (legs: Leg[], allowedM: number, faults: Fault[] = [], options: DriveOptions = {}) =>
+    (legs: Leg[], allowedM: number, glitches: Glitch[] = [], options: DriveOptions = {}) =>
     () => {
       const { fixes, metres } = simulateDrive(legs, { seed, heading: between(0, 360), ...options });
-      return { fixes: faults.reduce((result, fault) => fault(result), fixes), metres, allowedM };
+      return {
+        fixes: glitches.reduce((result, glitch) => glitch(result), fixes),
+        metres,
+        allowedM,
+      };
     };
   const tunnel = without(200, 120);
 

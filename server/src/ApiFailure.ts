@@ -21,7 +21,7 @@ export class ApiFailure extends Error {
 export const signedOut = (endedBy?: SessionEnd) =>
   new ApiFailure('unauthorized', 'Sign in first', undefined, endedBy);
 
-export function invalidInput({ issues: [issue] }: z.ZodError): ApiFailure {
+function invalidInput({ issues: [issue] }: z.ZodError): ApiFailure {
   return new ApiFailure(
     'invalid',
     issue?.message ?? 'Invalid input',

@@ -116,11 +116,11 @@ it.each([
     'Routes 1 and 2 have the same id',
   ],
   [Buffer.from(JSON.stringify(sampleRoute({ name: 'Süd' })), 'latin1'), 'not in UTF-8'],
-])('imports nothing of bad file %#', async (content, fault) => {
+])('imports nothing of bad file %#', async (content, cause) => {
   expect(routes('import', fileWith(content))).toMatchObject({
     status: 1,
     stdout: '',
-    stderr: expect.stringContaining(fault),
+    stderr: expect.stringContaining(cause),
   });
   expect(await served()).toEqual([]);
 });

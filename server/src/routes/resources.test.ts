@@ -69,13 +69,13 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
 
     it("holds a profile to the form's rules", async () => {
       const learner = await server.learner();
-      const faults = [
+      const badValues = [
         ['birthDate', '2010-02-01'],
         ['birthDate', '2009-02-30'],
         ['courseDate', '2199-01-01'],
         ['displayName', ' '],
       ];
-      for (const [field, value] of faults) {
+      for (const [field, value] of badValues) {
         expect(
           await learner.call('PUT', '/me', { ...TYPED_PROFILE, [field!]: value }),
         ).toMatchObject(problem(400, field!));
@@ -228,14 +228,14 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
       await learner.must('PUT', '/me', TYPED_PROFILE);
       await learner.must('PUT', '/trips/manual', TYPED_TRIP);
       await learner.upload('tracked', 1);
-      const faults = [
+      const badValues = [
         ['startAt', inSeconds],
         ['startAt', { startAt: '2099-05-09T10:00:00Z', endAt: '2099-05-09T11:00:00Z' }],
         ['startAt', { startAt: '2025-01-31T23:59:00+01:00', endAt: '2025-02-01T01:00:00+01:00' }],
         ['endAt', { endAt: '2099-05-09T11:00:00Z' }],
         ['endAt', { endAt: TYPED_TRIP.startAt }],
       ] as const;
-      for (const [field, times] of faults) {
+      for (const [field, times] of badValues) {
         for (const id of ['new', 'manual', 'tracked']) {
           expect(
             await learner.call('PUT', `/trips/${id}`, { ...TYPED_TRIP, ...times }),
@@ -272,7 +272,7 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
 
     it('names the field of bad input and stores nothing', async () => {
       const learner = await learnerWithCompanions();
-      const faults: [string, unknown][] = [
+      const badValues: [string, unknown][] = [
         ['distanceKm', '42,5'],
         ['distanceKm', 1.25],
         ['distanceKm', undefined],
@@ -286,7 +286,7 @@ describe.each(ENGINES)('plain routes on %s', (engine) => {
         ['status', 'recording'],
         ['companionId', 'nobody'],
       ];
-      for (const [field, value] of faults) {
+      for (const [field, value] of badValues) {
         expect(
           await learner.call('POST', '/trips', { ...TYPED_TRIP, [field]: value }),
           field,

@@ -43,7 +43,7 @@ function refusalIn(error: unknown): ApiError {
 }
 
 /**
- * A batch that is turned down as a whole, for its size, is halved until the record at fault stands
+ * A batch that is turned down as a whole, for its size, is halved until the record to blame stands
  * alone.
  */
 async function offer(api: Api, records: SyncRecord[]): Promise<PushResult[]> {

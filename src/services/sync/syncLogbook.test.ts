@@ -238,7 +238,7 @@ test('a refused trip is marked, blocks nothing, and is offered again only after 
   });
 });
 
-test('a batch that is too large is halved until only the record at fault is refused', async () => {
+test('a batch that is too large is halved until only the record to blame is refused', async () => {
   const { logbook, sync, line } = await setUp();
   for (const id of ['a', 'b', 'huge', 'c', 'd']) await logbook.save('trip', sampleTrip({ id }));
   const tooLarge = { error: { code: 'too_large', message: 'The body is too large' } };

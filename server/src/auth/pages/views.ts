@@ -144,6 +144,6 @@ export function recoveryCodePage(language: Language, destination: string, code?:
   );
 }
 
-/** `parameter` is the one at fault, for whoever has to mend the link. */
+/** `parameter` is the wrong one, for whoever has to mend the link. */
 export const badLinkPage = (language: Language, parameter: string): Html =>
   layout(language, 'badLink', html`<p class="note quiet"><code>${parameter}</code></p>`);
