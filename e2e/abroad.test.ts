@@ -3,7 +3,7 @@ import { sampleTrip } from '@logbook/core/test/samples';
 import { expect, it } from 'vitest';
 import { startWith } from './support/account';
 import { installGps } from './support/gps';
-import { shown, tap, tripRows } from './support/page';
+import { shown, startTrip, tap, tripRows } from './support/page';
 import { expectText, runProduct } from './support/product';
 
 const product = runProduct();
@@ -17,8 +17,7 @@ it('says offline how many km lay outside Austria, keeps them all, and names both
   const gps = await installGps(page);
   await startWith(product, page);
   await page.context().setOffline(true);
-  await tap(page, 'Start trip');
-  await tap(page, 'Start');
+  await startTrip(page);
   await gps.drive(TO_FREILASSING);
   await tap(page, 'Stop');
   await shown(page, KM_ABROAD).waitFor();

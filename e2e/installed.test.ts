@@ -9,7 +9,7 @@ import { ROOT } from '../scripts/run';
 import { startWith, waitForHome } from './support/account';
 import { launchProfile } from './support/chrome';
 import { installGps } from './support/gps';
-import { button, shown, tap } from './support/page';
+import { button, shown, startTrip, tap } from './support/page';
 import { catchPrinting } from './support/pdf';
 import { expectText, runProduct } from './support/product';
 
@@ -79,8 +79,7 @@ test('a new version waits for the running trip, and then takes over', async () =
   const gps = await installGps(page);
   await startWith(product, page);
   await isKept(page);
-  await tap(page, 'Start trip');
-  await tap(page, 'Start');
+  await startTrip(page);
   await gps.drive(fiveKm.slice(0, 200));
 
   const [index, worker] = [join(publicDir, 'app/index.html'), join(publicDir, 'app/sw.js')];

@@ -3,14 +3,12 @@ import { sampleTrip } from '@logbook/core/test/samples';
 import type { Page } from 'playwright-core';
 import { expect, it } from 'vitest';
 import { signIn, startWith } from './support/account';
-import { shown, tap, textOf, tripRows } from './support/page';
+import { cloudOff, shown, tap, textOf, tripRows } from './support/page';
 import { expectText, runProduct } from './support/product';
 import { chip, chosen, enterTrip, field, fill } from './support/tripForm';
 
 const product = runProduct();
 
-const cloudOff = (page: Page) =>
-  page.getByRole('img', { name: 'Not synced yet' }).filter({ visible: true });
 const onHistory = (page: Page) =>
   page.getByRole('heading', { name: 'History', level: 1 }).waitFor();
 

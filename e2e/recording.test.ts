@@ -4,7 +4,7 @@ import { HOUR, MINUTE } from '@logbook/core/time/units';
 import { expect, test } from 'vitest';
 import { signUp, startWith } from './support/account';
 import { installGps } from './support/gps';
-import { shown, tap, textOf, tripRows } from './support/page';
+import { shown, startTrip, tap, textOf, tripRows } from './support/page';
 import { expectText, runProduct } from './support/product';
 
 const product = runProduct();
@@ -24,8 +24,7 @@ async function atHome(permission?: 'granted' | 'denied' | 'prompt') {
 
 async function driving() {
   const { page, gps } = await atHome();
-  await tap(page, 'Start trip');
-  await tap(page, 'Start');
+  await startTrip(page);
   return { page, gps };
 }
 
@@ -74,8 +73,7 @@ test('check 06: refused location is explained, with the Settings link and the ma
 
 test('the first Start gives a reason, and location withdrawn mid-trip is explained', async () => {
   const { page, gps } = await atHome('prompt');
-  await tap(page, 'Start trip');
-  await tap(page, 'Start');
+  await startTrip(page);
   await shown(page, 'Your location measures the trip').waitFor();
   await tap(page, 'Continue');
   await gps.drive(fiveKm.slice(0, 161));
@@ -185,8 +183,7 @@ test('Stop can be undone, a short trip asks, and Discard needs a confirmation', 
   await tap(page, 'Save anyway');
   await expectText(page, 'total-km', '0.1 km');
 
-  await tap(page, 'Start trip');
-  await tap(page, 'Start');
+  await startTrip(page);
   await tap(page, 'Stop');
   await tap(page, 'Discard');
   await tap(page, 'Discard trip');
@@ -205,8 +202,7 @@ test('the summary asks before a drive counts twice and can name another companio
     companions,
     trips: [sampleTrip({ startAt: Date.now() - 10 * MINUTE })],
   });
-  await tap(page, 'Start trip');
-  await tap(page, 'Start');
+  await startTrip(page);
   await gps.drive(fiveKm);
   await tap(page, 'Stop');
   await page.getByRole('radio', { name: 'Second Companion' }).click();

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { Client } from '../server/src/test/Client';
 import { enter, signUp } from '../server/src/test/signUp';
 import { passSignInPage, signIn, signUpToOnboarding, startWith } from './support/account';
-import { shown, tap, textOf } from './support/page';
+import { shown, startTrip, tap, textOf } from './support/page';
 import { expectText, runProduct } from './support/product';
 
 const product = runProduct();
@@ -103,8 +103,7 @@ test('"Sync now" shows a failure, and signing out asks to finish an open trip', 
     geolocation: { latitude: 48.41, longitude: 15.6 },
   });
   await startWith(product, page);
-  await tap(page, 'Start trip');
-  await tap(page, 'Start');
+  await startTrip(page);
   await shown(page, 'Stop').waitFor();
   await tap(page, 'Back');
   await tap(page, 'Settings');

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { enter } from '../server/src/test/signUp';
 import { seedAccount, signIn, startWith } from './support/account';
 import { installGps } from './support/gps';
-import { shown, tap, textOf, tripRows } from './support/page';
+import { cloudOff, shown, startTrip, tap, textOf, tripRows } from './support/page';
 import { expectText, runProduct } from './support/product';
 
 const product = runProduct();
@@ -14,8 +14,6 @@ const fiveKm = simulateDrive([
   [240, 12.5],
 ]).fixes;
 
-const cloudOff = (page: Page) =>
-  page.getByRole('img', { name: 'Not synced yet' }).filter({ visible: true });
 const openTrip = (page: Page) => tripRows(page).click();
 const drawnLine = (page: Page) =>
   page.getByTestId('map-track').filter({ visible: true }).getAttribute('d');
@@ -24,8 +22,7 @@ async function driving() {
   const page = await product.newPhone();
   const gps = await installGps(page);
   const account = await startWith(product, page);
-  await tap(page, 'Start trip');
-  await tap(page, 'Start');
+  await startTrip(page);
   return { page, gps, account };
 }
 

@@ -2,14 +2,14 @@ import { LISTED_KINDS } from '@logbook/core/api/kinds';
 import { simulateDrive } from '@logbook/core/test/drives';
 import { sampleCompanion, sampleTrip } from '@logbook/core/test/samples';
 import { DAY } from '@logbook/core/time/units';
-import type { BrowserContextOptions, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 import { expect, it } from 'vitest';
 import { signUp } from '../server/src/test/signUp';
-import { seedAccount, type Seed } from './support/account';
+import { type Seed } from './support/account';
 import { shown, tap, textOf } from './support/page';
 import { runProduct } from './support/product';
 import { seriousViolations } from './support/seriousViolations';
-import { signInToWebsite } from './support/website';
+import { signInToWebsite, visitWebsite } from './support/website';
 
 const product = runProduct();
 
@@ -64,12 +64,6 @@ const LOGBOOK: Seed = {
   ],
 };
 
-async function visit(seed: Seed, options?: BrowserContextOptions): Promise<Page> {
-  const page = await product.newPhone(options);
-  await signInToWebsite(page, await seedAccount(product.url, seed));
-  return page;
-}
-
 async function tableOf(page: Page, title: string): Promise<string[]> {
   const panel = page.getByRole('region', { name: title });
   await panel.locator('.recharts-surface').waitFor();
@@ -89,7 +83,7 @@ it('shows the faults of each practice in their order, also where there were none
       faults: Array.from({ length: count }, (_, at) => ({ type: 'lane', at })),
     });
   const trips = [practice(9, 0, 'mock-exam'), practice(2, 5, 'old'), practice(5, 2, 'r', 'Ring')];
-  const page = await visit({ trips: [...trips, sampleTrip()] });
+  const page = await visitWebsite(product, { trips: [...trips, sampleTrip()] });
   expect(await tableOf(page, 'Faults in each practice')).toEqual([
     '2 May 2026, 10:00: Route practice\t5',
     '5 May 2026, 10:00: Ring\t2',
@@ -98,7 +92,7 @@ it('shows the faults of each practice in their order, also where there were none
 });
 
 it('shows the total, the next deadline and each chart with its figures, and downloads no points', async () => {
-  const page = await visit(LOGBOOK);
+  const page = await visitWebsite(product, LOGBOOK);
   const requested: string[] = [];
   page.on(
     'request',
@@ -156,7 +150,7 @@ it('shows the total, the next deadline and each chart with its figures, and down
 });
 
 it('keeps the session from scripts, and shows nothing after signing out', async () => {
-  const page = await visit(LOGBOOK);
+  const page = await visitWebsite(product, LOGBOOK);
   await page.getByTestId('total').waitFor();
   expect(await page.context().cookies()).toMatchObject([{ httpOnly: true }]);
   await tap(page, 'Sign out');
@@ -183,14 +177,14 @@ it('says what to do without a profile and without trips', async () => {
   await signInToWebsite(newcomer, await signUp(product.url));
   await shown(newcomer, 'Set up your logbook first').waitFor();
 
-  const page = await visit({});
+  const page = await visitWebsite(product, {});
   await shown(page, 'No trips yet').waitFor();
   expect(await textOf(page, 'total')).toBe('0.0 km');
   expect(await seriousViolations(page)).toEqual([]);
 });
 
 it('shows that it is loading, then a failure instead of a wrong total, and recovers', async () => {
-  const page = await visit(LOGBOOK);
+  const page = await visitWebsite(product, LOGBOOK);
   await page.getByTestId('total').waitFor();
   let fail = () => {};
   const failing = new Promise<void>((resolve) => (fail = resolve));
@@ -205,7 +199,7 @@ it('shows that it is loading, then a failure instead of a wrong total, and recov
 });
 
 it('remembers the chosen language and theme', async () => {
-  const page = await visit(LOGBOOK, { colorScheme: 'light' });
+  const page = await visitWebsite(product, LOGBOOK, { colorScheme: 'light' });
   await page.getByLabel('Theme').selectOption('Dark');
   await page.getByLabel('Language').selectOption('Deutsch');
   await page.reload();
@@ -221,7 +215,7 @@ it.each([
   { locale: 'de-AT', colorScheme: 'dark', viewport: { width: 320, height: 640 } },
   { locale: 'en-GB', colorScheme: 'light', viewport: { width: 1280, height: 800 } },
 ] as const)('is accessible and fits the window in $locale, $colorScheme', async (options) => {
-  const page = await visit(LOGBOOK, options);
+  const page = await visitWebsite(product, LOGBOOK, options);
   async function check() {
     expect(await seriousViolations(page)).toEqual([]);
     expect(await page.evaluate('document.documentElement.scrollWidth')).toBe(
@@ -243,7 +237,7 @@ it('counts all of 1,500 trips and lists them a page at a time', async () => {
   const trips = Array.from({ length: 1500 }, (_, index) =>
     sampleTrip({ id: `trip-${index}`, distanceKm: 2.1, startAt: startAt + (index * DAY) / 3 }),
   );
-  const page = await visit({ trips });
+  const page = await visitWebsite(product, { trips });
   expect(await textOf(page, 'total')).toBe('3,150.0 km');
   await shown(page, 'Target reached').waitFor();
   await page.getByRole('link', { name: 'Trips' }).click();

@@ -1,18 +1,12 @@
 import { sampleCompanion, sampleTrip } from '@logbook/core/test/samples';
-import type { BrowserContextOptions, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 import { expect, it } from 'vitest';
-import { seedAccount, type Seed } from './support/account';
+import { seedAccount } from './support/account';
 import { shown, tap, textOf } from './support/page';
 import { runProduct } from './support/product';
-import { signInToWebsite } from './support/website';
+import { signInToWebsite, visitWebsite } from './support/website';
 
 const product = runProduct();
-
-async function visit(seed: Seed, options?: BrowserContextOptions): Promise<Page> {
-  const page = await product.newPhone(options);
-  await signInToWebsite(page, await seedAccount(product.url, seed));
-  return page;
-}
 
 async function chart(page: Page, title: string) {
   const panel = page.getByRole('region', { name: title });
@@ -27,7 +21,7 @@ it.each([320, 1280])('names each of 13 months under its own bar, %i wide', async
   const trips = Array.from({ length: 13 }, (_, month) =>
     sampleTrip({ id: `trip-${month}`, startAt: Date.UTC(2025, 8 + month, 9, 8) }),
   );
-  const page = await visit({ trips }, { viewport: { width, height: 800 } });
+  const page = await visitWebsite(product, { trips }, { viewport: { width, height: 800 } });
   const months = await chart(page, 'Kilometres per month');
   const labels = months.locator('text', { hasText: /^[A-Z]/ });
   await expect.poll(() => labels.count()).toBe(13);
@@ -44,7 +38,7 @@ it.each([320, 1280])('names each of 13 months under its own bar, %i wide', async
 it('shows a long name whole where there is room', async () => {
   const name = 'Test Companion with a longer name';
   const seed = { companions: [sampleCompanion({ name })], trips: [sampleTrip()] };
-  const page = await visit(seed, { viewport: { width: 1280, height: 800 } });
+  const page = await visitWebsite(product, seed, { viewport: { width: 1280, height: 800 } });
   const lines = (await chart(page, 'Kilometres by companion')).locator('tspan');
   await expect.poll(async () => (await lines.allTextContents()).join(' ')).toContain(name);
   await page.setViewportSize({ width: 320, height: 640 });
@@ -52,7 +46,7 @@ it('shows a long name whole where there is room', async () => {
 });
 
 it('gives up on a hanging server after one try, and still offers Sign out', async () => {
-  const page = await visit({});
+  const page = await visitWebsite(product, {});
   await page.getByTestId('total').waitFor();
   let tries = 0;
   await page.route('/me', () => void tries++);
@@ -72,7 +66,7 @@ it('returns from signing in to the page that asked for it', async () => {
 });
 
 it('works in a browser that blocks storage', async () => {
-  const page = await visit({ trips: [sampleTrip()] });
+  const page = await visitWebsite(product, { trips: [sampleTrip()] });
   await page.addInitScript(`for (const name of ['localStorage', 'sessionStorage'])
     Object.defineProperty(window, name, { get() { throw new DOMException('', 'SecurityError'); } });`);
   await page.reload();

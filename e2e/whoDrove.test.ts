@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { signIn, signUp } from './support/account';
 import { installGps } from './support/gps';
-import { button, shown, tap, tripRows } from './support/page';
+import { button, shown, startTrip, tap, tripRows } from './support/page';
 import { expectText, runProduct } from './support/product';
 
 const product = runProduct();
@@ -16,8 +16,7 @@ async function driving(...legs: Leg[]) {
   const page = await product.newPhone();
   const gps = await installGps(page);
   const account = await signUp(page);
-  await tap(page, 'Start trip');
-  await tap(page, 'Start');
+  await startTrip(page);
   const { fixes } = simulateDrive(legs, { fixesPerSecond: 0.5 });
   const play = (fromSecond: number, toSecond = Infinity) =>
     gps.drive(fixes.slice(fromSecond / 2, toSecond / 2));

@@ -22,3 +22,12 @@ export const button = (page: Page, name: string | RegExp) =>
 export const tap = (page: Page, name: string | RegExp) => button(page, name).click();
 
 export const tripRows = (page: Page) => page.getByTestId('trip-row').filter({ visible: true });
+
+export const cloudOff = (page: Page) =>
+  page.getByRole('img', { name: 'Not synced yet' }).filter({ visible: true });
+
+/** From Home to a running trip, in English. */
+export async function startTrip(page: Page): Promise<void> {
+  await tap(page, 'Start trip');
+  await tap(page, 'Start');
+}

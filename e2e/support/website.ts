@@ -1,5 +1,7 @@
-import type { Page } from 'playwright-core';
+import type { BrowserContextOptions, Page } from 'playwright-core';
 import type { Credentials } from '../../server/src/auth/Accounts';
+import { seedAccount, type Seed } from './account';
+import type { Product } from './product';
 
 /** From a page of the website through the server's sign-in page, and back. */
 export async function signInToWebsite(
@@ -13,4 +15,15 @@ export async function signInToWebsite(
   await page.locator('#password').fill(password);
   await page.locator('form button').click();
   await page.waitForURL(path);
+}
+
+/** Seeds an account, and opens the website signed in to it. */
+export async function visitWebsite(
+  product: Product,
+  seed: Seed,
+  options?: BrowserContextOptions,
+): Promise<Page> {
+  const page = await product.newPhone(options);
+  await signInToWebsite(page, await seedAccount(product.url, seed));
+  return page;
 }
