@@ -15,4 +15,8 @@ const project = (platform) => ({
   ),
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 180_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 180_000,
+  maxWorkers: '100%',
+};

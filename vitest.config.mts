@@ -4,7 +4,11 @@ import { defineConfig } from 'vitest/config';
 const alias = { '@': fileURLToPath(new URL('src', import.meta.url)) };
 
 export default defineConfig({
+  resolve: { alias },
   test: {
+    // The default leaves one core free, which is half of a small machine.
+    maxWorkers: '100%',
+    tags: [{ name: 'long', description: 'Left out by `bun run test`, and run by `test:long`.' }],
     coverage: {
       provider: 'v8',
       include: ['{core,src,server/src,website/src}/**/*.{ts,tsx}'],
@@ -12,7 +16,7 @@ export default defineConfig({
     },
     projects: [
       {
-        resolve: { alias },
+        extends: true,
         test: {
           name: 'unit',
           include: ['{core,src,scripts,server/src,website/src}/**/*.test.{ts,tsx}'],
@@ -22,7 +26,7 @@ export default defineConfig({
         },
       },
       {
-        resolve: { alias },
+        extends: true,
         test: {
           name: 'browser',
           include: ['e2e/**/*.test.ts'],

@@ -1,3 +1,4 @@
+// @module-tag long
 import { simulateDrive } from '@logbook/core/test/drives';
 import { sampleTrip } from '@logbook/core/test/samples';
 import { expect, it } from 'vitest';

@@ -100,56 +100,71 @@ it('adds a custom deadline, reminds of it in the app, and moves on once it is do
   await expect.poll(() => textOf(page, 'next-deadline')).toContain('First training drive');
 });
 
-it('keeps a booked training next on Home and the website, also with a new course date', async () => {
-  const page = await newPhone();
-  const weekly = Array.from({ length: 10 }, (_, week) => tripOn(addDays(TODAY, -7 * week - 1), 89));
-  const account = await startWith(product, page, { trips: weekly });
-  await open(page, 'next-deadline');
-  await open(page, 'deadline-trainingDrive1000');
-  await fill(page, { Date: '2026-11-01' });
-  await tap(page, 'Save');
-  await page.getByRole('heading', { name: 'Deadlines' }).waitFor();
-  await tap(page, 'Back');
-  await tap(page, 'Settings');
-  await fill(page, { 'Course date': '2026-02-15' });
-  await tap(page, 'Save');
-  await shown(page, 'Your profile is saved.').waitFor();
-  await tap(page, 'Back');
-
-  const status = '1 Nov 2026, in 31 days · 110.0 km to go';
-  const forecast = /^Around 16 Mar 2027\s+you reach 3,000 km, at your 89 km a week\s+58 km a week/;
-  await expectText(page, 'next-deadline', new RegExp(`First training drive\\s+${status}`));
-  await expectText(page, 'forecast', forecast);
-  const website = await newPhone();
-  await signInToWebsite(website, account);
-  await expectText(website, 'forecast', forecast);
-  await expect
-    .poll(() => website.reload().then(() => website.getByRole('region').nth(1).innerText()))
-    .toMatch(new RegExp(`First training drive\\s+${status}`));
-});
-
-it('counts 1,000 km from the first training once that is done, until it is reopened', async () => {
-  const page = await start({ trips: [tripOn('2026-08-01', 1000), tripOn('2026-09-10', 174.5)] });
-  await expectText(page, 'next-deadline', /Due since 1 Aug 2026/);
-  await tap(page, 'Print your protocol');
-  await page.waitForURL('**/export');
-  await tap(page, 'Back');
-
-  async function setFirstTraining(state: string, fields: Record<string, string>): Promise<void> {
+it(
+  'keeps a booked training next on Home and the website, also with a new course date',
+  { tags: 'long' },
+  async () => {
+    const page = await newPhone();
+    const weekly = Array.from({ length: 10 }, (_, week) =>
+      tripOn(addDays(TODAY, -7 * week - 1), 89),
+    );
+    const account = await startWith(product, page, { trips: weekly });
     await open(page, 'next-deadline');
     await open(page, 'deadline-trainingDrive1000');
-    await choose(page, state);
-    await fill(page, fields);
+    await fill(page, { Date: '2026-11-01' });
     await tap(page, 'Save');
     await page.getByRole('heading', { name: 'Deadlines' }).waitFor();
     await tap(page, 'Back');
-  }
-  await setFirstTraining('Done', { 'Done on': '2026-09-20' });
-  await expectText(page, 'next-deadline', /Second training drive\s+1,000.0 km to go\s.*1,174.5 km/);
-  await expectText(page, 'milestone-trainingDrive2000', /2,174.5/);
-  await setFirstTraining('Open', {});
-  await expectText(page, 'next-deadline', /First training drive\s+Due since 1 Aug 2026/);
-});
+    await tap(page, 'Settings');
+    await fill(page, { 'Course date': '2026-02-15' });
+    await tap(page, 'Save');
+    await shown(page, 'Your profile is saved.').waitFor();
+    await tap(page, 'Back');
+
+    const status = '1 Nov 2026, in 31 days · 110.0 km to go';
+    const forecast =
+      /^Around 16 Mar 2027\s+you reach 3,000 km, at your 89 km a week\s+58 km a week/;
+    await expectText(page, 'next-deadline', new RegExp(`First training drive\\s+${status}`));
+    await expectText(page, 'forecast', forecast);
+    const website = await newPhone();
+    await signInToWebsite(website, account);
+    await expectText(website, 'forecast', forecast);
+    await expect
+      .poll(() => website.reload().then(() => website.getByRole('region').nth(1).innerText()))
+      .toMatch(new RegExp(`First training drive\\s+${status}`));
+  },
+);
+
+it(
+  'counts 1,000 km from the first training once that is done, until it is reopened',
+  { tags: 'long' },
+  async () => {
+    const page = await start({ trips: [tripOn('2026-08-01', 1000), tripOn('2026-09-10', 174.5)] });
+    await expectText(page, 'next-deadline', /Due since 1 Aug 2026/);
+    await tap(page, 'Print your protocol');
+    await page.waitForURL('**/export');
+    await tap(page, 'Back');
+
+    async function setFirstTraining(state: string, fields: Record<string, string>): Promise<void> {
+      await open(page, 'next-deadline');
+      await open(page, 'deadline-trainingDrive1000');
+      await choose(page, state);
+      await fill(page, fields);
+      await tap(page, 'Save');
+      await page.getByRole('heading', { name: 'Deadlines' }).waitFor();
+      await tap(page, 'Back');
+    }
+    await setFirstTraining('Done', { 'Done on': '2026-09-20' });
+    await expectText(
+      page,
+      'next-deadline',
+      /Second training drive\s+1,000.0 km to go\s.*1,174.5 km/,
+    );
+    await expectText(page, 'milestone-trainingDrive2000', /2,174.5/);
+    await setFirstTraining('Open', {});
+    await expectText(page, 'next-deadline', /First training drive\s+Due since 1 Aug 2026/);
+  },
+);
 
 it('says when a late first training takes the learner past 3,000 km', async () => {
   const page = await start({
@@ -159,30 +174,34 @@ it('says when a late first training takes the learner past 3,000 km', async () =
   await expectText(page, 'past-target', /^You need at least 3,200.0 km in all/);
 });
 
-it('takes a permit date and deletes a deadline, and a second phone sees both', async () => {
-  const page = await newPhone();
-  const account = await startWith(product, page, {
-    deadlines: [sampleDeadline('custom', { id: 'aid', title: 'First aid', dueAt: '2026-10-02' })],
-  });
-  await open(page, 'next-deadline');
-  await open(page, 'deadline-custom');
-  await tap(page, 'Delete');
-  await tap(page, 'Delete deadline');
-  await open(page, 'permit');
-  await fill(page, { 'Issued on': '2026-02-10' });
-  await tap(page, 'Save');
-  await expectText(page, 'deadline-permitEnd', /10 Aug 2027/);
-  expect(await page.getByTestId('deadline-custom').count()).toBe(0);
-  await tap(page, 'Back');
-  await tap(page, 'Settings');
-  await shown(page, translators.en('settings.sync.done')).waitFor();
+it(
+  'takes a permit date and deletes a deadline, and a second phone sees both',
+  { tags: 'long' },
+  async () => {
+    const page = await newPhone();
+    const account = await startWith(product, page, {
+      deadlines: [sampleDeadline('custom', { id: 'aid', title: 'First aid', dueAt: '2026-10-02' })],
+    });
+    await open(page, 'next-deadline');
+    await open(page, 'deadline-custom');
+    await tap(page, 'Delete');
+    await tap(page, 'Delete deadline');
+    await open(page, 'permit');
+    await fill(page, { 'Issued on': '2026-02-10' });
+    await tap(page, 'Save');
+    await expectText(page, 'deadline-permitEnd', /10 Aug 2027/);
+    expect(await page.getByTestId('deadline-custom').count()).toBe(0);
+    await tap(page, 'Back');
+    await tap(page, 'Settings');
+    await shown(page, translators.en('settings.sync.done')).waitFor();
 
-  const other = await newPhone();
-  await signIn(other, account);
-  await open(other, 'next-deadline');
-  await expectText(other, 'deadline-permitEnd', /10 Aug 2027/);
-  expect(await other.getByTestId('deadline-custom').count()).toBe(0);
-});
+    const other = await newPhone();
+    await signIn(other, account);
+    await open(other, 'next-deadline');
+    await expectText(other, 'deadline-permitEnd', /10 Aug 2027/);
+    expect(await other.getByTestId('deadline-custom').count()).toBe(0);
+  },
+);
 
 it('notes a third active companion, while that one is added and afterwards', async () => {
   const companions = ['Mama', 'Papa'].map((name) => sampleCompanion({ id: name, name }));

@@ -1,3 +1,4 @@
+// @module-tag long
 import { sampleTrip } from '@logbook/core/test/samples';
 import { DAY } from '@logbook/core/time/units';
 import type { Page } from 'playwright-core';

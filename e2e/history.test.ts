@@ -1,3 +1,4 @@
+// @module-tag long
 import { tripOn } from '@logbook/core/test/deadlines';
 import { addDays } from '@logbook/core/time/calendar';
 import { expect, it } from 'vitest';

@@ -74,30 +74,34 @@ test('after one visit it opens, records, saves and prints with no connection', a
   expect(await page.evaluate('window.askedToKeep')).toBe(true);
 });
 
-test('a new version waits for the running trip, and then takes over', async () => {
-  const page = await product.newPhone();
-  const gps = await installGps(page);
-  await startWith(product, page);
-  await isKept(page);
-  await startTrip(page);
-  await gps.drive(fiveKm.slice(0, 200));
+test(
+  'a new version waits for the running trip, and then takes over',
+  { tags: 'long' },
+  async () => {
+    const page = await product.newPhone();
+    const gps = await installGps(page);
+    await startWith(product, page);
+    await isKept(page);
+    await startTrip(page);
+    await gps.drive(fiveKm.slice(0, 200));
 
-  const [index, worker] = [join(publicDir, 'app/index.html'), join(publicDir, 'app/sw.js')];
-  appendFileSync(index, '<meta name="next-version">');
-  const script = readFileSync(worker, 'utf8');
-  writeFileSync(worker, script.replace(/(?<=index\.html",revision:")\w+/, 'next'));
-  await page.evaluate('document.dispatchEvent(new Event("visibilitychange"))');
-  const isWaiting = 'navigator.serviceWorker.ready.then(({ waiting }) => waiting !== null)';
-  await expect.poll(() => page.evaluate(isWaiting)).toBe(true);
+    const [index, worker] = [join(publicDir, 'app/index.html'), join(publicDir, 'app/sw.js')];
+    appendFileSync(index, '<meta name="next-version">');
+    const script = readFileSync(worker, 'utf8');
+    writeFileSync(worker, script.replace(/(?<=index\.html",revision:")\w+/, 'next'));
+    await page.evaluate('document.dispatchEvent(new Event("visibilitychange"))');
+    const isWaiting = 'navigator.serviceWorker.ready.then(({ waiting }) => waiting !== null)';
+    await expect.poll(() => page.evaluate(isWaiting)).toBe(true);
 
-  const newVersion = page.locator('meta[name=next-version]');
-  await tap(page, 'Back');
-  await tap(page, 'Back to your trip');
-  await gps.drive(fiveKm.slice(200));
-  await tap(page, 'Stop');
-  expect([await newVersion.count(), await page.evaluate(isWaiting)]).toEqual([0, true]);
-  await tap(page, 'Save');
-  await newVersion.waitFor({ state: 'attached' });
-  await waitForHome(page);
-  await expectText(page, 'total-km', '5.0 km');
-});
+    const newVersion = page.locator('meta[name=next-version]');
+    await tap(page, 'Back');
+    await tap(page, 'Back to your trip');
+    await gps.drive(fiveKm.slice(200));
+    await tap(page, 'Stop');
+    expect([await newVersion.count(), await page.evaluate(isWaiting)]).toEqual([0, true]);
+    await tap(page, 'Save');
+    await newVersion.waitFor({ state: 'attached' });
+    await waitForHome(page);
+    await expectText(page, 'total-km', '5.0 km');
+  },
+);

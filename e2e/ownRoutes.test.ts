@@ -1,3 +1,4 @@
+// @module-tag long
 import type { Waypoint } from '@logbook/core/model/examRoute';
 import { driveAlong } from '@logbook/core/practice/driveAlong';
 import { sampleRoute, waypointsAt } from '@logbook/core/test/routes';

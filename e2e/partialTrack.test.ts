@@ -1,3 +1,4 @@
+// @module-tag long
 import { chunkPath } from '@logbook/core/api/sync';
 import { expect, test } from 'vitest';
 import { Client, sampleChunk, trackedRecord } from '../server/src/test/Client';

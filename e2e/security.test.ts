@@ -1,3 +1,4 @@
+// @module-tag long
 import { sampleTrip } from '@logbook/core/test/samples';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';

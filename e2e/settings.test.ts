@@ -1,3 +1,4 @@
+// @module-tag long
 import { companionListSchema } from '@logbook/core/api/resources';
 import { userSchema } from '@logbook/core/api/signIn';
 import type { Trip } from '@logbook/core/model/trip';

@@ -1,3 +1,4 @@
+// @module-tag long
 import { sampleCompanion, sampleTrip } from '@logbook/core/test/samples';
 import type { Page } from 'playwright-core';
 import { expect, it } from 'vitest';

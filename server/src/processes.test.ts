@@ -1,3 +1,4 @@
+// @module-tag long
 import { chunkPath } from '@logbook/core/api/sync';
 import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';

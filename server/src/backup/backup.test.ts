@@ -127,7 +127,7 @@ describe.each(ENGINES)('a backup from %s', (engine) => {
     expect(stdout).toMatch(new RegExp(`${loss}.\nRestored .*accounts: 1,`));
   });
 
-  describe('that is interrupted', () => {
+  describe('that is interrupted', { tags: 'long' }, () => {
     /** Enough rows that copying them takes a while. */
     async function largeLogbook() {
       const logbook = await serverWithLogbook(engine);
