@@ -1,29 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { Odometer } from '@logbook/core/distance/Odometer';
-import { metresToKm } from '@logbook/core/distance/total';
-import { readTrace } from '@logbook/core/traces/readTrace';
-
-function measure(file: string) {
-  const odometer = new Odometer();
-  const incomplete = { noTime: 0, noPosition: 0 };
-  for (const fix of readTrace(readFileSync(file, 'utf8'), (lack) => incomplete[lack]++))
-    odometer.add(fix);
-  const reading = odometer.reading();
-  const { doubtfulMetres, onFootMetres, used, bridgedGaps } = reading;
-  // Nobody can be asked here, so the doubtful part is counted and named.
-  const metres = reading.metres + doubtfulMetres;
-  const skipped = { ...incomplete, ...reading.skipped };
-  return {
-    file,
-    metres,
-    km: metresToKm(metres),
-    doubtfulMetres,
-    onFootMetres,
-    used,
-    skipped,
-    bridgedGaps,
-  };
-}
+import { measureTrace } from '@logbook/core/traces/measureTrace';
 
 const files = process.argv.slice(2);
 if (files.length === 0) {
@@ -34,7 +10,7 @@ if (files.length === 0) {
 }
 for (const file of files) {
   try {
-    console.log(JSON.stringify(measure(file)));
+    console.log(JSON.stringify({ file, ...measureTrace(readFileSync(file, 'utf8')) }));
   } catch (error) {
     console.error(`${file}: ${(error as Error).message}`);
     process.exitCode = 1;

@@ -1,7 +1,8 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
+import type { Span } from '../distance/stretches';
 import type { Coordinate } from '../model/fields';
 import { MAX_TRACE_CHARACTERS, TraceError } from './TraceError';
-import { readCoordinate, type PointText } from './values';
+import { readCoordinate, readInstant, type PointText } from './values';
 
 /** Texts are trimmed, and empty where the file has none. */
 export interface GpxPoint extends Coordinate {
@@ -88,9 +89,24 @@ export function readGpx(text: string): Gpx {
   };
 }
 
-/** The points of all tracks, or those of the routes if there is no track. Throws `TraceError`. */
-export function readGpxPoints(text: string): PointText[] {
+/** What the learner counted of a track that this app exported. Null for any other file. */
+function countedSpansOf(gpx: unknown): Span[] | null {
+  const [counted] = children(gpx, 'trk', 'extensions', 'counted');
+  if (counted === undefined) return null;
+  return children(counted, 'span').map((span, index) => ({
+    startAt: readInstant(textOf(span, 'from'), index + 1),
+    endAt: readInstant(textOf(span, 'to'), index + 1),
+  }));
+}
+
+/** A recorded drive. Throws `TraceError`. */
+export function readGpxDrive(text: string): { points: PointText[]; countedSpans: Span[] | null } {
   const gpx = rootOf(text);
+  return { points: pointsOf(gpx), countedSpans: countedSpansOf(gpx) };
+}
+
+/** The points of all tracks, or those of the routes if there is no track. */
+function pointsOf(gpx: unknown): PointText[] {
   const tracked = children(gpx, 'trk', 'trkseg', 'trkpt');
   return (tracked.length > 0 ? tracked : children(gpx, 'rte', 'rtept')).map((node, index) => ({
     row: index + 1,

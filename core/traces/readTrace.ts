@@ -1,6 +1,7 @@
+import type { Span } from '../distance/stretches';
 import type { Fix } from '../model/fix';
 import { readCsvPoints } from './csv';
-import { looksLikeXml, readGpxPoints } from './gpx';
+import { looksLikeXml, readGpxDrive } from './gpx';
 import { MAX_TRACE_CHARACTERS, TraceError } from './TraceError';
 import { isMissing, readCoordinate, readInstant, readMeasurement } from './values';
 
@@ -8,14 +9,23 @@ export { TraceError } from './TraceError';
 
 export type Lack = 'noTime' | 'noPosition';
 
+export interface TraceFile {
+  /** In the file's order. */
+  fixes: Fix[];
+  /** What the learner counted, if this app exported the file. */
+  countedSpans: Span[] | null;
+}
+
 /**
- * The fixes of a CSV or GPX file, in the file's order. A point that lacks its time or position is
- * skipped and reported. Throws `TraceError`.
+ * Reads a CSV or GPX file. A point that lacks its time or position is skipped and reported.
+ * Throws `TraceError`.
  */
-export function readTrace(text: string, onSkipped?: (lack: Lack) => void): Fix[] {
+export function readTraceFile(text: string, onSkipped?: (lack: Lack) => void): TraceFile {
   if (text.length > MAX_TRACE_CHARACTERS) throw new TraceError('tooLarge');
   if (text.trim() === '') throw new TraceError('empty');
-  const points = looksLikeXml(text) ? readGpxPoints(text) : readCsvPoints(text);
+  const { points, countedSpans } = looksLikeXml(text)
+    ? readGpxDrive(text)
+    : { points: readCsvPoints(text), countedSpans: null };
   if (points.length === 0) throw new TraceError('empty');
 
   const fixes: Fix[] = [];
@@ -30,6 +40,9 @@ export function readTrace(text: string, onSkipped?: (lack: Lack) => void): Fix[]
         speedMs: readMeasurement(speed, row),
       });
   }
-  if (fixes.length > 0) return fixes;
+  if (fixes.length > 0) return { fixes, countedSpans };
   throw new TraceError(points.every(({ time }) => isMissing(time)) ? 'noTime' : 'noPosition');
 }
+
+export const readTrace = (text: string, onSkipped?: (lack: Lack) => void): Fix[] =>
+  readTraceFile(text, onSkipped).fixes;

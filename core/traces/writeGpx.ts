@@ -1,4 +1,5 @@
 import { XMLBuilder } from 'fast-xml-parser';
+import type { Span } from '../distance/stretches';
 import type { Fix } from '../model/fix';
 import { dayjs } from '../time/dayjs';
 
@@ -14,11 +15,21 @@ const pointOf = ({ t, lat, lon, accuracyM, speedMs }: Fix) => ({
   extensions: { 'l17:speed': speedMs ?? undefined, 'l17:accuracy': accuracyM ?? undefined },
 });
 
+const spanOf = ({ startAt, endAt }: Span) => ({
+  '@_from': dayjs(startAt).toISOString(),
+  '@_to': dayjs(endAt).toISOString(),
+});
+
 /**
  * A track as GPX 1.1. It has every fix as it was stored, with speed and accuracy, so `readTrace`
- * gives the very same fixes back.
+ * gives the very same fixes back. The counted spans carry the learner's answers, which the fixes
+ * cannot show.
  */
-export const writeGpx = (name: string, fixes: readonly Fix[]): string =>
+export const writeGpx = (
+  name: string,
+  fixes: readonly Fix[],
+  countedSpans: readonly Span[] | null = null,
+): string =>
   builder.build({
     '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },
     gpx: {
@@ -26,6 +37,12 @@ export const writeGpx = (name: string, fixes: readonly Fix[]): string =>
       '@_creator': 'L17 Logbook',
       '@_xmlns': 'http://www.topografix.com/GPX/1/1',
       '@_xmlns:l17': 'urn:l17-logbook:gpx:1',
-      trk: { name: name.replace(NOT_IN_XML, ' '), trkseg: { trkpt: fixes.map(pointOf) } },
+      trk: {
+        name: name.replace(NOT_IN_XML, ' '),
+        extensions: countedSpans
+          ? { 'l17:counted': { 'l17:span': countedSpans.map(spanOf) } }
+          : undefined,
+        trkseg: { trkpt: fixes.map(pointOf) },
+      },
     },
   });

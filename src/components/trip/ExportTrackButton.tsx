@@ -15,7 +15,7 @@ export function ExportTrackButton({ trip }: { trip: Trip }) {
   const fixes = useTrack(trip).data ?? [];
   const name = `${tripStart(trip).date} ${routeText(trip)}`.trim();
   const exporting = useMutation({
-    mutationFn: () => shareText('gpx', writeGpx(name, fixes)),
+    mutationFn: () => shareText('gpx', writeGpx(name, fixes, trip.countedSpans)),
     onError: useFailureToast('protocol.files.failed'),
   });
   if (fixes.length === 0 || fixes.length < trip.pointCount) return null;

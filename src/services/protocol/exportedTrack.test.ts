@@ -1,7 +1,6 @@
-import { metresToKm } from '@logbook/core/distance/total';
-import { trackOf } from '@logbook/core/distance/Track';
+import { dragEnd } from '@logbook/core/recording/dragEnd';
 import { repeated, simulateDrive, type Leg } from '@logbook/core/test/drives';
-import { readTrace } from '@logbook/core/traces/readTrace';
+import { measureTrace } from '@logbook/core/traces/measureTrace';
 import { writeGpx } from '@logbook/core/traces/writeGpx';
 import { expect, it } from 'vitest';
 import { ACCOUNT, RecorderRig } from '@/test/recorderRig';
@@ -11,22 +10,43 @@ const TOWN = repeated(6, [
   [60, 13, 1],
   [30, 0],
 ]);
+const SHOPPING: Leg[] = [...TOWN, [150, 1.4], [6, 1.4, 30], [150, 1.4], [30, 0], ...TOWN];
+const TRAIN: Leg[] = [...TOWN, [300, 1.4], [300, 0], [200, 30], [30, 0]];
+const TRAIN_AND_BACK: Leg[] = [
+  ...TRAIN,
+  [6, 0, 30],
+  [200, 30],
+  [30, 0],
+  [300, 1.4],
+  [30, 0],
+  ...TOWN,
+];
 
-it.each<[string, Leg[]]>([
-  ['a drive through town', TOWN],
-  ['a drive with a walk at its end', [...TOWN, [300, 1.4]]],
-  [
-    'a drive with a walk to a shop and back',
-    [...TOWN, [150, 1.4], [6, 1.4, 30], [150, 1.4], ...TOWN],
-  ],
-])('the GPX of %s measures what the saved trip says', async (_, legs) => {
+type Review = (rig: RecorderRig) => Promise<unknown>;
+const asItIs: Review = async () => {};
+const countWalk: Review = (rig) => {
+  const walk = rig.view.stretches.find(({ kind }) => kind === 'onFoot')!;
+  return rig.recorder.answer(ACCOUNT, { ...walk, kind: 'onFoot', counts: true });
+};
+const cutStart: Review = (rig) => rig.recorder.amend(ACCOUNT, dragEnd(rig.view, 'start', 1000, 50));
+
+it.each<[string, Leg[], Review, number]>([
+  ['a drive through town', TOWN, asItIs, 4.7],
+  ['a drive with a walk at its end', [...TOWN, [300, 1.4]], asItIs, 4.7],
+  ['a drive with a walk to a shop and back', SHOPPING, asItIs, 9.4],
+  ['a drive whose walk was counted', SHOPPING, countWalk, 9.8],
+  ['a drive whose start was cut off', TOWN, cutStart, 3.7],
+  ['a drive whose doubtful ride was counted', TRAIN, (rig) => rig.answer(true), 10.7],
+  ['a drive with a disowned ride in its middle', TRAIN_AND_BACK, (rig) => rig.answer(false), 9.4],
+])('the GPX of %s measures what the saved trip says', async (_, legs, review, km) => {
   const rig = new RecorderRig(await testDatabase());
   await rig.start();
   await rig.drive(simulateDrive(legs, { noiseM: 3 }).fixes, 30);
   await rig.recorder.stop(ACCOUNT);
+  await review(rig);
   await rig.recorder.save(ACCOUNT);
   const [trip] = await rig.logbook.trips();
-  const fixes = readTrace(writeGpx('A drive', await rig.logbook.track(trip!.id)));
-  expect(trip!.distanceKm).toBeGreaterThan(4);
-  expect(metresToKm(trackOf(fixes).reading().metres)).toBe(trip!.distanceKm);
+  const gpx = writeGpx('A drive', await rig.logbook.track(trip!.id), trip!.countedSpans);
+  expect(Math.abs(trip!.distanceKm - km)).toBeLessThan(0.15);
+  expect(measureTrace(gpx)).toMatchObject({ km: trip!.distanceKm, doubtfulMetres: 0 });
 });

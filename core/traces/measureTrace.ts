@@ -1,0 +1,25 @@
+import { metresOf } from '../distance/stretches';
+import { metresToKm } from '../distance/total';
+import { trackOf } from '../distance/Track';
+import { readTraceFile } from './readTrace';
+
+/** The length of a CSV or GPX recording, and what was left out. Throws `TraceError`. */
+export function measureTrace(text: string) {
+  const incomplete = { noTime: 0, noPosition: 0 };
+  const { fixes, countedSpans } = readTraceFile(text, (lack) => incomplete[lack]++);
+  const track = trackOf(fixes);
+  const { used, skipped, bridgedGaps, ...reading } = track.reading();
+  // Nobody can be asked here. Unless the file has the learner's answers, a doubt counts and is named.
+  const counted = countedSpans?.flatMap((span) => track.stretches(span));
+  const metres = counted ? metresOf(counted) : reading.metres + reading.doubtfulMetres;
+  const countedOnFoot = metresOf(counted?.filter(({ kind }) => kind === 'onFoot') ?? []);
+  return {
+    metres,
+    km: metresToKm(metres),
+    doubtfulMetres: counted ? 0 : reading.doubtfulMetres,
+    onFootMetres: Math.max(0, reading.onFootMetres - countedOnFoot),
+    used,
+    skipped: { ...incomplete, ...skipped },
+    bridgedGaps,
+  };
+}
