@@ -8,6 +8,7 @@ import { MINUTE } from '../time/units';
 import { FixDater } from './FixDater';
 import type { Standstill } from './ports';
 import { RECORDING_RULES as RULES, type EndReason, type Recording } from './recording';
+import { hidesArrival, mayHideOtherDriver } from './silences';
 import { storableFix } from './storableFix';
 import { isAnswerTo, summaryOf, type Summary } from './summary';
 import { TripClock, type Clock } from './TripClock';
@@ -61,14 +62,15 @@ export class OpenTrip {
     this.deliveredAt = this.recoveredUntil = Math.min(heardAt, this.now());
   }
 
-  /** A trip as an earlier process left it. One that was woken by a delivery has not crashed. */
-  static recover(data: TripData, clock: Clock, { wokenByFixes = false } = {}): OpenTrip {
+  /** A trip as an earlier process left it. `wokenBy` is the fix that the system started it for. */
+  static recover(data: TripData, clock: Clock, wokenBy?: Fix): OpenTrip {
     const trip = new OpenTrip(data, clock);
     // A replay's file is gone with the page.
     trip.hasSource = !data.recording.simulated;
     if (!trip.isRunning) return trip;
     if (!trip.hasSource) trip.end('interrupted', trip.lastHeardAt);
-    else if (!wokenByFixes) trip.noticeCrash();
+    else if (wokenBy) trip.noticeSilence(wokenBy);
+    else trip.noticeCrash();
     return trip;
   }
 
@@ -243,7 +245,11 @@ export class OpenTrip {
     if (end) {
       // Also those from before the end, which Android hands over late.
       const isWanted = end.reason !== 'interrupted' && fix.t <= Math.max(end.at, this.listensUntil);
-      if (isWanted && this.fixCount < MAX_TRIP_POINTS) this.add(fix);
+      if (!isWanted || this.fixCount >= MAX_TRIP_POINTS) return;
+      const lastSeen = this.reading.position;
+      this.add(fix);
+      const found = this.reading.position;
+      if (lastSeen && found && hidesArrival(lastSeen, end.at, found)) this.end(end.reason, found.t);
     } else if (at - this.lastUsableAt > MAX_BRIDGED_GAP_MS) {
       this.endByItself('gap', at);
     } else {
@@ -261,12 +267,24 @@ export class OpenTrip {
   }
 
   private noticeCrash(): void {
-    const crash = { doubt: 'crash', startAt: this.lastHeardAt, endAt: this.now() } as const;
-    if (crash.endAt - crash.startAt <= RULES.interruptedAfterMs) return;
+    const now = this.now();
+    if (this.addCrashUntil(now) && now - this.stillSince >= RULES.endAfterStillMs)
+      this.end('interrupted', now);
+  }
+
+  /** Android starts a process for each delivery, so a silence before one may be a mere tunnel. */
+  private noticeSilence(fix: Fix): void {
+    const t = Math.round(Math.min(fix.t + this.recording.stampShiftMs, this.now()));
+    if (mayHideOtherDriver(this.reading, t - this.lastHeardAt, fix)) this.addCrashUntil(t);
+  }
+
+  /** Says whether nothing has been heard for long enough. */
+  private addCrashUntil(endAt: number): boolean {
+    const crash = { doubt: 'crash', startAt: this.lastHeardAt, endAt } as const;
+    if (endAt - crash.startAt <= RULES.interruptedAfterMs) return false;
     const earlier = this.recording.breaks.filter(({ startAt }) => startAt < crash.startAt);
     this.change({ breaks: [...earlier, crash] });
-    if (crash.endAt - this.stillSince >= RULES.endAfterStillMs)
-      this.end('interrupted', crash.endAt);
+    return true;
   }
 
   /** iOS queues fixes while no code runs. One from before the launch shows that it went on. */

@@ -198,9 +198,9 @@ export class Recorder {
 
   private async load(): Promise<void> {
     const { store, phone, isInFront } = this.parts;
-    const wokenByFixes = this.undelivered.length > 0 && !isInFront();
+    const wokenBy = isInFront() ? undefined : this.undelivered[0];
     for (const { accountId, ...data } of await store.load()) {
-      const trip = OpenTrip.recover(data, phone.clock, { wokenByFixes });
+      const trip = OpenTrip.recover(data, phone.clock, wokenBy);
       this.open.set(accountId, new StoredTrip(accountId, data, trip, phone, store));
     }
     this.loaded = true;

@@ -61,14 +61,18 @@ export class StoredTrip {
     await this.store.save(this.accountId, finishedTrip(this.trip, this.sensors.clock));
   }
 
-  /** A short or doubtful trip waits for the learner, and goes on waiting once they are at it. */
+  /**
+   * A short or doubtful trip waits for the learner, and goes on waiting once they are at it. So
+   * does one with a part that they have disowned, whose points only Save drops.
+   */
   async saveIfEndedByItself(): Promise<{ endedBy: AutomaticEnd; km: number } | null> {
     const { trip } = this;
     const endedBy = AUTOMATIC_ENDS.find((end) => end === trip.recording.end?.reason);
     if (!endedBy || trip.recording.awaitsLearner) return null;
     await this.readAllFixes();
-    const { km, isShort, hasOpenDoubt } = trip.summary;
-    if (isShort || hasOpenDoubt) {
+    const { km, isShort, stretches } = trip.summary;
+    const isDoubted = stretches.some(({ kind, counts }) => kind === 'doubtful' && !counts);
+    if (isShort || isDoubted || trip.recording.chosenStartAt !== null) {
       trip.change({ awaitsLearner: true });
       await this.flush();
       return null;

@@ -3,6 +3,7 @@ import type { Track } from '../distance/Track';
 import type { Fix } from '../model/fix';
 import { marksSchema, type AutomaticEnd } from '../model/marks';
 import { NO_DETAILS, withNight, type Trip } from '../model/trip';
+import { MINUTE } from '../time/units';
 import { bothReadings } from '../tripForm/readings';
 import { measuredRoute } from './measured';
 import type { Recording } from './recording';
@@ -32,9 +33,15 @@ function ownFixes(fixes: readonly Fix[], { startAt, endAt, stretches }: Summary)
   );
 }
 
+/** A review needs every movement and the fixes that proved the last, not where the phone then lay. */
+function fixesToReview(fixes: readonly Fix[], track: Track): Fix[] {
+  const until = (track.pointAt(Infinity)?.fix.t ?? Infinity) + MINUTE;
+  return fixes.filter(({ t }) => t <= until);
+}
+
 /**
  * The logbook's entry for an ended trip: the one place where it is derived from what counts, on
- * Save and again on a review. A trip that saves itself keeps every fix for that review.
+ * Save and again on a review. A trip that saves itself keeps its walks for that review.
  */
 export function finishedTrip(
   { recording, fixes, track }: EndedTrip,
@@ -47,7 +54,7 @@ export function finishedTrip(
 
   const { startAt, endAt } = summary;
   const details = recording.details ?? NO_DETAILS;
-  const kept = endedBy ? fixes : ownFixes(fixes, summary);
+  const kept = endedBy ? fixesToReview(fixes, track) : ownFixes(fixes, summary);
   const trip = withNight({
     ...details,
     // The km of a trip that saves itself may still change.

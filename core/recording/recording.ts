@@ -16,6 +16,10 @@ export const RECORDING_RULES = {
   shortBelowMs: 2 * MINUTE,
   /** Silence of this length before a launch means that nothing was recording. */
   interruptedAfterMs: 30 * SECOND,
+  /** The Arlberg's 14 km take 11 minutes, and Android rations a killed app to a fix in 10. */
+  longestTunnelMs: 15 * MINUTE,
+  /** A receiver under the open sky needs no longer. */
+  findsPositionWithinMs: 30 * SECOND,
   signalLostAfterMs: 15 * SECOND,
 } as const;
 
