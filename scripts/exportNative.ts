@@ -3,9 +3,9 @@ import { join } from 'node:path';
 import { ROOT, runExpo } from './run';
 
 const OUTPUT = 'dist/native';
-/** Our browser twins, and the libraries that only they use. */
+/** Our browser twins, and what only they use. Phones write CSV and GPX, but read neither. */
 const BROWSER_ONLY =
-  /^\/(app|src|core)\/.*\.web\.tsx?$|node_modules\/(react-native-web|react-dom|papaparse|fast-xml-parser)\//;
+  /^\/(app|src|core)\/.*\.web\.tsx?$|^\/core\/traces\/(readTrace|csv|gpx)\.ts$|node_modules\/(react-native-web|react-dom|workbox-window)\//;
 const MUST_HOLD = ['/src/services/location/gpsSource.ts', '/src/components/map/GoogleMap.tsx'];
 
 // Hermes's compiler does not run on every machine, and a phone build compiles the bundle itself.
