@@ -8,7 +8,7 @@ import type { Page } from 'playwright-core';
 import { afterAll, expect, test } from 'vitest';
 import { signUp } from './support/account';
 import { shown, tap, textOf } from './support/page';
-import { runProduct } from './support/product';
+import { expectText, runProduct } from './support/product';
 
 const product = runProduct();
 const folder = mkdtempSync(join(tmpdir(), 'replay-'));
@@ -86,7 +86,7 @@ test('a replay whose last row is an old fix has its real duration', async () => 
   await tap(page, 'Start replay');
   await shown(page, /^The replay has finished/).waitFor();
   await tap(page, 'Stop');
-  await shown(page, /· 4 min · Simulated$/).waitFor();
+  await expectText(page, 'summary-row', /\b4 min\b.*Simulated/s);
   expect(await textOf(page, 'summary-km')).toBe('3.6 km');
 });
 

@@ -33,6 +33,7 @@ function keepShapesAsAndroidDoes(map: HTMLElement | null) {
 }
 
 vi.mock('react-native', () => ({ Platform: { OS: 'android' }, StyleSheet: {} }));
+vi.mock('react-native-svg', () => ({ default: 'svg', G: 'g', Circle: 'circle', Text: 'text' }));
 vi.mock('@/contexts/AppearanceContext', () => ({
   useAppearance: () => ({ palette: palettes.light, scheme: 'light' }),
 }));
