@@ -14,12 +14,11 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTexts } from '@/contexts/TextsContext';
-import { useGoBack } from '@/hooks/useGoBack';
 import { useLogbookEdit } from '@/hooks/useLogbook';
 import { RecordDeletedError } from '@/services/logbook/Logbook';
 import { FormText } from '../form/FormText';
 import { useLeaveGuard } from '../form/useLeaveGuard';
-import { Button, Chips, Dialog, Field, Label, Notice, Screen } from '../ui';
+import { Button, Chips, DeleteButton, Field, Label, Notice, Screen } from '../ui';
 import { DeadlineDate } from './DeadlineDate';
 
 const STATES = ['open', 'done'] as const;
@@ -35,7 +34,6 @@ interface DeadlineFormProps {
 
 export function DeadlineForm({ deadline: latest, context }: DeadlineFormProps) {
   const { t, language } = useTexts();
-  const goBack = useGoBack();
   // As it was opened: saving, deleting or another phone changes it while this screen still shows.
   const [deadline] = useState(latest);
   const [shown] = useState(() => deadlineAsText(deadline, context.today));
@@ -45,10 +43,6 @@ export function DeadlineForm({ deadline: latest, context }: DeadlineFormProps) {
   });
   const { field: done } = useController({ control: form.control, name: 'done' });
   const guard = useLeaveGuard(form.formState.isDirty);
-  const leave = () => {
-    guard.release();
-    goBack();
-  };
 
   const { kind } = deadline;
   const custom = kind === 'custom';
@@ -65,7 +59,7 @@ export function DeadlineForm({ deadline: latest, context }: DeadlineFormProps) {
   });
   const deletion = useLogbookEdit((logbook) => logbook.delete('deadline', deadline.id));
   const isDeletedElsewhere = !isNew && isBlank(latest) && deletion.isIdle;
-  const save = form.handleSubmit((draft) => saving.mutate(draft, { onSuccess: leave }));
+  const save = form.handleSubmit((draft) => saving.mutate(draft, { onSuccess: guard.leave }));
 
   return (
     <Screen
@@ -120,38 +114,15 @@ export function DeadlineForm({ deadline: latest, context }: DeadlineFormProps) {
       </FormProvider>
       {custom && !isNew && !isDeletedElsewhere && (
         <DeleteButton
-          title={deadline.title}
-          onDelete={() => deletion.mutate(undefined, { onSuccess: leave })}
+          icon="trash-outline"
+          label={t('deadlines.delete.action')}
+          title={t('deadlines.delete.title')}
+          text={t('deadlines.delete.text', { title: deadline.title })}
+          confirmLabel={t('deadlines.delete.confirm')}
+          onConfirm={() => deletion.mutate(undefined, { onSuccess: guard.leave })}
         />
       )}
       {guard.dialog}
     </Screen>
-  );
-}
-
-function DeleteButton({ title, onDelete }: { title: string; onDelete: () => void }) {
-  const { t } = useTexts();
-  const [asking, setAsking] = useState(false);
-  return (
-    <>
-      <Button
-        variant="plainDestructive"
-        icon="trash-outline"
-        label={t('deadlines.delete.action')}
-        onPress={() => setAsking(true)}
-      />
-      <Dialog
-        visible={asking}
-        destructive
-        title={t('deadlines.delete.title')}
-        text={t('deadlines.delete.text', { title })}
-        confirmLabel={t('deadlines.delete.confirm')}
-        onConfirm={() => {
-          setAsking(false);
-          onDelete();
-        }}
-        onCancel={() => setAsking(false)}
-      />
-    </>
   );
 }
