@@ -87,41 +87,49 @@ it('fills a whole row with four taps, one number and one chip, on one screen', a
     });
 });
 
-it('asks about readings that disagree with the km, and keeps a refused suggestion out', async () => {
-  const page = await product.newPhone();
-  const gps = await installGps(page);
-  await startWith(product, page);
-  await tap(page, 'Start trip');
-  await fill(page, { 'Number plate (optional)': 'ha 1 a' });
-  await tap(page, 'Start');
-  await gps.drive(toGollingAndBack);
-  await tap(page, 'Stop');
-  await expectText(page, 'summary-row', /HA 1 A/);
-  await chip(page, 'Town').uncheck();
-  await fill(page, { 'Odometer from': '45210', 'Odometer to': '46010' });
-  await tap(page, 'Save');
-  await shown(page, /readings are 800 km apart, but the trip has 21.1 km/).waitFor();
-  await page.reload();
-  await expect.poll(() => chosen(page)).toContain('Country road');
-  expect(await chosen(page)).not.toContain('Town');
-});
+it(
+  'asks about readings that disagree with the km, and keeps a refused suggestion out',
+  { tags: 'long' },
+  async () => {
+    const page = await product.newPhone();
+    const gps = await installGps(page);
+    await startWith(product, page);
+    await tap(page, 'Start trip');
+    await fill(page, { 'Number plate (optional)': 'ha 1 a' });
+    await tap(page, 'Start');
+    await gps.drive(toGollingAndBack);
+    await tap(page, 'Stop');
+    await expectText(page, 'summary-row', /HA 1 A/);
+    await chip(page, 'Town').uncheck();
+    await fill(page, { 'Odometer from': '45210', 'Odometer to': '46010' });
+    await tap(page, 'Save');
+    await shown(page, /readings are 800 km apart, but the trip has 21.1 km/).waitFor();
+    await page.reload();
+    await expect.poll(() => chosen(page)).toContain('Country road');
+    expect(await chosen(page)).not.toContain('Town');
+  },
+);
 
-it('shows the same cars on two phones, also after one is added and one put away', async () => {
-  const [page, other] = [await product.newPhone(), await product.newPhone()];
-  const account = await startWith(product, page, TWO_CARS);
-  await tap(page, 'Settings');
-  await chip(page, 'S 99 X').click();
-  for (const plate of ['vö 7 z', 'VÖ 7 Z']) {
-    await fill(page, { 'Number plate of another car': plate });
-    await tap(page, 'Add car');
-    await expect.poll(() => field(page, 'Number plate of another car').inputValue()).toBe('');
-  }
-  await expect.poll(() => listed('/cars', account)).toHaveLength(2);
+it(
+  'shows the same cars on two phones, also after one is added and one put away',
+  { tags: 'long' },
+  async () => {
+    const [page, other] = [await product.newPhone(), await product.newPhone()];
+    const account = await startWith(product, page, TWO_CARS);
+    await tap(page, 'Settings');
+    await chip(page, 'S 99 X').click();
+    for (const plate of ['vö 7 z', 'VÖ 7 Z']) {
+      await fill(page, { 'Number plate of another car': plate });
+      await tap(page, 'Add car');
+      await expect.poll(() => field(page, 'Number plate of another car').inputValue()).toBe('');
+    }
+    await expect.poll(() => listed('/cars', account)).toHaveLength(2);
 
-  await signIn(other, account);
-  await tap(other, 'Start trip');
-  const cars = other.getByRole('radiogroup', { name: 'Car' }).getByRole('radio');
-  await expect
-    .poll(() => cars.evaluateAll((all) => all.map((car) => car.ariaLabel)))
-    .toEqual(['HA 123 AB', 'VÖ 7 Z', 'Another car']);
-});
+    await signIn(other, account);
+    await tap(other, 'Start trip');
+    const cars = other.getByRole('radiogroup', { name: 'Car' }).getByRole('radio');
+    await expect
+      .poll(() => cars.evaluateAll((all) => all.map((car) => car.ariaLabel)))
+      .toEqual(['HA 123 AB', 'VÖ 7 Z', 'Another car']);
+  },
+);

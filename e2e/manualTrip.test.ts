@@ -144,61 +144,69 @@ it('finds places offline, closes the list on leaving, and pins no name with name
     .toMatchObject([{ startCoordinate: null, endCoordinate: { lat: 46.992, lon: 13.168 } }]);
 });
 
-it('takes a drive past midnight as one trip, at night, and asks about 23 hours', async () => {
-  const page = await product.newPhone();
-  const account = await startWith(product, page);
-  await enterTrip(page, { 'Start time': '23:30', 'End time': '00:20' });
-  await tap(page, 'Save');
-  const error = shown(page, 'The end time must be after the start time.');
-  await error.waitFor();
-  await chip(page, 'Ends the next day').click();
-  await error.waitFor({ state: 'detached' });
-  await expect.poll(() => chosen(page)).toContain('Night');
-  await tap(page, 'Save');
-  await expect
-    .poll(() => tripsOnServer(account))
-    .toMatchObject([{ endAt: Date.UTC(2026, 4, 20, 22, 20), night: true }]);
+it(
+  'takes a drive past midnight as one trip, at night, and asks about 23 hours',
+  { tags: 'long' },
+  async () => {
+    const page = await product.newPhone();
+    const account = await startWith(product, page);
+    await enterTrip(page, { 'Start time': '23:30', 'End time': '00:20' });
+    await tap(page, 'Save');
+    const error = shown(page, 'The end time must be after the start time.');
+    await error.waitFor();
+    await chip(page, 'Ends the next day').click();
+    await error.waitFor({ state: 'detached' });
+    await expect.poll(() => chosen(page)).toContain('Night');
+    await tap(page, 'Save');
+    await expect
+      .poll(() => tripsOnServer(account))
+      .toMatchObject([{ endAt: Date.UTC(2026, 4, 20, 22, 20), night: true }]);
 
-  await tripRows(page).click();
-  await tap(page, 'Edit');
-  await fill(page, { 'End time': '22:30' });
-  await tap(page, 'Save');
-  await shown(page, /This trip would last 23 h 00 min/).waitFor();
-});
+    await tripRows(page).click();
+    await tap(page, 'Edit');
+    await fill(page, { 'End time': '22:30' });
+    await tap(page, 'Save');
+    await shown(page, /This trip would last 23 h 00 min/).waitFor();
+  },
+);
 
-it('prefills a return trip, lets one reading follow, and asks when it runs backwards', async () => {
-  const page = await product.newPhone();
-  const there = sampleTrip({
-    via: 'Mautern – Aggsbach',
-    plate: 'KR 123 AB',
-    odometerFrom: 45_210,
-    odometerTo: 45_253,
-    conditions: 'Fog',
-    roadTypes: ['countryRoad'],
-  });
-  const account = await startWith(product, page, { trips: [there] });
-  await tripRows(page).click();
-  await tap(page, 'Return trip');
-  await expect.poll(() => chosen(page)).toEqual(['Test Companion', 'KR 123 AB', 'Country road']);
-  await fill(page, { 'Start time': '15:00', 'End time': '16:00', 'Odometer to': '45269' });
-  expect(await field(page, 'Odometer from').inputValue()).toBe('45226');
-  await tap(page, 'Save');
-  await shown(page, /run backwards: 45,226 on this trip, and 45,253 in the same car/).waitFor();
-  await tap(page, 'Cancel');
-  await fill(page, { 'Odometer to': '45296' });
-  await tap(page, 'Save');
-  await expect
-    .poll(async () => (await tripsOnServer(account)).find(({ id }) => id !== there.id))
-    .toMatchObject({
-      startAt: Date.UTC(2026, 4, 9, 13),
-      startPlace: 'Melk',
-      via: 'Aggsbach – Mautern',
-      endPlace: 'Krems an der Donau',
-      distanceKm: 42.5,
-      odometerFrom: 45_253,
-      conditions: '',
+it(
+  'prefills a return trip, lets one reading follow, and asks when it runs backwards',
+  { tags: 'long' },
+  async () => {
+    const page = await product.newPhone();
+    const there = sampleTrip({
+      via: 'Mautern – Aggsbach',
+      plate: 'KR 123 AB',
+      odometerFrom: 45_210,
+      odometerTo: 45_253,
+      conditions: 'Fog',
+      roadTypes: ['countryRoad'],
     });
-});
+    const account = await startWith(product, page, { trips: [there] });
+    await tripRows(page).click();
+    await tap(page, 'Return trip');
+    await expect.poll(() => chosen(page)).toEqual(['Test Companion', 'KR 123 AB', 'Country road']);
+    await fill(page, { 'Start time': '15:00', 'End time': '16:00', 'Odometer to': '45269' });
+    expect(await field(page, 'Odometer from').inputValue()).toBe('45226');
+    await tap(page, 'Save');
+    await shown(page, /run backwards: 45,226 on this trip, and 45,253 in the same car/).waitFor();
+    await tap(page, 'Cancel');
+    await fill(page, { 'Odometer to': '45296' });
+    await tap(page, 'Save');
+    await expect
+      .poll(async () => (await tripsOnServer(account)).find(({ id }) => id !== there.id))
+      .toMatchObject({
+        startAt: Date.UTC(2026, 4, 9, 13),
+        startPlace: 'Melk',
+        via: 'Aggsbach – Mautern',
+        endPlace: 'Krems an der Donau',
+        distanceKm: 42.5,
+        odometerFrom: 45_253,
+        conditions: '',
+      });
+  },
+);
 
 it('asks before an overlapping trip counts twice, and before typed text is lost', async () => {
   const page = await product.newPhone();

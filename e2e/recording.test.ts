@@ -71,21 +71,25 @@ test('check 06: refused location is explained, with the Settings link and the ma
   await page.waitForURL('**/manual-trip');
 });
 
-test('the first Start gives a reason, and location withdrawn mid-trip is explained', async () => {
-  const { page, gps } = await atHome('prompt');
-  await startTrip(page);
-  await shown(page, 'Your location measures the trip').waitFor();
-  await tap(page, 'Continue');
-  await gps.drive(fiveKm.slice(0, 161));
-  await shown(page, /screen must stay on/).waitFor();
+test(
+  'the first Start gives a reason, and location withdrawn mid-trip is explained',
+  { tags: 'long' },
+  async () => {
+    const { page, gps } = await atHome('prompt');
+    await startTrip(page);
+    await shown(page, 'Your location measures the trip').waitFor();
+    await tap(page, 'Continue');
+    await gps.drive(fiveKm.slice(0, 161));
+    await shown(page, /screen must stay on/).waitFor();
 
-  await gps.setPermission('denied');
-  await shown(page, 'Location is no longer allowed').waitFor();
-  await gps.setPermission('granted');
-  await shown(page, 'Location is no longer allowed').waitFor({ state: 'hidden' });
-  await gps.drive(fiveKm.slice(161));
-  await expectText(page, 'live-km', '5.0 km');
-});
+    await gps.setPermission('denied');
+    await shown(page, 'Location is no longer allowed').waitFor();
+    await gps.setPermission('granted');
+    await shown(page, 'Location is no longer allowed').waitFor({ state: 'hidden' });
+    await gps.drive(fiveKm.slice(161));
+    await expectText(page, 'live-km', '5.0 km');
+  },
+);
 
 test('a learner without a companion adds one on Live Trip', async () => {
   const page = await product.newPhone();
@@ -191,33 +195,37 @@ test('Stop can be undone, a short trip asks, and Discard needs a confirmation', 
   await expect.poll(() => tripRows(page).count()).toBe(1);
 });
 
-test('the summary asks before a drive counts twice and can name another companion, and an unsaved trip shows elsewhere', async () => {
-  const page = await product.newPhone();
-  const gps = await installGps(page);
-  const companions = [
-    sampleCompanion(),
-    sampleCompanion({ id: 'second', name: 'Second Companion' }),
-  ];
-  await startWith(product, page, {
-    companions,
-    trips: [sampleTrip({ startAt: Date.now() - 10 * MINUTE })],
-  });
-  await startTrip(page);
-  await gps.drive(fiveKm);
-  await tap(page, 'Stop');
-  await page.getByRole('radio', { name: 'Second Companion' }).click();
-  await tap(page, 'Back');
-  await tap(page, 'Settings');
-  await shown(page, 'Some changes are only on this phone so far.').waitFor();
-  await tap(page, 'Back');
-  await tap(page, 'Export');
-  await tap(page, /^Trip not saved yet: 5.0 km/);
-  await tap(page, 'Save');
-  await shown(page, /^You already have a trip of 42.5 km/).waitFor();
-  await tap(page, 'Save anyway');
-  await expectText(page, 'total-km', '47.5 km');
-  await expect.poll(() => tripRows(page).first().innerText()).toContain('Second Companion');
-});
+test(
+  'the summary asks before a drive counts twice and can name another companion, and an unsaved trip shows elsewhere',
+  { tags: 'long' },
+  async () => {
+    const page = await product.newPhone();
+    const gps = await installGps(page);
+    const companions = [
+      sampleCompanion(),
+      sampleCompanion({ id: 'second', name: 'Second Companion' }),
+    ];
+    await startWith(product, page, {
+      companions,
+      trips: [sampleTrip({ startAt: Date.now() - 10 * MINUTE })],
+    });
+    await startTrip(page);
+    await gps.drive(fiveKm);
+    await tap(page, 'Stop');
+    await page.getByRole('radio', { name: 'Second Companion' }).click();
+    await tap(page, 'Back');
+    await tap(page, 'Settings');
+    await shown(page, 'Some changes are only on this phone so far.').waitFor();
+    await tap(page, 'Back');
+    await tap(page, 'Export');
+    await tap(page, /^Trip not saved yet: 5.0 km/);
+    await tap(page, 'Save');
+    await shown(page, /^You already have a trip of 42.5 km/).waitFor();
+    await tap(page, 'Save anyway');
+    await expectText(page, 'total-km', '47.5 km');
+    await expect.poll(() => tripRows(page).first().innerText()).toContain('Second Companion');
+  },
+);
 
 test('silence is shown, then the standstill prompt, and then the trip saves itself and says so', async () => {
   const { page, gps } = await driving();
@@ -240,12 +248,16 @@ test('silence is shown, then the standstill prompt, and then the trip saves itse
   await shown(page, 'Trip saved: 5.0 km').waitFor({ state: 'hidden' });
 });
 
-test('a second tab says that the logbook is open elsewhere, and opens it once the first has closed', async () => {
-  const { page } = await atHome();
-  const second = await page.context().newPage();
-  await second.goto('/app');
-  await shown(second, /open in another tab/).waitFor();
-  await page.close();
-  await tap(second, 'Try again');
-  await expectText(second, 'total-km', '0.0 km');
-});
+test(
+  'a second tab says that the logbook is open elsewhere, and opens it once the first has closed',
+  { tags: 'long' },
+  async () => {
+    const { page } = await atHome();
+    const second = await page.context().newPage();
+    await second.goto('/app');
+    await shown(second, /open in another tab/).waitFor();
+    await page.close();
+    await tap(second, 'Try again');
+    await expectText(second, 'total-km', '0.0 km');
+  },
+);

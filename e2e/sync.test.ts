@@ -71,31 +71,35 @@ test('a 401 in mid-drive returns to Sign-in, and the trip goes on', async () => 
   await stopAndSave(page);
 });
 
-test('signing out warns of an unsynced trip, hides it from the next account, and sends it after signing in again', async () => {
-  const { page, gps, account } = await driving();
-  const signOut = async () => {
-    await tap(page, 'Settings');
+test(
+  'signing out warns of an unsynced trip, hides it from the next account, and sends it after signing in again',
+  { tags: 'long' },
+  async () => {
+    const { page, gps, account } = await driving();
+    const signOut = async () => {
+      await tap(page, 'Settings');
+      await tap(page, 'Sign out');
+    };
+    await page.route('**/sync*', (route) => route.abort());
+    await gps.drive(fiveKm);
+    await stopAndSave(page);
+    await signOut();
+    await shown(page, /^1 trip has not reached the server\./).waitFor();
     await tap(page, 'Sign out');
-  };
-  await page.route('**/sync*', (route) => route.abort());
-  await gps.drive(fiveKm);
-  await stopAndSave(page);
-  await signOut();
-  await shown(page, /^1 trip has not reached the server\./).waitFor();
-  await tap(page, 'Sign out');
-  await shown(page, 'Every kilometre counts').waitFor();
-  await page.unrouteAll();
+    await shown(page, 'Every kilometre counts').waitFor();
+    await page.unrouteAll();
 
-  await signIn(page, await seedAccount(product.url));
-  expect(await textOf(page, 'total-km')).toBe('0.0 km');
-  await signOut();
-  await shown(page, 'You need your password and a connection to sign in again.').waitFor();
-  await tap(page, 'Sign out');
+    await signIn(page, await seedAccount(product.url));
+    expect(await textOf(page, 'total-km')).toBe('0.0 km');
+    await signOut();
+    await shown(page, 'You need your password and a connection to sign in again.').waitFor();
+    await tap(page, 'Sign out');
 
-  await signIn(page, account);
-  await page.getByTestId('trip-row').waitFor();
-  await cloudOff(page).waitFor({ state: 'hidden' });
-  const clean = await product.newPhone();
-  await signIn(clean, account);
-  expect(await textOf(clean, 'total-km')).toBe('5.0 km');
-});
+    await signIn(page, account);
+    await page.getByTestId('trip-row').waitFor();
+    await cloudOff(page).waitFor({ state: 'hidden' });
+    const clean = await product.newPhone();
+    await signIn(clean, account);
+    expect(await textOf(clean, 'total-km')).toBe('5.0 km');
+  },
+);

@@ -47,32 +47,36 @@ async function dragEndTo(page: Page, share: number) {
   await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-test('the companion’s 20 minutes between Stop and "Keep driving" make two trips', async () => {
-  const { page, play } = await driving(
-    [1004, 25, 0.05],
-    stand(1),
-    [1200, 24, -0.1],
-    stand(1),
-    drive(3),
-  );
-  await play(0, 1030);
-  await expectText(page, 'live-km', '25.1 km');
-  await tap(page, 'Stop');
-  await expectText(page, 'summary-km', '25.1 km');
-  expect(await stretchRows(page).count()).toBe(0);
-  await play(1030, 2300);
-  await shown(page, 'After the end: 28.8 km').waitFor();
-  await tap(page, 'Keep driving');
-  await shown(page, 'Who drove after Stop?').waitFor();
-  await expectText(page, 'live-km', '25.1 km');
-  await tap(page, 'Someone else drove');
-  await expectText(page, 'live-km', '0.0 km');
-  await play(2300);
-  await tap(page, 'Stop');
-  await tap(page, 'Save');
-  await expectText(page, 'total-km', '28.1 km');
-  await expect.poll(() => tripRows(page).count()).toBe(2);
-});
+test(
+  'the companion’s 20 minutes between Stop and "Keep driving" make two trips',
+  { tags: 'long' },
+  async () => {
+    const { page, play } = await driving(
+      [1004, 25, 0.05],
+      stand(1),
+      [1200, 24, -0.1],
+      stand(1),
+      drive(3),
+    );
+    await play(0, 1030);
+    await expectText(page, 'live-km', '25.1 km');
+    await tap(page, 'Stop');
+    await expectText(page, 'summary-km', '25.1 km');
+    expect(await stretchRows(page).count()).toBe(0);
+    await play(1030, 2300);
+    await shown(page, 'After the end: 28.8 km').waitFor();
+    await tap(page, 'Keep driving');
+    await shown(page, 'Who drove after Stop?').waitFor();
+    await expectText(page, 'live-km', '25.1 km');
+    await tap(page, 'Someone else drove');
+    await expectText(page, 'live-km', '0.0 km');
+    await play(2300);
+    await tap(page, 'Stop');
+    await tap(page, 'Save');
+    await expectText(page, 'total-km', '28.1 km');
+    await expect.poll(() => tripRows(page).count()).toBe(2);
+  },
+);
 
 test('a walk and a train after a forgotten Stop are shown, and Save waits for the answer', async () => {
   const { page, play } = await driving(
@@ -104,31 +108,35 @@ test('a walk and a train after a forgotten Stop are shown, and Save waits for th
   await expectText(page, 'total-km', '10.0 km');
 });
 
-test('the parent’s 9 km in a trip that saved itself are dragged off on another phone', async () => {
-  const { page, account, play } = await driving(drive(5), stand(2), drive(9), stand(32));
-  await play(0);
-  await shown(page, 'Trip saved: 14.0 km').waitFor();
-  await tap(page, 'Back');
-  await tripRows(page).click();
-  await button(page, 'Review').waitFor();
-  await shown(page, /only on this phone/).waitFor({ state: 'hidden' });
+test(
+  'the parent’s 9 km in a trip that saved itself are dragged off on another phone',
+  { tags: 'long' },
+  async () => {
+    const { page, account, play } = await driving(drive(5), stand(2), drive(9), stand(32));
+    await play(0);
+    await shown(page, 'Trip saved: 14.0 km').waitFor();
+    await tap(page, 'Back');
+    await tripRows(page).click();
+    await button(page, 'Review').waitFor();
+    await shown(page, /only on this phone/).waitFor({ state: 'hidden' });
 
-  const other = await product.newPhone();
-  await signIn(other, account);
-  await tap(other, 'Review');
-  await expectText(other, 'summary-km', '14.0 km');
-  await dragEndTo(other, 5.15 / 14);
-  await expectText(other, 'summary-km', '5.0 km');
-  await tap(other, 'Confirm');
-  await expectText(other, 'total-km', '5.0 km');
-  expect(await button(other, 'Review').count()).toBe(0);
+    const other = await product.newPhone();
+    await signIn(other, account);
+    await tap(other, 'Review');
+    await expectText(other, 'summary-km', '14.0 km');
+    await dragEndTo(other, 5.15 / 14);
+    await expectText(other, 'summary-km', '5.0 km');
+    await tap(other, 'Confirm');
+    await expectText(other, 'total-km', '5.0 km');
+    expect(await button(other, 'Review').count()).toBe(0);
 
-  await expect
-    .poll(async () => (await page.reload(), page.getByTestId('trip-km').innerText()))
-    .toBe('5.0 km');
-  await page.getByTestId('map-track').waitFor();
-  expect(await button(page, 'Review').count()).toBe(0);
-});
+    await expect
+      .poll(async () => (await page.reload(), page.getByTestId('trip-km').innerText()))
+      .toBe('5.0 km');
+    await page.getByTestId('map-track').waitFor();
+    expect(await button(page, 'Review').count()).toBe(0);
+  },
+);
 
 test('"Forgot to start?" adds the missing part by hand, and returns to the summary', async () => {
   const { page, play } = await driving(drive(2));
