@@ -15,6 +15,8 @@ export default defineConfig(
     },
     rules: {
       eqeqeq: 'error',
+      // Prettier wraps the code, and leaves comments as they are.
+      'max-len': ['error', { comments: 100, code: Number.MAX_SAFE_INTEGER }],
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-unused-vars': [
         'error',

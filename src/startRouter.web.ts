@@ -8,6 +8,7 @@ export function startRouter(): void {
     window.location.pathname === SIGN_IN.webRedirectPath &&
     maybeCompleteAuthSession().type === 'success';
 
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would run in the popup too.
+  // An import would run in the popup too.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
   if (!endsSignIn) require('expo-router/entry');
 }

@@ -31,7 +31,9 @@ export interface TrainingProgress {
   waitsFor: TrainingKind | null;
   /** The total at the training before, where that has moved `dueAtKm`. */
   countedFromKm: number | null;
-  /** The training before lies within the paper protocol, which alone knows the total of that day. */
+  /**
+   * The training before lies within the paper protocol, which alone knows the total of that day.
+   */
   countsFromPaper: boolean;
 }
 

@@ -26,7 +26,10 @@ const ordinary = fc
   .tuple(fc.array(leg, { minLength: 1 }), fc.nat())
   .map(([legs, seed]) => simulateDrive(legs, { seed, noiseM: 2 }).fixes);
 
-/** Stretches of driving with any leap in time and place between them, and now and then any number at all. */
+/**
+ * Stretches of driving with any leap in time and place between them, and now and then any number at
+ * all.
+ */
 const chaotic = fc
   .array(
     fc.record({

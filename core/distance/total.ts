@@ -7,8 +7,8 @@ export const metresToKm = (metres: number): number => Math.round(metres / 100) /
 
 /**
  * The logbook's total, on every screen, in the protocol and on the website.
- * Whole tenths are added, because 0.1 has no exact binary form and the rows must add up to the total.
- * `carriedKm` continues an earlier total, as a running total does.
+ * Whole tenths are added, because 0.1 has no exact binary form and the rows must add up to the
+ * total. `carriedKm` continues an earlier total, as a running total does.
  */
 export function totalKm(trips: Iterable<Countable>, carriedKm = 0): number {
   let tenths = Math.round(carriedKm * 10);

@@ -33,7 +33,9 @@ function ownFixes(fixes: readonly Fix[], { startAt, endAt, stretches }: Summary)
   );
 }
 
-/** A review needs every movement and the fixes that proved the last, not where the phone then lay. */
+/**
+ * A review needs every movement and the fixes that proved the last, not where the phone then lay.
+ */
 function fixesToReview(fixes: readonly Fix[], track: Track): Fix[] {
   const until = (track.pointAt(Infinity)?.fix.t ?? Infinity) + MINUTE;
   return fixes.filter(({ t }) => t <= until);

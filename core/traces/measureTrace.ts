@@ -9,7 +9,8 @@ export function measureTrace(text: string) {
   const { fixes, countedSpans } = readTraceFile(text, (lack) => incomplete[lack]++);
   const track = trackOf(fixes);
   const { used, skipped, bridgedGaps, ...reading } = track.reading();
-  // Nobody can be asked here. Unless the file has the learner's answers, a doubt counts and is named.
+  // Nobody can be asked here. Unless the file has the learner's answers, a doubt counts and is
+  // named.
   const counted = countedSpans?.flatMap((span) => track.stretches(span));
   const metres = counted ? metresOf(counted) : reading.metres + reading.doubtfulMetres;
   const countedOnFoot = metresOf(counted?.filter(({ kind }) => kind === 'onFoot') ?? []);
