@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from './distance/haversine';
+import { eastScaleAt, METRES_PER_DEGREE } from './distance/haversine';
 import type { Coordinate } from './model/fields';
 
 /** A parked car or a single pin is shown in this much of its surroundings. */
@@ -10,7 +10,7 @@ export interface Extent {
   lonSpan: number;
 }
 
-const metresPerDegreeEast = (lat: number) => METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
+const metresPerDegreeEast = (lat: number) => METRES_PER_DEGREE * eastScaleAt(lat);
 
 /** The smallest box around the points, or null without any. */
 export function extentOf(points: readonly Coordinate[]): Extent | null {

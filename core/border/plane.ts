@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../distance/haversine';
+import { eastScaleAt, METRES_PER_DEGREE } from '../distance/haversine';
 import type { Coordinate } from '../model/fields';
 
 /** The shipped outline is within `toleranceM` of its source, and counts in steps of `unitM`. */
@@ -10,7 +10,7 @@ export interface PlanePoint {
 }
 
 const MIDDLE = { lat: 47.7, lon: 13.3 };
-const METRES_PER_DEGREE_EAST = METRES_PER_DEGREE * Math.cos(MIDDLE.lat * RADIANS_PER_DEGREE);
+const METRES_PER_DEGREE_EAST = METRES_PER_DEGREE * eastScaleAt(MIDDLE.lat);
 
 /** Metres east and north of Austria's middle. Within the country, lengths are true to 3 %. */
 export const toPlane = ({ lat, lon }: Coordinate): PlanePoint => ({

@@ -8,6 +8,9 @@ export const RADIANS_PER_DEGREE = Math.PI / 180;
 const HALF_RADIANS = RADIANS_PER_DEGREE / 2;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
+/** A degree east as a share of a degree north. Flat geometry serves for shapes, never for km. */
+export const eastScaleAt = (lat: number): number => cos(lat * RADIANS_PER_DEGREE);
+
 /** The haversine distance: along a great circle of a sphere with the Earth's mean radius. */
 export function metresBetween(a: Coordinate, b: Coordinate): number {
   const north = sin((b.lat - a.lat) * HALF_RADIANS);

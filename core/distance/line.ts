@@ -1,6 +1,6 @@
 /** The line on the map: the path, thinned to a bounded number of points. */
 import type { Coordinate } from '../model/fields';
-import { METRES_PER_DEGREE, metresBetween, RADIANS_PER_DEGREE } from './haversine';
+import { eastScaleAt, METRES_PER_DEGREE, metresBetween } from './haversine';
 import { placeOf, type Join, type TrackPoint } from './stretches';
 
 export interface TrackSegment {
@@ -81,7 +81,7 @@ export class Line {
     if (join !== joins[last]) this.segments++;
     points.push(point);
     joins.push(join);
-    this.metresPerDegreeEast = METRES_PER_DEGREE * Math.cos(point.fix.lat * RADIANS_PER_DEGREE);
+    this.metresPerDegreeEast = METRES_PER_DEGREE * eastScaleAt(point.fix.lat);
   }
 
   private joinAcrossGap(point: TrackPoint, join: Join): Join {

@@ -1,7 +1,7 @@
 /** What a car can and cannot do between fixes. */
 import type { Fix } from '../model/fix';
 import { SECOND } from '../time/units';
-import { METRES_PER_DEGREE, metresBetween, RADIANS_PER_DEGREE } from './haversine';
+import { eastScaleAt, METRES_PER_DEGREE, metresBetween, RADIANS_PER_DEGREE } from './haversine';
 import { MAX_ACCELERATION_MS2, MAX_BRIDGED_GAP_MS, MAX_SPEED_MS, MAX_TURN_DEGREES } from './limits';
 
 /** With an allowance for rounding, so that exactly the top speed passes. */
@@ -24,12 +24,9 @@ export function canReach(from: Fix, to: Fix): boolean {
   return ms <= MAX_BRIDGED_GAP_MS && isPossible(metresBetween(from, to), ms);
 }
 
-/** How much shorter a degree is to the east. Flat geometry serves for directions, never for km. */
-const eastScale = ({ lat }: Fix) => Math.cos(lat * RADIANS_PER_DEGREE);
-
 /** Whether the course changes at `via` as little as a car's does from one second to the next. */
 export function holdsCourse(from: Fix, via: Fix, to: Fix): boolean {
-  const scale = eastScale(via);
+  const scale = eastScaleAt(via.lat);
   const before = Math.atan2((via.lon - from.lon) * scale, via.lat - from.lat);
   const after = Math.atan2((to.lon - via.lon) * scale, to.lat - via.lat);
   return Math.cos(after - before) > Math.cos(MAX_TURN_DEGREES * RADIANS_PER_DEGREE);
@@ -41,7 +38,8 @@ export function swerves(from: Fix, via: Fix, to: Fix): boolean {
   const msAfter = to.t - via.t;
   // The change of velocity, in degrees a millisecond.
   const north = (to.lat - via.lat) / msAfter - (via.lat - from.lat) / msBefore;
-  const east = ((to.lon - via.lon) / msAfter - (via.lon - from.lon) / msBefore) * eastScale(via);
+  const east =
+    ((to.lon - via.lon) / msAfter - (via.lon - from.lon) / msBefore) * eastScaleAt(via.lat);
   const most = (MAX_ACCELERATION * (msBefore + msAfter)) / 2;
   return north * north + east * east > most * most;
 }

@@ -1,5 +1,5 @@
 import simplify from 'simplify-js';
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../distance/haversine';
+import { eastScaleAt, METRES_PER_DEGREE } from '../distance/haversine';
 import { trackOf } from '../distance/Track';
 import { OWN_ROUTE_LIMITS } from '../model/ownRoute';
 import type { Coordinate } from '../model/fields';
@@ -18,7 +18,7 @@ const SMOOTHED_SPAN_MS = 4 * SECOND;
 type Wording = (proposal: Turn['side'] | 'start' | 'finish') => string;
 
 function simplified(points: readonly Coordinate[], toleranceM: number): Coordinate[] {
-  const eastScale = Math.cos((points[0]?.lat ?? 0) * RADIANS_PER_DEGREE);
+  const eastScale = eastScaleAt(points[0]?.lat ?? 0);
   const flat = points.map(({ lat, lon }) => ({ x: lon * eastScale, y: lat }));
   return simplify(flat, toleranceM / METRES_PER_DEGREE).map(({ x, y }) => ({
     lat: y,

@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, metresBetween, RADIANS_PER_DEGREE } from '../distance/haversine';
+import { eastScaleAt, METRES_PER_DEGREE, metresBetween } from '../distance/haversine';
 import type { Coordinate } from '../model/fields';
 import { clamp, lastIndexThat } from '../numbers';
 import { heading } from './headings';
@@ -110,7 +110,7 @@ const shareOf = (leg: Leg, along: number) =>
 /** Works on a flat map around the position, which is exact to centimetres at these distances. */
 function nearestSpot(leg: Leg, position: Coordinate, fromM: number): Spot {
   const { from, to } = leg;
-  const eastScale = Math.cos(position.lat * RADIANS_PER_DEGREE);
+  const eastScale = eastScaleAt(position.lat);
   const [legNorth, legEast] = [to.lat - from.lat, (to.lon - from.lon) * eastScale];
   const [north, east] = [position.lat - from.lat, (position.lon - from.lon) * eastScale];
   const projected = (north * legNorth + east * legEast) / (legNorth ** 2 + legEast ** 2) || 0;

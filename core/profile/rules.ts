@@ -3,6 +3,7 @@ import { carryOverTextSchema, NO_CARRY_OVER_TEXT, readCarryOver } from '../carry
 import { L17 } from '../l17';
 import { calendarDateSchema, coordinateSchema, TEXT_LIMITS } from '../model/fields';
 import type { Profile } from '../model/profile';
+import { addDays } from '../time/calendar';
 import { dayjs } from '../time/dayjs';
 import { requiredText } from '../tripForm/fields';
 
@@ -46,7 +47,7 @@ export type CompanionFormValues = z.infer<typeof companionFormSchema>;
 
 /** `today` is the learner's calendar date. */
 export function profileFormSchema(today: string) {
-  const latestCourseDate = dayjs.utc(today).add(L17.maxCourseDaysAhead, 'day').format('YYYY-MM-DD');
+  const latestCourseDate = addDays(today, L17.maxCourseDaysAhead);
   return z
     .object({
       displayName: requiredText(TEXT_LIMITS.name),

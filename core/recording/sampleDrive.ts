@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../distance/haversine';
+import { eastScaleAt, METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../distance/haversine';
 import type { Fix } from '../model/fix';
 import { SECOND } from '../time/units';
 
@@ -32,8 +32,7 @@ export function sampleDrive(): Fix[] {
       const degrees = speedMs / METRES_PER_DEGREE;
       const lat = latest.lat + degrees * Math.cos(heading * RADIANS_PER_DEGREE);
       const lon =
-        latest.lon +
-        (degrees * Math.sin(heading * RADIANS_PER_DEGREE)) / Math.cos(lat * RADIANS_PER_DEGREE);
+        latest.lon + (degrees * Math.sin(heading * RADIANS_PER_DEGREE)) / eastScaleAt(lat);
       latest = { ...latest, t: latest.t + SECOND, lat, lon, speedMs };
       fixes.push(latest);
     }

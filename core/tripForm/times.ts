@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Trip } from '../model/trip';
+import { addDays, daysBetween } from '../time/calendar';
 import { dayjs } from '../time/dayjs';
 import { MINUTE } from '../time/units';
 import {
@@ -87,12 +88,12 @@ function nightsOf(typed: TimesText, original?: TripTimes): number {
   if (endsBeforeStart(typed) && !typed.endsNextDay) return 0;
   const [start, end] = original ? [tripStart(original), tripEnd(original)] : [];
   if (typed.startTime === start?.time && typed.endTime === end?.time)
-    return dayjs.utc(end.date).diff(dayjs.utc(start.date), 'day');
+    return daysBetween(start.date, end.date);
   return endsBeforeStart(typed) ? 1 : 0;
 }
 
 const endDateOf = (typed: TimesText, original?: TripTimes) =>
-  dayjs.utc(typed.date).add(nightsOf(typed, original), 'day').format('YYYY-MM-DD');
+  addDays(typed.date, nightsOf(typed, original));
 
 /**
  * Turns a date and two clock times into instants. Whatever an edit leaves alone keeps its seconds
