@@ -1,23 +1,12 @@
 import type { Fix } from '@logbook/core/model/fix';
 import { dragEnd } from '@logbook/core/recording/dragEnd';
 import { Review } from '@logbook/core/recording/review';
-import { DRIVE_START, repeated, simulateDrive, type Leg } from '@logbook/core/test/drives';
+import { repeated, type Leg } from '@logbook/core/test/drives';
 import { MINUTE, SECOND } from '@logbook/core/time/units';
 import { describe, expect, test } from 'vitest';
+import { at, drive, stand, started, walk } from '@/test/outings';
 import { ACCOUNT, RecorderRig } from '@/test/recorderRig';
-import { testDatabase } from '@/test/sqlite';
 import { unconfirmedTrips } from './reviews';
-
-const drive = (km: number): Leg => [km * 80, 12.5];
-const stand = (minutes: number): Leg => [minutes * 60, 0];
-const walk = (metres: number): Leg => [Math.round(metres / 1.3), 1.3];
-const at = (second: number) => DRIVE_START + second * SECOND;
-
-async function started(...legs: Leg[]) {
-  const rig = new RecorderRig(await testDatabase());
-  await rig.start();
-  return { rig, fixes: simulateDrive(legs).fixes };
-}
 
 const questions = (rig: RecorderRig) =>
   rig.view.stretches

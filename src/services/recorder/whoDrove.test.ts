@@ -8,24 +8,14 @@ import { OpenDoubtError } from '@logbook/core/recording/finishedTrip';
 import { Review } from '@logbook/core/recording/review';
 import { savedLines } from '@logbook/core/recording/savedLines';
 import { viewOf } from '@logbook/core/recording/tripView';
-import { DRIVE_START, shifted, simulateDrive, type Leg } from '@logbook/core/test/drives';
+import { shifted, simulateDrive, type Leg } from '@logbook/core/test/drives';
 import { HOUR, MINUTE, SECOND } from '@logbook/core/time/units';
 import { readTrace } from '@logbook/core/traces/readTrace';
 import { describe, expect, test } from 'vitest';
+import { at, drive, stand, started, walk } from '@/test/outings';
 import { ACCOUNT, PLAN, RecorderRig } from '@/test/recorderRig';
 import { testDatabase } from '@/test/sqlite';
 import { confirmReview, unconfirmedTrips } from './reviews';
-
-const drive = (km: number): Leg => [km * 80, 12.5];
-const stand = (minutes: number): Leg => [minutes * 60, 0];
-const walk = (metres: number): Leg => [Math.round(metres / 1.3), 1.3];
-const at = (second: number) => DRIVE_START + second * SECOND;
-
-async function started(...legs: Leg[]) {
-  const rig = new RecorderRig(await testDatabase());
-  await rig.start();
-  return { rig, fixes: simulateDrive(legs).fixes };
-}
 
 async function savedKm(rig: RecorderRig) {
   await rig.recorder.save(ACCOUNT);
