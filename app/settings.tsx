@@ -1,4 +1,3 @@
-import { ReplayButton } from '@/components/replay/ReplayButton';
 import { AccountSection } from '@/components/settings/AccountSection';
 import { CarsSection } from '@/components/settings/CarsSection';
 import { CompanionsSection } from '@/components/settings/CompanionsSection';
@@ -20,9 +19,8 @@ export default function Settings() {
           <ProfileSection profile={profile.data} />
           <CompanionsSection companions={companions.data} />
           <CarsSection />
-          <LogbookSection accountId={profile.data.id} />
+          <LogbookSection profile={profile.data} />
           <PreferencesSections profile={profile.data} />
-          <ReplayButton />
           <AccountSection />
         </>
       ) : (

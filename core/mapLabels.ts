@@ -25,6 +25,8 @@ export interface LabelledDrawing {
   project: (coordinate: Coordinate) => Point;
   /** `place` is the gazetteer's name in `text`, which is then not given a second time. */
   pins: readonly { at: Coordinate; text: string; place?: string }[];
+  /** Pins without a name. */
+  numbered?: readonly Coordinate[];
   /** What else is drawn and has to stay readable. */
   keepClear: readonly Box[];
 }
@@ -54,9 +56,11 @@ export function mapLabels({
   height,
   project,
   pins,
+  numbered = [],
   keepClear,
 }: LabelledDrawing): MapLabel[] {
-  const taken = [...keepClear, ...pins.map(({ at }) => around(project(at), PIN_REACH))];
+  const pinned = [...pins.map(({ at }) => at), ...numbered];
+  const taken = [...keepClear, ...pinned.map((at) => around(project(at), PIN_REACH))];
   const isFree = (box: Box) =>
     box.x >= EDGE &&
     box.y >= 0 &&

@@ -1,10 +1,10 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { SaveAsRouteButton } from '@/components/ownRoute/SaveAsRouteButton';
+import { SaveAsRouteRow } from '@/components/ownRoute/SaveAsRouteRow';
 import { DeleteTripButton } from '@/components/trip/DeleteTripButton';
-import { ExportTrackButton } from '@/components/trip/ExportTrackButton';
-import { RepeatTripButtons } from '@/components/trip/RepeatTripButtons';
+import { ExportTrackRow } from '@/components/trip/ExportTrackRow';
+import { RepeatTripRows } from '@/components/trip/RepeatTripRows';
 import { TripDetail } from '@/components/trip/TripDetail';
-import { EmptyState, IconAction, Screen, Waiting } from '@/components/ui';
+import { EmptyState, IconAction, Screen, Section, Waiting } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useTrip } from '@/hooks/useLogbook';
 
@@ -27,9 +27,11 @@ export default function TripDetailScreen() {
       {trip.data && (
         <>
           <TripDetail trip={trip.data} />
-          {!trip.data.simulated && <RepeatTripButtons tripId={id} />}
-          <ExportTrackButton trip={trip.data} />
-          <SaveAsRouteButton trip={trip.data} />
+          <Section title={t('history.detail.reuse')}>
+            {!trip.data.simulated && <RepeatTripRows tripId={id} />}
+            <SaveAsRouteRow trip={trip.data} />
+            <ExportTrackRow trip={trip.data} />
+          </Section>
           <DeleteTripButton trip={trip.data} />
         </>
       )}

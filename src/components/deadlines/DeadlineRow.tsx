@@ -3,7 +3,7 @@ import { deadlineNote, deadlineStatus, deadlineTitle } from '@logbook/core/deadl
 import { isOverdue, needsProtocol } from '@logbook/core/deadlines/order';
 import { useRouter } from 'expo-router';
 import { useTexts } from '@/contexts/TextsContext';
-import { Button, Icon, ListRow, type IconName } from '../ui';
+import { Button, ListRow, type IconName } from '../ui';
 
 const ICONS: Record<CurrentDeadline['kind'], IconName> = {
   trainingDrive1000: 'school-outline',
@@ -35,7 +35,7 @@ export function DeadlineRow({ deadline, today, onPress, testID }: DeadlineRowPro
         title={deadlineTitle(deadline, language)}
         detail={deadlineStatus(deadline, today, language)}
         note={deadlineNote(deadline, today, language) ?? undefined}
-        trailing={<Icon name="chevron-forward" />}
+        chevron
         onPress={onPress}
       />
       {needsProtocol(deadline, today) && (

@@ -1,7 +1,7 @@
 import { formatDate } from '@logbook/core/format';
 import { useRouter } from 'expo-router';
 import { useTexts } from '@/contexts/TextsContext';
-import { Icon, ListRow } from '../ui';
+import { ListRow } from '../ui';
 
 /** Leads to the permit's date, from Settings and from the list of deadlines. */
 export function PermitRow({ permitDate }: { permitDate: string | null }) {
@@ -17,7 +17,7 @@ export function PermitRow({ permitDate }: { permitDate: string | null }) {
           ? t('deadlines.permit.issued', { date: formatDate(permitDate, language) })
           : t('deadlines.permit.missing')
       }
-      trailing={<Icon name="chevron-forward" />}
+      chevron
       onPress={() => router.push({ pathname: '/deadlines', params: { edit: 'permitEnd' } })}
     />
   );

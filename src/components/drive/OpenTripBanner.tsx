@@ -1,6 +1,6 @@
 import { formatStopwatch } from '@logbook/core/format';
 import { useRouter } from 'expo-router';
-import { Icon, ListRow } from '@/components/ui';
+import { ListRow } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useOpenTrip, wholeView } from '@/hooks/useOpenTrip';
 import { tripHref } from './tripHref';
@@ -19,7 +19,7 @@ export function OpenTripBanner() {
           icon={end ? 'pause' : 'radio-button-on'}
           title={t(end ? 'home.waiting' : 'home.running', { km: km(view.km) })}
           detail={end ? t('home.waitingDetail') : formatStopwatch(view.endAt - startAt)}
-          trailing={<Icon name="chevron-forward" />}
+          chevron
           onPress={() => router.navigate(tripHref(view.recording))}
         />
       )}

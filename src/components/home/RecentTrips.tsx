@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { ReplayButton } from '@/components/replay/ReplayButton';
+import { ReplayRow } from '@/components/replay/ReplayRow';
 import { TripRow } from '@/components/trip/TripRow';
 import { Button, Label, Section, Waiting } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
@@ -32,7 +32,7 @@ export function RecentTrips() {
       {trips.data?.map((trip) => (
         <TripRow key={trip.id} trip={trip} companionName={companionNames.get(trip.companionId)} />
       ))}
-      {real.data === false && <ReplayButton />}
+      {real.data === false && <ReplayRow />}
     </Section>
   );
 }

@@ -93,7 +93,7 @@ function Sketch({
           />
         ))}
         <SketchLabels
-          {...{ start, end, width, height, project, metresPerPoint }}
+          {...{ start, end, numbered, width, height, project, metresPerPoint }}
           keepClear={[scaleBox]}
         />
         {endPin && (
@@ -136,7 +136,7 @@ function Sketch({
         <View
           style={[styles.bar, { width: barMetres / metresPerPoint, borderColor: palette.quietInk }]}
         />
-        <Label variant="caption" ink="quietInk">
+        <Label variant="caption" ink="quietInk" allowFontScaling={false}>
           {barMetres < 1000 ? `${barMetres} m` : `${formatWhole(barMetres / 1000, language)} km`}
         </Label>
       </View>

@@ -92,7 +92,7 @@ export function RouteEditor({ route, draft, isNew, onSaved, children }: RouteEdi
         label={t('examRoutes.map')}
         route={points}
         numbered={fields.map(({ along }) => line.pointAt(along))}
-        end={newAlong === null ? null : line.pointAt(newAlong)}
+        position={newAlong === null ? null : line.pointAt(newAlong)}
       />
       {newAlong === null ? (
         <Button
@@ -104,12 +104,7 @@ export function RouteEditor({ route, draft, isNew, onSaved, children }: RouteEdi
         />
       ) : (
         <View>
-          <RangeBar
-            length={line.lengthM}
-            start={newAlong}
-            end={newAlong}
-            onDrag={(_, along) => moveNew(along)}
-          />
+          <RangeBar length={line.lengthM} end={newAlong} onDrag={(_, along) => moveNew(along)} />
           <PlaceStepper label={t('ownRoutes.newPlace')} along={newAlong} onChange={moveNew} />
           <Button variant="raised" label={t('ownRoutes.add')} onPress={() => add(newAlong)} />
         </View>

@@ -6,7 +6,7 @@ import { useRouter, type Href } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTexts } from '@/contexts/TextsContext';
 import { useWarningText } from '../tripForm/useWarningText';
-import { Button, Icon, Label, ListRow, Section } from '../ui';
+import { Button, Label, ListRow, Section } from '../ui';
 
 const FIRST_SHOWN = 5;
 const MORE_SHOWN = 20;
@@ -33,9 +33,10 @@ function QueryRow({ query }: { query: Query }) {
     <ListRow
       testID="protocol-query"
       icon={lines.length > 0 ? 'warning-outline' : 'create-outline'}
-      title={t('protocol.check.row', { number, date, km: km(trip.distanceKm) })}
+      title={t('protocol.check.row', { number, date })}
+      aside={<Label ink="quietInk">{km(trip.distanceKm)}</Label>}
       detail={[...lines, ...(cells ? [t('protocol.check.empty', { cells })] : [])].join('\n')}
-      trailing={<Icon name="chevron-forward" size={18} />}
+      chevron
       onPress={() => router.push(fixOf(query))}
     />
   );

@@ -8,7 +8,7 @@ import { useSessionStore } from '@/stores/sessionStore';
 import { showToast } from '@/stores/toastStore';
 import { DeleteAccountButton } from '../account/DeleteAccountButton';
 import { SignOutButton } from '../account/SignOutButton';
-import { Button, ListRow, Section } from '../ui';
+import { ListRow, Section } from '../ui';
 
 function statusOf(
   { refused, unsynced, failed }: ReturnType<typeof useSyncState>,
@@ -37,25 +37,25 @@ export function AccountSection() {
         title={email ?? ''}
         detail={t(`settings.sync.${status}`)}
       />
-      <Button
-        variant="raised"
+      <ListRow
         icon="sync"
-        label={t('settings.sync.now')}
+        title={t('settings.sync.now')}
         busy={sync.syncing}
         onPress={() => void syncNow()}
       />
-      <Button
-        variant="raised"
+      <ListRow
+        chevron
         icon="key-outline"
-        label={t('security.title')}
+        title={t('security.title')}
         onPress={() => router.navigate('/security')}
       />
-      <SignOutButton variant="raised" />
-      <Button
-        variant="plain"
-        label={t('settings.licences')}
+      <ListRow
+        chevron
+        icon="library-outline"
+        title={t('settings.licences')}
         onPress={() => void openBrowserAsync(`${serverUrl}/third-party-licenses.txt`)}
       />
+      <SignOutButton variant="raised" />
       <DeleteAccountButton />
     </Section>
   );

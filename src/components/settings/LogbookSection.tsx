@@ -1,4 +1,5 @@
 import { formatDate } from '@logbook/core/format';
+import type { Profile } from '@logbook/core/model/profile';
 import { logbookCsv } from '@logbook/core/protocol/csv';
 import { tripStart } from '@logbook/core/time/wallTime';
 import { useMutation } from '@tanstack/react-query';
@@ -8,16 +9,17 @@ import { useCarryOver } from '@/hooks/useCarryOver';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { openLogbook } from '@/services/logbook/openLogbook';
 import { shareText } from '@/services/protocol/sharedFiles';
-import { Button, Icon, ListRow, Section } from '../ui';
+import { PermitRow } from '../deadlines/PermitRow';
+import { ReplayRow } from '../replay/ReplayRow';
+import { ListRow, Section } from '../ui';
 
-/** The ways into the logbook from paper, and out of it to a spreadsheet. */
-export function LogbookSection({ accountId }: { accountId: string }) {
+export function LogbookSection({ profile }: { profile: Profile }) {
   const { t, km, language } = useTexts();
   const router = useRouter();
   const carryOver = useCarryOver().data;
   const exporting = useMutation({
     async mutationFn() {
-      const logbook = await openLogbook(accountId);
+      const logbook = await openLogbook(profile.id);
       const [trips, printouts, companions] = await Promise.all([
         logbook.trips(),
         logbook.list('printout'),
@@ -29,6 +31,7 @@ export function LogbookSection({ accountId }: { accountId: string }) {
   });
   return (
     <Section title={t('protocol.files.title')}>
+      <PermitRow permitDate={profile.permitDate} />
       <ListRow
         icon="reader-outline"
         title={t('protocol.paper.title')}
@@ -40,16 +43,16 @@ export function LogbookSection({ accountId }: { accountId: string }) {
               })
             : t('protocol.paper.none')
         }
-        trailing={<Icon name="chevron-forward" size={18} />}
+        chevron
         onPress={() => router.push('/carry-over')}
       />
-      <Button
-        variant="raised"
+      <ListRow
         icon="share-outline"
-        label={t('protocol.files.csv')}
+        title={t('protocol.files.csv')}
         busy={exporting.isPending}
         onPress={() => exporting.mutate()}
       />
+      <ReplayRow />
     </Section>
   );
 }

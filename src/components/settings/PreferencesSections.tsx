@@ -8,7 +8,7 @@ import { useTexts } from '@/contexts/TextsContext';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useProfileEdit } from '@/hooks/useProfileEdit';
-import { Button, Chips, Notice, Section } from '../ui';
+import { Button, Chips, Field, Notice, Section } from '../ui';
 
 interface ChoiceProps<Value> {
   title: string;
@@ -27,7 +27,7 @@ function Choice<Value extends string>({
 }: ChoiceProps<Value>) {
   const options = values.map((value) => ({ value, label: nameOf(value) }));
   return (
-    <Section title={title}>
+    <Field label={title}>
       <Chips
         label={title}
         role="radio"
@@ -35,7 +35,7 @@ function Choice<Value extends string>({
         isChosen={(value) => value === chosen}
         onPress={onChoose}
       />
-    </Section>
+    </Field>
   );
 }
 
@@ -54,6 +54,7 @@ export function PreferencesSections({ profile }: { profile: Profile }) {
 
   return (
     <>
+      <Section title={t('settings.app')} />
       <Choice
         title={t('settings.notifications.title')}
         values={['on', 'off'] as const}

@@ -16,7 +16,6 @@ import { useToday } from '@/hooks/useToday';
 import { showToast } from '@/stores/toastStore';
 import { ProfileFields } from '../account/ProfileFields';
 import { useBirthDateQuestion } from '../account/useBirthDateQuestion';
-import { PermitRow } from '../deadlines/PermitRow';
 import { useLeaveGuard } from '../form/useLeaveGuard';
 import { Button, Section } from '../ui';
 
@@ -55,7 +54,6 @@ export function ProfileSection({ profile }: { profile: Profile }) {
       <Section title={t('settings.profile.title')} />
       <ProfileFields />
       <Button label={t('common.save')} busy={edit.isPending} onPress={() => void submit()} />
-      <PermitRow permitDate={profile.permitDate} />
       {guard.dialog}
       {birthDate.dialog}
     </FormProvider>

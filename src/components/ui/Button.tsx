@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import {
   ActivityIndicator,
   Pressable,
@@ -18,6 +19,10 @@ const LOOKS = {
   destructive: { ground: 'dangerFill', ink: 'onFill' },
   plainDestructive: { ink: 'danger' },
 } satisfies Record<string, Look>;
+
+/** A raised button's own ground would vanish on a notice's tint. */
+const RAISED_ON_TINT: Look = { ground: 'card', edge: 'fieldEdge', ink: 'ink' };
+export const InNotice = createContext(false);
 
 interface Look {
   ground?: keyof Palette;
@@ -47,7 +52,9 @@ export function Button({
   style,
 }: ButtonProps) {
   const { palette } = useAppearance();
-  const { ground, edge, ink }: Look = LOOKS[variant];
+  const isInNotice = useContext(InNotice);
+  const { ground, edge, ink }: Look =
+    variant === 'raised' && isInNotice ? RAISED_ON_TINT : LOOKS[variant];
   return (
     <Pressable
       role="button"

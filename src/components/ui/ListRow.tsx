@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { corner, space, TOUCH_TARGET } from '@/theme';
 import { oncePerTap } from './doubleTap';
@@ -17,7 +17,10 @@ interface ListRowProps {
   note?: string;
   /** For a row that needs the learner now. */
   tone?: 'caution';
+  /** For a row that leads to another screen. */
+  chevron?: boolean;
   trailing?: ReactNode;
+  busy?: boolean;
   onPress?: () => void;
   /** For a row that opens and closes what is below it. */
   expanded?: boolean;
@@ -32,7 +35,9 @@ export function ListRow({
   detail,
   note,
   tone,
+  chevron,
   trailing,
+  busy,
   onPress,
   expanded,
   testID,
@@ -52,7 +57,7 @@ export function ListRow({
       </View>
       <View style={styles.texts}>
         <View style={styles.head}>
-          <Label variant="strong" style={styles.texts}>
+          <Label variant="strong" style={styles.title}>
             {title}
           </Label>
           {aside}
@@ -69,6 +74,8 @@ export function ListRow({
         ) : null}
       </View>
       {trailing}
+      {busy && <ActivityIndicator aria-hidden color={palette.quietInk} />}
+      {chevron && <Icon name="chevron-forward" />}
     </>
   );
   if (!onPress)
@@ -81,6 +88,8 @@ export function ListRow({
     <Pressable
       role="button"
       aria-expanded={expanded}
+      aria-busy={busy}
+      disabled={busy}
       testID={testID}
       onPress={oncePerTap(onPress)}
       style={({ pressed }) => rowStyle(pressed)}
@@ -109,5 +118,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.control,
   },
   texts: { flex: 1, minWidth: 0 },
-  head: { flexDirection: 'row', alignItems: 'flex-start', gap: space.tight },
+  head: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.tight },
+  // In large text, the aside moves below the title rather than squeeze it.
+  title: { flexGrow: 1, flexBasis: '60%', minWidth: 0 },
 });

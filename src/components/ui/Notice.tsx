@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { corner, space } from '@/theme';
+import { InNotice } from './Button';
 import { Icon } from './Icon';
 import { Label } from './Label';
 
@@ -31,7 +32,7 @@ export function Notice({ tone = 'info', title, text, children }: NoticeProps) {
           <Label variant="small">{text}</Label>
         </View>
       </View>
-      {children}
+      <InNotice value>{children}</InNotice>
     </View>
   );
 }

@@ -8,8 +8,11 @@ const SNAP_POINTS = 8;
 
 type Handle = 'start' | 'end';
 
-interface RangeBarProps extends Record<Handle, number> {
+interface RangeBarProps {
   length: number;
+  /** Without it, the bar marks one place, as a map's position does. */
+  start?: number;
+  end: number;
   /** The coloured parts. By default, the range itself. */
   bands?: readonly (Record<Handle, number> & { ink: keyof Palette })[];
   /** `value` may lie outside the bar. `snap` is how precisely a finger can point. */
@@ -28,7 +31,7 @@ export function RangeBar({ length, start, end, bands, onDrag }: RangeBarProps) {
 
   function grab({ nativeEvent: { pageX, locationX } }: GestureResponderEvent) {
     const value = (locationX - HANDLE / 2) * perPoint;
-    const handle = value < (start + end) / 2 ? 'start' : 'end';
+    const handle = start !== undefined && value < (start + end) / 2 ? 'start' : 'end';
     held.current = { handle, zeroX: pageX - locationX + HANDLE / 2 };
     // Keeps Android's scroll view from taking the gesture over.
     return true;
@@ -55,7 +58,7 @@ export function RangeBar({ length, start, end, bands, onDrag }: RangeBarProps) {
       onResponderMove={drag}
     >
       <View style={[styles.rail, { backgroundColor: palette.fieldEdge }]} />
-      {(bands ?? [{ start, end, ink: 'brand' }]).map((band, index) => (
+      {(bands ?? [{ start: start ?? end, end, ink: 'brand' }]).map((band, index) => (
         <View
           key={index}
           style={[
@@ -68,8 +71,14 @@ export function RangeBar({ length, start, end, bands, onDrag }: RangeBarProps) {
           ]}
         />
       ))}
-      <View testID="handle-start" style={pin(start, palette.good, corner.pill)} />
-      <View testID="handle-end" style={pin(end, palette.danger, corner.control / 2)} />
+      {start === undefined ? (
+        <View testID="handle-end" style={pin(end, palette.brand, corner.pill)} />
+      ) : (
+        <>
+          <View testID="handle-start" style={pin(start, palette.good, corner.pill)} />
+          <View testID="handle-end" style={pin(end, palette.danger, corner.control / 2)} />
+        </>
+      )}
     </View>
   );
 }

@@ -47,16 +47,18 @@ export function Screen({ title, first, actions, footer, scrollsItself, children 
           ) : (
             <IconAction icon="chevron-back" label={t('common.back')} onPress={goBack} />
           )}
-          <Label
-            role="heading"
-            aria-level={1}
-            variant="lead"
-            maxFontSizeMultiplier={1.4}
-            style={styles.title}
-          >
-            {title}
-          </Label>
-          {actions}
+          <View style={styles.titleAndActions}>
+            <Label
+              role="heading"
+              aria-level={1}
+              variant="lead"
+              maxFontSizeMultiplier={1.4}
+              style={styles.title}
+            >
+              {title}
+            </Label>
+            {actions}
+          </View>
         </View>
       </View>
       <View role="main" style={styles.fill}>
@@ -93,7 +95,15 @@ export function Screen({ title, first, actions, footer, scrollsItself, children 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  title: { flex: 1, minWidth: 0 },
+  // In large text, an action moves below the title rather than split its word.
+  titleAndActions: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   content: { flexGrow: 1, padding: space.normal },
   stack: { gap: space.normal },

@@ -26,7 +26,7 @@ export function Toast() {
     AccessibilityInfo.announceForAccessibility(latest.text);
   }, [latest]);
   return (
-    <View style={[styles.toast, { bottom: bottom + footer + space.tight }]}>
+    <View testID="toasts" style={[styles.toast, { bottom: bottom + footer + space.tight }]}>
       {toasts.map(({ text, tone }) => (
         <Notice key={text} tone={tone} text={text} />
       ))}

@@ -79,7 +79,7 @@ export const deadlines = inBothLanguages(
       'Dein Prüfungstermin am %{date} liegt jetzt vor deinem 17. Geburtstag und wurde entfernt.',
     permit: {
       title: 'Deine Bewilligung',
-      missing: 'Trag ihr Datum ein, um vor dem Ablauf erinnert zu werden.',
+      missing: 'Trag das Datum des Bescheids ein, um vor dem Ablauf erinnert zu werden.',
       issued: 'Ausgestellt am %{date}',
       date: 'Ausgestellt am',
       hint: 'Das Datum auf dem Bescheid für deine Ausbildungsfahrten. Die Bewilligung gilt höchstens %{months} Monate und nur in Österreich.',
@@ -88,8 +88,8 @@ export const deadlines = inBothLanguages(
       'In der Bewilligung stehen höchstens zwei Begleitpersonen. Fahr nur mit denen, die eingetragen sind.',
     problems: {
       required: 'Füll dieses Feld aus.',
-      notADate: 'Gib ein vollständiges Datum ein.',
-      notYet: 'Dieser Tag kommt erst.',
+      notADate: 'Gib das ganze Datum ein: Tag, Monat und Jahr.',
+      notYet: 'Das Datum darf nicht in der Zukunft liegen.',
       beforeBirthday: 'Die Prüfung ist erst ab deinem 17. Geburtstag möglich.',
       beforeCourse: 'Das liegt vor deinem Kursdatum.',
       beforeEarlierTraining: 'Das liegt vor dem Tag deiner vorigen Schulung.',
@@ -97,7 +97,7 @@ export const deadlines = inBothLanguages(
       tooYoung: 'An diesem Tag warst du noch keine 15 Jahre und 6 Monate alt.',
     },
     reminders: {
-      how: 'Du wirst vor jedem Datum erinnert, und bevor du die Kilometer für eine Schulung erreichst.',
+      how: 'Die App erinnert dich vor jedem Termin und kurz bevor du die Kilometer für eine Schulung erreichst.',
       refused:
         'Mitteilungen sind noch nicht erlaubt, siehe Einstellungen. Deinen nächsten Termin siehst du trotzdem in der Übersicht.',
       off: 'Erinnerungen sind in den Einstellungen ausgeschaltet.',

@@ -1,6 +1,6 @@
 .row {
   display: grid;
-  grid-template-columns: auto 1fr auto;
+  grid-template-columns: auto 1fr;
   column-gap: calc(var(--space-tight) + var(--space-hair));
   padding: var(--space-tight) calc(var(--space-tight) + var(--space-hair));
   border: 1px solid var(--hairline);
@@ -22,8 +22,18 @@
   color: var(--brand-ink);
 }
 
+.head {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  column-gap: var(--space-tight);
+}
+
+.when {
+  flex: 1 6em;
+}
+
 .details {
-  grid-column: span 2;
   color: var(--quiet-ink);
   font-size: var(--type-small);
 }

@@ -45,14 +45,16 @@ export function TripRow({ trip }: { trip: Trip }) {
       >
         <Icon aria-hidden size={20} />
       </span>
-      <div>
-        <strong>
-          {formatDate(start.date, language)}
-          {!onPaper && `, ${start.time}`}
-        </strong>{' '}
-        {trip.simulated && <span className={styles.simulated}>{t('words.simulated')}</span>}
+      <div className={styles.head}>
+        <div className={styles.when}>
+          <strong>
+            {formatDate(start.date, language)}
+            {!onPaper && `, ${start.time}`}
+          </strong>{' '}
+          {trip.simulated && <span className={styles.simulated}>{t('words.simulated')}</span>}
+        </div>
+        <strong className={styles.km}>{km(trip.distanceKm)}</strong>
       </div>
-      <strong className={styles.km}>{km(trip.distanceKm)}</strong>
       <p className={styles.details}>{details.filter(Boolean).join(' · ')}</p>
     </li>
   );

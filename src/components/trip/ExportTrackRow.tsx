@@ -3,14 +3,14 @@ import { routeText } from '@logbook/core/places/routeText';
 import { tripStart } from '@logbook/core/time/wallTime';
 import { writeGpx } from '@logbook/core/traces/writeGpx';
 import { useMutation } from '@tanstack/react-query';
-import { Button } from '@/components/ui';
+import { ListRow } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useTrack } from '@/hooks/useTrack';
 import { shareText } from '@/services/protocol/sharedFiles';
 
 /** Shown once this phone has the whole track. */
-export function ExportTrackButton({ trip }: { trip: Trip }) {
+export function ExportTrackRow({ trip }: { trip: Trip }) {
   const { t } = useTexts();
   const fixes = useTrack(trip).data ?? [];
   const name = `${tripStart(trip).date} ${routeText(trip)}`.trim();
@@ -20,10 +20,9 @@ export function ExportTrackButton({ trip }: { trip: Trip }) {
   });
   if (fixes.length === 0 || fixes.length < trip.pointCount) return null;
   return (
-    <Button
-      variant="raised"
+    <ListRow
       icon="share-outline"
-      label={t('protocol.files.gpx')}
+      title={t('protocol.files.gpx')}
       busy={exporting.isPending}
       onPress={() => exporting.mutate()}
     />

@@ -1,24 +1,24 @@
 import { useRouter } from 'expo-router';
 import { manualTripHref } from '@/components/tripForm/manualTripHref';
-import { Button } from '@/components/ui';
+import { ListRow } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 
 /** Each opens a manual trip that is prefilled from this one. */
-export function RepeatTripButtons({ tripId }: { tripId: string }) {
+export function RepeatTripRows({ tripId }: { tripId: string }) {
   const { t } = useTexts();
   const router = useRouter();
   return (
     <>
-      <Button
-        variant="raised"
+      <ListRow
+        chevron
         icon="repeat"
-        label={t('tripForm.again')}
+        title={t('tripForm.again')}
         onPress={() => router.navigate(manualTripHref({ again: tripId }))}
       />
-      <Button
-        variant="raised"
+      <ListRow
+        chevron
         icon="return-down-back"
-        label={t('tripForm.returnTrip')}
+        title={t('tripForm.returnTrip')}
         onPress={() => router.navigate(manualTripHref({ returnOf: tripId }))}
       />
     </>
