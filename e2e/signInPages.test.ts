@@ -1,7 +1,4 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { SIGN_IN, websiteSignInPath } from '@logbook/core/api/signIn';
-import type { AxeResults } from 'axe-core';
 import type { Page } from 'playwright-core';
 import { expect, it } from 'vitest';
 import type { Credentials } from '../server/src/auth/Accounts';
@@ -10,44 +7,11 @@ import { tap, textOf } from './support/page';
 import { runProduct } from './support/product';
 
 const product = runProduct();
-const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core'), 'utf8');
-
-async function expectSound(page: Page): Promise<void> {
-  await page.waitForLoadState();
-  await page.evaluate(AXE);
-  expect(((await page.evaluate('axe.run()')) as AxeResults).violations.map(({ id }) => id)).toEqual(
-    [],
-  );
-  expect(await page.evaluate('document.documentElement.scrollWidth')).toBe(360);
-}
 
 async function fill(page: Page, fields: Record<string, string>): Promise<void> {
   for (const [label, value] of Object.entries(fields))
     await page.getByLabel(label, { exact: true }).fill(value);
 }
-
-it.each([
-  ['de', 'dark'],
-  ['en', 'light'],
-] as const)(
-  'every page is accessible and fits a phone in %s, %s',
-  async (language, colorScheme) => {
-    const page = await product.newPhone({ colorScheme });
-    for (const form of ['sign-in', 'recover', 'sign-up']) {
-      await page.goto(`/auth/${form}?lang=${language}`);
-      expect(await page.locator('html').getAttribute('lang')).toBe(language);
-      await page.getByRole('button').click();
-      await page.getByRole('alert').first().waitFor();
-      await expectSound(page);
-    }
-    const { email, password } = newCredentials();
-    await page.locator('#email').fill(email);
-    await page.locator('#password').fill(password);
-    await page.keyboard.press('Enter');
-    await page.getByTestId('recovery-code').waitFor();
-    await expectSound(page);
-  },
-);
 
 it('resets a forgotten password with the code from sign-up, which is shown once', async () => {
   const { email, password } = newCredentials();

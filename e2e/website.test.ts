@@ -8,7 +8,6 @@ import { signUp } from '../server/src/test/signUp';
 import { type Seed } from './support/account';
 import { shown, tap, textOf } from './support/page';
 import { runProduct } from './support/product';
-import { seriousViolations } from './support/seriousViolations';
 import { signInToWebsite, visitWebsite } from './support/website';
 
 const product = runProduct();
@@ -180,7 +179,6 @@ it('says what to do without a profile and without trips', async () => {
   const page = await visitWebsite(product, {});
   await shown(page, 'No trips yet').waitFor();
   expect(await textOf(page, 'total')).toBe('0.0 km');
-  expect(await seriousViolations(page)).toEqual([]);
 });
 
 it('shows that it is loading, then a failure instead of a wrong total, and recovers', async () => {
@@ -209,27 +207,6 @@ it('remembers the chosen language and theme', async () => {
       '[document.documentElement.lang, getComputedStyle(document.body).colorScheme]',
     ),
   ).toEqual(['de', 'dark']);
-});
-
-it.each([
-  { locale: 'de-AT', colorScheme: 'dark', viewport: { width: 320, height: 640 } },
-  { locale: 'en-GB', colorScheme: 'light', viewport: { width: 1280, height: 800 } },
-] as const)('is accessible and fits the window in $locale, $colorScheme', async (options) => {
-  const page = await visitWebsite(product, LOGBOOK, options);
-  async function check() {
-    expect(await seriousViolations(page)).toEqual([]);
-    expect(await page.evaluate('document.documentElement.scrollWidth')).toBe(
-      options.viewport.width,
-    );
-  }
-  await page.locator('summary').first().click();
-  await check();
-  await page.locator('nav a').last().click();
-  await page.getByRole('listitem').first().waitFor();
-  await check();
-  await page.locator('header button').click();
-  await page.locator('a[href^="/auth/sign-in"]').waitFor();
-  await check();
 });
 
 it('counts all of 1,500 trips and lists them a page at a time', async () => {

@@ -1,0 +1,214 @@
+import { driveAlong } from '@logbook/core/practice/driveAlong';
+import { simulateDrive } from '@logbook/core/test/drives';
+import { sampleRoute } from '@logbook/core/test/routes';
+import { MINUTE } from '@logbook/core/time/units';
+import { describe, test } from 'vitest';
+import { upsertExamRoutes } from '../../server/src/examRoutes/store';
+import { signUpToOnboarding, startWith, submitOnboarding } from '../support/account';
+import { installGps } from '../support/gps';
+import { shown, tap } from '../support/page';
+import { catchPrinting } from '../support/pdf';
+import { runProduct } from '../support/product';
+import { chip, field } from '../support/tripForm';
+import { LOOKS, phoneIn } from './inspector';
+import { awkwardLogbook, WINDING } from './logbook';
+
+const product = runProduct();
+const ROUTE = sampleRoute();
+const WITH_A_BUS = simulateDrive([
+  [150, 12, 0.4],
+  [60, 0],
+  [300, 1.3, -0.2],
+  [60, 0],
+  [120, 12, -0.5],
+]).fixes;
+
+describe.each(LOOKS)('whole and accessible in $language, $colorScheme', (look) => {
+  async function onHome() {
+    const phone = await phoneIn(product, look);
+    const gps = await installGps(phone.page);
+    await catchPrinting(phone.page);
+    const account = await startWith(product, phone.page, awkwardLogbook(look.language));
+    await phone.part('trip-row').first().waitFor();
+    return { ...phone, gps, account };
+  }
+
+  test('the first steps and the empty logbook', { tags: 'long' }, async () => {
+    const { page, t, press, inspect, visit } = await phoneIn(product, look);
+    await page.goto('/app');
+    await inspect('sign-in', 'account.signIn.headline');
+    await signUpToOnboarding(page);
+    await press('common.save');
+    await inspect('onboarding', 'account.onboarding.title');
+    await submitOnboarding(page, { birthDate: '1975-06-15' });
+    await inspect('onboarding-age', 'account.unusualAge.confirm');
+    await press('account.unusualAge.confirm');
+    await inspect('home-empty', 'home.noTrips');
+    await visit('export-empty', 'home.export', 'protocol.empty.title');
+    await press('home.addManually');
+    await press('common.save');
+    await inspect('manual-trip-errors', 'tripForm.problems.required');
+    await field(page, t('tripForm.startPlace')).fill('Sankt');
+    await inspect('manual-trip-places', page.getByRole('button', { name: /^S(ank)?t/ }));
+    await press('common.back');
+    await inspect('leave-form', 'common.leave.title');
+    await press('common.leave.confirm');
+    await page.goto('/app/history');
+    await inspect('history-empty', 'history.empty');
+    await page.goto('/app/nowhere');
+    await inspect('not-found', 'common.notFound.title');
+  });
+
+  test('settings and deadlines', { tags: 'long' }, async () => {
+    const { page, t, press, part, inspect, visit, ask, account } = await onHome();
+    await inspect('home', 'home.startTrip');
+    await part('next-deadline').click();
+    await inspect('deadlines', 'deadlines.add');
+    await visit('deadline-new', 'deadlines.add', 'deadlines.name');
+    await part('deadline-trainingDrive1000').click();
+    await inspect('deadline', 'deadlines.trainingHint');
+    await press('common.back');
+    await part('permit').click();
+    await inspect('permit', 'deadlines.permit.date');
+
+    await page.goto('/app/settings');
+    await field(page, t('tripForm.cars.newPlate')).fill('KS 45 CD');
+    await press('tripForm.cars.add');
+    await inspect('settings', chip(page, 'KS 45 CD'));
+    await tap(page, t('settings.companions.edit', { name: 'Mama' }));
+    await inspect('settings-companion', 'settings.companions.offer');
+    await press('common.cancel');
+    await ask('sign-out', 'account.signOut.action', 'account.signOut.title');
+    await ask('delete-account', 'account.deletion.action', 'account.deletion.title');
+    await visit('replay', 'liveTrip.replay.title', 'liveTrip.replay.intro');
+    await tap(page, new RegExp(`^${t('protocol.paper.title')}`));
+    await inspect('carry-over', 'protocol.paper.about');
+    await press('common.back');
+
+    await press('security.title');
+    await inspect('security', 'security.devices.current');
+    await press('security.recoveryCode.action');
+    await field(page, t('security.password.current')).fill(account.password);
+    await press('security.recoveryCode.action');
+    await part('recovery-code').waitFor();
+    await press('security.password.action');
+    await inspect('security-forms', 'security.password.next');
+  });
+
+  test('trips and the protocol', { tags: 'long' }, async () => {
+    const { page, t, press, part, inspect, visit, ask } = await onHome();
+    await press('home.export');
+    await press('protocol.create');
+    await inspect('export', 'protocol.handIn.mark');
+    await press('protocol.handIn.mark');
+    await chip(page, t('protocol.onlyNew')).click();
+    await inspect('export-handed-in', 'protocol.nothingNew');
+    await press('common.back');
+
+    await press('home.allTrips');
+    await inspect('history', part('trip-row').nth(3));
+    await part('trip-row').first().click();
+    await inspect('trip-practice', 'diagnostics.title');
+    await press('common.back');
+    await part('trip-row').nth(1).click();
+    await inspect('trip', 'diagnostics.title');
+    await press('diagnostics.title');
+    await inspect('trip-recording-details', 'diagnostics.share');
+    await ask('trip-delete', 'history.detail.delete', 'history.detail.deleteTitle');
+    await press('history.detail.edit');
+    await inspect('trip-handed-in', 'protocol.signed.title');
+    await press('protocol.signed.confirm');
+    await inspect('trip-edit', 'tripForm.distanceMeasured');
+    await page.goto('/app/trip/far');
+    await inspect('trip-abroad', 'map.abroad.end');
+    await visit('manual-trip', 'tripForm.returnTrip', 'tripForm.startTime');
+  });
+
+  test('a drive, its questions and its review', async () => {
+    const { page, t, press, inspect, ask, gps } = await onHome();
+    await gps.setPermission('denied');
+    await page.goto('/app/drive');
+    await inspect('drive-refused', 'liveTrip.access.refused.title');
+    await gps.setPermission('granted');
+    await inspect('drive-start', 'liveTrip.access.browserOnly');
+    await press('liveTrip.start');
+    await gps.drive([...WINDING.slice(0, 330), ...WINDING.slice(400)]);
+    await inspect('drive-live', 'liveTrip.stop');
+    await gps.pass(11 * MINUTE);
+    await inspect('drive-standstill', 'liveTrip.standstill.title');
+    await press('common.back');
+    await inspect('home-running', 'home.backToTrip');
+    await press('liveTrip.standstill.end');
+    await inspect('summary', 'liveTrip.summary.title');
+    await ask('summary-discard', 'liveTrip.summary.discard', 'liveTrip.summary.discardTitle');
+    await press('stretches.adjust');
+    await inspect('summary-ends', 'stretches.adjustHint');
+    await press('common.save');
+
+    await press('home.startTrip');
+    await press('liveTrip.start');
+    await gps.drive(WITH_A_BUS, { anew: true });
+    await inspect('drive-question', 'stretches.question.awayFromCar.title');
+    await press('liveTrip.stop');
+    await inspect('summary-question', 'stretches.answerFirst');
+    await press('stretches.question.awayFromCar.no');
+    await press('common.save');
+
+    await press('home.startTrip');
+    await press('liveTrip.start');
+    await gps.drive(WINDING.slice(0, 200), { anew: true });
+    await gps.pass(31 * MINUTE);
+    await shown(page, t('liveTrip.standstill.title')).waitFor();
+    await gps.pass(MINUTE);
+    await inspect('drive-saved-itself', 'stretches.review.open');
+    await press('stretches.review.open');
+    await inspect('review', 'stretches.review.hint');
+    await press('stretches.review.confirm');
+
+    await press('liveTrip.start');
+    await gps.drive(WINDING.slice(0, 60), { anew: true });
+    await page.goto('/health');
+    await gps.pass(2 * MINUTE);
+    await page.goto('/app');
+    await inspect('home-interrupted', 'liveTrip.recovery.title');
+  });
+
+  test('routes, practice and the mock exam', { tags: 'long' }, async () => {
+    await upsertExamRoutes(product.db, [ROUTE]);
+    const { page, t, press, inspect, visit, ask, gps } = await onHome();
+    await page.goto('/app/trip/tracked');
+    await press('ownRoutes.saveAs');
+    await inspect('route-new', 'ownRoutes.pickHowTo');
+    await press('ownRoutes.next');
+    await press('ownRoutes.another');
+    await inspect('route-instructions', 'ownRoutes.add');
+    await press('common.save');
+    await inspect('route-own', 'ownRoutes.report.action');
+    await visit('route-report', 'ownRoutes.report.action', 'ownRoutes.report.cutTitle');
+    await press('ownRoutes.edit');
+    await inspect('route-edit', 'ownRoutes.delete.action');
+    await ask('route-delete', 'ownRoutes.delete.action', 'ownRoutes.delete.title');
+
+    await page.goto('/app/exam-routes');
+    await inspect('routes', shown(page, ROUTE.name));
+    await tap(page, new RegExp(`^${ROUTE.name}`));
+    await inspect('practice-start', 'examRoutes.howTo');
+    await press('liveTrip.start');
+    await gps.drive(driveAlong(ROUTE.waypoints).slice(0, 60), { anew: true });
+    await press('words.fault.priority');
+    await inspect('practice', 'examRoutes.end');
+    await press('examRoutes.end');
+    await inspect('practice-summary', 'liveTrip.summary.title');
+    await press('common.save');
+    await inspect('summary-short', 'tripForm.warning.title');
+    await press('tripForm.warning.confirm');
+    await shown(page, t('liveTrip.summary.title')).waitFor({ state: 'hidden' });
+
+    await page.goto('/app/exam-routes');
+    await press('examRoutes.mockExam.offer');
+    await inspect('mock-exam-start', 'words.mockExam');
+    await press('liveTrip.start');
+    await gps.drive(WINDING.slice(0, 60), { anew: true });
+    await inspect('mock-exam', 'examRoutes.end');
+  });
+});

@@ -1,0 +1,49 @@
+import { describe, expect, test } from 'vitest';
+import { newCredentials } from '../../server/src/test/signUp';
+import { seedAccount } from '../support/account';
+import { runProduct } from '../support/product';
+import { signInToWebsite } from '../support/website';
+import { LOOKS, phoneIn } from './inspector';
+import { awkwardLogbook } from './logbook';
+
+const product = runProduct();
+
+describe.each(LOOKS)('whole and accessible in $language, $colorScheme', (look) => {
+  test("the server's sign-in pages", async () => {
+    const { page, part, inspect } = await phoneIn(product, look);
+    for (const form of ['sign-in', 'recover', 'sign-up']) {
+      await page.goto(`/auth/${form}?lang=${look.language}`);
+      expect(await page.locator('html').getAttribute('lang')).toBe(look.language);
+      await page.getByRole('button').click();
+      await inspect(`auth-${form}`, page.getByRole('alert'));
+    }
+    const { email, password } = newCredentials();
+    await page.locator('#email').fill(email);
+    await page.locator('#password').fill(password);
+    await page.keyboard.press('Enter');
+    await inspect('auth-code', part('recovery-code'));
+    await page.goto('/');
+    await inspect('site-no-profile', page.locator('main a[href^="/app"]'));
+  });
+
+  test('the website, on a phone and on a desk', async () => {
+    const { page, part, inspect } = await phoneIn(product, look);
+    await page.goto('/');
+    await inspect('site-welcome', page.locator('a[href^="/auth/sign-in"]'));
+    await page.goto('/nowhere');
+    await inspect('site-not-found', page.getByRole('heading'));
+    await signInToWebsite(page, await seedAccount(product.url));
+    await inspect('site-empty', part('total'));
+
+    await page.context().clearCookies();
+    await signInToWebsite(page, await seedAccount(product.url, awkwardLogbook(look.language)));
+    for (const width of [360, 1280]) {
+      await page.setViewportSize({ width, height: 740 });
+      await page.locator('nav a').first().click();
+      await page.locator('summary').first().click();
+      await inspect(`site-progress-${width}`, page.locator('.recharts-surface'));
+      await page.locator('nav a').last().click();
+      await inspect(`site-trips-${width}`, page.getByRole('listitem'));
+    }
+  });
+});
