@@ -52,8 +52,16 @@ function metresOutside({ x, y }: PlanePoint): number {
   return Math.sqrt(nearestSquared) * (inside ? -1 : 1);
 }
 
-export const isAbroad = (place: Coordinate): boolean =>
-  metresOutside(toPlane(place)) > CLEARLY_OUTSIDE_M;
+/** Circles in which nothing is abroad. Export asks about every trip, and most end near home. */
+const atHome: (PlanePoint & { reach: number })[] = [];
+
+export function isAbroad(place: Coordinate): boolean {
+  const { x, y } = toPlane(place);
+  if (atHome.some((circle) => Math.hypot(x - circle.x, y - circle.y) < circle.reach)) return false;
+  const reach = CLEARLY_OUTSIDE_M - metresOutside({ x, y });
+  if (reach > 0) atHome.push({ x, y, reach });
+  return reach < 0;
+}
 
 export type TripEnds = Pick<Trip, 'kmAbroad'> &
   Partial<Pick<Trip, 'startCoordinate' | 'endCoordinate'>>;
