@@ -60,9 +60,16 @@ test('a returning learner gets Home from local data', async () => {
   expect(screen.queryByText('Replay a drive')).toBeNull();
 });
 
+/** A browser shows such text, and a phone does not. */
+const textOutsideText = () =>
+  screen.UNSAFE_root.findAll(({ children }) => children.some((child) => typeof child === 'string'))
+    .filter(({ type }) => String(type) !== 'Text')
+    .flatMap(({ children }) => children.filter((child) => typeof child === 'string'));
+
 test.each(SCREENS)('%s shows "%s"', async (route, text) => {
   open(route, 'trip-1');
   expect(await see(text)).not.toHaveLength(0);
+  expect(textOutsideText()).toEqual([]);
 });
 
 test('refused location leads to the phone’s settings', async () => {
