@@ -12,6 +12,8 @@ export function useSyncState() {
     countUnsynced(logbook.database, logbook.accountId),
   );
   return {
+    /** Until then, the counts below are 0. */
+    isCounted: pending !== undefined,
     /** Something on this phone has not reached the server. */
     unsynced: (pending?.records ?? 0) > 0,
     unsyncedTrips: pending?.trips ?? 0,

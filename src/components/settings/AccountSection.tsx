@@ -35,7 +35,7 @@ export function AccountSection() {
       <ListRow
         icon={status === 'done' ? 'cloud-done-outline' : 'cloud-offline-outline'}
         title={email ?? ''}
-        detail={t(`settings.sync.${status}`)}
+        detail={t(sync.isCounted ? `settings.sync.${status}` : 'common.loading')}
       />
       <ListRow
         icon="sync"
