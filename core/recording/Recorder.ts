@@ -32,7 +32,8 @@ export class Recorder {
   private readonly sources: SourceKeeper;
   private readonly alerts: TripAlerts;
   private loaded = false;
-  private undelivered: Fix[] = [];
+  private readonly undelivered: Fix[] = [];
+  private waitingDelivery: Promise<void> | undefined;
   private readonly lock = new Mutex();
 
   constructor(private readonly parts: RecorderParts) {
@@ -55,8 +56,9 @@ export class Recorder {
   /** Resolves once the fixes are stored, or are held in memory with `storageFailed` showing. */
   receive(fixes: readonly Fix[]): Promise<void> {
     // Kept outside the turn, so that they outlast a database that cannot be opened yet.
-    this.undelivered = this.undelivered.concat(fixes);
-    return this.inTurn(() => this.sources.noteDelivery());
+    for (const fix of fixes) this.undelivered.push(fix);
+    // A backlog comes as thousands of deliveries, and Stop would wait for a turn of each.
+    return (this.waitingDelivery ??= this.inTurn(() => this.sources.noteDelivery()));
   }
 
   /** Judges the time that has passed, repeats failed writes and restarts a silent source. */
@@ -182,6 +184,7 @@ export class Recorder {
 
   private inTurn(work: () => void | Promise<void>): Promise<void> {
     return this.lock.runExclusive(async () => {
+      this.waitingDelivery = undefined;
       if (!this.loaded) await this.load();
       const wasRunning = this.running;
       const fixes = this.undelivered.splice(0);
