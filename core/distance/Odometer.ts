@@ -37,7 +37,7 @@ export interface Reading {
 }
 
 /** Raise it with every change to the rule, so that no trip is measured half by an older one. */
-const STATE_VERSION = 1;
+const STATE_VERSION = 2;
 
 export interface OdometerState {
   version: typeof STATE_VERSION;

@@ -70,5 +70,7 @@ export const MIN_WALK_MS = MINUTE;
 export const NEAR_CAR_M = 150;
 /** A red light is over sooner. A wait for a bus or a train rarely is. */
 export const MAX_QUEUE_HALT_MS = 2 * MINUTE;
+/** Parking and getting out take longer, or else the wait for a bus does. */
+export const MAX_JAM_HALT_MS = 55 * SECOND;
 /** Less is not worth a question. */
 export const MIN_DOUBT_M = 200;

@@ -7,6 +7,7 @@
 import { SECOND } from '../time/units';
 import { metresBetween } from './haversine';
 import {
+  MAX_JAM_HALT_MS,
   MAX_QUEUE_HALT_MS,
   MAX_WALKING_SPEED_MS,
   MIN_DOUBT_M,
@@ -18,7 +19,7 @@ import {
   VEHICLE_SPEED_MS,
 } from './limits';
 import { measuredSpeed } from './motion';
-import { joined, lengthOf, type Part, type TrackPoint, type Verdict } from './stretches';
+import { cut, joined, lengthOf, type Part, type TrackPoint, type Verdict } from './stretches';
 
 interface Move {
   from: TrackPoint;
@@ -27,6 +28,11 @@ interface Move {
   to: TrackPoint;
   aboveWalkingM: number;
   atVehicleSpeedM: number;
+  /** Since the last ride: the longest halt or silence, and where the first slow silence began. */
+  longestHaltMs: number;
+  vanishedAt: TrackPoint | null;
+  /** If `from` is one end of a silence, the other. The move may have begun at either. */
+  orFrom: TrackPoint | null;
 }
 
 export interface Moves {
@@ -47,6 +53,9 @@ const newMove = (from: TrackPoint, to: TrackPoint): Move => ({
   to,
   aboveWalkingM: 0,
   atVehicleSpeedM: 0,
+  longestHaltMs: 0,
+  vanishedAt: null,
+  orFrom: null,
 });
 
 export const movesFrom = (start: TrackPoint): Moves => ({ parts: [], open: newMove(start, start) });
@@ -73,10 +82,16 @@ function lacksTime(from: TrackPoint, to: TrackPoint): boolean {
 /** Any silence may hide a halt. A slow one may be a walk as well as a jam in a tunnel. */
 function addSilence(moves: Moves, from: TrackPoint, to: TrackPoint): void {
   beginMove(moves, from);
-  if (speedOf(from, to) > MAX_WALKING_SPEED_MS) lengthenMove(moves.open, to);
-  else {
-    moves.open = newMove(moves.open.from, to);
+  const { open } = moves;
+  open.longestHaltMs = Math.max(open.longestHaltMs, to.fix.t - from.fix.t);
+  if (speedOf(from, to) > MAX_WALKING_SPEED_MS) {
+    open.orFrom = to;
+    lengthenMove(open, to);
+  } else {
+    open.setsOff = open.to = to;
+    open.vanishedAt ??= from;
     beginMove(moves, to);
+    moves.open.orFrom = from;
   }
 }
 
@@ -92,8 +107,13 @@ export const partsOf = (moves: Moves): Part[] =>
   );
 
 function beginMove(moves: Moves, setsOff: TrackPoint): void {
-  moves.parts = withMove(moves.parts, moves.open);
-  moves.open = newMove(moves.parts.at(-1)?.to ?? moves.open.from, setsOff);
+  const ended = moves.open;
+  moves.parts = withMove(moves.parts, ended);
+  const open = (moves.open = newMove(moves.parts.at(-1)?.to ?? ended.from, setsOff));
+  open.longestHaltMs = setsOff.fix.t - ended.to.fix.t;
+  if (isRide(ended)) return;
+  open.longestHaltMs = Math.max(open.longestHaltMs, ended.longestHaltMs);
+  open.vanishedAt = ended.vanishedAt;
 }
 
 function lengthenMove(move: Move, to: TrackPoint): void {
@@ -112,34 +132,42 @@ function allParts({ parts, open }: Moves): Parts {
   return judged.length > 0 ? judged : extended([], DRIVEN, open.from, open.to);
 }
 
+const isRide = ({ setsOff, to, atVehicleSpeedM, aboveWalkingM }: Move) =>
+  atVehicleSpeedM >= PROVING_RIDE_M || aboveWalkingM > (to.along - setsOff.along) / 2;
+
 function withMove(parts: Parts, move: Move): Parts {
-  const { from, setsOff, to } = move;
-  if (move.atVehicleSpeedM >= PROVING_RIDE_M || move.aboveWalkingM > (to.along - setsOff.along) / 2)
-    return withRide(continued(parts, setsOff), move);
-  if (to.fix.t - setsOff.fix.t >= MIN_WALK_MS) return extended(parts, ON_FOOT, from, to);
-  return continued(parts, to);
+  const { from, setsOff, to, vanishedAt } = move;
+  if (isRide(move)) return withRide(continued(parts, setsOff), move);
+  if (to.fix.t - setsOff.fix.t < MIN_WALK_MS) return continued(parts, to);
+  // Who comes out of a slow silence on foot has left the car in a garage.
+  const start = vanishedAt && vanishedAt.index < from.index ? vanishedAt : from;
+  return extended(cut(parts, undefined, start), ON_FOOT, start, to);
 }
 
 /** A car stays where it is parked, so a ride after a walk is the learner's only from there. */
-function withRide(parts: Parts, { from, setsOff, to }: Move): Parts {
+function withRide(parts: Parts, move: Move): Parts {
+  const { from, orFrom, setsOff, to } = move;
   const before = parts.findLast(isNoGap);
   const drives = parts.filter(({ kind }) => kind === 'driven');
   const car = drives.some((drive) => lengthOf(drive) >= MIN_DOUBT_M) && drives.at(-1)?.to;
   if (!before || !car || before.kind === 'driven')
     return extended(parts, DRIVEN, parts.at(-1)?.to ?? from, to);
 
-  const fromCarM = metresBetween(car.fix, from.fix);
-  if (before.kind === 'doubtful' || fromCarM > NEAR_CAR_M)
-    return extended(parts, AWAY_FROM_CAR, setsOff, to);
+  const fromCarM = Math.min(
+    ...[from, orFrom ?? from].map(({ fix }) => metresBetween(car.fix, fix)),
+  );
+  const isNear = before.kind !== 'doubtful' && fromCarM <= NEAR_CAR_M;
   // A walk to the learner's car comes back to it.
-  if (
-    before.from.index !== car.index ||
-    before !== parts.at(-1) ||
-    fromCarM <= lengthOf(before) / 2
-  )
-    return extended(parts, DRIVEN, setsOff, to);
+  const ledAway =
+    before.kind === 'onFoot' &&
+    before.from.index === car.index &&
+    before === parts.at(-1) &&
+    fromCarM > lengthOf(before) / 2;
+  if (!ledAway) return extended(parts, isNear ? DRIVEN : AWAY_FROM_CAR, setsOff, to);
   // This one led straight away: it was the car creeping in a queue, or the way to a platform.
-  return setsOff.fix.t - from.fix.t <= MAX_QUEUE_HALT_MS
+  const wasJam = move.longestHaltMs <= MAX_JAM_HALT_MS && move.atVehicleSpeedM >= PROVING_RIDE_M;
+  const wasQueue = wasJam || (isNear && setsOff.fix.t - from.fix.t <= MAX_QUEUE_HALT_MS);
+  return wasQueue
     ? extended(parts.slice(0, -1), DRIVEN, car, to)
     : extended(parts, AWAY_FROM_CAR, setsOff, to);
 }

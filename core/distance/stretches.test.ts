@@ -85,6 +85,46 @@ test('asks about a ride after a few steps from the car and a wait on a platform'
   ]);
 });
 
+describe('creeping at walking pace between halts', () => {
+  test.each<[string, Leg[], number]>([
+    ['once', [stand(30), walk(270, 1.5), stand(30)], 270],
+    ['again and again', [...repeated(4, [stand(30), walk(100)]), stand(30)], 400],
+  ])('%s is a jam if no halt was long enough to change vehicles', (_, jam, metres) => {
+    for (let seed = 1; seed <= seededRuns(3, 30); seed++)
+      expectRow(trackOf(fixesOf([...ROAD, ...jam, ...ROAD], { seed })).stretches(), [
+        ['driven', 6000 + metres],
+      ]);
+  });
+
+  test('is a walk if it leads to an underground train', () => {
+    const fixes = fixesOf([...ROAD, stand(30), walk(400), stand(200), ...ROAD, ...ROAD]);
+    expect(trackOf(silent(fixes, 505, 860)).reading().metres).toBeCloseTo(3000, -2);
+  });
+});
+
+describe.each(Object.entries(SOURCES))('an underground car park, %s', (_, deliver) => {
+  const TO_THE_STREET = [...ROAD, stand(120), walk(200)];
+
+  test('does not turn the way out on foot into driving', () => {
+    const fixes = silent(fixesOf([...TO_THE_STREET, walk(400)]), 155, 435);
+    expectRow(trackOf(deliver(fixes)).stretches(), [
+      ['driven', 3000],
+      ['onFoot', 600],
+    ]);
+  });
+
+  test('raises no question when the car comes out again', () => {
+    const errand = [walk(300), TURN_ROUND, stand(300), walk(500), stand(126)];
+    const fixes = fixesOf([...TO_THE_STREET, ...errand, ...ROAD]);
+    const { metres, doubtfulMetres } = trackOf(
+      deliver(silent(silent(fixes, 155, 435), 1221, 1510)),
+    ).reading();
+    expect(doubtfulMetres).toBe(0);
+    // The way from the last position on foot to the first in the car may count.
+    expect(Math.abs(metres - 6050)).toBeLessThan(160);
+  });
+});
+
 describe('a silence', () => {
   test('at walking pace is a jam in a tunnel, and no walk', () => {
     const fixes = fixesOf([...ROAD, stand(60), walk(750), stand(60), ...ROAD]);
