@@ -221,7 +221,8 @@ export class Recorder {
     await this.alerts.follow(this.running);
     // Last, because a phone may suspend the app as soon as its location updates stop.
     const listening = [...this.open.values()].find(({ trip }) => trip.isListening);
-    await this.sources.keep(listening?.sensors.source ?? null);
+    const purpose = this.running ? 'recording' : 'stopped';
+    await this.sources.keep(listening?.sensors.source ?? null, purpose);
   }
 
   private async publish(): Promise<void> {

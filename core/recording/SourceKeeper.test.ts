@@ -17,7 +17,7 @@ async function startsOf({ fixAt = (_second: number) => true, refusedUntil = 0 })
   const keeper = new SourceKeeper(clock, source);
   for (; second < 120; second++) {
     if (fixAt(second)) keeper.noteDelivery();
-    await keeper.keep(source);
+    await keeper.keep(source, 'recording');
   }
   return starts;
 }

@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '../time/units';
-import type { LocationSource } from './ports';
+import type { LocationSource, Purpose } from './ports';
 import type { Clock } from './TripClock';
 
 const RESTART_AFTER_SILENCE_MS = MINUTE;
@@ -14,6 +14,7 @@ const STARTS = 2;
 export class SourceKeeper {
   private startsOwed = STARTS;
   private startAt = -Infinity;
+  private purpose: Purpose = 'recording';
 
   /** `running` is the phone's GPS at first, since an earlier process may have left it on. */
   constructor(
@@ -31,7 +32,9 @@ export class SourceKeeper {
   }
 
   /** Never rejects: whatever fails is tried again on a later call. */
-  async keep(wanted: LocationSource | null): Promise<void> {
+  async keep(wanted: LocationSource | null, purpose: Purpose): Promise<void> {
+    if (purpose !== this.purpose) this.restartSoon();
+    this.purpose = purpose;
     try {
       if (this.running !== wanted) {
         await this.running?.stop();
@@ -39,7 +42,7 @@ export class SourceKeeper {
         this.restartSoon();
       }
       if (!wanted || this.clock.steady() < this.startAt) return;
-      await wanted.start();
+      await wanted.start(purpose);
       this.startsOwed = Math.max(this.startsOwed - 1, 0);
       this.startIn(this.startsOwed > 0 ? REPEAT_AFTER_MS : RESTART_AFTER_SILENCE_MS);
     } catch {

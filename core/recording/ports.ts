@@ -5,9 +5,12 @@ import type { Checkpoint, TripData } from './OpenTrip';
 import type { Recording } from './recording';
 import type { Clock } from './TripClock';
 
+/** Why location is read, which Android shows in a notification. */
+export type Purpose = 'recording' | 'stopped';
+
 /** Delivers to `Recorder.receive`. Both calls may be repeated; a second start restarts it. */
 export interface LocationSource {
-  start(): Promise<void>;
+  start(purpose: Purpose): Promise<void>;
   stop(): Promise<void>;
 }
 

@@ -95,6 +95,9 @@ export const liveTrip = inBothLanguages(
       channel: 'Trips and deadlines',
       recordingTitle: 'Recording your trip',
       recordingBody: 'Your kilometres are being counted.',
+      stoppedTitle: 'Your trip is stopped',
+      stoppedBody:
+        'Save it in the app. Location is read for at most 30 minutes, in case you drive on.',
       silenceTitle: 'Is your trip still running?',
       silenceBody: 'No movement has been recorded for a while. Open the app to check.',
       waitingTitle: 'Your trip has ended',
@@ -224,6 +227,9 @@ export const liveTrip = inBothLanguages(
       channel: 'Fahrten und Termine',
       recordingTitle: 'Deine Fahrt wird aufgezeichnet',
       recordingBody: 'Deine Kilometer werden gezählt.',
+      stoppedTitle: 'Deine Fahrt ist gestoppt',
+      stoppedBody:
+        'Speichere sie in der App. Der Standort wird noch höchstens 30 Minuten gelesen, falls du weiterfährst.',
       silenceTitle: 'Läuft deine Fahrt noch?',
       silenceBody:
         'Seit einer Weile wurde keine Bewegung aufgezeichnet. Öffne die App und schau nach.',

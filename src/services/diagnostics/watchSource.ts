@@ -37,6 +37,8 @@ export function watchSource(source: LocationSource, runningTrip: () => TrackKey 
 
   async function noteStart(succeeded: boolean): Promise<void> {
     const tripId = runningTrip()?.tripId ?? null;
+    // Stop and "Keep driving" start the source again only to change its notification.
+    if (tripId === null) return void (startedAt = null);
     if (tripId !== launchedTripId) {
       [launchedTripId, startedAt] = [tripId, null];
       await enter('launched');
@@ -59,10 +61,10 @@ export function watchSource(source: LocationSource, runningTrip: () => TrackKey 
   onLogbookChange(() => void tidyJournals().catch(reportError));
 
   return {
-    async start() {
+    async start(purpose) {
       let succeeded = false;
       try {
-        await source.start();
+        await source.start(purpose);
         succeeded = true;
       } finally {
         await noteStart(succeeded).catch(reportError);

@@ -27,7 +27,7 @@ export function listenForFixes(deliver: (fixes: Fix[]) => Promise<void>): void {
 }
 
 export const gpsSource: LocationSource = {
-  async start() {
+  async start(purpose) {
     const t = translators[await languagePreference.read()];
     await Location.startLocationUpdatesAsync(TASK, {
       accuracy: Location.Accuracy.BestForNavigation,
@@ -43,8 +43,8 @@ export const gpsSource: LocationSource = {
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,
       foregroundService: {
-        notificationTitle: t('liveTrip.notifications.recordingTitle'),
-        notificationBody: t('liveTrip.notifications.recordingBody'),
+        notificationTitle: t(`liveTrip.notifications.${purpose}Title`),
+        notificationBody: t(`liveTrip.notifications.${purpose}Body`),
         notificationColor: palettes.light.brand,
         killServiceOnDestroy: false,
       },

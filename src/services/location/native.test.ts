@@ -58,6 +58,19 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     });
   });
 
+  test('after Stop the service’s notification no longer says that it records', async () => {
+    const { recorder } = await started();
+    const shows = (notificationTitle: string) =>
+      expect(location.registered?.options).toMatchObject({
+        foregroundService: { notificationTitle },
+      });
+    await drive(fiveKm.slice(0, 20));
+    await recorder.stop(ACCOUNT);
+    shows('Deine Fahrt ist gestoppt');
+    await recorder.resume(ACCOUNT);
+    shows('Deine Fahrt wird aufgezeichnet');
+  });
+
   test('batches, repeats, swapped deliveries, errors and unknown speeds add up to the drive', async () => {
     const { recorder, logbook } = await started();
     await phone.lock();
