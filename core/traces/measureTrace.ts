@@ -1,3 +1,4 @@
+import { metresBetween } from '../distance/haversine';
 import { metresOf } from '../distance/stretches';
 import { metresToKm } from '../distance/total';
 import { trackOf } from '../distance/Track';
@@ -8,11 +9,14 @@ export function measureTrace(text: string) {
   const incomplete = { noTime: 0, noPosition: 0 };
   const { fixes, countedSpans } = readTraceFile(text, (lack) => incomplete[lack]++);
   const track = trackOf(fixes);
-  const { used, skipped, bridgedGaps, ...reading } = track.reading();
+  const { start, used, skipped, bridgedGaps, ...reading } = track.reading();
   // Nobody can be asked here. Unless the file has the learner's answers, a doubt counts and is
   // named.
   const counted = countedSpans?.flatMap((span) => track.stretches(span));
-  const metres = counted ? metresOf(counted) : reading.metres + reading.doubtfulMetres;
+  // The rule gives up a start that a silence follows, but here it is known to be true.
+  const trueStart = fixes.find(({ t }) => t === countedSpans?.[0]?.startAt);
+  const givenUp = trueStart && start && trueStart.t < start.t ? metresBetween(trueStart, start) : 0;
+  const metres = counted ? givenUp + metresOf(counted) : reading.metres + reading.doubtfulMetres;
   const countedOnFoot = metresOf(counted?.filter(({ kind }) => kind === 'onFoot') ?? []);
   return {
     metres,

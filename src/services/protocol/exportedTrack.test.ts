@@ -50,3 +50,16 @@ it.each<[string, Leg[], Review, number]>([
   expect(Math.abs(trip!.distanceKm - km)).toBeLessThan(0.15);
   expect(measureTrace(gpx)).toMatchObject({ km: trip!.distanceKm, doubtfulMetres: 0 });
 });
+
+it('the GPX of a drive that begins with a silence measures the way through it', async () => {
+  const rig = new RecorderRig(await testDatabase());
+  await rig.start();
+  const { fixes } = simulateDrive([[780, 12.5]]);
+  await rig.drive([...fixes.slice(0, 381), ...fixes.slice(420)], 30);
+  await rig.recorder.stop(ACCOUNT);
+  await rig.recorder.amend(ACCOUNT, { chosenStartAt: fixes[380]!.t });
+  await rig.recorder.save(ACCOUNT);
+  const [trip] = await rig.logbook.trips();
+  const gpx = writeGpx('A drive', await rig.logbook.track(trip!.id), trip!.countedSpans);
+  expect([trip!.distanceKm, measureTrace(gpx).km]).toEqual([5, 5]);
+});
