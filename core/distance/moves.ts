@@ -19,7 +19,14 @@ import {
   VEHICLE_SPEED_MS,
 } from './limits';
 import { measuredSpeed } from './motion';
-import { cut, joined, lengthOf, type Part, type TrackPoint, type Verdict } from './stretches';
+import {
+  cut,
+  joined,
+  lengthOf,
+  type Part,
+  type TrackPoint,
+  type Classification,
+} from './stretches';
 
 interface Move {
   from: TrackPoint;
@@ -42,10 +49,10 @@ export interface Moves {
 }
 type Parts = readonly Part[];
 
-const DRIVEN: Verdict = { kind: 'driven', doubt: null };
-const ON_FOOT: Verdict = { kind: 'onFoot', doubt: null };
-const AWAY_FROM_CAR: Verdict = { kind: 'doubtful', doubt: 'awayFromCar' };
-const LONG_GAP: Verdict = { kind: 'doubtful', doubt: 'longGap' };
+const DRIVEN: Classification = { kind: 'driven', doubt: null };
+const ON_FOOT: Classification = { kind: 'onFoot', doubt: null };
+const AWAY_FROM_CAR: Classification = { kind: 'doubtful', doubt: 'awayFromCar' };
+const LONG_GAP: Classification = { kind: 'doubtful', doubt: 'longGap' };
 
 const newMove = (from: TrackPoint, to: TrackPoint): Move => ({
   from,
@@ -180,5 +187,9 @@ function continued(parts: Parts, to: TrackPoint): Parts {
 
 const isNoGap = ({ doubt }: Part) => doubt !== 'longGap';
 
-const extended = (parts: Parts, { kind, doubt }: Verdict, from: TrackPoint, to: TrackPoint) =>
-  joined([...parts, { kind, doubt, from, to }]);
+const extended = (
+  parts: Parts,
+  { kind, doubt }: Classification,
+  from: TrackPoint,
+  to: TrackPoint,
+) => joined([...parts, { kind, doubt, from, to }]);

@@ -4,12 +4,12 @@ import type { Fix } from '../model/fix';
 import { MIN_DOUBT_M } from './limits';
 
 export type StretchKind = 'driven' | 'onFoot' | 'doubtful';
-export type Doubt = 'awayFromCar' | 'longGap' | 'stop' | 'crash';
+export type DoubtReason = 'awayFromCar' | 'longGap' | 'stop' | 'crash';
 
-export interface Verdict {
+export interface Classification {
   kind: StretchKind;
   /** Why the learner must be asked, if the stretch is doubtful. */
-  doubt: Doubt | null;
+  doubt: DoubtReason | null;
 }
 
 export interface Span {
@@ -18,7 +18,7 @@ export interface Span {
 }
 
 /** It begins where and when the one before it ended, so a halt belongs to what follows it. */
-export interface Stretch extends Verdict, Span {
+export interface Stretch extends Classification, Span {
   metres: number;
   from: Coordinate;
   to: Coordinate;
@@ -46,7 +46,7 @@ export interface TrackPoint {
 }
 
 /** A stretch inside the rule, where its ends are points of the path. */
-export interface Part extends Verdict {
+export interface Part extends Classification {
   from: TrackPoint;
   to: TrackPoint;
 }
@@ -91,7 +91,12 @@ export const cut = (parts: readonly Part[], from?: TrackPoint, to?: TrackPoint):
   );
 
 /** Doubts every ride between two points that is worth a question. */
-export function doubted(parts: Part[], doubt: Doubt, from: TrackPoint, to: TrackPoint): Part[] {
+export function doubted(
+  parts: Part[],
+  doubt: DoubtReason,
+  from: TrackPoint,
+  to: TrackPoint,
+): Part[] {
   if (to.index <= from.index) return parts;
   const inside = joined(
     cut(parts, from, to).map((part) =>
