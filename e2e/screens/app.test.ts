@@ -1,3 +1,4 @@
+// @module-tag long
 import { driveAlong } from '@logbook/core/practice/driveAlong';
 import { simulateDrive } from '@logbook/core/test/drives';
 import { sampleRoute } from '@logbook/core/test/routes';
@@ -33,7 +34,7 @@ describe.each(LOOKS)('whole and accessible in $language, $colorScheme', (look) =
     return { ...phone, gps, account };
   }
 
-  test('the first steps and the empty logbook', { tags: 'long' }, async () => {
+  test('the first steps and the empty logbook', async () => {
     const { page, t, press, inspect, visit } = await phoneIn(product, look);
     await page.goto('/app');
     await inspect('sign-in', 'account.signIn.headline');
@@ -59,7 +60,7 @@ describe.each(LOOKS)('whole and accessible in $language, $colorScheme', (look) =
     await inspect('not-found', 'common.notFound.title');
   });
 
-  test('settings and deadlines', { tags: 'long' }, async () => {
+  test('settings and deadlines', async () => {
     const { page, t, press, part, inspect, visit, ask, account } = await onHome();
     await inspect('home', 'home.startTrip');
     await part('next-deadline').click();
@@ -95,7 +96,7 @@ describe.each(LOOKS)('whole and accessible in $language, $colorScheme', (look) =
     await inspect('security-forms', 'security.password.next');
   });
 
-  test('trips and the protocol', { tags: 'long' }, async () => {
+  test('trips and the protocol', async () => {
     const { page, t, press, part, inspect, visit, ask } = await onHome();
     await press('home.export');
     await press('protocol.create');
@@ -173,7 +174,7 @@ describe.each(LOOKS)('whole and accessible in $language, $colorScheme', (look) =
     await inspect('home-interrupted', 'liveTrip.recovery.title');
   });
 
-  test('routes, practice and the mock exam', { tags: 'long' }, async () => {
+  test('routes, practice and the mock exam', async () => {
     await upsertExamRoutes(product.db, [ROUTE]);
     const { page, t, press, inspect, visit, ask, gps } = await onHome();
     await page.goto('/app/trip/tracked');
