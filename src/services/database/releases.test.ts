@@ -8,7 +8,7 @@ import { Logbook } from '../logbook/Logbook';
 import { readOutbox } from '../logbook/records';
 import { prepareDatabase } from './migrations';
 
-vi.mock('expo-localization', () => ({}));
+vi.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 vi.mock('../account/tokenStore', () => ({ tokenStore: () => ({}) }));
 
 /**
@@ -107,4 +107,29 @@ test('the phone database of release 0.1.0 opens whole', async () => {
     note: 'Noch offen',
     pointCount: 241,
   });
+});
+
+test('the phone database of release 0.2.0 opens whole', async () => {
+  const { rig, session } = await launchOn('0.2.0');
+  const { logbook, database, recorder } = rig;
+  expect(session).toMatchObject({ accountId: 'account-1', stage: 'ready' });
+  expect(await logbook.profile()).toMatchObject({ language: 'de', permitDate: '2026-02-10' });
+  expect(await logbook.list('car')).toMatchObject([{ plate: 'KR-123AB', active: true }]);
+  expect(await logbook.list('deadline')).toMatchObject([{ done: true, doneOn: '2026-05-01' }]);
+  expect(await logbook.list('ownRoute')).toMatchObject([
+    { name: 'Schulweg', waypoints: [{ instruction: 'Geradeaus.' }, {}] },
+  ]);
+  expect(await logbook.list('printout')).toMatchObject([
+    { totalKm: 1082.5, rows: [{ tripId: 'manual', number: 1, km: 42.5 }] },
+  ]);
+  expect(await logbook.trips()).toMatchObject([
+    { id: 'trip-1', distanceKm: 5, pointCount: 401, unconfirmed: { endedBy: 'gap' } },
+    { id: 'manual', distanceKm: 42.5, via: 'Spitz', note: 'Einparken geübt' },
+    { source: 'paper', distanceKm: 1040 },
+  ]);
+  expect(await logbook.track('trip-1')).toHaveLength(401);
+  expect(await readOutbox(database, 'account-1')).toHaveLength(10);
+
+  await recorder.save('account-1');
+  expect(await logbook.totalKm()).toBe(1090.5);
 });
