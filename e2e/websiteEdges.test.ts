@@ -46,6 +46,13 @@ it('shows a long name whole where there is room', async () => {
   await expect.poll(async () => (await lines.allTextContents())[1]).toMatch(/…$/);
 });
 
+it('tells two companions of one name apart', async () => {
+  const companions = [sampleCompanion(), sampleCompanion({ id: 'companion-2', relation: 'Aunt' })];
+  const page = await visit({ companions, trips: [sampleTrip({ companionId: 'companion-2' })] });
+  await page.goto('/history');
+  expect(await page.getByRole('listitem').innerText()).toContain('Test Companion (Aunt)');
+});
+
 it('gives up on a hanging server after one try, and still offers Sign out', async () => {
   const page = await visitWebsite(product, {});
   await page.getByTestId('total').waitFor();
