@@ -118,7 +118,12 @@ const styles = StyleSheet.create({
     borderRadius: corner.control,
   },
   texts: { flex: 1, minWidth: 0 },
-  head: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.tight },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: space.tight,
+  },
   // In large text, the aside moves below the title rather than squeeze it.
   title: { flexGrow: 1, flexBasis: '60%', minWidth: 0 },
 });
