@@ -48,7 +48,10 @@ it('shows a long name whole where there is room', async () => {
 
 it('tells two companions of one name apart', async () => {
   const companions = [sampleCompanion(), sampleCompanion({ id: 'companion-2', relation: 'Aunt' })];
-  const page = await visit({ companions, trips: [sampleTrip({ companionId: 'companion-2' })] });
+  const page = await visitWebsite(product, {
+    companions,
+    trips: [sampleTrip({ companionId: 'companion-2' })],
+  });
   await page.goto('/history');
   expect(await page.getByRole('listitem').innerText()).toContain('Test Companion (Aunt)');
 });
