@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import type { Context, MiddlewareHandler } from 'hono';
 import { rateLimiter } from 'hono-rate-limiter';
 import { ApiFailure } from '../ApiFailure';
@@ -21,11 +21,14 @@ export const limitRate = <Env extends Open>(
     },
   });
 
+/** About one ordinary request, which takes several turns of the event loop on PostgreSQL. */
+const PAUSE_MS = 4;
+
 /** Lets a burst from one address in one at a time, with other callers heard in between. */
 export function paceByAddress(): MiddlewareHandler<Open> {
   const inTurn = takeTurns();
   return async (c, next) => {
-    await inTurn(c.var.address, () => setImmediate());
+    await inTurn(c.var.address, () => setTimeout(PAUSE_MS));
     await next();
   };
 }
