@@ -1,5 +1,5 @@
 import type { Companion, Profile } from '../model/profile';
-import { NO_DETAILS, withNight, type Trip } from '../model/trip';
+import { NO_DETAILS, TYPED_BY_HAND, withNight, type Trip } from '../model/trip';
 import { HOUR } from '../time/units';
 
 const START = Date.UTC(2026, 4, 9, 8);
@@ -7,10 +7,9 @@ const START = Date.UTC(2026, 4, 9, 8);
 export const sampleTrip = (changes: Partial<Trip> = {}): Trip =>
   withNight({
     ...NO_DETAILS,
+    ...TYPED_BY_HAND,
     id: 'trip-1',
     companionId: 'companion-1',
-    source: 'manual',
-    status: 'saved',
     startAt: START,
     endAt: (changes.startAt ?? START) + HOUR,
     startUtcOffset: 120,
@@ -20,14 +19,6 @@ export const sampleTrip = (changes: Partial<Trip> = {}): Trip =>
     endPlace: 'Melk',
     startCoordinate: null,
     endCoordinate: null,
-    examRouteId: null,
-    examRouteName: '',
-    faults: [],
-    simulated: false,
-    pointCount: 0,
-    countedSpans: null,
-    kmAbroad: null,
-    unconfirmed: null,
     updatedAt: START + HOUR,
     ...changes,
   });
