@@ -64,7 +64,7 @@ test(
   async () => {
     const page = await product.newPhone();
     await (await openSignInPage(page)).close();
-    await shown(page, 'You are not signed in. The page was closed before the end.').waitFor();
+    await shown(page, 'You are not signed in. The sign-in page was closed too early.').waitFor();
 
     await page.route('**/auth/session', (route) => route.abort());
     await passSignInPage(page, await seedAccount(product.url));
@@ -109,7 +109,7 @@ test('a returning learner on a clean phone waits for the logbook and is never of
   await passSignInPage(page, account);
   const failure = shown(
     page,
-    'Your logbook could not be fetched. Check your connection and try again.',
+    'Your logbook could not be loaded. Check your connection and try again.',
   );
   await failure.waitFor();
   await page.reload();

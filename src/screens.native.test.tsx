@@ -35,7 +35,7 @@ const SCREENS: [string, string | RegExp][] = [
   ['edit-route/[id]', 'This route has been deleted'],
   ['report-route/[id]', 'This route has been deleted'],
   ['carry-over', 'Carry-over from paper'],
-  ['security', /^Your devices could not be fetched/],
+  ['security', /^Your devices could not be loaded/],
   ['settings', 'Third-party licences'],
   ['replay', /^Tap Start, put the phone/],
   ['+not-found', 'Nothing here'],

@@ -9,7 +9,7 @@ export const account = inBothLanguages(
       action: 'Sign in',
       hint: 'New here? You can create your account on the next page.',
       failed: 'You are not signed in. Check your connection and try again.',
-      closed: 'You are not signed in. The page was closed before the end.',
+      closed: 'You are not signed in. The sign-in page was closed too early.',
       stillRecording: 'A trip is still being recorded. Sign in again to stop and save it.',
       noServer: 'This build has no server address. Set EXPO_PUBLIC_SERVER_URL and build it again.',
     },
@@ -59,7 +59,7 @@ export const account = inBothLanguages(
     deletion: {
       action: 'Delete account',
       title: 'Delete your account?',
-      body: 'Your profile and all trips and tracks are deleted from the server and from this phone. This cannot be undone, so export your protocol first.',
+      body: 'Your profile and all trips, tracks and routes are deleted from the server and from this phone. This cannot be undone, so export your protocol first.',
       confirm: 'Delete everything',
       failed: 'The server has not confirmed the deletion. Check your connection and try again.',
     },
@@ -70,8 +70,8 @@ export const account = inBothLanguages(
       cancel: 'Change',
     },
     restore: {
-      title: 'Fetching your logbook',
-      failed: 'Your logbook could not be fetched. Check your connection and try again.',
+      title: 'Loading your logbook',
+      failed: 'Your logbook could not be loaded. Check your connection and try again.',
     },
     onboarding: {
       title: 'Set up your logbook',
@@ -81,7 +81,7 @@ export const account = inBothLanguages(
     },
     profile: {
       name: 'Your name',
-      nameHint: 'As it should stand in the protocol.',
+      nameHint: 'As it should appear on the protocol.',
       birthDate: 'Date of birth',
       courseDate: 'Course date',
       courseDateHint: 'The day on which your L17 course finished.',
@@ -161,7 +161,7 @@ export const account = inBothLanguages(
     deletion: {
       action: 'Konto löschen',
       title: 'Dein Konto löschen?',
-      body: 'Dein Profil und alle Fahrten und Strecken werden am Server und auf diesem Handy gelöscht. Das ist endgültig. Erstelle also zuerst dein Fahrtenprotokoll als PDF.',
+      body: 'Dein Profil und alle Fahrten, Aufzeichnungen und Strecken werden am Server und auf diesem Handy gelöscht. Das ist endgültig. Erstelle also zuerst dein Fahrtenprotokoll als PDF.',
       confirm: 'Alles löschen',
       failed:
         'Der Server hat das Löschen nicht bestätigt. Prüfe deine Verbindung und versuch es noch einmal.',

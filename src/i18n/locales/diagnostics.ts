@@ -25,7 +25,7 @@ export const diagnostics = inBothLanguages(
     share: 'Share as text',
     shareHint: 'The text holds no position, place, date or name.',
     copied: 'Copied',
-    notShared: 'The text could not be shared.',
+    notShared: 'The text could not be shared. Try again.',
     batterySaving: {
       title: 'Your phone interrupted the recording',
       text: 'For %{duration} no position came while the car moved, probably to save battery. That stretch is measured as a straight line at best.',
@@ -63,7 +63,7 @@ export const diagnostics = inBothLanguages(
     share: 'Als Text teilen',
     shareHint: 'Der Text enthält weder Position noch Ort, Datum oder Namen.',
     copied: 'Kopiert',
-    notShared: 'Der Text konnte nicht geteilt werden.',
+    notShared: 'Der Text konnte nicht geteilt werden. Versuch es noch einmal.',
     batterySaving: {
       title: 'Dein Handy hat die Aufzeichnung unterbrochen',
       text: '%{duration} lang ist während der Fahrt keine Position gekommen. Wahrscheinlich wollte das Handy Akku sparen. Dieses Stück wird höchstens als Luftlinie gemessen.',

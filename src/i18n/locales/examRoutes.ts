@@ -74,7 +74,7 @@ export const examRoutes = inBothLanguages(
     map: 'Karte der Strecke',
     none: {
       title: 'Für deine Region sind noch keine Strecken bekannt.',
-      text: 'Mach eine Probeprüfung ohne Strecke, oder öffne unter „Fahrten“ eine aufgezeichnete Fahrt und speichere sie als eigene Strecke.',
+      text: 'Mach eine Probeprüfung ohne Strecke, oder öffne unter „Alle Fahrten“ eine aufgezeichnete Fahrt und speichere sie als eigene Strecke.',
     },
     notLoaded: {
       title: 'Die Strecken konnten nicht geladen werden',
@@ -95,15 +95,15 @@ export const examRoutes = inBothLanguages(
     now: 'Jetzt: %{instruction}',
     offRoute: {
       title: 'Abseits der Strecke',
-      text: 'Mehr als %{metres} m von der Linie. Es geht dort weiter, wo ihr wieder auf sie trefft.',
+      text: 'Mehr als %{metres} m von der Linie. Es geht dort weiter, wo du wieder auf sie triffst.',
     },
     rejoining: {
       title: 'Wieder an der Strecke',
-      text: 'Folgt der Strecke in Fahrtrichtung, dann kommt die nächste Anweisung.',
+      text: 'Folge der Strecke in Fahrtrichtung, dann kommt die nächste Anweisung.',
     },
     wrongWay: {
       title: 'Falsche Richtung',
-      text: 'Die Strecke führt in die andere Richtung. Kehrt um, wo es sicher und erlaubt ist.',
+      text: 'Die Strecke führt in die andere Richtung. Kehr um, wo es sicher und erlaubt ist.',
     },
     finished: { title: 'Strecke geschafft', text: 'Beende die Übung, sobald das Auto steht.' },
     markFault: 'Fehler notieren',

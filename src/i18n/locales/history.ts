@@ -29,10 +29,11 @@ export const history = inBothLanguages(
       trackFailed:
         'The track is on the server and needs a connection. The kilometres do not depend on it.',
       trackIncomplete:
-        'The track is incomplete: the phone that recorded it has not uploaded all of it. The kilometres do not depend on it.',
+        'The track is incomplete: the phone that recorded it has not sent all of it. The kilometres do not depend on it.',
       unsyncedText:
-        'This trip is only on this phone so far. It is uploaded as soon as the server can be reached.',
-      refusedText: 'This trip is only on this phone. The server answered: %{reason}',
+        'This trip is only on this phone so far. It is sent as soon as the server can be reached.',
+      refusedText:
+        'This trip is only on this phone. Correct it, or tap “Sync now” in Settings. The server answered: %{reason}',
       date: 'Date',
       time: 'Time',
       duration: 'Duration',
@@ -87,7 +88,8 @@ export const history = inBothLanguages(
         'Die Aufzeichnung ist unvollständig: Das Handy, von dem sie stammt, hat nicht alles gesendet. Die Kilometer hängen nicht davon ab.',
       unsyncedText:
         'Diese Fahrt ist bisher nur auf diesem Handy. Sie wird gesendet, sobald der Server erreichbar ist.',
-      refusedText: 'Diese Fahrt ist nur auf diesem Handy. Der Server hat geantwortet: %{reason}',
+      refusedText:
+        'Diese Fahrt ist nur auf diesem Handy. Bessere sie aus oder tipp in den Einstellungen auf „Jetzt synchronisieren“. Der Server hat geantwortet: %{reason}',
       date: 'Datum',
       time: 'Uhrzeit',
       duration: 'Dauer',

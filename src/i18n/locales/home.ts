@@ -22,7 +22,7 @@ export const home = inBothLanguages(
     examRoutes: 'Exam routes',
     export: 'Export',
     comingUp: 'Coming up',
-    recentTrips: 'Last trips',
+    recentTrips: 'Recent trips',
     allTrips: 'History',
     noTrips: 'Your first trip will appear here.',
   },

@@ -41,22 +41,22 @@ export const liveTrip = inBothLanguages(
       },
       refused: {
         title: 'Location is not allowed',
-        text: 'Without your location the app cannot measure a trip. Allow it in Settings, or enter the trip by hand.',
+        text: 'Without your location the app cannot measure a trip. Allow it in your phone’s settings, or add the trip manually.',
       },
       withdrawn: {
         title: 'Location is no longer allowed',
-        text: 'The kilometres so far are safe, but no more are being counted. Allow location in Settings to go on.',
+        text: 'The kilometres so far are safe, but no more are being counted. Allow location in your phone’s settings to go on.',
       },
       approximate: {
         title: 'Location is only approximate',
-        text: 'That is too rough to count kilometres. Turn on precise location for this app in Settings.',
+        text: 'That is too rough to count kilometres. Turn on precise location for this app in your phone’s settings.',
       },
       servicesOff: {
         title: 'Location services are off',
-        text: 'No kilometres can be counted until you turn them on in your phone’s settings.',
+        text: 'Turn them on in your phone’s settings. Until then, no kilometres are counted.',
       },
       foregroundOnly:
-        'Without background location, tracking is only reliable while the app is open. The screen stays on.',
+        'Without background location, recording is only reliable while the app is open. The screen stays on.',
       browserOnly:
         'The screen must stay on, with this app in front. A browser records nothing while the phone is locked.',
       browserSettings: 'Select the icon beside the address, and allow Location for this site.',
@@ -172,19 +172,19 @@ export const liveTrip = inBothLanguages(
       },
       refused: {
         title: 'Standort ist nicht erlaubt',
-        text: 'Ohne deinen Standort kann die App keine Fahrt messen. Erlaube ihn in den Einstellungen oder trag die Fahrt händisch ein.',
+        text: 'Ohne deinen Standort kann die App keine Fahrt messen. Erlaube ihn in den Einstellungen deines Handys oder trag die Fahrt händisch ein.',
       },
       withdrawn: {
         title: 'Standort ist nicht mehr erlaubt',
-        text: 'Die bisherigen Kilometer sind sicher, aber es kommen keine dazu. Erlaube den Standort in den Einstellungen, damit es weitergeht.',
+        text: 'Die bisherigen Kilometer sind sicher, aber es kommen keine dazu. Erlaube den Standort in den Einstellungen deines Handys, damit es weitergeht.',
       },
       approximate: {
         title: 'Standort ist nur ungefähr',
-        text: 'Das ist zu ungenau, um Kilometer zu zählen. Schalte in den Einstellungen den genauen Standort für diese App ein.',
+        text: 'Das ist zu ungenau, um Kilometer zu zählen. Schalte in den Einstellungen deines Handys den genauen Standort für diese App ein.',
       },
       servicesOff: {
         title: 'Ortungsdienste sind aus',
-        text: 'Kilometer werden erst gezählt, wenn du sie in den Einstellungen deines Handys einschaltest.',
+        text: 'Schalte sie in den Einstellungen deines Handys ein. Bis dahin werden keine Kilometer gezählt.',
       },
       foregroundOnly:
         'Ohne Standort im Hintergrund wird nur verlässlich aufgezeichnet, solange die App offen ist. Der Bildschirm bleibt an.',
@@ -202,7 +202,7 @@ export const liveTrip = inBothLanguages(
       title: 'Deine Fahrt wurde unterbrochen',
       text: '%{km} sind sicher. Warst du seither unterwegs, wirst du gefragt, wer gefahren ist.',
       continue: 'Fahrt fortsetzen',
-      save: 'Ansehen und speichern',
+      save: 'Prüfen und speichern',
     },
     summary: {
       title: 'Zusammenfassung',

@@ -8,7 +8,7 @@ export const map = inBothLanguages(
     abroad: {
       km: 'About %{km} outside Austria',
       end: 'This trip begins or ends outside Austria',
-      text: 'Your permit holds in Austria only. The kilometres stay in your total; ask your driving school whether it accepts them.',
+      text: 'Your permit is valid in Austria only. The kilometres stay in your total; ask your driving school whether it accepts them.',
     },
   },
   {
@@ -18,7 +18,7 @@ export const map = inBothLanguages(
     abroad: {
       km: 'Rund %{km} außerhalb Österreichs',
       end: 'Diese Fahrt beginnt oder endet im Ausland',
-      text: 'Deine Bewilligung gilt nur in Österreich. Die Kilometer bleiben in deiner Summe; frag deine Fahrschule, ob sie sie anerkennt.',
+      text: 'Deine Bewilligung gilt nur in Österreich. Die Kilometer bleiben in deiner Summe; frag deine Fahrschule, ob sie anerkannt werden.',
     },
   },
 );

@@ -71,7 +71,7 @@ export const ownRoutes = inBothLanguages(
     pickHowTo: 'Wähle, wo die Strecke beginnt und endet. Nur du kannst sie sehen.',
     noTrack: 'Die Aufzeichnung dieser Fahrt ist für eine Strecke zu kurz.',
     start: 'Start',
-    end: 'Ende',
+    end: 'Ziel',
     place: '%{label}: bei %{metres} m',
     earlier: '%{label}: %{metres} m früher',
     later: '%{label}: %{metres} m später',
@@ -108,7 +108,7 @@ export const ownRoutes = inBothLanguages(
       action: 'Als Prüfungsstrecke melden',
       cutTitle: 'Lass dein Zuhause weg',
       cutText:
-        'Andere werden diese Linie sehen. Beginnt oder endet sie bei dir oder bei jemand anderem zu Hause, verschiebe Start und Ende.',
+        'Andere werden diese Linie sehen. Beginnt oder endet sie bei dir oder bei jemand anderem zu Hause, verschiebe Start und Ziel.',
       whatIsSent: 'Was gesendet wird',
       onlyThis:
         'Die farbige Linie und diese Anweisungen, ohne Zeiten und ohne Namen. Andere sehen sie erst, wenn der Betreiber des Servers sie freigegeben hat, und nie, von wem sie stammt.',

@@ -29,7 +29,7 @@ export const security = inBothLanguages(
       end: 'Sign out %{name}',
       consequence:
         'It then needs your password to get back in. If someone else knows that, change it too.',
-      notLoaded: 'Your devices could not be fetched. Check your connection.',
+      notLoaded: 'Your devices could not be loaded. Check your connection.',
     },
     problems: {
       noPassword: 'Enter your password.',

@@ -30,7 +30,8 @@ export const settings = inBothLanguages(
     sync: {
       done: 'Everything is saved on the server.',
       pending: 'Some changes are only on this phone so far.',
-      refused: 'The server did not accept some changes. They are only on this phone.',
+      refused:
+        'The server did not accept some changes. They are only on this phone. “Sync now” offers them again.',
       unreachable: 'The server cannot be reached. Nothing is waiting to be sent.',
       now: 'Sync now',
     },
@@ -66,7 +67,8 @@ export const settings = inBothLanguages(
     sync: {
       done: 'Alles ist am Server gespeichert.',
       pending: 'Manche Änderungen sind bisher nur auf diesem Handy.',
-      refused: 'Der Server hat manche Änderungen abgelehnt. Sie sind nur auf diesem Handy.',
+      refused:
+        'Der Server hat manche Änderungen abgelehnt. Sie sind nur auf diesem Handy. „Jetzt synchronisieren“ sendet sie noch einmal.',
       unreachable: 'Der Server ist nicht erreichbar. Deine Änderungen sind aber schon dort.',
       now: 'Jetzt synchronisieren',
     },

@@ -70,7 +70,7 @@ export const tripForm = inBothLanguages(
       inFuture: 'The date cannot be in the future.',
       endNotAfterStart: 'The end time must be after the start time.',
       endsInFuture: 'This trip would end in the future. Check the time, and the day it began.',
-      skippedTime: 'The clocks went forward that night and skipped this time.',
+      skippedTime: 'The clocks went forward that night and skipped this time. Check it.',
       notADistance: 'Enter the km as a number, such as 42.5.',
       ambiguousDistance:
         'This is ambiguous: 1.500 can mean 1.5 or 1500. Use one decimal at most, and no mark between thousands.',
@@ -152,11 +152,11 @@ export const tripForm = inBothLanguages(
       inFuture: 'Das Datum darf nicht in der Zukunft liegen.',
       endNotAfterStart: 'Die Ankunft muss nach der Abfahrt sein.',
       endsInFuture: 'Die Ankunft läge in der Zukunft. Prüfe die Uhrzeit und den Tag der Abfahrt.',
-      skippedTime: 'Diese Uhrzeit gab es in der Nacht der Zeitumstellung nicht.',
+      skippedTime: 'Diese Uhrzeit gab es in der Nacht der Zeitumstellung nicht. Prüfe sie.',
       notADistance: 'Gib die km als Zahl ein, etwa 42,5.',
       ambiguousDistance:
         'Das ist mehrdeutig: 1.500 kann 1,5 oder 1500 heißen. Schreib höchstens eine Kommastelle und keinen Tausenderpunkt.',
-      distanceOutOfRange: 'Die km müssen zwischen 0,1 und 1.500 km liegen.',
+      distanceOutOfRange: 'Die km müssen zwischen 0,1 und 1.500 liegen.',
       carryOverOutOfRange: 'Die km müssen zwischen 0,1 und 6.000 liegen.',
       noCompanion: 'Wähle aus, wer mitgefahren ist.',
       notAnOdometer: 'Gib den Stand in ganzen km ein, etwa 45210.',

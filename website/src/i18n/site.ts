@@ -26,7 +26,7 @@ export const site = inBothLanguages(
     },
     noTrips: {
       title: 'No trips yet',
-      text: 'Record a trip in the app. It appears here once the app has uploaded it.',
+      text: 'Record a trip in the app. It appears here once the app has sent it.',
     },
     failed: {
       title: 'Your logbook could not be loaded',
