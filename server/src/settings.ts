@@ -56,6 +56,16 @@ export function parseSettings(environment: NodeJS.ProcessEnv) {
   };
 }
 
+/** Checks each line: Node takes one that it cannot read as part of the next setting's name. */
+export function parseEnvFile(text: string, name: string): object {
+  // Trimming also drops a byte order mark.
+  const lines = text.split(/\r\n?|\n/).map((line) => line.trim());
+  const unreadable = lines.findIndex((line) => !/^(#|$|(export )?\w+\s*=)/.test(line));
+  if (unreadable >= 0)
+    throw new Error(`${name}, line ${unreadable + 1}: write NAME=value or # a comment, in UTF-8`);
+  return parseEnv(lines.join('\n'));
+}
+
 const isSetUp = (folder: string) =>
   ['.env', sqlitePath(DEFAULT_DATA_DIR)].some((path) => existsSync(join(folder, path)));
 
@@ -68,10 +78,8 @@ export function readSettings() {
   // A relative path counts from where it was written.
   const base = process.env.DATA_DIR?.trim() ? process.cwd() : home;
   const file = join(home, '.env');
-  // Unlike `loadEnvFile`, the decoder drops a byte order mark, which would hide the first setting.
-  const text = existsSync(file) ? new TextDecoder().decode(readFileSync(file)) : '';
-  // Node 20 loses the setting that follows a line of spaces.
-  Object.assign(process.env, { ...parseEnv(text.replace(/^[ \t]+/gm, '')), ...process.env });
+  const written = existsSync(file) && parseEnvFile(readFileSync(file, 'utf8'), file);
+  Object.assign(process.env, { ...written, ...process.env });
   const { dataDir, ...settings } = parseSettings(process.env);
   return { ...settings, dataDir: dataDir === IN_MEMORY ? dataDir : resolve(base, dataDir) };
 }
