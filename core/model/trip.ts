@@ -46,12 +46,14 @@ export const NO_DETAILS: TripDetails = {
   conditions: '',
 };
 
+const isAtNight = ({ roadTypes }: Pick<TripDetails, 'roadTypes'>) => roadTypes.includes('night');
+
 /** Road types and `night` together, so that the two cannot disagree. */
 export const withNight = <T extends Pick<TripDetails, 'roadTypes'>>(
   trip: T,
 ): T & { night: boolean } => ({
   ...trip,
-  night: trip.roadTypes.includes('night'),
+  night: isAtNight(trip),
 });
 
 export const tripSchema = tripDetailsSchema
@@ -92,7 +94,7 @@ export const tripSchema = tripDetailsSchema
     path: ['endAt'],
     message: 'must not be before startAt',
   })
-  .refine((trip) => trip.night === withNight(trip).night, {
+  .refine((trip) => trip.night === isAtNight(trip), {
     path: ['night'],
     message: 'must follow the road type "night"',
   });
