@@ -6,7 +6,10 @@ const COLUMN_TYPES = {
   sqlite: { date: 'date', flag: 'integer', bytes: 'blob' },
   postgres: { date: 'timestamptz', flag: 'boolean', bytes: 'bytea' },
 };
-type Migration = (types: (typeof COLUMN_TYPES)[Engine]) => string[];
+type Migration = (types: (typeof COLUMN_TYPES)[Engine], engine: Engine) => string[];
+
+/** PostgreSQL refuses JSON with some escapes that a note may hold, so all are dropped first. */
+const BODY_AS_JSON = { sqlite: 'body', postgres: "regexp_replace(body, '\\\\.', '', 'g')::json" };
 
 const OWNER = '"userId" text NOT NULL REFERENCES "user" (id) ON DELETE CASCADE';
 
@@ -59,6 +62,11 @@ const MIGRATIONS: Migration[] = [
       PRIMARY KEY ("userId", "routeId"))`,
     'ALTER TABLE "examRoute" ADD COLUMN "learnerReports" integer NOT NULL DEFAULT 0',
   ],
+  (_, engine) => [
+    'ALTER TABLE record ADD COLUMN "startAt" bigint NOT NULL DEFAULT 0',
+    `UPDATE record SET "startAt" = CAST(${BODY_AS_JSON[engine]} ->> 'startAt' AS bigint)
+      WHERE kind = 'trip' AND body IS NOT NULL`,
+  ],
 ];
 
 const MIGRATION_LOCK = 17;
@@ -83,7 +91,7 @@ export function migrate(db: Db, engine: Engine): Promise<boolean> {
         'This database was written by a newer release. Update the server to open it.',
       );
     for (const [offset, migration] of MIGRATIONS.slice(applied).entries()) {
-      for (const statement of migration(COLUMN_TYPES[engine]))
+      for (const statement of migration(COLUMN_TYPES[engine], engine))
         await sql.raw(statement).execute(trx);
       await trx
         .insertInto('schemaVersion')

@@ -1,10 +1,11 @@
 import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { sql } from 'kysely';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { restore } from '../backup/restore';
-import { Client } from '../test/Client';
-import { serverForTest, storageForTest } from '../test/runServer';
+import { Client, tombstone, tripRecord } from '../test/Client';
+import { newLearner, serverForTest, storageForTest } from '../test/runServer';
 import { enter, signIn } from '../test/signUp';
 import { ENGINES } from '../test/storage';
 import { sqlitePath, type DatabaseSettings } from './openDatabase';
@@ -54,4 +55,21 @@ describe.each(releases)('the database of release %s', (release) => {
     await restore(storage, backup);
     await expectWhole(storage, { reset: true });
   });
+});
+
+it.each(ENGINES)('trips in database 3 on %s stay in order, whatever their text', async (engine) => {
+  const storage = await storageForTest(engine);
+  const { url, db } = await serverForTest(storage);
+  const learner = await newLearner(url);
+  const trips = ['\u0000 \ud83d', '"startAt":9 \\', '\\u0000'].map((note, n) =>
+    tripRecord({ id: `t${n}`, note, startAt: 1e12 + n }),
+  );
+  await learner.push(...trips, tombstone('deleted'));
+  await sql`ALTER TABLE record DROP COLUMN "startAt"`.execute(db);
+  await db.deleteFrom('schemaVersion').where('version', '>', 3).execute();
+
+  const upgraded = new Client((await serverForTest(storage)).url, learner.token);
+  expect(await upgraded.must('GET', '/trips')).toMatchObject(
+    trips.map(({ body }) => body).reverse(),
+  );
 });

@@ -56,6 +56,8 @@ export interface Tables extends AuthTables {
     revision: number;
     updatedAt: number;
     body: string | null;
+    /** A trip's start, by which it is listed, and 0 for all else. */
+    startAt: number;
   };
   /** `body` is the gzipped JSON of a `ChunkBody`. */
   chunk: { userId: string; tripId: string; chunkIndex: number; body: Buffer };

@@ -5,6 +5,7 @@ import type { Context } from 'hono';
 import { accepts } from 'hono/accepts';
 import { ApiFailure } from '../ApiFailure';
 import type { Limits } from '../limits';
+import { GZIP_OPTIONS } from '../logbook/chunks';
 import { logError } from './answerError';
 import type { Guarded } from './context';
 
@@ -33,17 +34,19 @@ export async function answerList(
   c: Context<Guarded>,
   limits: Limits,
   open: () => Promise<AsyncIterable<object[]>>,
-  added: object,
+  added: { userId: string },
 ): Promise<Response> {
   countUntilSent(c, limits.listsAtOncePerAccount);
   const batches = await open();
+  // Joined as text: adding fields to a record costs more than writing all of it.
+  const ending = JSON.stringify(added).slice(1);
 
   async function* json() {
     let opening = '[';
     try {
       for await (const batch of batches) {
         if (batch.length === 0) continue;
-        const items = batch.map((item) => JSON.stringify({ ...item, ...added }));
+        const items = batch.map((item) => `${JSON.stringify(item).slice(0, -1)},${ending}`);
         yield Buffer.from(opening + items.join());
         opening = ',';
       }
@@ -59,7 +62,7 @@ export async function answerList(
   // Hono's own compression takes in the whole list, whatever the caller has read of it.
   const gzipped = acceptsGzip(c);
   if (gzipped) c.header('Content-Encoding', 'gzip');
-  const body = gzipped ? pipeline(json(), createGzip(), () => {}) : json();
+  const body = gzipped ? pipeline(json(), createGzip(GZIP_OPTIONS), () => {}) : json();
   return c.body(ReadableStream.from(body) as globalThis.ReadableStream, 200, {
     'Content-Type': 'application/json',
   });

@@ -12,7 +12,8 @@ export type ChunkKey = Omit<Tables['chunk'], 'body'>;
 type Track = Pick<Trip, 'id' | 'pointCount'>;
 
 /** Level 3 takes half the time of the default, for a few per cent more bytes. */
-const compress = (json: string) => promisify(gzip)(json, { level: 3 });
+export const GZIP_OPTIONS = { level: 3 };
+const compress = (json: string) => promisify(gzip)(json, GZIP_OPTIONS);
 export const decompress = promisify(gunzip);
 
 const findChunk = (db: Db, key: ChunkKey) =>

@@ -42,6 +42,13 @@ describe.each(ENGINES)('a large logbook on %s', (engine) => {
     expect(await (await fetch(`${server.url}/trips`, { headers })).json()).toEqual(listed);
   });
 
+  it('lists a trip in its new place once its start has been edited', async () => {
+    const learner = await server.learner();
+    const moved = { ...largeTrip(2).body, id: 't0', updatedAt: Date.now() };
+    await learner.push(largeTrip(0), largeTrip(1), tripRecord(moved));
+    expect(await learner.must('GET', '/trips')).toMatchObject([{ id: 't0' }, { id: 't1' }]);
+  });
+
   it('takes nothing that grows it past its bytes, until a deletion makes room', async () => {
     const learner = await small.learner();
     const full = { outcome: 'refused', error: { code: 'logbook_full' } };
@@ -61,7 +68,7 @@ describe('a list', () => {
     await learner.must('PUT', '/companions', [{ id: 'c', name: 'C'.repeat(100) }]);
     // More than the network's buffers take in.
     await sql`WITH RECURSIVE counted (n) AS (SELECT 2 UNION ALL SELECT n + 1 FROM counted LIMIT 45000)
-      INSERT INTO record SELECT userId, kind, 'c' || n, n, updatedAt, body FROM record, counted`.execute(
+      INSERT INTO record SELECT userId, kind, 'c' || n, n, updatedAt, body, 0 FROM record, counted`.execute(
       db,
     );
     const headers = { Authorization: `Bearer ${learner.token}` };

@@ -73,6 +73,7 @@ async function store({ trx }: LockedLogbook, rows: Tables['record'][]): Promise<
         revision: row.ref('excluded.revision'),
         updatedAt: row.ref('excluded.updatedAt'),
         body: row.ref('excluded.body'),
+        startAt: row.ref('excluded.startAt'),
       })),
     )
     .execute();
@@ -130,6 +131,7 @@ export async function mergeRecords(
       userId,
       revision: counters.revision,
       body: next.body && JSON.stringify(next.body),
+      startAt: next.kind === 'trip' ? Number(next.body?.startAt ?? 0) : 0,
     });
     return next;
   });

@@ -51,10 +51,9 @@ export function tripRoutes(services: Services): Hono<Guarded> {
   }
 
   return new Hono<Guarded>()
-    .get('/', (c) => {
-      const newestFirst = () => readList(db, c.var.userId, 'trip', (trip) => -Number(trip.startAt));
-      return answerList(c, limits, newestFirst, ownership(c.var.userId));
-    })
+    .get('/', (c) =>
+      answerList(c, limits, () => readList(db, c.var.userId, 'trip'), ownership(c.var.userId)),
+    )
     .get('/:id', async (c) =>
       c.json(owned(c.var.userId, await requireTrip(db, c.var.userId, checkId(c.req.param('id'))))),
     )
