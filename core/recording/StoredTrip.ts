@@ -35,10 +35,12 @@ export class StoredTrip {
     const { recording, fixCount } = trip;
     if (fixCount === stored.fixCount && recording === stored.recording) return;
     const isCheckpointDue = fixCount - stored.checkpointAt >= FIXES_PER_CHECKPOINT;
+    // A row for each delivery takes four times the room, and Save would have to erase it all.
+    const firstPoint = isCheckpointDue ? stored.checkpointAt : stored.fixCount;
     await this.store.write(this.accountId, {
       tripId: recording.tripId,
-      firstPoint: stored.fixCount,
-      fixes: trip.fixes.slice(stored.fixCount - trip.unreadFixCount),
+      firstPoint,
+      fixes: trip.fixes.slice(firstPoint - trip.unreadFixCount),
       recording: recording === stored.recording ? undefined : recording,
       checkpoint: isCheckpointDue ? trip.checkpoint : undefined,
     });

@@ -26,6 +26,7 @@ export interface Progress {
   firstPoint: number;
   fixes: readonly Fix[];
   recording?: Recording;
+  /** With one, `fixes` are all since the last, and take the place of those stored already. */
   checkpoint?: Checkpoint;
 }
 

@@ -5,6 +5,7 @@ import { tripFormSchema, type TripDraft, type TripText } from '@logbook/core/tri
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { readCheckedTrips } from '@/services/logbook/records';
 import { useLogbookEdit } from './useLogbook';
 
 export interface TripFormOptions {
@@ -37,7 +38,8 @@ export function useTripForm({ initial, courseDate, original }: TripFormOptions) 
 
   const saving = useLogbookEdit(
     async (logbook, { draft, anyway }: { draft: TripDraft; anyway?: boolean }) => {
-      const warnings = anyway ? [] : warningsAbout(draft, await logbook.trips(), original);
+      const others = await readCheckedTrips(logbook.database, logbook.accountId);
+      const warnings = anyway ? [] : warningsAbout(draft, others, original);
       const saved = warnings.length === 0;
       setHeld(saved ? null : { draft, original, warnings });
       if (saved) await logbook.save('trip', draft, anyway && held ? held.original : original);

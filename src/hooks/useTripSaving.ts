@@ -3,14 +3,17 @@ import type { TripView } from '@logbook/core/recording/tripView';
 import { bothReadings } from '@logbook/core/tripForm/readings';
 import { warningsAbout, type TripWarning } from '@logbook/core/tripForm/warnings';
 import { useTexts } from '@/contexts/TextsContext';
+import { readCheckedTrips } from '@/services/logbook/records';
 import { showToast } from '@/stores/toastStore';
-import { useTrips } from './useLogbook';
+import { useLogbookQuery } from './useLogbook';
 import type { TripActions } from './useTripActions';
 
 /** Saving an open trip, and the reasons to ask the learner first. */
 export function useTripSaving(view: TripView) {
   const { t, km } = useTexts();
-  const trips = useTrips();
+  const trips = useLogbookQuery(['checkedTrips'], ({ database, accountId }) =>
+    readCheckedTrips(database, accountId),
+  );
 
   async function findWarnings(
     details = view.recording.details ?? NO_DETAILS,

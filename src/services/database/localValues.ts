@@ -26,5 +26,8 @@ export function localValue<Value>(name: string, schema: z.ZodType<Value>) {
         JSON.stringify(value),
       );
     },
+    async remove(sql: Sql, owner: string): Promise<void> {
+      await sql.run('DELETE FROM local_values WHERE account_id = ? AND name = ?', owner, name);
+    },
   };
 }

@@ -101,7 +101,6 @@ test('a journal lasts as long as its trip', async () => {
   const { recorder, view, logbook } = phone.app;
   const { tripId } = view().recording;
   await recorder.stop(ACCOUNT);
-  await (await import('./journal')).tidyJournals();
   await recorder.save(ACCOUNT);
   await recorder.start(ACCOUNT, PLAN);
   expect(journalsOn(phone)).toHaveLength(2);

@@ -5,11 +5,10 @@ import { Platform } from 'react-native';
 import { translators } from '@/i18n';
 import { isInFront, onAppStateChange } from '../appState';
 import { reportError } from '../crashReports';
-import { onLogbookChange } from '../logbook/changes';
 import type { TrackKey } from '../logbook/tracks';
 import { notify, withdraw } from '../notifications';
 import { languagePreference } from '../preferences';
-import { enterInJournal, tidyJournals } from './journal';
+import { enterInJournal } from './journal';
 
 const NOTICE_ID = 'openTheApp';
 /** Every start is made twice, which is no restart. */
@@ -58,7 +57,6 @@ export function watchSource(source: LocationSource, runningTrip: () => TrackKey 
     if (wasInFront !== isInFront()) enter('switched').catch(reportError);
     wasInFront = isInFront();
   });
-  onLogbookChange(() => void tidyJournals().catch(reportError));
 
   return {
     async start(purpose) {
@@ -71,7 +69,7 @@ export function watchSource(source: LocationSource, runningTrip: () => TrackKey 
       }
     },
     async stop() {
-      await Promise.all([withdraw(NOTICE_ID), tidyJournals()]).catch(reportError);
+      await withdraw(NOTICE_ID).catch(reportError);
       await source.stop();
     },
   } satisfies LocationSource;

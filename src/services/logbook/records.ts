@@ -11,6 +11,7 @@ import {
 import type { PlateUse } from '@logbook/core/cars/cars';
 import type { DatedDistance } from '@logbook/core/deadlines/derive';
 import type { Countable } from '@logbook/core/distance/total';
+import type { CheckedTrip } from '@logbook/core/tripForm/warnings';
 import type { Sql, SqlValue } from '../database/Database';
 
 // All SQL on the table `records`.
@@ -93,6 +94,16 @@ export const readDatedDistances = (sql: Sql, accountId: string) =>
     accountId,
     `${COUNTABLE}, 'startAt', start_at, 'startUtcOffset', body ->> 'startUtcOffset',
      'source', body ->> 'source'`,
+  );
+
+export const readCheckedTrips = (sql: Sql, accountId: string) =>
+  selectOfTrips<CheckedTrip>(
+    sql,
+    accountId,
+    `'id', id, 'distanceKm', distance_km, 'startAt', start_at, 'endAt', body -> 'endAt',
+     'startUtcOffset', body -> 'startUtcOffset', 'endUtcOffset', body -> 'endUtcOffset',
+     'odometerFrom', body -> 'odometerFrom', 'odometerTo', body -> 'odometerTo',
+     'plate', ifnull(body ->> 'plate', ''), 'simulated', body -> 'simulated'`,
   );
 
 /** Whether any trip is not a simulated one. */
@@ -198,11 +209,6 @@ export async function offerRefusedAgain(sql: Sql, accountId: string): Promise<vo
     accountId,
   );
 }
-
-/** A condition for a statement on another table. Both arguments are SQL, and never input. */
-export const tripExistsSql = (accountId: string, tripId: string): string =>
-  `EXISTS (SELECT 1 FROM records
-     WHERE account_id = ${accountId} AND kind = 'trip' AND id = ${tripId} AND body IS NOT NULL)`;
 
 /** For a server that was restored from a backup and may have lost what it once acknowledged. */
 export async function offerEverythingAgain(sql: Sql, accountId: string): Promise<void> {

@@ -1,3 +1,4 @@
+import { journalSchema } from '@logbook/core/diagnostics/journal';
 import {
   MAX_CHUNK_POINTS,
   packFix,
@@ -6,6 +7,7 @@ import {
   type PackedFix,
 } from '@logbook/core/model/fix';
 import type { Sql } from '../database/Database';
+import { localValue } from '../database/localValues';
 
 export interface TrackKey {
   accountId: string;
@@ -51,16 +53,30 @@ export async function readTrack(sql: Sql, key: TrackKey, firstPoint = 0): Promis
   );
 }
 
-export async function deleteTrack(sql: Sql, key: TrackKey): Promise<void> {
+/** Like `appendFixes`, in place of the chunks from `firstPoint` on. Run it in a transaction. */
+export async function replaceFixes(
+  sql: Sql,
+  key: TrackKey,
+  firstPoint: number,
+  fixes: readonly Fix[],
+): Promise<void> {
   await sql.run(
-    'DELETE FROM track_chunks WHERE account_id = ? AND trip_id = ?',
+    'DELETE FROM track_chunks WHERE account_id = ? AND trip_id = ? AND first_point >= ?',
     key.accountId,
     key.tripId,
+    firstPoint,
   );
+  await appendFixes(sql, key, firstPoint, fixes);
 }
 
 /** Stores a whole track in full chunks, as a saved trip has them. Run it in a transaction. */
-export async function replaceTrack(sql: Sql, key: TrackKey, fixes: readonly Fix[]): Promise<void> {
-  await deleteTrack(sql, key);
-  await appendFixes(sql, key, 0, fixes);
+export const replaceTrack = (sql: Sql, key: TrackKey, fixes: readonly Fix[]): Promise<void> =>
+  replaceFixes(sql, key, 0, fixes);
+
+/** What this phone did to the app while it recorded a track. It is never sent. */
+export const journalOf = (tripId: string) => localValue(`journal/${tripId}`, journalSchema);
+
+export async function deleteTrack(sql: Sql, key: TrackKey): Promise<void> {
+  await replaceTrack(sql, key, []);
+  await journalOf(key.tripId).remove(sql, key.accountId);
 }

@@ -70,9 +70,10 @@ describe('a drive', () => {
           'SELECT json_array_length(points) AS n FROM track_chunks',
         )
       ).map(({ n }) => n);
-    await rig.drive(fixes.slice(0, 10));
-    await rig.drive(fixes.slice(10), 4490);
-    expect((await sizes()).slice(9)).toEqual([1, 2000, 2000, 490]);
+    await rig.drive(fixes.slice(0, 243));
+    expect(await sizes()).toEqual([120, 120, 1, 1, 1]);
+    await rig.drive(fixes.slice(243), 4257);
+    expect(await sizes()).toEqual([120, 120, 2000, 2000, 260]);
     await rig.recorder.save(ACCOUNT);
     expect(await sizes()).toEqual([2000, 2000, 500]);
   });

@@ -6,23 +6,21 @@ import { z } from 'zod';
 import type { Database, Sql } from '../database/Database';
 import { localValue } from '../database/localValues';
 import { Logbook } from '../logbook/Logbook';
-import { appendFixes, deleteTrack, readTrack, replaceTrack } from '../logbook/tracks';
+import { appendFixes, deleteTrack, readTrack, replaceFixes, replaceTrack } from '../logbook/tracks';
 
 /** One that another release wrote reads as none, and the fixes are read in its place. */
-const latestCheckpoint = localValue<Checkpoint | null>(
+const latestCheckpoint = localValue<Checkpoint>(
   'checkpoint',
-  z
-    .object({
-      fixCount: z.int(),
-      heardAt: z.number(),
-      odometer: z.custom<Checkpoint['odometer']>((state) => Odometer.canResume(state)),
-    })
-    .nullable(),
+  z.object({
+    fixCount: z.int(),
+    heardAt: z.number(),
+    odometer: z.custom<Checkpoint['odometer']>((state) => Odometer.canResume(state)),
+  }),
 );
 
 async function writeProgress(sql: Sql, accountId: string, progress: Progress): Promise<void> {
   const { tripId, firstPoint, fixes, recording, checkpoint } = progress;
-  await appendFixes(sql, { accountId, tripId }, firstPoint, fixes);
+  await (checkpoint ? replaceFixes : appendFixes)(sql, { accountId, tripId }, firstPoint, fixes);
   if (checkpoint) await latestCheckpoint.write(sql, accountId, checkpoint);
   if (!recording) return;
   // Checked before writing, since a row that cannot be read back would block every later launch.
@@ -32,7 +30,7 @@ async function writeProgress(sql: Sql, accountId: string, progress: Progress): P
 
 async function forget(sql: Sql, accountId: string): Promise<void> {
   await sql.run('DELETE FROM recordings WHERE account_id = ?', accountId);
-  await latestCheckpoint.write(sql, accountId, null);
+  await latestCheckpoint.remove(sql, accountId);
 }
 
 export function recordingStore(open: () => Promise<Database>): RecordingStore {
@@ -45,7 +43,7 @@ export function recordingStore(open: () => Promise<Database>): RecordingStore {
       return Promise.all(
         rows.map(async ({ account_id: accountId, state }) => {
           const recording = readRecording(state);
-          const checkpoint = (await latestCheckpoint.read(database, accountId)) ?? undefined;
+          const checkpoint = await latestCheckpoint.read(database, accountId);
           const key = { accountId, tripId: recording.tripId };
           const fixes = await readTrack(database, key, checkpoint?.fixCount);
           return { accountId, recording, checkpoint, fixes };
