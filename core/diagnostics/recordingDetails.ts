@@ -1,5 +1,6 @@
 import { metresBetween } from '../distance/haversine';
 import type { Fix } from '../model/fix';
+import { lastIndexThat } from '../numbers';
 import { MINUTE, SECOND } from '../time/units';
 import type { Journal } from './journal';
 
@@ -31,7 +32,8 @@ function silencesOf({ fixes, startAt, endAt }: RecordedTrip) {
   const long: Silence[] = [];
   let longestMs = 0;
   for (let index = 0; index <= inOrder.length; index++) {
-    const [before, after] = [inOrder[index - 1], inOrder[index]];
+    const before = inOrder[index - 1];
+    const after = inOrder[index];
     const from = Math.max(before?.t ?? startAt, startAt);
     const to = Math.min(after?.t ?? endAt, endAt);
     longestMs = Math.max(longestMs, to - from);
@@ -40,9 +42,16 @@ function silencesOf({ fixes, startAt, endAt }: RecordedTrip) {
   return { long, longestMs };
 }
 
+/** The entries within a time, led by the one in force as it begins. */
+const during = (journal: Journal, from: number, to: number): Journal =>
+  journal.slice(
+    lastIndexThat(journal, ({ at }) => at < from),
+    lastIndexThat(journal, ({ at }) => at <= to) + 1,
+  );
+
 function backgroundMs(journal: Journal, from: number, to: number): number {
-  return journal.reduce((sum, { at, inFront }, index) => {
-    const until = Math.min(journal[index + 1]?.at ?? to, to);
+  return during(journal, from, to).reduce((sum, { at, inFront }, index, entries) => {
+    const until = entries[index + 1]?.at ?? to;
     return inFront ? sum : sum + Math.max(until - Math.max(at, from), 0);
   }, 0);
 }
@@ -51,9 +60,9 @@ function backgroundMs(journal: Journal, from: number, to: number): number {
  * For how long the system seems to have withheld fixes from a moving car. A tunnel ends by itself.
  * Battery saving ends when the app is opened or launched anew, or lets a trickle through.
  */
-export function withheldMs(trip: RecordedTrip): number {
+export function withheldMs(trip: RecordedTrip, silences = silencesOf(trip).long): number {
   const { journal } = trip;
-  const unseen = silencesOf(trip).long.filter(
+  const unseen = silences.filter(
     ({ from, to, before, after }) =>
       before &&
       after &&
@@ -61,7 +70,7 @@ export function withheldMs(trip: RecordedTrip): number {
       backgroundMs(journal, from, to) >= (to - from) / 2,
   );
   const endsWithTheApp = ({ to }: Silence) =>
-    journal.some(
+    during(journal, to - WAKING_MS, to + WAKING_MS).some(
       ({ at, event, inFront }) =>
         (event === 'launched' || (event === 'switched' && inFront)) &&
         Math.abs(at - to) <= WAKING_MS,
@@ -83,9 +92,10 @@ export function recordingDetails(trip: RecordedTrip) {
   const { startAt, endAt, fixes } = trip;
   const journal = trip.journal.filter(({ at }) => at <= endAt);
   const count = (event: string) => journal.filter((entry) => entry.event === event).length;
+  const { long, longestMs } = silencesOf(trip);
   return {
     fixesPerMinute: (fixes.length * MINUTE) / Math.max(endAt - startAt, SECOND),
-    longestSilenceMs: silencesOf(trip).longestMs,
+    longestSilenceMs: longestMs,
     phone:
       journal.length === 0
         ? null
@@ -94,7 +104,7 @@ export function recordingDetails(trip: RecordedTrip) {
             gpsRestarts: count('restarted'),
             refusals: count('refused'),
             backgroundMs: backgroundMs(journal, startAt, endAt),
-            withheldMs: withheldMs(trip),
+            withheldMs: withheldMs(trip, long),
             /** Each state that the permission was in, in order. */
             access: [...new Set(journal.map(({ access }) => access))],
             batterySaver: journal.some(({ batterySaver }) => batterySaver),

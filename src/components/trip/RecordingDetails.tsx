@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { Button, Facts, Icon, Label, ListRow } from '@/components/ui';
 import type { Fact } from '@/components/ui/Facts';
 import { useTexts } from '@/contexts/TextsContext';
+import { useFailureToast } from '@/hooks/useFailureToast';
 import { useJournal } from '@/hooks/useJournal';
 import { describeDevice, shareText } from '@/services/diagnostics/share';
 import { showToast } from '@/stores/toastStore';
@@ -42,7 +43,7 @@ function OpenDetails({ trip, fixes, reading }: RecordingDetailsProps) {
   const share = useMutation({
     mutationFn: shareText,
     onSuccess: (how) => how === 'copied' && showToast(t('diagnostics.copied')),
-    onError: () => showToast(t('diagnostics.notShared'), 'danger'),
+    onError: useFailureToast('diagnostics.notShared'),
   });
   if (!journal) return null;
 
