@@ -69,6 +69,7 @@ test(
     await shown(page, 'Who drove after Stop?').waitFor();
     await expectText(page, 'live-km', '25.1 km');
     await tap(page, 'Someone else drove');
+    await shown(page, /^Saved up to the break: 25.1 km, .+ – .+\. This is the next trip/).waitFor();
     await expectText(page, 'live-km', '0.0 km');
     await play(2300);
     await tap(page, 'Stop');

@@ -1,20 +1,24 @@
 import { agreesWithOdometer } from '../tripForm/readings';
 import type { EndedTrip } from './finishedTrip';
+import { suggestedRoadTypes } from './measured';
 import type { OpenTrip, TripData } from './OpenTrip';
 import { newRecording, planOf, RECORDING_RULES, type Recording } from './recording';
-import { overlaps, summaryOf } from './summary';
+import { overlaps, summaryOf, type Summary } from './summary';
 import type { Clock } from './TripClock';
 
 /**
  * What was typed before the trip became two. While it still runs, that was at the first Stop. On
- * the last summary it is about the whole way, so the reading at the end goes to the second trip.
+ * the last summary it is about the whole way, so the reading at the end goes to the second trip,
+ * and the first keeps only the road types that were measured on it.
  */
-function dividedDetails({ details, end }: Recording, firstKm: number) {
+function dividedDetails({ recording: { details, end }, fixes }: OpenTrip, first: Summary) {
   if (!details || !end) return { first: details, next: null };
   const { odometerFrom: from, odometerTo: to } = details;
-  const endsFirst = from !== null && to !== null && agreesWithOdometer(firstKm, to - from);
+  const endsFirst = from !== null && to !== null && agreesWithOdometer(first.km, to - from);
+  const measured = suggestedRoadTypes(first, fixes);
+  const roadTypes = details.roadTypes.filter((type) => measured.includes(type));
   return {
-    first: { ...details, odometerTo: endsFirst ? to : null },
+    first: { ...details, roadTypes, odometerTo: endsFirst ? to : null },
     next: { ...details, roadTypes: [], odometerFrom: null, odometerTo: endsFirst ? null : to },
   };
 }
@@ -51,7 +55,7 @@ export function splitAtDriverChange(
     const goesOn = trip.isRunning || after.km >= RECORDING_RULES.shortBelowKm;
     if (before.isShort || before.hasOpenDoubt || !goesOn) continue;
 
-    const typed = dividedDetails(recording, before.km);
+    const typed = dividedDetails(trip, before);
     const { tripId, startUtcOffset, details } = newRecording(planOf(recording), {
       tripId: newId(),
       simulated: recording.simulated,

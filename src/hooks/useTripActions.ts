@@ -1,9 +1,10 @@
 import type { Answer } from '@logbook/core/model/marks';
 import type { TripDetails } from '@logbook/core/model/trip';
-import type { Route } from '@logbook/core/places/routeText';
+import { routeText, type Route } from '@logbook/core/places/routeText';
 import type { Amendment } from '@logbook/core/recording/recording';
 import { useTexts } from '@/contexts/TextsContext';
 import { showToast } from '@/stores/toastStore';
+import { useLogbookEdit } from './useLogbook';
 import { currentOpenTrip, useRecorder } from './useOpenTrip';
 
 /** What a summary can do, to the open trip or to a saved one under review. */
@@ -17,13 +18,19 @@ export interface TripActions {
 }
 
 export function useTripActions(): TripActions {
-  const { t } = useTexts();
+  const { t, km } = useTexts();
+  const { mutate: announceSaved } = useLogbookEdit(async (logbook, tripId: string) => {
+    const saved = await logbook.find('trip', tripId);
+    if (!saved) return;
+    const trip = [km(saved.distanceKm), routeText(saved)].filter(Boolean).join(', ');
+    showToast(t('stretches.driverChanged', { trip }));
+  });
   const sendCommand = useRecorder();
 
   async function answer(given: Answer) {
     const before = currentOpenTrip()?.recording.tripId;
     await sendCommand('answer', given);
-    if (currentOpenTrip()?.recording.tripId !== before) showToast(t('stretches.driverChanged'));
+    if (before && currentOpenTrip()?.recording.tripId !== before) announceSaved(before);
   }
 
   return {

@@ -26,7 +26,7 @@ export const stretches = inBothLanguages(
     },
     iDrove: 'I drove',
     answerFirst: 'Say who drove, then you can save.',
-    driverChanged: 'The trip before the break is saved. This is the next one.',
+    driverChanged: 'Saved up to the break: %{trip}. This is the next trip.',
     title: 'What counts',
     name: {
       driven: 'Driven',
@@ -79,7 +79,7 @@ export const stretches = inBothLanguages(
     },
     iDrove: 'Ich bin gefahren',
     answerFirst: 'Sag, wer gefahren ist, dann kannst du speichern.',
-    driverChanged: 'Die Fahrt vor der Pause ist gespeichert. Das ist die nächste.',
+    driverChanged: 'Bis zur Pause gespeichert: %{trip}. Das ist die nächste Fahrt.',
     title: 'Was zählt',
     name: {
       driven: 'Gefahren',

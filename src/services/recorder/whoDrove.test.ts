@@ -94,6 +94,16 @@ describe('Stop, the car goes on for 20 minutes, "Keep driving"', () => {
     expect(trips).toMatchObject([both, both]);
   });
 
+  test('the first trip gets no road type that was chosen for the second', async () => {
+    const { rig, rest } = await resumed();
+    await rig.drive(rest, 10);
+    await rig.recorder.stop(ACCOUNT);
+    const roadTypes = ['town' as const, 'motorway' as const];
+    await rig.recorder.amend(ACCOUNT, { details: { ...NO_DETAILS, roadTypes } });
+    await rig.answer(false);
+    expect(await rig.logbook.trips()).toMatchObject([{ roadTypes: ['motorway'] }]);
+  });
+
   test('"I drove" counts the real way', async () => {
     const { rig, rest } = await resumed();
     await rig.answer(true);
