@@ -22,7 +22,7 @@ export default function Deadlines() {
         <Waiting on={[query]} />
       </Screen>
     );
-  const { profile } = query.data;
+  const { profile, stored } = query.data;
   const { deadlines, today } = outlook;
   if (editedId === undefined) return <DeadlineList outlook={outlook} profile={profile} />;
   if (editedId === 'permitEnd') return <PermitForm profile={profile} today={today} />;
@@ -32,6 +32,7 @@ export default function Deadlines() {
       deadline={
         deadlines.filter(isEditable).find(({ id }) => id === editedId) ?? newDeadline(editedId)
       }
+      record={stored.find(({ id }) => id === editedId)}
       context={{ profile, deadlines, today }}
     />
   );

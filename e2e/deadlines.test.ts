@@ -4,7 +4,7 @@ import { addDays } from '@logbook/core/time/calendar';
 import type { Page } from 'playwright-core';
 import { expect, it } from 'vitest';
 import { translators } from '../src/i18n';
-import { signIn, startWith, type Seed } from './support/account';
+import { seedAccount, signIn, startWith, type Seed } from './support/account';
 import { shown, tap, textOf } from './support/page';
 import { expectText, runProduct } from './support/product';
 import { enterTrip, fill } from './support/tripForm';
@@ -169,6 +169,29 @@ it(
     await expectText(page, 'next-deadline', /First training drive\s+Due since 1 Aug 2026/);
   },
 );
+
+it('keeps the day of a training done under 0.1.0 when its form is saved untouched', async () => {
+  const { token, ...account } = await seedAccount(product.url, {
+    trips: [tripOn('2026-08-01', 1000), tripOn('2026-09-10', 400)],
+  });
+  await fetch(`${product.url}/deadlines`, {
+    method: 'PUT',
+    headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
+    body: JSON.stringify([
+      sampleDeadline('trainingDrive1000', { done: true, dueAt: '2026-08-20' }),
+    ]),
+  });
+  const page = await newPhone();
+  await signIn(page, account);
+  await open(page, 'next-deadline');
+  await expectText(page, 'deadline-trainingDrive1000', /Done on 20 Aug 2026/);
+  await open(page, 'deadline-trainingDrive1000');
+  await tap(page, 'Save');
+  await page.getByRole('heading', { name: 'Deadlines' }).waitFor();
+  await page.reload();
+  await expectText(page, 'deadline-trainingDrive1000', /Done on 20 Aug 2026/);
+  await expectText(page, 'deadline-trainingDrive2000', /600.0 km to go/);
+});
 
 it(
   'says when a late first training takes the learner past 3,000 km',

@@ -55,11 +55,15 @@ function dateOfReaching(km: number, oldestFirst: readonly DatedDistance[]): stri
   return trip ? tripStart(trip).date : null;
 }
 
-/** A record from 0.1.0 or the plain routes may lack the day, or hold an appointment yet to come. */
+/**
+ * A record from 0.1.0 or the plain routes may lack the day. Its appointment then stands for that,
+ * unless it was still to come when the record was marked done.
+ */
 function dayDone({ done, doneOn, dueAt, updatedAt }: Deadline, today: string): string | null {
   if (!done) return null;
-  const days = [doneOn, dueAt, deviceWallTime(updatedAt).date];
-  return days.find((day) => day !== null && day <= today) ?? today;
+  const markedOn = deviceWallTime(updatedAt).date;
+  const day = doneOn ?? (dueAt !== null && dueAt < markedOn ? dueAt : markedOn);
+  return day < today ? day : today;
 }
 
 /** A trip of that very day follows the training only if it began once that was marked done. */

@@ -77,7 +77,7 @@ export function deadlineNote(deadline: CurrentDeadline, today: string, language:
   });
 }
 
-/** Takes the result of `kmPastTarget`. */
+/** Takes an outlook's `kmPastTarget`. */
 export const pastTargetText = (neededKm: number, language: Language): string =>
   translators[language]('note.pastTarget', {
     km: formatKm(neededKm, language),

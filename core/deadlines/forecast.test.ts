@@ -45,13 +45,22 @@ describe('the forecast', () => {
     expect(outlook({ trips, stored }).forecast?.goalKm).toBe(3200);
   });
 
+  it('aims at the km that Home says are needed while the first training is still open', () => {
+    const { forecast, kmPastTarget } = outlook({ trips: weekly(32) });
+    expect([forecast?.goalKm, kmPastTarget]).toEqual([3240, 3240]);
+  });
+
+  it('is not given once the target is reached', () => {
+    const stored = [doneOn('trainingDrive1000', '2026-04-01')];
+    expect(outlook({ trips: weekly(43), stored }).forecast).toBeNull();
+  });
+
   it.each([
     ['without trips', []],
     ['after two trips', weekly(2)],
     ['within the first two weeks', [12, 6, 0].map((days) => tripOn(addDays(TODAY, -days), 70))],
     ['after a break of eight weeks', [70, 63, 56].map((days) => tripOn(addDays(TODAY, -days), 70))],
     ['for a few metres', weekly(8).map((trip) => ({ ...trip, distanceKm: 0.3 }))],
-    ['once the target is reached', weekly(43)],
   ])('is not given %s', (_, trips) => {
     expect(outlook({ trips }).forecast).toBeNull();
   });
@@ -65,4 +74,10 @@ it.each([
 ])('at %d km with the first training %s, the km needed past 3,000 are %s', (km, first, needed) => {
   const stored = first === 'done' ? [doneOn('trainingDrive1000', '2026-09-01')] : [];
   expect(outlook({ trips: [tripOn('2026-08-01', km)], stored }).kmPastTarget).toBe(needed);
+});
+
+it('stops asking for km past 3,000 once they are driven', () => {
+  const trips = [tripOn('2026-08-01', 2200), tripOn('2026-09-20', 1000)];
+  const stored = [doneOn('trainingDrive1000', '2026-09-01')];
+  expect(outlook({ trips, stored }).kmPastTarget).toBeNull();
 });

@@ -1,5 +1,4 @@
 import { kmLeft, totalKm } from '../distance/total';
-import { L17 } from '../l17';
 import type { TripSource } from '../model/trip';
 import { addDays, daysBetween, startsFrom } from '../time/calendar';
 import { tripStart } from '../time/wallTime';
@@ -16,7 +15,6 @@ const PACE = { days: 8 * WEEK, minDays: 2 * WEEK, minTrips: 3, minKm: 20 };
 const PACED_SOURCES: readonly TripSource[] = ['tracked', 'manual', 'practice'];
 
 export interface Forecast {
-  /** The target, or the km of an open training that lies beyond it. */
   goalKm: number;
   kmPerWeek: number;
   reachedOn: string;
@@ -41,21 +39,37 @@ function kmPerDay(trips: readonly DatedDistance[], today: string): number | null
 }
 
 /**
- * Takes the result of `deriveDeadlines`. Null once the goal is reached, and with too little data.
+ * The least total that reaches the target and lets the open trainings be finished.
+ * A training that is still open cannot have taken place before today's total.
  */
-export function forecast(
-  { profile, trips, today }: DeadlineSources,
+export function kmNeeded(
+  { profile, trips }: DeadlineSources,
   deadlines: readonly CurrentDeadline[],
+): number {
+  const total = totalKm(trips);
+  let needed = 0;
+  for (const { done, dueAtKm, waitsFor, kmAfterPrevious } of trainingsIn(deadlines)) {
+    if (done) continue;
+    const afterOpenOne =
+      waitsFor && kmAfterPrevious ? Math.max(needed, total) + kmAfterPrevious : 0;
+    needed = Math.max(needed, dueAtKm, afterOpenOne);
+  }
+  return Math.max(profile.targetKm, needed);
+}
+
+/** Null once `goalKm` is reached, and with too little data. */
+export function forecast(
+  { trips, today }: DeadlineSources,
+  deadlines: readonly CurrentDeadline[],
+  goalKm: number,
 ): Forecast | null {
-  const open = deadlines.filter(({ done }) => !done);
-  const goalKm = Math.max(profile.targetKm, ...open.map(({ training }) => training?.dueAtKm ?? 0));
   const left = kmLeft(goalKm, totalKm(trips));
   const pace = left > 0 ? kmPerDay(trips, today) : null;
   if (pace === null) return null;
 
-  const [needed = null] = open
-    .flatMap(({ kind, calculatedDueAt: date }) => {
-      if (date === null || (kind !== 'examEarliest' && kind !== 'permitEnd')) return [];
+  const [needed = null] = deadlines
+    .flatMap(({ kind, done, calculatedDueAt: date }) => {
+      if (done || date === null || (kind !== 'examEarliest' && kind !== 'permitEnd')) return [];
       const days = daysBetween(today, date);
       return days < WEEK ? [] : [{ by: kind, date, kmPerWeek: Math.ceil((left * WEEK) / days) }];
     })
@@ -66,23 +80,4 @@ export function forecast(
     reachedOn: addDays(today, Math.ceil(left / pace)),
     needed,
   };
-}
-
-/**
- * The least total with which the open trainings can be finished, if that lies past the target.
- * A training that is still open cannot have taken place before today's total.
- */
-export function kmPastTarget(
-  { profile, trips }: DeadlineSources,
-  deadlines: readonly CurrentDeadline[],
-): number | null {
-  const total = totalKm(trips);
-  let needed = 0;
-  for (const { done, dueAtKm, waitsFor, kmAfterPrevious } of trainingsIn(deadlines)) {
-    if (done) continue;
-    const afterOpenOne =
-      waitsFor && kmAfterPrevious ? Math.max(needed, total) + kmAfterPrevious : 0;
-    needed = Math.max(needed, dueAtKm, afterOpenOne);
-  }
-  return needed > Math.max(profile.targetKm, L17.targetKm) ? needed : null;
 }

@@ -84,6 +84,16 @@ describe('the form of a deadline', () => {
       'doneOn: beforeEarlierTraining',
     ]);
   });
+
+  it('refuses to move a first training past the day of the second', () => {
+    const stored = [
+      doneOn('trainingDrive1000', '2026-06-10'),
+      doneOn('trainingDrive2000', '2026-09-10'),
+    ];
+    expect(submit('trainingDrive1000', { doneOn: '2026-09-11' }, stored)).toEqual([
+      'doneOn: afterLaterTraining',
+    ]);
+  });
 });
 
 it.each([

@@ -20,6 +20,7 @@ export type DateProblem =
   | 'beforeBirthday'
   | 'beforeCourse'
   | 'beforeEarlierTraining'
+  | 'afterLaterTraining'
   | 'earlierTrainingOpen';
 
 export interface DeadlineFormContext {
@@ -79,8 +80,10 @@ function dayProblem(
   if (!training) return;
   if (day < profile.courseDate) return 'beforeCourse';
   const trainings = trainingsIn(deadlines);
-  const earlierDay = trainings[trainings.findIndex((each) => each.kind === kind) - 1]?.doneOn;
+  const place = trainings.findIndex((each) => each.kind === kind);
+  const [earlierDay, laterDay] = [trainings[place - 1]?.doneOn, trainings[place + 1]?.doneOn];
   if (earlierDay && day < earlierDay) return 'beforeEarlierTraining';
+  if (laterDay && day > laterDay) return 'afterLaterTraining';
 }
 
 /** Turns the form of `deadline` into its record. */

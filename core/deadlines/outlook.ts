@@ -1,20 +1,24 @@
 import { totalKm } from '../distance/total';
+import { L17 } from '../l17';
 import { deriveDeadlines, type DeadlineSources } from './derive';
-import { forecast, kmPastTarget } from './forecast';
+import { forecast, kmNeeded } from './forecast';
 import { comingUp } from './order';
 
 /** Where the learner stands and what lies ahead. Home and the website show the same one. */
 export function outlookOf(sources: DeadlineSources) {
   const { profile, trips, today } = sources;
   const deadlines = deriveDeadlines(sources);
+  const total = totalKm(trips);
+  const goalKm = kmNeeded(sources, deadlines);
   return {
     today,
-    totalKm: totalKm(trips),
+    totalKm: total,
     targetKm: profile.targetKm,
     deadlines,
     comingUp: comingUp(deadlines, today),
-    forecast: forecast(sources, deadlines),
-    kmPastTarget: kmPastTarget(sources, deadlines),
+    forecast: forecast(sources, deadlines, goalKm),
+    /** The total still to reach, where a late first training has put it past the target. */
+    kmPastTarget: goalKm > Math.max(profile.targetKm, L17.targetKm, total) ? goalKm : null,
   };
 }
 export type Outlook = ReturnType<typeof outlookOf>;

@@ -1,8 +1,7 @@
-import { kmLeft } from '../distance/total';
 import { L17 } from '../l17';
 import { addDays } from '../time/calendar';
 import { dayjs } from '../time/dayjs';
-import type { CurrentDeadline, TrainingProgress } from './derive';
+import type { CurrentDeadline } from './derive';
 
 /** When to remind of a date, on this device's clock, and the calendar date on which that falls. */
 export const reminderTimes = (
@@ -14,6 +13,9 @@ export const reminderTimes = (
     return { date, at: dayjs(date).hour(L17.remindAtHour).valueOf() };
   });
 
-/** Whether its reminder mark lies between an earlier total and today's, however far back. */
-export const passedItsMark = (training: TrainingProgress, earlierKm: number): boolean =>
-  training.kmLeft <= L17.remindKmBefore && kmLeft(training.dueAtKm, earlierKm) > L17.remindKmBefore;
+/** The ids of the trainings whose km are nearly or wholly driven. */
+export const pastTheirMark = (deadlines: readonly CurrentDeadline[]): string[] =>
+  deadlines
+    .filter(({ training }) => training && training.kmLeft <= L17.remindKmBefore)
+    .map(({ id }) => id)
+    .sort();

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { carryOverTextSchema, NO_CARRY_OVER_TEXT, readCarryOver } from '../carryOver';
+import { dateOfAge } from '../deadlines/dates';
 import { L17 } from '../l17';
 import { calendarDateSchema, coordinateSchema, TEXT_LIMITS } from '../model/fields';
 import type { Profile } from '../model/profile';
@@ -16,26 +17,12 @@ const problem = (name: ProfileProblem) => ({ error: name });
 const isDate = (date: string) => calendarDateSchema.safeParse(date).success && date >= '1900';
 const dateField = z.string().refine(isDate, problem('notADate'));
 
-/**
- * Whole months of age. A birthday that a short month lacks counts from the first of the next, which
- * is never too early.
- */
-function monthsOld(birthDate: string, date: string): number {
-  const [born, then] = [dayjs.utc(birthDate), dayjs.utc(date)];
-  return (
-    (then.year() - born.year()) * 12 +
-    then.month() -
-    born.month() -
-    (then.date() < born.date() ? 1 : 0)
-  );
-}
-
 /** L17 is for teenagers. An adult may learn this way too, so it is asked about and not refused. */
 const UNUSUAL_AGE = 25;
 
 /** The age on the course date if the date of birth looks like a slip, and otherwise null. */
 export function unusualAge(birthDate: string, courseDate: string): number | null {
-  const age = Math.floor(monthsOld(birthDate, courseDate) / 12);
+  const age = dayjs.utc(courseDate).diff(dayjs.utc(birthDate), 'year');
   return age >= UNUSUAL_AGE ? age : null;
 }
 
@@ -62,7 +49,7 @@ export function profileFormSchema(today: string) {
       }),
     })
     .refine(
-      ({ birthDate, courseDate }) => monthsOld(birthDate, courseDate) >= L17.minAgeAtCourseMonths,
+      ({ birthDate, courseDate }) => courseDate >= dateOfAge(birthDate, L17.minAgeAtCourseMonths),
       {
         ...problem('tooYoung'),
         path: ['birthDate'],

@@ -10,6 +10,7 @@ import {
 } from '@logbook/core/deadlines/form';
 import { formatWhole } from '@logbook/core/format';
 import { L17 } from '@logbook/core/l17';
+import type { Deadline } from '@logbook/core/model/deadline';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
@@ -29,14 +30,17 @@ const isBlank = ({ kind, title, dueAt }: EditableDeadline) =>
 
 interface DeadlineFormProps {
   deadline: EditableDeadline;
+  /** A built-in deadline has none until it is edited. */
+  record?: Deadline;
   context: DeadlineFormContext;
 }
 
-export function DeadlineForm({ deadline: latest, context }: DeadlineFormProps) {
+export function DeadlineForm({ deadline: latest, record, context }: DeadlineFormProps) {
   const { t, language } = useTexts();
   // As it was opened: saving, deleting or another phone changes it while this screen still shows.
   const [deadline] = useState(latest);
   const [shown] = useState(() => deadlineAsText(deadline, context.today));
+  const [before] = useState(() => record ?? deadlineFromText(deadline, shown));
   const form = useForm({
     defaultValues: shown,
     resolver: zodResolver(deadlineFormSchema(deadline, context)),
@@ -48,7 +52,6 @@ export function DeadlineForm({ deadline: latest, context }: DeadlineFormProps) {
   const custom = kind === 'custom';
   const isNew = isBlank(deadline);
   const saving = useLogbookEdit(async (logbook, draft: DeadlineDraft) => {
-    const before = { ...deadlineFromText(deadline, shown), dueAt: deadline.ownDueAt };
     try {
       await logbook.save('deadline', draft, isNew ? undefined : before);
     } catch (error) {

@@ -1,3 +1,6 @@
+import { sameValue } from '@logbook/core/api/merge';
+import { deriveDeadlines } from '@logbook/core/deadlines/derive';
+import { pastTheirMark } from '@logbook/core/deadlines/reminders';
 import { totalKm } from '@logbook/core/distance/total';
 import { isCarryOver } from '@logbook/core/model/trip';
 import { deviceWallTime } from '@logbook/core/time/wallTime';
@@ -5,6 +8,7 @@ import { z } from 'zod';
 import { localValue } from '../database/localValues';
 import { readDeadlineSources } from '../deadlines/readDeadlineSources';
 import type { Logbook } from '../logbook/Logbook';
+import { countUnsynced } from '../logbook/records';
 import { SharedRun } from '../SharedRun';
 import { planReminders } from './plan';
 import type { RemindedDeadline, Reminders } from './Reminders';
@@ -15,10 +19,10 @@ import type { RemindedDeadline, Reminders } from './Reminders';
  */
 const lastSeen = localValue(
   'remindersLastSeen',
-  z.object({ totalKm: z.number(), paperKm: z.number().default(0) }),
+  z.object({ drivenKm: z.number(), passed: z.array(z.string()) }),
 );
 
-export interface ReminderParts {
+interface ReminderParts {
   reminders: Reminders;
   mayNotify: () => Promise<boolean>;
   signedInAccount: () => string | null;
@@ -44,8 +48,8 @@ export class ReminderService {
 
   /**
    * Runs one at a time, and calls that come during a run share the next. It never rejects.
-   * What the `server` brought, as in a restore, fires no km reminder: the phone that made it did
-   * that.
+   * What the `server` brought, as in a restore, fires no km reminder by itself: the phone that made
+   * it did that.
    */
   refresh(origin: 'phone' | 'server'): Promise<void> {
     this.changedOnPhone ||= origin === 'phone';
@@ -58,28 +62,34 @@ export class ReminderService {
     if (accountId === null) return this.apply([]);
 
     const logbook = await openLogbook(accountId);
-    const [sources, before] = await Promise.all([
+    const [unsynced, sources, before] = await Promise.all([
+      countUnsynced(logbook.database, accountId),
       readDeadlineSources(logbook),
       lastSeen.read(logbook.database, accountId),
     ]);
     if (!sources) return this.apply([]);
     const { profile, trips } = sources;
-    const seen = { totalKm: totalKm(trips), paperKm: totalKm(trips.filter(isCarryOver)) };
-    // An edit that was announced during the reading is already part of it.
-    const since = before && (changedBefore || this.changedOnPhone) ? before : seen;
-    // Km on paper were driven long ago, so entering them passes no mark.
-    const earlierKm = totalKm(trips.filter(isCarryOver), since.totalKm - since.paperKm);
-
     const today = deviceWallTime(Date.now()).date;
+    const deadlines = deriveDeadlines({ ...sources, today });
+    // Km on paper were driven long ago, so entering them passes no mark.
+    const drivenKm = totalKm(trips.filter((trip) => !isCarryOver(trip)));
+    const seen = { drivenKm, passed: pastTheirMark(deadlines) };
+
+    // An edit that was announced during the reading is already part of it.
+    const isOwnChange = changedBefore || this.changedOnPhone;
+    const justPassed =
+      isOwnChange && before && drivenKm > before.drivenKm
+        ? seen.passed.filter((id) => !before.passed.includes(id))
+        : [];
+    // No other phone knows of these trips, so none will see a mark that they pass with its own.
+    if (isOwnChange && unsynced.trips > 0) this.changedOnPhone = true;
+
     const wanted = profile.notificationsOn && (await mayNotify());
-    await this.apply(
-      wanted ? planReminders({ ...sources, today }, earlierKm, profile.language) : [],
-    );
+    await this.apply(wanted ? planReminders(deadlines, justPassed, today, profile.language) : []);
 
     // Last, so that a km reminder that failed is tried again. Nothing is written for an account
     // that may just have been erased.
-    const moved = before?.totalKm !== seen.totalKm || before.paperKm !== seen.paperKm;
-    if (moved && signedInAccount() === accountId)
+    if (!sameValue(before, seen) && signedInAccount() === accountId)
       await lastSeen.write(logbook.database, accountId, seen);
   }
 

@@ -1,16 +1,11 @@
-import {
-  deriveDeadlines,
-  type CurrentDeadline,
-  type DeadlineSources,
-  type TrainingProgress,
-} from '@logbook/core/deadlines/derive';
+import type { CurrentDeadline, TrainingProgress } from '@logbook/core/deadlines/derive';
 import {
   dateAhead,
   deadlineNote,
   deadlineTitle,
   formatMark,
 } from '@logbook/core/deadlines/describe';
-import { passedItsMark, reminderTimes } from '@logbook/core/deadlines/reminders';
+import { reminderTimes } from '@logbook/core/deadlines/reminders';
 import { formatDate, formatKm } from '@logbook/core/format';
 import type { Language } from '@logbook/core/model/fields';
 import { translators } from '@/i18n';
@@ -49,21 +44,20 @@ function kmReminder(
   return { key: 'km', title: deadlineTitle(deadline, language), body: `${distance} ${advice}` };
 }
 
-/**
- * Every open deadline with its reminders. A km reminder is due if its mark lies past `earlierKm`.
- */
+/** Every open deadline with its reminders. Those named in `justPassed` get their km reminder. */
 export const planReminders = (
-  sources: DeadlineSources,
-  earlierKm: number,
+  deadlines: readonly CurrentDeadline[],
+  justPassed: readonly string[],
+  today: string,
   language: Language,
 ): RemindedDeadline[] =>
-  deriveDeadlines(sources)
+  deadlines
     .filter(({ done }) => !done)
     .map((deadline) => {
       const { id, training } = deadline;
       const byKm =
-        training && passedItsMark(training, earlierKm)
-          ? [kmReminder(deadline, training, sources.today, language)]
+        training && justPassed.includes(id)
+          ? [kmReminder(deadline, training, today, language)]
           : [];
       return { id, reminders: [...byKm, ...dateReminders(deadline, language)] };
     });

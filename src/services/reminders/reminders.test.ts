@@ -111,6 +111,12 @@ async function startApp() {
       done(logbook.save('profile', sampleProfile(changes))),
     setDeadline: (kind: Deadline['kind'], changes: Partial<Deadline>) =>
       done(logbook.save('deadline', sampleDeadline(kind, changes))),
+    /** The server acknowledges all that this phone has sent. */
+    async acknowledge() {
+      await logbook.database.run('UPDATE records SET pending = 0');
+      announceChange({ accountId: ACCOUNT, origin: 'server' });
+      await settled();
+    },
     async pull(id: string, distanceKm: number) {
       const body = sampleTrip({ id, distanceKm });
       const record = { kind: 'trip', id, updatedAt: body.updatedAt, body };
@@ -149,7 +155,7 @@ afterEach(() => {
 });
 
 describe('km reminders', () => {
-  beforeEach(() => app.drive('earlier', 890));
+  beforeEach(() => app.drive('earlier', 890).then(app.acknowledge));
 
   it('notifies of the first training when 15 km are added to 890, and only once', async () => {
     expect(phone.delivered).toEqual([]);
@@ -188,6 +194,25 @@ describe('km reminders', () => {
     expect(phone.delivered).toEqual([
       'Second training drive: Due in 100.0 km. Book it with your driving school.',
     ]);
+  });
+
+  it('is not repeated for a forgotten trip from before the first training', async () => {
+    await app.drive('before', 284.5);
+    await app.setDeadline('trainingDrive1000', { done: true, doneOn: '2026-09-01' });
+    phone.delivered = [];
+    await app.drive('after', 905, Date.UTC(2026, 8, 20));
+    await app.acknowledge();
+    await app.drive('forgotten', 15, Date.UTC(2026, 7, 20));
+    expect(phone.delivered).toEqual([expect.stringMatching(/^Second .* Due in 95.0 km/)]);
+  });
+
+  it('comes when only the trips of two offline phones together pass the mark', async () => {
+    await app.drive('offline', 6);
+    app = await startApp();
+    await app.resume();
+    await app.pull('other-phone', 9);
+    await app.acknowledge();
+    expect(phone.delivered).toEqual([FIRST_TRAINING]);
   });
 
   it('is armed again by a deletion', async () => {
