@@ -3,16 +3,17 @@ import { StartTripButton } from '@/components/drive/StartTripButton';
 import { TripList } from '@/components/history/TripList';
 import { EmptyState, IconAction, Screen, Waiting } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
-import { useTrips } from '@/hooks/useLogbook';
+import { useHistory } from '@/hooks/useHistory';
 
 export default function History() {
   const { t } = useTexts();
   const router = useRouter();
-  const trips = useTrips();
+  const { history, queries, ...list } = useHistory();
+  const hasRows = history !== null && (history.tripCount > 0 || history.hasPaper);
   return (
     <Screen
       title={t('history.title')}
-      scrollsItself={!!trips.data?.length}
+      scrollsItself={hasRows}
       actions={
         <IconAction
           icon="add"
@@ -21,10 +22,10 @@ export default function History() {
         />
       }
     >
-      {!trips.data ? (
-        <Waiting on={[trips]} />
-      ) : trips.data.length > 0 ? (
-        <TripList trips={trips.data} />
+      {!history ? (
+        <Waiting on={queries} />
+      ) : hasRows ? (
+        <TripList history={history} {...list} />
       ) : (
         <EmptyState icon="car-outline" title={t('history.empty')} text={t('history.emptyText')}>
           <StartTripButton />

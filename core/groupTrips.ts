@@ -1,5 +1,8 @@
+import type { DatedDistance } from './deadlines/derive';
 import { totalKm } from './distance/total';
 import type { Trip } from './model/trip';
+import { startsFrom } from './time/calendar';
+import { dayjs } from './time/dayjs';
 import { tripStart } from './time/wallTime';
 
 /** The groups come in the order in which their keys first appear. */
@@ -20,11 +23,8 @@ export function groupTrips<T extends Trip>(
 /** The month (`YYYY-MM`) in which the trip began. */
 export const monthOf = (trip: Trip): string => tripStart(trip).date.slice(0, 7);
 
-export const byMonth = <T extends Trip>(
-  trips: readonly T[],
-): { month: string; km: number; trips: T[] }[] =>
-  [...groupTrips(trips, monthOf)].map(([month, ofMonth]) => ({
-    month,
-    km: totalKm(ofMonth),
-    trips: ofMonth,
-  }));
+export function kmInMonth(trips: readonly DatedDistance[], month: string): number {
+  const next = dayjs.utc(month).add(1, 'month').format('YYYY-MM');
+  const [fromIt, fromNext] = [startsFrom(month), startsFrom(next)];
+  return totalKm(trips.filter((trip) => fromIt(trip) && !fromNext(trip)));
+}

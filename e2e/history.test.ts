@@ -1,5 +1,6 @@
 // @module-tag long
 import { tripOn } from '@logbook/core/test/deadlines';
+import { sampleTrip } from '@logbook/core/test/samples';
 import { addDays } from '@logbook/core/time/calendar';
 import { expect, it } from 'vitest';
 import { startWith } from './support/account';
@@ -28,6 +29,29 @@ it('finds one outing among forty school runs, keeps the total, and adds a trip',
   await shown(page, 'No trip matches').waitFor();
   await tap(page, 'Add trip manually');
   await field(page, 'Distance in km').waitFor();
+});
+
+it('sums and searches all trips while it lists only the newest, and scrolls to the oldest', async () => {
+  const page = await product.newPhone();
+  const ofMay = Array.from({ length: 220 }, (_, index) =>
+    sampleTrip({ id: `may-${index}`, distanceKm: 2, startAt: Date.UTC(2026, 4, 2, 2 * index) }),
+  );
+  const oldest = { ...tripOn('2026-03-01', 31), startPlace: 'Golling' };
+  await startWith(product, page, { trips: [oldest, ...ofMay] });
+  await tap(page, 'History');
+  for (const text of ['in 221 trips', '440.0 km']) await shown(page, text).waitFor();
+  await expectText(page, 'total-km', '471.0 km');
+  await expect
+    .poll(async () => {
+      await page.mouse.move(180, 500);
+      await page.mouse.wheel(0, 5000);
+      return shown(page, /^Golling/).count();
+    })
+    .toBe(1);
+
+  await page.reload();
+  await field(page, 'Search').fill('golling');
+  await shown(page, 'One trip found: 31.0 km').waitFor();
 });
 
 it('offers a replay on Home until there is a real trip, and then in Settings', async () => {

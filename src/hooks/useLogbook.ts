@@ -1,4 +1,4 @@
-import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useTexts } from '@/contexts/TextsContext';
 import { RecordDeletedError, type Logbook } from '@/services/logbook/Logbook';
 import { openLogbook } from '@/services/logbook/openLogbook';
@@ -14,11 +14,13 @@ import { useFailureToast } from './useFailureToast';
 export function useLogbookQuery<Result>(
   key: readonly (string | number)[],
   read: (logbook: Logbook) => Promise<Result>,
+  placeholderData?: typeof keepPreviousData,
 ) {
   const accountId = useSessionStore((session) => session.accountId);
   return useQuery({
     queryKey: [...logbookKey(accountId ?? ''), ...key],
     queryFn: accountId === null ? skipToken : async () => read(await openLogbook(accountId)),
+    placeholderData,
     staleTime: Infinity,
     retry: 1,
   });
@@ -49,7 +51,8 @@ export function useLogbookEdit<Input = void, Result = void>(
 export const useProfile = () => useLogbookQuery(['profile'], (logbook) => logbook.profile());
 export const useCompanions = () =>
   useLogbookQuery(['companions'], (logbook) => logbook.list('companion'));
+/** When the limit grows, the trips read so far stay until the others have arrived. */
 export const useTrips = (limit = -1) =>
-  useLogbookQuery(['trips', limit], (logbook) => logbook.trips(limit));
+  useLogbookQuery(['trips', limit], (logbook) => logbook.trips(limit), keepPreviousData);
 export const useTrip = (id: string) =>
   useLogbookQuery(['trip', id], (logbook) => logbook.find('trip', id));

@@ -1,36 +1,27 @@
 import { totalKm } from '@logbook/core/distance/total';
 import { formatMonth } from '@logbook/core/format';
-import { isCarryOver, type Trip } from '@logbook/core/model/trip';
-import { byMonth } from '@logbook/core/groupTrips';
-import { tripSearch } from '@logbook/core/searchTrips';
-import { useDeferredValue, useMemo, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { TripRow } from '@/components/trip/TripRow';
 import { Card, EmptyState, Label, screenContent, Section, TextField } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
-import { useCompanionNames } from '@/hooks/useCompanionNames';
-import type { Stored } from '@/services/logbook/records';
+import type { History } from '@/hooks/useHistory';
 import { space } from '@/theme';
 
-export function TripList({ trips }: { trips: Stored<Trip>[] }) {
+interface TripListProps {
+  history: History;
+  /** What is in the search field. */
+  typed: string;
+  onType: (text: string) => void;
+  onEndReached: () => void;
+}
+
+export function TripList({ history, typed, onType, onEndReached }: TripListProps) {
   const { t, km, language } = useTexts();
-  const companionNames = useCompanionNames();
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed);
-  const search = useMemo(
-    () => tripSearch(trips, companionNames, language),
-    [trips, companionNames, language],
-  );
-  const found = useMemo(() => search(query), [search, query]);
-  const sections = useMemo(
-    () => byMonth(found).map((month) => ({ ...month, key: month.month, data: month.trips })),
-    [found],
-  );
-  const count = trips.filter((trip) => !isCarryOver(trip)).length;
-  const isAnyOnPaper = count < trips.length;
+  const { months, found, tripCount, hasPaper, companionNames } = history;
   return (
     <SectionList
-      sections={sections}
+      sections={months}
+      onEndReached={onEndReached}
       extraData={companionNames}
       stickySectionHeadersEnabled={false}
       initialNumToRender={12}
@@ -42,12 +33,12 @@ export function TripList({ trips }: { trips: Stored<Trip>[] }) {
         <View style={styles.head}>
           <Card style={styles.total}>
             <Label testID="total-km" variant="figure">
-              {km(totalKm(trips))}
+              {km(history.totalKm)}
             </Label>
             <Label ink="quietInk">
               {[
-                count > 0 && t('history.tripCount', { count }),
-                isAnyOnPaper && t('protocol.paper.title'),
+                tripCount > 0 && t('history.tripCount', { count: tripCount }),
+                hasPaper && t('protocol.paper.title'),
               ]
                 .filter(Boolean)
                 .join(' + ')}
@@ -57,12 +48,12 @@ export function TripList({ trips }: { trips: Stored<Trip>[] }) {
             label={t('history.search.label')}
             placeholder={t('history.search.placeholder')}
             hint={
-              found !== trips && found.length > 0
+              found?.length
                 ? t('history.search.found', { count: found.length, km: km(totalKm(found)) })
                 : undefined
             }
             value={typed}
-            onChangeText={setTyped}
+            onChangeText={onType}
             inputMode="search"
             autoCorrect={false}
             clearButtonMode="while-editing"
@@ -75,7 +66,7 @@ export function TripList({ trips }: { trips: Stored<Trip>[] }) {
       renderSectionHeader={({ section }) => (
         <View style={styles.month}>
           <Section
-            title={formatMonth(section.month, language)}
+            title={formatMonth(section.key, language)}
             aside={
               <Label variant="smallStrong" ink="quietInk">
                 {km(section.km)}
