@@ -1,4 +1,5 @@
 import { LISTED_KINDS } from '@logbook/core/api/kinds';
+import { doneOn } from '@logbook/core/test/deadlines';
 import { simulateDrive } from '@logbook/core/test/drives';
 import { sampleCompanion, sampleTrip } from '@logbook/core/test/samples';
 import { DAY } from '@logbook/core/time/units';
@@ -214,7 +215,10 @@ it('counts all of 1,500 trips and lists them a page at a time', async () => {
   const trips = Array.from({ length: 1500 }, (_, index) =>
     sampleTrip({ id: `trip-${index}`, distanceKm: 2.1, startAt: startAt + (index * DAY) / 3 }),
   );
-  const page = await visitWebsite(product, { trips });
+  const page = await visitWebsite(product, {
+    trips,
+    deadlines: [doneOn('trainingDrive1000', '2025-06-10')],
+  });
   expect(await textOf(page, 'total')).toBe('3,150.0 km');
   await shown(page, 'Target reached').waitFor();
   await page.getByRole('link', { name: 'Trips' }).click();

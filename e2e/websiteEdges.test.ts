@@ -1,4 +1,6 @@
 // @module-tag long
+import { carryOverTrip } from '@logbook/core/carryOver';
+import { doneOn, tripOn } from '@logbook/core/test/deadlines';
 import { sampleCompanion, sampleTrip } from '@logbook/core/test/samples';
 import type { Page } from 'playwright-core';
 import { expect, it } from 'vitest';
@@ -44,6 +46,23 @@ it('shows a long name whole where there is room', async () => {
   await expect.poll(async () => (await lines.allTextContents()).join(' ')).toContain(name);
   await page.setViewportSize({ width: 320, height: 640 });
   await expect.poll(async () => (await lines.allTextContents())[1]).toMatch(/…$/);
+});
+
+it('does not call the target reached while a late first training needs more km', async () => {
+  const page = await visitWebsite(product, {
+    trips: [tripOn('2026-08-01', 1200), tripOn('2026-08-02', 1200), tripOn('2026-09-10', 700)],
+    deadlines: [doneOn('trainingDrive1000', '2026-09-01')],
+  });
+  expect(await page.getByRole('region', { name: 'Driven so far' }).innerText()).toMatch(
+    /3,100.0 km\s+of 3,000 km\s+You need at least 3,400.0 km in all/,
+  );
+});
+
+it('draws no empty charts for a logbook that has only km from paper', async () => {
+  const paper = carryOverTrip('paper-1', { km: 1200, date: '2026-08-01' });
+  const page = await visitWebsite(product, { trips: [{ ...paper, updatedAt: 1 }] });
+  await chart(page, 'Kilometres over time');
+  expect(await page.getByText('Show as table').count()).toBe(1);
 });
 
 it('tells two companions of one name apart', async () => {

@@ -37,7 +37,7 @@ describe.each(LOOKS)('whole and accessible in $language, $colorScheme', (look) =
 
     await page.context().clearCookies();
     await signInToWebsite(page, await seedAccount(product.url, awkwardLogbook(look.language)));
-    for (const width of [360, 1280]) {
+    for (const width of [320, 360, 1280]) {
       await page.setViewportSize({ width, height: 740 });
       await page.locator('nav a').first().click();
       await page.locator('summary').first().click();

@@ -14,19 +14,14 @@
 }
 
 .note,
-.remark,
 .forecast {
   color: var(--quiet-ink);
   font-size: var(--type-small);
 }
 
-.remark,
 .forecast {
   padding-top: var(--space-tight);
   border-top: 1px solid var(--hairline);
-}
-
-.forecast {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(9em, 1fr));
   gap: var(--space-tight) var(--space-normal);

@@ -3,26 +3,16 @@ import {
   deadlineStatus,
   deadlineTitle,
   forecastFigures,
-  pastTargetText,
 } from '@logbook/core/deadlines/describe';
 import { isOverdue } from '@logbook/core/deadlines/order';
-import { outlookOf } from '@logbook/core/deadlines/outlook';
-import { deviceWallTime } from '@logbook/core/time/wallTime';
+import type { Outlook } from '@logbook/core/deadlines/outlook';
 import { useTexts } from '../contexts/TextsContext';
-import { useLogbook, useAccount } from '../hooks/useAccount';
 import styles from './DeadlinePanel.module.css';
 import { Panel } from './ui';
 
-export function DeadlinePanel() {
+export function DeadlinePanel({ outlook }: { outlook: Outlook }) {
   const { t, language } = useTexts();
-  const { profile, trips, deadlines } = useLogbook();
-  const today = deviceWallTime(useAccount().dataUpdatedAt).date;
-  const { comingUp, forecast, kmPastTarget } = outlookOf({
-    profile,
-    trips,
-    stored: deadlines,
-    today,
-  });
+  const { comingUp, forecast, today } = outlook;
   return (
     <Panel title={t('progress.nextDeadline')}>
       {comingUp.length === 0 && <p className={styles.title}>{t('progress.noDeadline')}</p>}
@@ -38,9 +28,6 @@ export function DeadlinePanel() {
           </div>
         );
       })}
-      {kmPastTarget !== null && (
-        <p className={styles.remark}>{pastTargetText(kmPastTarget, language)}</p>
-      )}
       {forecast && (
         <div data-testid="forecast" className={styles.forecast}>
           {forecastFigures(forecast, language).map(({ value, caption }) => (

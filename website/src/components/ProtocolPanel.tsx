@@ -11,7 +11,10 @@ import { Action, Panel } from './ui';
 export function ProtocolPanel() {
   const { t, language } = useTexts();
   const { trips, printouts, profile, companions } = useLogbook();
-  const news = useMemo(() => protocolEntries(trips, 'new', printouts), [trips, printouts]);
+  const news = useMemo(
+    () => (printouts.length > 0 ? protocolEntries(trips, 'new', printouts) : null),
+    [trips, printouts],
+  );
   const print = (content: ProtocolEntries) =>
     void printInBrowser(protocolHtml({ ...content, profile, companions, language }));
   return (
@@ -20,7 +23,7 @@ export function ProtocolPanel() {
         <Action onClick={() => print(protocolEntries(trips, ALL_TRIPS, printouts))}>
           {t('site.protocol.all')}
         </Action>
-        {printouts.length > 0 && news.entries.length > 0 && (
+        {news && news.entries.length > 0 && (
           <Action variant="raised" onClick={() => print(news)}>
             {t('site.protocol.new')}
           </Action>

@@ -8,7 +8,8 @@
 
 .figures strong {
   color: var(--ink);
-  font-size: var(--type-hero);
+  /* The total stays on one line, however narrow the phone and large the text. */
+  font-size: min(var(--type-hero), 13vw);
   font-variant-numeric: tabular-nums;
   font-weight: 600;
   line-height: 1.15;

@@ -68,5 +68,6 @@
   .pages a {
     flex: 1;
     min-height: var(--touch-target);
+    padding-inline: 0;
   }
 }

@@ -15,6 +15,7 @@
 .alternative table {
   width: 100%;
   border-collapse: collapse;
+  font-size: min(1em, 6vw);
   font-variant-numeric: tabular-nums;
 }
 

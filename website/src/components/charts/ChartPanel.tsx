@@ -27,6 +27,7 @@ export function ChartPanel<Row extends Datum>({
 }: ChartPanelProps<Row>) {
   const { t } = useTexts();
   const [tableOpen, setTableOpen] = useState(false);
+  if (rows.length === 0) return null;
   if (whenEmpty && rows.every((row) => row.value === 0))
     return <Panel title={title} notes={[whenEmpty]} />;
   return (
