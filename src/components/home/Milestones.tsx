@@ -72,7 +72,7 @@ function Stage({ kind, done, dueAtKm, waitsFor, share }: StageProps) {
       <Label variant="smallStrong" maxFontSizeMultiplier={1.4} style={styles.text}>
         {formatMark(dueAtKm, language)}
       </Label>
-      <Label variant="caption" ink="quietInk" maxFontSizeMultiplier={1.4} style={styles.text}>
+      <Label variant="caption" ink="quietInk" maxFontSizeMultiplier={1.2} style={styles.text}>
         {t(`home.milestones.${kind}`)}
       </Label>
     </View>

@@ -12,7 +12,7 @@ const SHORTCUTS = [
   { href: '/export', icon: 'document-text-outline', label: 'home.export' },
 ] as const;
 
-/** A toolbar in Home's footer, quieter than Start trip. */
+/** A toolbar in Home's footer, quieter than Start trip. Like a tab bar, it keeps to one row. */
 export function Shortcuts() {
   const { t } = useTexts();
   const { palette } = useAppearance();
@@ -25,10 +25,14 @@ export function Shortcuts() {
           role="button"
           aria-label={t(label)}
           onPress={oncePerTap(() => router.navigate(href))}
-          style={({ pressed }) => [styles.shortcut, pressed && { backgroundColor: palette.raised }]}
+          style={({ pressed }) => [
+            styles.shortcut,
+            href === '/manual-trip' && styles.givesWay,
+            pressed && { backgroundColor: palette.raised },
+          ]}
         >
           <Icon name={icon} size={22} ink="brandInk" />
-          <Label variant="caption" centred maxFontSizeMultiplier={1.2}>
+          <Label variant="caption" centred maxFontSizeMultiplier={1.1}>
             {t(label)}
           </Label>
         </Pressable>
@@ -40,7 +44,6 @@ export function Shortcuts() {
 const styles = StyleSheet.create({
   shortcuts: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     marginTop: -space.hair,
     marginHorizontal: -space.tight,
   },
@@ -48,9 +51,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: '30%',
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.hair,
     borderRadius: corner.control,
   },
+  // Its label alone has a space to break at in both languages.
+  givesWay: { flexShrink: 1 },
 });
