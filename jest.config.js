@@ -11,7 +11,7 @@ const project = (platform) => ({
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   resolver: 'react-native-worklets/jest/resolver.js',
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(@hookform|make-plural|'),
+    pattern.replace('(?!(', '(?!(@hookform|flatbush|make-plural|'),
   ),
 });
 
