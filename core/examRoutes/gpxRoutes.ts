@@ -18,7 +18,7 @@ function parse(text: string) {
 /** The nearest spot of each time that the line comes by, in their order. */
 function passesOf(line: RouteLine, point: GpxPoint): number[] {
   const passes: number[] = [];
-  for (const { along } of line.spotsNear(point, ON_THE_LINE_M).sort((a, b) => a.offset - b.offset))
+  for (const { along } of line.spotsNear(point, ON_THE_LINE_M))
     if (passes.every((pass) => Math.abs(pass - along) > 3 * ON_THE_LINE_M)) passes.push(along);
   return passes.sort((a, b) => a - b);
 }

@@ -15,6 +15,7 @@ export interface Lead {
 
 /** Finds the parts of a line that a car may be following, when nobody knows where it joined. */
 export class Leads {
+  /** The oldest first. */
   all: Lead[] = [];
 
   constructor(
@@ -28,21 +29,23 @@ export class Leads {
 
   add(position: Coordinate, movedM: number): void {
     this.advance(position, movedM);
-    const spots = this.line.spotsNear(position, this.radiusM).sort((a, b) => a.offset - b.offset);
-    for (const { along } of spots) {
+    for (const { along } of this.line.spotsNear(position, this.radiusM)) {
       if (this.all.every((lead) => Math.abs(lead.along - along) > SAME_LEAD_M))
         this.all.push({ along, followedM: 0, movedM: 0 });
     }
   }
 
-  /** Follows the leads that there are, without searching the whole line for new ones. */
+  /** Follows the leads that there are, without searching for new ones. */
   advance(position: Coordinate, movedM: number): void {
-    this.all = this.all.flatMap((lead) => {
+    const kept: Lead[] = [];
+    for (const lead of this.all) {
       const spot = this.line.spotAhead(lead.along, position, movedM, this.radiusM);
-      if (!spot) return [];
+      // A street that is driven both ways starts a second lead, which later meets the older one.
+      if (!spot || kept.some(({ along }) => along === spot.along)) continue;
       const followedM = lead.followedM + spot.along - lead.along;
-      return { along: spot.along, followedM, movedM: lead.movedM + movedM };
-    });
+      kept.push({ along: spot.along, followedM, movedM: lead.movedM + movedM });
+    }
+    this.all = kept;
   }
 
   clear(): void {

@@ -1,6 +1,7 @@
 import { metresBetween } from '../distance/haversine';
 import type { Waypoint } from '../model/examRoute';
 import type { Coordinate } from '../model/fields';
+import { lastIndexThat } from '../numbers';
 import { heading, turnBetween } from './headings';
 import { Leads, type Lead } from './Leads';
 import { RouteLine } from './RouteLine';
@@ -135,7 +136,7 @@ export class RouteGuide {
       this.whereabouts = this.whereaboutsBeside(position);
       return;
     }
-    this.reached = this.cues.filter((cue) => cue.along <= along).length;
+    this.reached = this.cuesUpTo(along);
     this.current = null;
     this.moveTo(along, position);
   }
@@ -164,19 +165,25 @@ export class RouteGuide {
   }
 
   private headsForTurn({ along, followedM }: Lead, position: Coordinate): boolean {
+    const turn = this.cues[this.cuesUpTo(along)];
     // The last cue is no turn, and ending the route needs the full proof.
-    const turn = this.cues.slice(0, -1).find((cue) => cue.along > along);
-    if (!turn || turn.along - along > JOIN_AFTER_M || followedM < HEADING_OVER_M / 2) return false;
+    if (!turn || turn === this.cues.at(-1)) return false;
+    if (turn.along - along > JOIN_AFTER_M || followedM < HEADING_OVER_M / 2) return false;
     const before = this.recent.find((past) => metresBetween(past, position) >= HEADING_OVER_M);
     if (!before) return false;
     const lineHeading = this.line.headingAt(along, HEADING_OVER_M);
     return Math.abs(turnBetween(lineHeading, heading(before, position))) <= SAME_HEADING_DEGREES;
   }
 
+  private cuesUpTo(along: number): number {
+    const isPassed = (cue?: Cue) => cue !== undefined && cue.along <= along;
+    return isPassed(this.cues[0]) ? lastIndexThat(this.cues, isPassed) + 1 : 0;
+  }
+
   private whereaboutsBeside(position: Coordinate): 'nearby' | Astray {
-    const isWithin = (radiusM: number) => this.line.spotsNear(position, radiusM).length > 0;
     const was = this.whereabouts;
-    if (!isWithin(OFF_ROUTE_M) || (was === 'offRoute' && !isWithin(REACHED_M))) return 'offRoute';
+    const radiusM = was === 'offRoute' ? REACHED_M : OFF_ROUTE_M;
+    if (this.line.spotsNear(position, radiusM).length === 0) return 'offRoute';
     return !this.begun || was === 'onLine' || was === 'nearby' ? 'nearby' : 'rejoining';
   }
 }

@@ -28,3 +28,19 @@ it('copes with a waypoint that is given twice', () => {
     { along: expect.closeTo(50, 1), offset: expect.closeTo(10, 1) },
   ]);
 });
+
+it('finds each waypoint by its distance, among legs of very unequal length', () => {
+  const legM = fc.oneof(fc.integer({ min: 0, max: 3 }), fc.integer({ min: 100, max: 3000 }));
+  fc.assert(
+    fc.property(fc.array(legM, { minLength: 1, maxLength: 40 }), (legs) => {
+      let eastM = 0;
+      const points = waypointsAt([0, 0], ...legs.map((m, at) => [(eastM += m), at % 2] as const));
+      const line = new RouteLine(points);
+      const places = [-Infinity, ...points.map((_, at) => line.alongOfPoint(at)), Infinity];
+      const expected = [points[0]!, ...points, points.at(-1)!];
+      for (const [at, along] of places.entries())
+        expect(metresBetween(line.pointAt(along), expected[at]!)).toBeLessThan(0.001);
+    }),
+    { seed: 1, numRuns: 100 },
+  );
+});
