@@ -3,11 +3,11 @@ import { StartScreen } from '@/components/drive/StartScreen';
 import { SummaryScreen } from '@/components/drive/SummaryScreen';
 import { Label } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
-import { useOpenTrip, wholeView } from '@/hooks/useOpenTrip';
+import { useShownTrip } from '@/hooks/useOpenTrip';
 
 export default function LiveTrip() {
   const { t } = useTexts();
-  const view = useOpenTrip(wholeView);
+  const view = useShownTrip();
   if (view)
     return view.recording.end ? <SummaryScreen view={view} /> : <RunningScreen view={view} />;
   return (

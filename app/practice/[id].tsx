@@ -5,11 +5,11 @@ import { MockExamStartScreen } from '@/components/practice/MockExam';
 import { OtherTripScreen } from '@/components/practice/OtherTripScreen';
 import { PracticeScreen } from '@/components/practice/PracticeScreen';
 import { PracticeStartScreen } from '@/components/practice/PracticeStartScreen';
-import { useOpenTrip, wholeView } from '@/hooks/useOpenTrip';
+import { useShownTrip } from '@/hooks/useOpenTrip';
 
 export default function RoutePractice() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const view = useOpenTrip(wholeView);
+  const view = useShownTrip();
   if (!view)
     return id === MOCK_EXAM_ID ? <MockExamStartScreen /> : <PracticeStartScreen routeId={id} />;
   if (view.recording.examRouteId !== id) return <OtherTripScreen />;

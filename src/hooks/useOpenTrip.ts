@@ -1,4 +1,5 @@
 import type { TripView } from '@logbook/core/recording/tripView';
+import { useState } from 'react';
 import { recorder } from '@/services/recorder';
 import { useOpenTripStore } from '@/stores/openTripStore';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -17,6 +18,18 @@ export const currentOpenTrip = (): TripView | undefined =>
   useOpenTripStore.getState().views[useSessionStore.getState().accountId ?? ''];
 
 export const wholeView = (view: TripView | undefined) => view;
+
+/**
+ * For the screen that a trip runs on. A saved or discarded trip stays until that screen has closed,
+ * which would otherwise offer Start on its way out.
+ */
+export function useShownTrip(): TripView | undefined {
+  const view = useOpenTrip(wholeView);
+  const [ended, setEnded] = useState<TripView>();
+  const latestEnded = view ? (view.recording.end ? view : undefined) : ended;
+  if (latestEnded !== ended) setEnded(latestEnded);
+  return view ?? latestEnded;
+}
 
 type Command =
   | 'start'
