@@ -6,6 +6,7 @@ import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import Svg from 'react-native-svg';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import type { MapDrawingProps } from './mapContent';
+import { mapLines } from './mapLines';
 import { NUMBERED_PIN_RADIUS as RADIUS, NumberedPin } from './NumberedPin';
 
 const MARGIN = 1.3;
@@ -16,7 +17,7 @@ interface Line {
   points: readonly Coordinate[];
   colour: string;
   width: number;
-  dashed?: boolean;
+  dashed: boolean;
 }
 
 interface Pin {
@@ -38,19 +39,11 @@ const lookOf = (lines: Line[], pins: Pin[]) =>
   ]);
 
 export function GoogleMap(props: MapDrawingProps) {
-  const { extent, track = [], leftOut = [], doubtful = [], route, start, end, position } = props;
+  const { extent, start, end, position } = props;
   const { palette, scheme } = useAppearance();
-  const lines: Line[] = [
-    ...(route ? [{ points: route, colour: palette.fieldEdge, width: 6 }] : []),
-    ...leftOut.map(({ points }) => ({ points, colour: palette.fieldEdge, width: 3, dashed: true })),
-    ...doubtful.map(({ points }) => ({ points, colour: palette.caution, width: 4, dashed: true })),
-    ...track.map(({ points, bridged }) => ({
-      points,
-      colour: palette.brand,
-      width: 4,
-      dashed: bridged,
-    })),
-  ];
+  const lines = mapLines(props).flatMap(({ parts, ink, width, dashes }) =>
+    parts.map(({ points }): Line => ({ points, colour: palette[ink], width, dashed: !!dashes })),
+  );
   const pins = [
     ...(props.numbered ?? []).map((at, index) => ({
       at,

@@ -9,6 +9,7 @@ import { useAppearance } from '@/contexts/AppearanceContext';
 import { useTexts } from '@/contexts/TextsContext';
 import { space } from '@/theme';
 import type { MapDrawingProps } from './mapContent';
+import { mapLines } from './mapLines';
 import { NumberedPin } from './NumberedPin';
 import { SketchLabels } from './SketchLabels';
 
@@ -37,16 +38,13 @@ export function TrackSketch(props: MapDrawingProps) {
 
 function Sketch({
   extent,
-  track = [],
-  leftOut = [],
-  doubtful = [],
-  route,
   start,
   end,
   position,
   numbered = [],
   width,
   height,
+  ...content
 }: MapDrawingProps & { width: number; height: number }) {
   const { palette } = useAppearance();
   const { language } = useTexts();
@@ -59,16 +57,6 @@ function Sketch({
           `${index ? 'L' : 'M'}${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`,
       )
       .join('');
-  const gaps = track.filter(({ bridged }) => bridged);
-  const driven = track.filter(({ bridged }) => !bridged);
-  // From the lowest to the topmost.
-  const lines = [
-    { id: 'route', parts: route ? [{ points: route }] : [], ink: palette.fieldEdge, weight: 6 },
-    { id: 'left-out', parts: leftOut, ink: palette.fieldEdge, weight: 3, dashes: '1 7' },
-    { id: 'doubtful', parts: doubtful, ink: palette.caution, weight: 4, dashes: '8 8' },
-    { id: 'track', parts: driven, ink: palette.brand, weight: 4 },
-    { id: 'gaps', parts: gaps, ink: palette.brand, weight: 3, dashes: '4 8' },
-  ].filter(({ parts }) => parts.length > 0);
   const [startPin, endPin, car] = [start, end, position].map((pin) => pin && project(pin));
   const rim = { stroke: palette.bar, strokeWidth: 2 };
   const barMetres = scaleBarMetres((metresPerPoint * width) / 4);
@@ -81,12 +69,12 @@ function Sketch({
   return (
     <>
       <Svg width={width} height={height}>
-        {lines.map(({ id, parts, ink, weight, dashes }) => (
+        {mapLines(content).map(({ id, parts, ink, width: weight, dashes }) => (
           <Path
             key={id}
             testID={`map-${id}`}
             d={parts.map(({ points }) => pathOf(points)).join('')}
-            stroke={ink}
+            stroke={palette[ink]}
             strokeWidth={weight}
             strokeDasharray={dashes}
             {...ROUNDED}
