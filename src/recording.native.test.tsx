@@ -39,9 +39,11 @@ test('a locked phone renders and reads nothing, and its trip is cut in the revie
   await tap('Review');
   const bar = await screen.findByTestId('range-bar', { includeHiddenElements: true }, WAIT);
   // Between the handles' centres lie 280 points, and so 20 for a km.
-  fireEvent(bar, 'layout', { nativeEvent: { layout: { width: 308 } } });
-  fireEvent(bar, 'responderGrant', { nativeEvent: { pageX: 324, locationX: 294 } });
-  fireEvent(bar, 'responderMove', { nativeEvent: { pageX: 30 + 14 + 103 } });
+  const touch = (pageX: number) => ({ nativeEvent: { pageX, pageY: 400, locationX: pageX - 30 } });
+  await act(async () => bar.props.onLayout({ nativeEvent: { layout: { width: 308 } } }));
+  bar.props.onStartShouldSetResponder(touch(324));
+  expect(bar.props.onMoveShouldSetResponder(touch(300))).toBe(true);
+  await act(async () => bar.props.onResponderMove(touch(30 + 14 + 103)));
   expect(screen.getByTestId('summary-km').props.children).toBe('5.0 km');
   await tap('Confirm');
   expect(await see('Trip saved: 5.0 km')).toHaveLength(1);

@@ -5,6 +5,7 @@ import { corner, TOUCH_TARGET, type Palette } from '@/theme';
 
 const HANDLE = 28;
 const SNAP_POINTS = 8;
+const TREMBLE_POINTS = 4;
 
 type Handle = 'start' | 'end';
 
@@ -26,15 +27,27 @@ interface RangeBarProps {
 export function RangeBar({ length, start, end, bands, onDrag }: RangeBarProps) {
   const { palette } = useAppearance();
   const [width, setWidth] = useState(0);
-  const held = useRef<{ handle: Handle; zeroX: number }>(null);
+  const held = useRef<{ handle: Handle; x: number; y: number; zeroX: number }>(null);
   const perPoint = length / Math.max(1, width - HANDLE);
 
-  function grab({ nativeEvent: { pageX, locationX } }: GestureResponderEvent) {
+  function touch({ nativeEvent: { pageX, pageY, locationX } }: GestureResponderEvent) {
     const value = (locationX - HANDLE / 2) * perPoint;
     const handle = start !== undefined && value < (start + end) / 2 ? 'start' : 'end';
-    held.current = { handle, zeroX: pageX - locationX + HANDLE / 2 };
-    // Keeps Android's scroll view from taking the gesture over.
-    return true;
+    held.current = { handle, x: pageX, y: pageY, zeroX: pageX - locationX + HANDLE / 2 };
+    return false;
+  }
+
+  /** A finger that sets off up or down is scrolling, and must not change any km. */
+  function isDrag({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) {
+    if (!held.current) return false;
+    const [across, down] = [Math.abs(pageX - held.current.x), Math.abs(pageY - held.current.y)];
+    if (Math.max(across, down) < TREMBLE_POINTS) return false;
+    if (down > across) letGo();
+    return across >= down;
+  }
+
+  function letGo() {
+    held.current = null;
   }
 
   function drag({ nativeEvent: { pageX } }: GestureResponderEvent) {
@@ -52,10 +65,14 @@ export function RangeBar({ length, start, end, bands, onDrag }: RangeBarProps) {
       testID="range-bar"
       style={styles.bar}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => true}
+      onStartShouldSetResponder={touch}
+      onMoveShouldSetResponder={isDrag}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={grab}
+      // Keeps Android's scroll view from taking the drag over.
+      onResponderGrant={() => true}
       onResponderMove={drag}
+      onResponderRelease={letGo}
+      onPointerUp={letGo}
     >
       <View style={[styles.rail, { backgroundColor: palette.fieldEdge }]} />
       {(bands ?? [{ start: start ?? end, end, ink: 'brand' }]).map((band, index) => (
@@ -88,8 +105,8 @@ const styles = StyleSheet.create({
     height: TOUCH_TARGET,
     justifyContent: 'center',
     pointerEvents: 'box-only',
-    // A browser would take the drag for a scroll, and drop its last moves.
-    touchAction: 'none',
+    // A browser would take a sideways drag for a scroll too, and drop its last moves.
+    touchAction: 'pan-y',
   },
   rail: { height: 2, marginHorizontal: HANDLE / 2 },
   band: { position: 'absolute', height: 8 },
