@@ -5,6 +5,7 @@ export default function NotFound() {
   const router = useRouter();
   return (
     <FailureScreen
+      first
       title="common.notFound.title"
       text="common.notFound.body"
       action="common.toHome"

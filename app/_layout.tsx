@@ -1,27 +1,20 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import { useEffect } from 'react';
 import { AppStack } from '@/components/shell/AppStack';
 import { Chrome } from '@/components/shell/Chrome';
+import { CrashScreen } from '@/components/shell/CrashScreen';
 import { FailureScreen } from '@/components/shell/FailureScreen';
 import { Providers } from '@/components/shell/Providers';
 import { RecorderPulse } from '@/components/shell/RecorderPulse';
 import { useLaunch } from '@/hooks/useLaunch';
-import { reportError } from '@/services/crashReports';
 import { OpenElsewhereError } from '@/services/database/appDatabase';
 import { NewerDatabaseError } from '@/services/database/migrations';
 
 export const unstable_settings = { initialRouteName: 'index' };
 
-export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
-  useEffect(() => reportError(error), [error]);
+export function ErrorBoundary(props: ErrorBoundaryProps) {
   return (
-    <Providers>
-      <FailureScreen
-        title="common.crashed.title"
-        text="common.crashed.body"
-        action="common.retry"
-        onAction={() => void retry()}
-      />
+    <Providers {...useLaunch().data}>
+      <CrashScreen first {...props} />
     </Providers>
   );
 }
@@ -46,6 +39,7 @@ export default function Root() {
   return (
     <Providers>
       <FailureScreen
+        first
         title="common.cannotOpen.title"
         text={`common.cannotOpen.${causeOf(launch.error)}`}
         action="common.retry"

@@ -2,6 +2,7 @@ import { Stack, useSitemap } from 'expo-router';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { useProfileLanguage } from '@/hooks/useProfileLanguage';
 import { useSessionStore } from '@/stores/sessionStore';
+import { CrashScreen } from './CrashScreen';
 
 const OUTSIDE_THE_LOGBOOK = ['sign-in', 'onboarding', '+not-found'];
 
@@ -22,9 +23,13 @@ export function AppStack() {
   useProfileLanguage();
   return (
     <Stack
+      // A screen fails alone, so that the way back, the language and a running trip's pulse stay.
+      unstable_screenErrorBoundary={CrashScreen}
       screenOptions={{
         headerShown: false,
         animation: 'slide_from_right',
+        // From iOS 26 on, dragging a track's handle to the right would also leave the screen.
+        fullScreenGestureEnabled: false,
         contentStyle: { backgroundColor: palette.page },
       }}
     >
