@@ -107,10 +107,7 @@ test('a returning learner on a clean phone waits for the logbook and is never of
   page.on('framenavigated', (frame) => visited.push(frame.url()));
   await page.route('**/sync*', (route) => route.abort());
   await passSignInPage(page, account);
-  const failure = shown(
-    page,
-    'Your logbook could not be loaded. Check your connection and try again.',
-  );
+  const failure = shown(page, 'Your logbook could not be loaded');
   await failure.waitFor();
   await page.reload();
   await failure.waitFor();

@@ -3,9 +3,11 @@
 import { createHash } from 'node:crypto';
 import { expect, jest, test } from '@jest/globals';
 import { SIGN_IN } from '@logbook/core/api/signIn';
+import * as format from '@logbook/core/format';
+import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 import { File, Paths } from 'expo-file-system';
-import { DeviceEventEmitter, Linking } from 'react-native';
+import { Appearance, DeviceEventEmitter, Keyboard, Linking, StyleSheet } from 'react-native';
 import { redirectSystemPath } from '../app/+native-intent';
 import { endSession, sessionToken } from './services/session';
 import {
@@ -163,11 +165,70 @@ test('a focused field is scrolled clear of the keyboard and of the buttons on to
   open('manual-trip');
   await see('Distance in km');
   const last = (type: string) => screen.UNSAFE_getAllByType(type as never).at(-1)!;
-  const save = within(last('KeyboardStickyView')).getByRole('button', { name: 'Save' });
+  // The last one holds the toasts.
+  const footer = screen.UNSAFE_getAllByType('KeyboardStickyView' as never).at(-2)!;
+  const save = within(footer).getByRole('button', { name: 'Save' });
   const before = last('KeyboardAwareScrollView').props.bottomOffset;
   fireEvent(save, 'layout', { nativeEvent: { layout: { height: 80 } } });
   const form = last('KeyboardAwareScrollView');
   expect(within(form).getByLabelText('Distance in km')).toBeTruthy();
   expect(form.props.bottomOffset).toBe(before + 80);
   expect(within(last('KeyboardProvider')).getByText('Distance in km')).toBeTruthy();
+});
+
+test('a dialog closes the keyboard, which would cover its buttons', async () => {
+  open('trip/[id]', 'trip-1');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await see('Melk');
+  expect(dismiss).not.toHaveBeenCalled();
+  await tap('Delete');
+  await see('Delete this trip?');
+  expect(dismiss).toHaveBeenCalledTimes(1);
+});
+
+test('a toast rides on the keyboard, just above the buttons of the screen in front', async () => {
+  const layOut = async (name: string, height: number) =>
+    fireEvent(await screen.findByRole('button', { name }, WAIT), 'layout', {
+      nativeEvent: { layout: { height } },
+    });
+  const bottom = () => StyleSheet.flatten(screen.getByTestId('toasts').props.style).bottom;
+  open('index');
+  await layOut('Start trip', 140);
+  const onHome = bottom();
+  await tap('Add trip manually');
+  await layOut('Save', 80);
+  expect([screen.getByTestId('toasts').type, bottom()]).toEqual([
+    'KeyboardStickyView',
+    onHome - 60,
+  ]);
+  await tap('Back');
+  expect(bottom()).toBe(onHome);
+});
+
+test('the chosen theme is also that of the phone’s pickers, keyboard and bars', async () => {
+  const setScheme = jest.spyOn(Appearance, 'setColorScheme');
+  open('settings');
+  for (const name of ['Dark', 'System']) {
+    const choice = await screen.findByRole('radio', { name }, WAIT);
+    await act(async () => fireEvent.press(choice));
+  }
+  expect(setScheme.mock.calls.slice(-2)).toEqual([['dark'], ['unspecified']]);
+});
+
+test('a screen that crashes keeps a phone awake that records only in front', async () => {
+  phone.background = 'denied';
+  open('drive');
+  await see(/^Number plate/);
+  await tap('Start');
+  await waitFor(() => expect(isKeepingAwake()).toBe(true), WAIT);
+  const quiet = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const broken = jest.spyOn(format, 'formatMonth').mockImplementation(() => {
+    throw new Error('Broken on purpose');
+  });
+  await act(async () => router.navigate('/history'));
+  await see('Something went wrong');
+  expect(isKeepingAwake()).toBe(true);
+  for (const spy of [broken, quiet]) spy.mockRestore();
+  await tap('Try again');
+  await see('May 2026');
 });

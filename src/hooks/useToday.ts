@@ -1,16 +1,16 @@
 import { MINUTE } from '@logbook/core/time/units';
 import { deviceWallTime } from '@logbook/core/time/wallTime';
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { onAppStateChange } from '@/services/appState';
 
 const today = (): string => deviceWallTime(Date.now()).date;
 
 function watchClock(check: () => void): () => void {
   const timer = setInterval(check, MINUTE);
-  const waking = AppState.addEventListener('change', check);
+  const stopWatching = onAppStateChange(check);
   return () => {
     clearInterval(timer);
-    waking.remove();
+    stopWatching();
   };
 }
 

@@ -11,9 +11,6 @@ const SHOWN_FOR_MS = 6 * SECOND;
 /** Several, since saving a trip can bring a reminder at the same moment. */
 export const useToastStore = create<{ toasts: ToastMessage[] }>(() => ({ toasts: [] }));
 
-/** The height of each open screen's footer, whose buttons a toast must not cover. */
-export const useFooterHeights = create<Record<string, number>>(() => ({}));
-
 export function showToast(text: string, tone: ToastMessage['tone'] = 'info'): void {
   const toast = { text, tone };
   useToastStore.setState(({ toasts }) => ({

@@ -1,7 +1,7 @@
 import { useTexts } from '@/contexts/TextsContext';
 import { useSignOut } from '@/hooks/useAccountActions';
 import { useSyncState } from '@/hooks/useSyncState';
-import { Button, EmptyState, Notice, Screen, Waiting } from '../ui';
+import { Button, EmptyState, Screen, Waiting } from '../ui';
 
 /**
  * Stands between Sign-in and whatever follows, until the server has said whether the account has a
@@ -16,15 +16,19 @@ export function RestoreScreen() {
   );
   return (
     <Screen first title={t('common.appName')} footer={footer}>
-      <EmptyState icon="cloud-download-outline" title={t('account.restore.title')}>
-        {failed ? (
-          <Notice tone="danger" text={t('account.restore.failed')}>
-            <Button label={t('common.retry')} busy={syncing} onPress={() => void syncNow()} />
-          </Notice>
-        ) : (
+      {failed ? (
+        <EmptyState
+          icon="cloud-offline-outline"
+          title={t('account.restore.failed')}
+          text={t('account.restore.retry')}
+        >
+          <Button label={t('common.retry')} busy={syncing} onPress={() => void syncNow()} />
+        </EmptyState>
+      ) : (
+        <EmptyState icon="cloud-download-outline" title={t('account.restore.title')}>
           <Waiting />
-        )}
-      </EmptyState>
+        </EmptyState>
+      )}
     </Screen>
   );
 }

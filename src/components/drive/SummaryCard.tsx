@@ -7,7 +7,7 @@ import { plateField, type TripDetailsText } from '@logbook/core/tripForm/details
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Label } from '@/components/ui';
+import { Button, Card, Label, Spread } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useCompanionNames } from '@/hooks/useCompanionNames';
 import type { TripActions } from '@/hooks/useTripActions';
@@ -48,7 +48,7 @@ export function SummaryCard({ view, actions, route, isReview }: SummaryCardProps
   ];
   return (
     <Card testID="summary-row" style={styles.card}>
-      <View style={styles.head}>
+      <Spread>
         <Label testID="summary-km" variant="figure">
           {km(view.km)}
         </Label>
@@ -60,7 +60,7 @@ export function SummaryCard({ view, actions, route, isReview }: SummaryCardProps
             {timesIn(recording, view)} · {formatDuration(view.endAt - startAt)}
           </Label>
         </View>
-      </View>
+      </Spread>
       {way !== '' && <Label variant="strong">{way}</Label>}
       <Label variant="small" ink="quietInk">
         {facts.filter(Boolean).join(' · ')}
@@ -82,11 +82,4 @@ export function SummaryCard({ view, actions, route, isReview }: SummaryCardProps
 
 const styles = StyleSheet.create({
   card: { gap: space.hair, paddingTop: space.tight, paddingBottom: 0 },
-  head: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.tight,
-  },
 });

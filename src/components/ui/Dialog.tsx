@@ -1,14 +1,14 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { useTexts } from '@/contexts/TextsContext';
 import { corner, space } from '@/theme';
-import { Button } from './Button';
+import { Button, InNotice } from './Button';
 import { DoubleTapShield } from './doubleTap';
 import { Label } from './Label';
 
 interface DialogProps {
-  visible: boolean;
   title: string;
   text: string;
   confirmLabel: string;
@@ -20,8 +20,18 @@ interface DialogProps {
 }
 
 /** Every confirmation, and the only user of react-native-modal. */
-export function Dialog({
-  visible,
+export function Dialog({ visible, ...dialog }: DialogProps & { visible: boolean }) {
+  // Unmounting skips the closing animation, during which iOS would refuse to present the next
+  // screen or dialog.
+  if (!visible) return null;
+  return (
+    <InNotice value={false}>
+      <OpenDialog {...dialog} />
+    </InNotice>
+  );
+}
+
+function OpenDialog({
   title,
   text,
   confirmLabel,
@@ -33,12 +43,15 @@ export function Dialog({
 }: DialogProps) {
   const { t } = useTexts();
   const { palette } = useAppearance();
-  // Unmounting skips the closing animation, during which iOS would refuse to present the next
-  // screen or dialog.
-  if (!visible) return null;
+  // By itself, the backdrop does not follow a browser's window.
+  const { width, height } = useWindowDimensions();
+  // It would cover the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       isVisible
+      deviceWidth={width}
+      deviceHeight={height}
       style={styles.screen}
       aria-label={title}
       animationIn="fadeIn"
@@ -51,13 +64,13 @@ export function Dialog({
       <View
         style={[styles.dialog, { backgroundColor: palette.bar, borderColor: palette.hairline }]}
       >
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.texts}>
           <Label role="heading" aria-level={2} variant="title">
             {title}
           </Label>
-          <Label ink="quietInk" style={styles.text}>
-            {text}
-          </Label>
+          <Label ink="quietInk">{text}</Label>
+        </ScrollView>
+        <View style={styles.buttons}>
           <Button
             variant={destructive ? 'destructive' : 'filled'}
             label={confirmLabel}
@@ -65,7 +78,7 @@ export function Dialog({
             onPress={onConfirm}
           />
           <Button variant="raised" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
-        </ScrollView>
+        </View>
       </View>
       <DoubleTapShield />
     </Modal>
@@ -82,6 +95,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: corner.card,
   },
-  content: { gap: space.tight, padding: space.wide },
-  text: { marginBottom: space.tight },
+  texts: { gap: space.tight, padding: space.wide, paddingBottom: space.tight },
+  buttons: { gap: space.tight, padding: space.wide, paddingTop: space.tight },
 });

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '@/theme';
 import { Card } from './Card';
 import { Label } from './Label';
+import { Spread } from './Spread';
 
 export interface Fact {
   label: string;
@@ -17,26 +18,21 @@ export function Facts({ facts }: { facts: readonly Fact[] }) {
       {facts
         .filter(({ value }) => value)
         .map(({ label, value, nested }) => (
-          <View key={label} accessible style={[styles.fact, nested && styles.nested]}>
+          <Spread key={label} accessible style={[styles.fact, nested && styles.nested]}>
             <Label variant={nested ? 'small' : 'body'} ink="quietInk" style={styles.shrinking}>
               {label}
             </Label>
             <Label variant={nested ? 'small' : 'body'} style={styles.shrinking}>
               {value}
             </Label>
-          </View>
+          </Spread>
         ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  fact: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.normal,
-  },
+  fact: { columnGap: space.normal },
   nested: { paddingLeft: space.normal },
   shrinking: { flexShrink: 1 },
 });

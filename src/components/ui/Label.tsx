@@ -1,6 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useAppearance } from '@/contexts/AppearanceContext';
-import { typeface, typeSize } from '@/theme';
+import { LARGEST_TEXT, typeface, typeSize } from '@/theme';
 
 export type Ink = 'ink' | 'quietInk' | 'brandInk' | 'danger' | 'caution' | 'good' | 'onFill';
 
@@ -10,14 +10,15 @@ interface LabelProps extends TextProps {
   centred?: boolean;
 }
 
+/** The large figures are already readable, and would no longer fit a line. */
+const LIMITS: Partial<Record<keyof typeof variants, number>> = { hero: 1, figure: 1.2 };
+
 /** All text in the app. */
 export function Label({ variant = 'body', ink = 'ink', centred, style, ...text }: LabelProps) {
   const { palette } = useAppearance();
-  // The large figures are already readable, and would leave the screen at the largest text sizes.
-  const maxFontSizeMultiplier = variant === 'hero' || variant === 'figure' ? 1.2 : undefined;
   return (
     <Text
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      maxFontSizeMultiplier={LIMITS[variant] ?? LARGEST_TEXT}
       style={[variants[variant], { color: palette[ink] }, centred && styles.centred, style]}
       {...text}
     />

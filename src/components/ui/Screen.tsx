@@ -33,8 +33,9 @@ export function Screen({ title, first, actions, footer, scrollsItself, children 
   const { palette } = useAppearance();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
-  const [footerHeight, setFooterHeight] = useState(0);
-  useKeepToastsAbove(footer ? footerHeight : 0);
+  const [buttonsHeight, setButtonsHeight] = useState(0);
+  const footerHeight = footer ? buttonsHeight : 0;
+  useKeepToastsAbove(footerHeight);
   const bar = { backgroundColor: palette.bar, borderColor: palette.hairline };
   return (
     <View style={[styles.fill, { backgroundColor: palette.page }]}>
@@ -66,7 +67,7 @@ export function Screen({ title, first, actions, footer, scrollsItself, children 
           children
         ) : (
           <KeyboardAwareScrollView
-            bottomOffset={(footer ? footerHeight : 0) + UNDER_A_FIELD}
+            bottomOffset={footerHeight + UNDER_A_FIELD}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[screenContent, styles.stack]}
@@ -81,7 +82,7 @@ export function Screen({ title, first, actions, footer, scrollsItself, children 
           {footer ? (
             <View
               style={[styles.column, styles.buttons]}
-              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+              onLayout={({ nativeEvent }) => setButtonsHeight(nativeEvent.layout.height)}
             >
               {footer}
             </View>
@@ -112,7 +113,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: TOUCH_TARGET + space.tight,
-    paddingHorizontal: space.hair,
+    padding: space.hair,
   },
   mark: { paddingHorizontal: space.tight + space.hair },
   footer: { borderTopWidth: 1 },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
 import { Label } from './Label';
+import { Spread } from './Spread';
 
 interface SectionProps {
   title: string;
@@ -13,7 +14,7 @@ interface SectionProps {
 export function Section({ title, aside, children }: SectionProps) {
   return (
     <View style={styles.section}>
-      <View style={styles.head}>
+      <Spread>
         <Label
           role="heading"
           aria-level={2}
@@ -24,7 +25,7 @@ export function Section({ title, aside, children }: SectionProps) {
           {title}
         </Label>
         {aside}
-      </View>
+      </Spread>
       {children}
     </View>
   );
@@ -32,12 +33,5 @@ export function Section({ title, aside, children }: SectionProps) {
 
 const styles = StyleSheet.create({
   section: { gap: space.tight },
-  head: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.tight,
-  },
   title: { flexShrink: 1, textTransform: 'uppercase', letterSpacing: 0.5 },
 });

@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useAppearance } from '@/contexts/AppearanceContext';
-import { TOUCH_TARGET } from '@/theme';
+import { LARGEST_TEXT, TOUCH_TARGET } from '@/theme';
 import { Field, useInputStyle, type FieldProps } from './Field';
 
 export function TextField({
@@ -10,13 +10,15 @@ export function TextField({
   error,
   ...input
 }: FieldProps & Omit<TextInputProps, 'style'> & { ref?: Ref<TextInput> }) {
-  const { palette, scheme } = useAppearance();
+  const { palette } = useAppearance();
   const box = useInputStyle(error);
   return (
     <Field label={label} hint={hint} error={error}>
       <TextInput
         aria-label={label}
-        keyboardAppearance={scheme}
+        aria-invalid={Boolean(error)}
+        accessibilityHint={error ?? hint}
+        maxFontSizeMultiplier={LARGEST_TEXT}
         placeholderTextColor={palette.quietInk}
         style={[box, input.multiline && styles.multiline]}
         {...input}

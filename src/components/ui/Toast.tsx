@@ -1,36 +1,42 @@
-import { useEffect, useId } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useFooterHeights, useToastStore } from '@/stores/toastStore';
-import { COLUMN_WIDTH, space, TOUCH_TARGET } from '@/theme';
+import { create } from 'zustand';
+import { useToastStore } from '@/stores/toastStore';
+import { COLUMN_WIDTH, space } from '@/theme';
+import { KeyboardStickyView } from './keyboard';
 import { Notice } from './Notice';
 
-export function useKeepToastsAbove(footerHeight: number): void {
-  const id = useId();
+/** Of the screen in front. */
+const useFooter = create(() => ({ height: 0 }));
+
+export function useKeepToastsAbove(height: number): void {
+  const isFocused = useIsFocused();
   useEffect(() => {
-    useFooterHeights.setState({ [id]: footerHeight });
-    return () => useFooterHeights.setState(({ [id]: _own, ...others }) => others, true);
-  }, [id, footerHeight]);
+    if (isFocused) useFooter.setState({ height });
+  }, [isFocused, height]);
 }
 
-/** Shows the messages of `showToast` above the main buttons, where they hide no figure. */
+/** Shows the messages of `showToast` above the main buttons and the keyboard. */
 export function Toast() {
   const toasts = useToastStore((state) => state.toasts);
   const { bottom } = useSafeAreaInsets();
-  const footer = useFooterHeights((heights) => Math.max(TOUCH_TARGET, ...Object.values(heights)));
+  const footer = useFooter();
   const latest = toasts.at(-1);
   useEffect(() => {
-    if (!latest) return;
-    // The keyboard would cover a failure.
-    if (latest.tone === 'danger') Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(latest.text);
+    if (latest) AccessibilityInfo.announceForAccessibility(latest.text);
   }, [latest]);
   return (
-    <View testID="toasts" style={[styles.toast, { bottom: bottom + footer + space.tight }]}>
+    <KeyboardStickyView
+      testID="toasts"
+      offset={{ opened: bottom }}
+      style={[styles.toast, { bottom: bottom + footer.height + space.tight }]}
+    >
       {toasts.map(({ text, tone }) => (
         <Notice key={text} tone={tone} text={text} />
       ))}
-    </View>
+    </KeyboardStickyView>
   );
 }
 

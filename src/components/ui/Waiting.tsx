@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { useTexts } from '@/contexts/TextsContext';
 import { space } from '@/theme';
@@ -20,11 +20,10 @@ export function Waiting({
   const failed = on.filter((query) => query.isError);
   if (failed.length === 0)
     return (
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        color={palette.brand}
-        style={styles.spinner}
-      />
+      // On a phone, the indicator itself would drop the label.
+      <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.spinner}>
+        <ActivityIndicator aria-hidden color={palette.brand} />
+      </View>
     );
   return (
     <Notice tone="danger" text={t('common.loadFailed')}>

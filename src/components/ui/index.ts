@@ -14,5 +14,6 @@ export { Mark } from './Mark';
 export { Notice } from './Notice';
 export { Screen, screenContent } from './Screen';
 export { Section } from './Section';
+export { Spread } from './Spread';
 export { TextField } from './TextField';
 export { Waiting } from './Waiting';

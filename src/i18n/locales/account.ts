@@ -71,7 +71,8 @@ export const account = inBothLanguages(
     },
     restore: {
       title: 'Loading your logbook',
-      failed: 'Your logbook could not be loaded. Check your connection and try again.',
+      failed: 'Your logbook could not be loaded',
+      retry: 'Check your connection and try again.',
     },
     onboarding: {
       title: 'Set up your logbook',
@@ -174,8 +175,8 @@ export const account = inBothLanguages(
     },
     restore: {
       title: 'Dein Fahrtenbuch wird geladen',
-      failed:
-        'Dein Fahrtenbuch konnte nicht geladen werden. Prüfe deine Verbindung und versuch es noch einmal.',
+      failed: 'Dein Fahrtenbuch konnte nicht geladen werden',
+      retry: 'Prüfe deine Verbindung und versuch es noch einmal.',
     },
     onboarding: {
       title: 'Fahrtenbuch einrichten',

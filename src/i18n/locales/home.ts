@@ -41,7 +41,7 @@ export const home = inBothLanguages(
     backToTrip: 'Zurück zu deiner Fahrt',
     finishTrip: 'Fahrt abschließen',
     running: 'Fahrt läuft: %{km}',
-    waiting: 'Noch nicht gespeichert: %{km}',
+    waiting: 'Fahrt noch offen: %{km}',
     waitingDetail: 'Die Fahrt zählt, sobald du sie speicherst.',
     addManually: 'Fahrt eintragen',
     examRoutes: 'Prüfungsstrecken',

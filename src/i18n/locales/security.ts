@@ -52,7 +52,7 @@ export const security = inBothLanguages(
       changed: 'Dein Passwort ist geändert.',
     },
     recoveryCode: {
-      title: 'Wiederherstellungs\u00adcode',
+      title: 'Wieder\u00adherstellungs\u00adcode',
       about: 'Damit setzt du ein vergessenes Passwort zurück. Ein neuer Code ersetzt den alten.',
       action: 'Neuen Code holen',
       keep: 'Schreib ihn auf und bewahre ihn getrennt von deinem Handy auf. Er wird nur jetzt angezeigt.',
