@@ -5,14 +5,12 @@ import { sampleRoute } from '@logbook/core/test/routes';
 import { MINUTE } from '@logbook/core/time/units';
 import { describe, test } from 'vitest';
 import { upsertExamRoutes } from '../../server/src/examRoutes/store';
-import { signUpToOnboarding, startWith, submitOnboarding } from '../support/account';
-import { installGps } from '../support/gps';
+import { signUpToOnboarding, submitOnboarding } from '../support/account';
 import { shown, tap } from '../support/page';
-import { catchPrinting } from '../support/pdf';
 import { runProduct } from '../support/product';
 import { chip, field } from '../support/tripForm';
-import { LOOKS, phoneIn } from './inspector';
-import { awkwardLogbook, WINDING } from './logbook';
+import { LOOKS, phoneIn, phoneOnHome } from './inspector';
+import { WINDING } from './logbook';
 
 const product = runProduct();
 const ROUTE = sampleRoute();
@@ -25,15 +23,6 @@ const WITH_A_BUS = simulateDrive([
 ]).fixes;
 
 describe.each(LOOKS)('whole and accessible in $language, $colorScheme', (look) => {
-  async function onHome() {
-    const phone = await phoneIn(product, look);
-    const gps = await installGps(phone.page);
-    await catchPrinting(phone.page);
-    const account = await startWith(product, phone.page, awkwardLogbook(look.language));
-    await phone.part('trip-row').first().waitFor();
-    return { ...phone, gps, account };
-  }
-
   test('the first steps and the empty logbook', async () => {
     const { page, t, press, inspect, visit } = await phoneIn(product, look);
     await page.goto('/app');
@@ -61,7 +50,7 @@ describe.each(LOOKS)('whole and accessible in $language, $colorScheme', (look) =
   });
 
   test('settings and deadlines', async () => {
-    const { page, t, press, part, inspect, visit, ask, account } = await onHome();
+    const { page, t, press, part, inspect, visit, ask, account } = await phoneOnHome(product, look);
     await inspect('home', 'home.startTrip');
     await part('next-deadline').click();
     await inspect('deadlines', 'deadlines.add');
@@ -97,7 +86,7 @@ describe.each(LOOKS)('whole and accessible in $language, $colorScheme', (look) =
   });
 
   test('trips and the protocol', async () => {
-    const { page, t, press, part, inspect, visit, ask } = await onHome();
+    const { page, t, press, part, inspect, visit, ask } = await phoneOnHome(product, look);
     await press('home.export');
     await press('protocol.create');
     await inspect('export', 'protocol.handIn.mark');
@@ -126,7 +115,7 @@ describe.each(LOOKS)('whole and accessible in $language, $colorScheme', (look) =
   });
 
   test('a drive, its questions and its review', async () => {
-    const { page, t, press, inspect, ask, gps } = await onHome();
+    const { page, t, press, inspect, ask, gps } = await phoneOnHome(product, look);
     await gps.setPermission('denied');
     await page.goto('/app/drive');
     await inspect('drive-refused', 'liveTrip.access.refused.title');
@@ -176,7 +165,7 @@ describe.each(LOOKS)('whole and accessible in $language, $colorScheme', (look) =
 
   test('routes, practice and the mock exam', async () => {
     await upsertExamRoutes(product.db, [ROUTE]);
-    const { page, t, press, inspect, visit, ask, gps } = await onHome();
+    const { page, t, press, inspect, visit, ask, gps } = await phoneOnHome(product, look);
     await page.goto('/app/trip/tracked');
     await press('ownRoutes.saveAs');
     await inspect('route-new', 'ownRoutes.pickHowTo');

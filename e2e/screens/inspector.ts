@@ -6,9 +6,14 @@ import axe from 'axe-core';
 import type { Locator, Page } from 'playwright-core';
 import { expect } from 'vitest';
 import { translators, type AppTextKey } from '../../src/i18n';
+import { LARGEST_TEXT } from '../../src/theme';
+import { startWith, type Seed } from '../support/account';
+import { installGps } from '../support/gps';
 import { shown, tap } from '../support/page';
+import { catchPrinting } from '../support/pdf';
 import type { Product } from '../support/product';
 import { enlargeText, hiddenHeight, layoutProblems, missingGlyphs, restoreText } from './layout';
+import { awkwardLogbook } from './logbook';
 
 export interface Look {
   language: Language;
@@ -24,7 +29,8 @@ const ALL_LOOKS: Look[] = [
 /** The first two cover both languages and both themes. */
 export const LOOKS = ALL_LOOKS.slice(0, seededRuns(2, 4));
 
-const LARGE_TEXT = 1.6;
+const LARGE = { size: 'large', factor: 1.6, lettersAcross: 17 };
+const LARGEST = { size: 'largest', factor: LARGEST_TEXT, lettersAcross: 13 };
 const UNFILLED = /\[missing.*|%\{.*|undefined|NaN|Invalid Date|\[object/g;
 /** Common words of the other language. */
 const FOREIGN: Record<Language, RegExp> = {
@@ -32,13 +38,14 @@ const FOREIGN: Record<Language, RegExp> = {
   en: /\b(die|das|und|deine?|mit|von|nicht|ist|fahrt(en)?|speichern|zurück)\b/gi,
 };
 
+const isApp = (page: Page) => new URL(page.url()).pathname.startsWith('/app');
+
 /** The app may have what axe rates minor or moderate. A plain web page may have nothing. */
 async function violations(page: Page): Promise<string[]> {
   if (!(await page.evaluate('"axe" in window'))) await page.evaluate(axe.source);
   const results = await page.evaluate<axe.AxeResults>('axe.run({ resultTypes: ["violations"] })');
-  const isApp = new URL(page.url()).pathname.startsWith('/app');
   return results.violations
-    .filter(({ impact }) => !isApp || impact === 'serious' || impact === 'critical')
+    .filter(({ impact }) => !isApp(page) || impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html.slice(0, 200)).join(' ')}`);
 }
 
@@ -53,10 +60,10 @@ async function untranslated(page: Page, language: Language): Promise<string[]> {
 }
 
 /** A map or chart redraws a moment after its size has changed, so a problem has to last. */
-async function lastingLayoutProblems(page: Page): Promise<string[]> {
-  if ((await layoutProblems(page)).length === 0) return [];
+async function lastingLayoutProblems(page: Page, lettersAcross?: number): Promise<string[]> {
+  if ((await layoutProblems(page, lettersAcross)).length === 0) return [];
   await page.waitForTimeout(1000);
-  return layoutProblems(page);
+  return layoutProblems(page, lettersAcross);
 }
 
 async function photograph(page: Page, path: string): Promise<void> {
@@ -91,12 +98,13 @@ export async function phoneIn(product: Product, { language, colorScheme }: Look)
       ...(await lastingLayoutProblems(page)),
     ];
     await keepPicture('normal');
-    await enlargeText(page, LARGE_TEXT);
-    problems.push(
-      ...(await lastingLayoutProblems(page)).map((problem) => `large text, ${problem}`),
-    );
-    await keepPicture('large');
-    await restoreText(page);
+    for (const { size, factor, lettersAcross } of isApp(page) ? [LARGE, LARGEST] : [LARGE]) {
+      await enlargeText(page, factor);
+      const found = await lastingLayoutProblems(page, lettersAcross);
+      problems.push(...found.map((problem) => `${size} text, ${problem}`));
+      await keepPicture(size);
+      await restoreText(page);
+    }
     expect.soft(problems, name).toEqual([]);
   }
 
@@ -111,4 +119,15 @@ export async function phoneIn(product: Product, { language, colorScheme }: Look)
   const ask = inspectAndLeaveBy('common.cancel');
   const part = (testId: string) => page.getByTestId(testId).filter({ visible: true });
   return { page, t, press, part, inspect, visit, ask };
+}
+
+/** A phone on Home, with a GPS to drive it and, unless `changes` say otherwise, awkward trips. */
+export async function phoneOnHome(product: Product, look: Look, changes: Seed = {}) {
+  const phone = await phoneIn(product, look);
+  const gps = await installGps(phone.page);
+  await catchPrinting(phone.page);
+  const seed = { ...awkwardLogbook(look.language), ...changes };
+  const account = await startWith(product, phone.page, seed);
+  await phone.part('trip-row').first().waitFor();
+  return { ...phone, gps, account };
 }

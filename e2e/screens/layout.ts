@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-/** Enlarges text as a phone's setting does. The app caps titles and figures, and leaves maps. */
+/** Enlarges text as a phone's setting does. Each text keeps to its limit, and maps stay. */
 export const enlargeText = (page: Page, factor: number) =>
   page.evaluate((by) => {
     // The server's pages and the website are set in rem.
@@ -9,6 +9,16 @@ export const enlargeText = (page: Page, factor: number) =>
       document.documentElement.style.fontSize = `${100 * by}%`;
       return;
     }
+    // react-native-web drops the limit, so it is read from the props of the React element.
+    interface Fiber {
+      return: Fiber | null;
+      memoizedProps: { maxFontSizeMultiplier?: number } | null;
+    }
+    const limitOf = (fiber: Fiber | null): number =>
+      fiber ? (fiber.memoizedProps?.maxFontSizeMultiplier ?? limitOf(fiber.return)) : Infinity;
+    const fiberOf = (text: Element): Fiber =>
+      Object.entries(text).find(([key]) => key.startsWith('__reactFiber'))![1];
+
     const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea')].filter(
       (text) => !text.closest('[aria-hidden], [role=img]'),
     );
@@ -17,7 +27,7 @@ export const enlargeText = (page: Page, factor: number) =>
       .map(({ fontSize, lineHeight }) => [parseFloat(fontSize), parseFloat(lineHeight)]);
     texts.forEach((text, index) => {
       const [size, leading] = sizes[index] as [number, number];
-      const scale = Math.min(by, size >= 36 ? 1.2 : text.matches('header h1') ? 1.4 : by);
+      const scale = Math.min(by, limitOf(fiberOf(text)));
       text.dataset.styleBefore = text.style.cssText;
       Object.assign(text.style, {
         fontSize: `${size * scale}px`,
@@ -34,11 +44,12 @@ export const restoreText = (page: Page) =>
     }
   });
 
-/** Words that are cut off, split or written over another, and controls too small for a thumb. */
-export const layoutProblems = (page: Page): Promise<string[]> =>
-  page.evaluate(() => {
-    /** No longer word fits across a phone in large text, so it may wrap. */
-    const LONGEST_WORD = 17;
+/**
+ * Words that are cut off, split or written over another, and controls too small for a thumb. A word
+ * of more letters than fit across a phone in large text may wrap.
+ */
+export const layoutProblems = (page: Page, lettersAcross = 17): Promise<string[]> =>
+  page.evaluate((longestWord) => {
     const problems = new Set<string>();
     const isScroller = (element: Element) =>
       /auto|scroll/.test(getComputedStyle(element).overflowY);
@@ -66,7 +77,7 @@ export const layoutProblems = (page: Page): Promise<string[]> =>
         range.setStart(node, index);
         range.setEnd(node, index + word.length);
         const boxes = [...range.getClientRects()].filter(({ width }) => width > 0);
-        const mayWrap = word.length > LONGEST_WORD || word.includes('\u00ad') || isAddress;
+        const mayWrap = word.length > longestWord || word.includes('\u00ad') || isAddress;
         if (boxes.length > 1 && !mayWrap) problems.add(`split: ${word}`);
         for (const box of boxes) {
           const slack = box.height / 4;
@@ -95,9 +106,14 @@ export const layoutProblems = (page: Page): Promise<string[]> =>
       if (control.checkVisibility() && Math.min(control.offsetWidth, control.offsetHeight) < 48)
         problems.add(`too small: ${control.ariaLabel ?? control.innerText}`);
     }
+    const scrollers = [...document.querySelectorAll('[role=main] div')].filter(
+      (one) => one.checkVisibility() && isScroller(one),
+    );
+    const room = scrollers.reduce((sum, one) => sum + one.clientHeight, 0);
+    if (scrollers.length > 0 && room < innerHeight / 3) problems.add('the bars leave no room');
     if (document.documentElement.scrollWidth > innerWidth) problems.add('scrolls sideways');
     return [...problems];
-  });
+  }, lettersAcross);
 
 /** Icons that draw nothing, and letters that their typeface lacks, since the fonts are subsets. */
 export const missingGlyphs = (page: Page): Promise<string[]> =>
