@@ -21,7 +21,8 @@ test('a finger that scrolls from the bar of a track leaves its ends alone', asyn
   await tap(page, 'Save as route');
   const bar = page.getByTestId('range-bar');
   // Waits out the moment in which a second tap is kept from the place of the last.
-  await bar.hover();
+  await page.waitForTimeout(1000);
+  await bar.evaluate((element) => element.scrollIntoView({ block: 'end' }));
   const length = await textOf(page, 'route-length');
   const screen = await page.context().newCDPSession(page);
   async function swipe(right: number, down: number) {
@@ -38,6 +39,7 @@ test('a finger that scrolls from the bar of a track leaves its ends alone', asyn
   await swipe(10, -120);
   expect(await textOf(page, 'route-length')).toBe(length);
   await expect.poll(async () => (await bar.boundingBox())!.y).toBeLessThan(before);
+  // Until the scrolling has come to rest.
   await bar.hover();
   await swipe(-36, 10);
   await expect.poll(() => textOf(page, 'route-length')).toBe('Length: 2.5 km');

@@ -1,7 +1,7 @@
 // A drive on the phone's own screens: locked, saved by itself, and reviewed.
 import { expect, jest, test } from '@jest/globals';
 import { simulateDrive, type Leg } from '@logbook/core/test/drives';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { queryClient } from './services/queryClient';
 import { useOpenTripStore } from './stores/openTripStore';
 import { lock, open, phone, see, tap, unlock, WAIT } from './test/nativeScreens';

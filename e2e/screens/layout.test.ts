@@ -15,6 +15,7 @@ it('finds what has been broken on purpose', async () => {
     // An icon that the app does not use, and a letter outside the subset.
     texts.find((text) => /ionicons/i.test(fontOf(text)))!.textContent = '\uf101';
     texts.find((text) => /inter/i.test(fontOf(text)))!.textContent = 'Ж';
+    document.querySelector<HTMLElement>('[role=banner]')!.style.height = '600px';
     document.body.insertAdjacentHTML(
       'beforeend',
       `<p style="position:fixed;top:500px">above</p><p style="position:fixed;top:502px">below</p>
@@ -32,5 +33,6 @@ it('finds what has been broken on purpose', async () => {
     'cut off: clipped',
     'split: narrow',
     'too small: tiny',
+    'the bars leave no room',
   ]);
 });

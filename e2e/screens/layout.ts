@@ -37,11 +37,13 @@ export const enlargeText = (page: Page, factor: number) =>
   }, factor);
 
 export const restoreText = (page: Page) =>
-  page.evaluate(() => {
+  page.evaluate(async () => {
     for (const text of document.querySelectorAll<HTMLElement>('[data-style-before]')) {
       text.style.cssText = text.dataset.styleBefore!;
       delete text.dataset.styleBefore;
     }
+    // A map would miss a size that is gone again before the next frame.
+    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
   });
 
 /**
@@ -64,8 +66,10 @@ export const layoutProblems = (page: Page, lettersAcross = 17): Promise<string[]
       // A name on a map is written twice, once as its rim.
       if (holder.closest('textarea, text[stroke-linejoin], #recharts_measurement_span')) continue;
       const around = ancestors(holder);
-      // What scrolls, and a toast, may pass under or over the rest.
-      const layer = around.find((one) => isScroller(one) || one.matches('[data-testid=toasts]'));
+      // What scrolls, a dialog and a toast may pass under or over the rest.
+      const layer = around.find(
+        (one) => isScroller(one) || one.matches('[role=dialog], [data-testid=toasts]'),
+      );
       const frames = around
         .slice(0, layer && around.indexOf(layer))
         .filter((one) => getComputedStyle(one).overflowX !== 'visible')

@@ -6,7 +6,7 @@ import type { Page } from 'playwright-core';
 import { describe, test } from 'vitest';
 import { signUp } from '../../server/src/test/signUp';
 import { passSignInPage, seedAccount, waitForHome } from '../support/account';
-import { shown, tap } from '../support/page';
+import { shown } from '../support/page';
 import { runProduct } from '../support/product';
 import { field, fill } from '../support/tripForm';
 import { LOOKS, phoneIn, phoneOnHome } from './inspector';
@@ -109,7 +109,7 @@ describe.each(LOOKS)('whole and accessible in $language, $colorScheme', (look) =
     await press('liveTrip.summary.keepDriving');
     await inspect('question-stop', 'stretches.question.stop.title');
     await press('stretches.question.stop.no');
-    await inspect('driver-changed', 'stretches.driverChanged');
+    await inspect('driver-changed', part('toasts').getByRole('status'));
     await gps.drive(LONG_DRIVE.slice(300, 400));
     await shown(page, /^3[.,]0 km$/).waitFor();
 

@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, paddingRight: space.tight },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   content: { flexGrow: 1, padding: space.normal },
   stack: { gap: space.normal },
