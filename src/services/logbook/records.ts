@@ -195,7 +195,7 @@ export async function markRefused(
 ): Promise<void> {
   await sql.run(
     'UPDATE records SET refusal = ? WHERE account_id = ? AND kind = ? AND id = ? AND updated_at = ?',
-    reason.field ? `${reason.field}: ${reason.message}` : reason.message,
+    reason.message,
     accountId,
     kind,
     id,
