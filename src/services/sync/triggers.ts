@@ -4,6 +4,7 @@ import { useSessionStore } from '@/stores/sessionStore';
 import { onLogbookChange } from '../logbook/changes';
 import { syncAccount, syncEverything } from '.';
 import { onReconnection } from './reconnection';
+import { useRounds } from './rounds';
 
 const FIRST_RETRY_MS = 2 * SECOND;
 const LONGEST_RETRY_MS = 5 * MINUTE;
@@ -13,7 +14,7 @@ let retry: ReturnType<typeof setTimeout> | undefined;
 
 function syncSignedIn(): void {
   const { accountId } = useSessionStore.getState();
-  if (accountId !== null) void syncAccount(accountId).then(afterRound);
+  if (accountId !== null) void syncAccount(accountId);
 }
 
 /** For news that a waiting retry need not wait any longer. */
@@ -22,9 +23,9 @@ function syncAfresh(): void {
   syncSignedIn();
 }
 
-function afterRound(succeeded: boolean): void {
+function afterRound(failed: boolean): void {
   clearTimeout(retry);
-  if (succeeded) {
+  if (!failed) {
     failures = 0;
     return;
   }
@@ -34,15 +35,19 @@ function afterRound(succeeded: boolean): void {
   retry = setTimeout(syncSignedIn, delay);
 }
 
-/** Syncs after an edit, a sign-in, a reconnection and on coming to the front. */
+/** Syncs after an edit, a sign-in, a reconnection, a failed round and on coming to the front. */
 export function startSync(): void {
+  useRounds.subscribe((rounds, before) => {
+    for (const [accountId, round] of Object.entries(rounds))
+      if (before[accountId]?.syncing && round?.syncing === false) afterRound(round.failed);
+  });
+
   onLogbookChange(({ accountId, origin }) => {
-    if (origin === 'phone') void syncAccount(accountId).then(afterRound);
+    if (origin === 'phone') void syncAccount(accountId);
   });
 
   useSessionStore.subscribe(({ accountId }, before) => {
-    if (accountId !== null && accountId !== before.accountId)
-      void syncEverything(accountId).then(afterRound);
+    if (accountId !== null && accountId !== before.accountId) void syncEverything(accountId);
   });
 
   onReconnection(syncAfresh);
