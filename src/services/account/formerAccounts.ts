@@ -1,5 +1,4 @@
 import { accountStateSchema, type AccountState } from '@logbook/core/api/account';
-import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { useFormerAccountsStore } from '@/stores/formerAccountsStore';
 import { useOpenTripStore } from '@/stores/openTripStore';
@@ -16,6 +15,7 @@ import { recorder } from '../recorder';
 import { signedInAccount } from '../session';
 import { SharedRun } from '../SharedRun';
 import { syncAtRest } from '../sync';
+import { onReconnection } from '../sync/reconnection';
 import { eraseAccount } from './eraseAccount';
 import { accountEmail, lastEnding } from './localValues';
 import { sendRevocations } from './revocations';
@@ -100,6 +100,6 @@ export const checkFormerAccounts = (): Promise<void> => check.run();
 export function watchFormerAccounts(): void {
   const checkSoon = () => void checkFormerAccounts();
   useSessionStore.subscribe(checkSoon);
-  addNetworkStateListener(({ isConnected }) => isConnected && checkSoon());
+  onReconnection(checkSoon);
   AppState.addEventListener('change', (state) => state === 'active' && checkSoon());
 }
