@@ -111,7 +111,7 @@ describe('when sync runs', () => {
     await task.syncAtRest(id);
   });
 
-  test('an edit during a round is sent by the next one, which all who wait share', async () => {
+  test('edits during a round are sent together, and all who wait share the next round', async () => {
     const { phone, app, account, id, logbook } = await signedInPhone();
     const firstPush = hold(phone, 'POST /sync', 'answer');
     await logbook.save('trip', sampleTrip({ id: 'a' }));
@@ -123,7 +123,7 @@ describe('when sync runs', () => {
     firstPush.release();
     await last;
     expect(await tripsOnServer(account)).toEqual(['a', 'b', 'c', 'd']);
-    expect(requests).toEqual(['GET /sync', 'GET /sync', 'POST /sync', 'GET /sync']);
+    expect(requests).toEqual(['GET /sync', 'POST /sync', 'GET /sync', 'GET /sync']);
   });
 
   test('rounds go on, and tell how they ended, after the clock is set back', async () => {
@@ -137,6 +137,17 @@ describe('when sync runs', () => {
     expect(await app.syncAccount(id)).toBe(true);
     expect(await tripsOnServer(account)).toEqual(['trip-1']);
     await app.syncAtRest(id);
+  });
+
+  test('a failed round is repeated whoever asked for it', async () => {
+    const { phone, app, id } = await signedInPhone();
+    await app.syncAtRest(id);
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    const requests: string[] = [];
+    phone.network = (request) => (requests.push(request), offline());
+    await app.syncEverything(id);
+    await vi.advanceTimersByTimeAsync(2000);
+    expect(requests).toEqual(['GET /sync', 'GET /sync']);
   });
 
   test.each([

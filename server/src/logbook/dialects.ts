@@ -1,4 +1,6 @@
-import { withEdit } from '@logbook/core/api/edit';
+import { brokenRule, withEdit } from '@logbook/core/api/edit';
+import { isKnownKind } from '@logbook/core/api/kinds';
+import { mergeLateVersion } from '@logbook/core/api/lateVersion';
 import { compareVersions, fromParts, mergeVersions, partsOf } from '@logbook/core/api/merge';
 import type { SyncRecord } from '@logbook/core/api/records';
 import { SYNC_FORMAT } from '@logbook/core/api/sync';
@@ -39,7 +41,12 @@ function beating(merged: SyncRecord, earlier: SyncRecord[]): SyncRecord {
 export const CURRENT: Dialect = {
   cursorMark: `.${SYNC_FORMAT}`,
   show: (record) => record,
-  merge: (held, offered) => beating(mergeVersions(held, offered), [held]),
+  merge(held, offered) {
+    const mixed = mergeVersions(held, offered);
+    // A change that would overwrite what is fixed stays in, so that it is refused and not ignored.
+    if (isKnownKind(held.kind) && brokenRule(held.kind, held, mixed)) return mixed;
+    return beating(mergeLateVersion(held, offered), [held]);
+  },
 };
 
 /** These phones send whole records, without what they do not know. What differs is their edit. */

@@ -1,14 +1,19 @@
+import { setTimeout } from 'node:timers/promises';
 import { sessionListSchema } from '@logbook/core/api/account';
 import { chunkPath } from '@logbook/core/api/sync';
+import { marksSchema } from '@logbook/core/model/marks';
 import { simulateDrive } from '@logbook/core/test/drives';
 import { sampleProfile, sampleTrip } from '@logbook/core/test/samples';
 import { describe, expect, test } from 'vitest';
 import { Client } from '../../../server/src/test/Client';
 import { runServer } from '../../../server/src/test/runServer';
 import { enter, signUp } from '../../../server/src/test/signUp';
-import { nativePhone } from '@/test/nativeApp';
-import { saveTracked, straightTrack } from '@/test/phone';
+import { nativePhone, realFetch } from '@/test/nativeApp';
+import { openPhone, saveTracked, straightTrack } from '@/test/phone';
 import { PLAN } from '@/test/recorderRig';
+import { Logbook } from '../logbook/Logbook';
+import { loadTrack } from '../sync/tracks';
+import { accountEmail } from './localValues';
 
 const server = runServer('sqlite');
 const eventually = { timeout: 20_000 };
@@ -89,6 +94,30 @@ describe('a phone whose session has ended', () => {
     expect([app.former().ending, traces()]).toEqual([null, []]);
   });
 
+  test('asks the server on reconnecting, and not at each change of signal', async () => {
+    const { app, id, phone } = await phoneWithUnsentTrip();
+    await app.signOut(id);
+    await app.checkFormerAccounts();
+    const requests: string[] = [];
+    phone.network = (request) => (requests.push(request), offline());
+    for (let change = 0; change < 3; change++) {
+      phone.system.emit('network', { type: 'CELLULAR', isConnected: true });
+      await setTimeout(20);
+    }
+    expect(requests).toEqual(['DELETE /auth/session', `GET /auth/accounts/${id}`]);
+  });
+
+  test('keeps rows that 0.1.0 signed out, which name no e-mail, for the account to return', async () => {
+    const { app, id, account, logbook, reconnect } = await phoneWithUnsentTrip();
+    await app.signOut(id);
+    await accountEmail.remove(logbook.database, id);
+    await loseAccount(id);
+    await reconnect();
+    await app.signInAs(await signUp(server.url, account));
+    await app.checkFormerAccounts();
+    expect([app.former().orphan, await logbook.totalKm()]).toEqual([null, 85]);
+  });
+
   test('records on, but not once another account has signed in', async () => {
     const { app, id, account, logbook, reconnect } = await phoneWithUnsentTrip();
     const { rig } = app;
@@ -166,6 +195,41 @@ describe('the logbook of an account that the server has lost', () => {
     expect((await onServer.must('GET', chunkPath('sent', 0))).points).toHaveLength(10);
     expect([app.session().stage, Object.keys(app.rig.views)]).toEqual(['ready', [heirId]]);
     expect(phone.connection.sqlite.serialize().includes(id)).toBe(false);
+  });
+
+  test.each([
+    ['keeps its own review and track', 4, null],
+    ['gives way to a review that the server has', 4, 6],
+    ['drops a track that has been reviewed', null, 6],
+  ])('%s', async (_, ours, theirs) => {
+    const { app, id, account, logbook, reconnect } = await phoneWithUnsentTrip();
+    const unconfirmed = { ...marksSchema.parse({}), startAt: 1, endAt: 2, endedBy: 'gap' as const };
+    const selfSaved = sampleTrip({ id: 'selfSaved', unconfirmed });
+    const trackOf = (km: number | null) => straightTrack(km ?? 2010);
+    async function drive(on: Logbook, reviewedKm: number | null) {
+      await saveTracked(new Logbook(on.database, on.accountId, () => 1), selfSaved, trackOf(null));
+      if (reviewedKm === null) return;
+      const reviewed = { ...selfSaved, distanceKm: reviewedKm, unconfirmed: null };
+      await saveTracked(on, reviewed, trackOf(reviewedKm));
+    }
+    await loseAccount(id);
+    await reconnect();
+    const heir = await signUp(server.url, account);
+    const heirId = heir.user.id;
+    const other = await openPhone(server.url, heir, { fetch: realFetch });
+    await drive(other.logbook, theirs);
+    await other.sync();
+    await drive(logbook, ours);
+
+    await app.signInAs(heir);
+    await app.syncAccount(heirId);
+    const taken = await app.openLogbook(heirId);
+    await loadTrack(taken, other.api, (await taken.find('trip', 'selfSaved'))!);
+    await app.takeOver(id, heirId);
+    await app.syncAccount(heirId);
+    const distanceKm = theirs ?? ours;
+    expect(await taken.find('trip', 'selfSaved')).toMatchObject({ distanceKm, pendingSync: false });
+    expect(await taken.track('selfSaved')).toEqual(trackOf(distanceKm));
   });
 
   test('is merged with what another phone has brought and changed', async () => {

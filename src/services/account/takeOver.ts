@@ -1,13 +1,19 @@
-import { mergeVersions } from '@logbook/core/api/merge';
+import { mergeLateVersion } from '@logbook/core/api/lateVersion';
 import { recordKey, type SyncRecord } from '@logbook/core/api/records';
 import { useFormerAccountsStore } from '@/stores/formerAccountsStore';
 import { appDatabase } from '../database/appDatabase';
 import type { Sql } from '../database/Database';
 import { announceChange } from '../logbook/changes';
-import { offerEverythingAgain, readHeld, readOutbox, writeHeld } from '../logbook/records';
-import { deleteTrack } from '../logbook/tracks';
+import {
+  offerEverythingAgain,
+  readHeld,
+  readOutbox,
+  writeHeld,
+  type Held,
+} from '../logbook/records';
 import { recorder } from '../recorder';
 import { syncAccount } from '../sync';
+import { dropStaleTrack } from '../sync/merge';
 import { eraseRows } from './eraseAccount';
 
 /** A profile has its account's id. */
@@ -19,23 +25,22 @@ async function moveRows(sql: Sql, fromId: string, toId: string): Promise<void> {
   await offerEverythingAgain(sql, fromId);
   const records = (await readOutbox(sql, fromId)).map((record) => rename(record, toId));
   const held = await readHeld(sql, toId, records);
-  const merged = records.map((record) => {
-    const rival = held.get(recordKey(record))?.record;
-    return rival ? mergeVersions(record, rival) : record;
-  });
-  await writeHeld(
-    sql,
-    toId,
-    merged.map((record) => ({ record, pending: true })),
-  );
+  const merged: Held[] = [];
+  for (const ours of records) {
+    const rival = held.get(recordKey(ours))?.record;
+    const record = rival ? mergeLateVersion(rival, ours) : ours;
+    merged.push({ record, pending: true });
+    if (!rival) continue;
+    await dropStaleTrack(sql, fromId, ours, record);
+    await dropStaleTrack(sql, toId, rival, record);
+  }
+  await writeHeld(sql, toId, merged);
   for (const table of ['track_chunks', 'recordings'])
     await sql.run(
       `UPDATE OR IGNORE ${table} SET account_id = ? WHERE account_id = ?`,
       toId,
       fromId,
     );
-  for (const { kind, id, body } of merged)
-    if (kind === 'trip' && !body) await deleteTrack(sql, { accountId: toId, tripId: id });
   await eraseRows(sql, fromId);
 }
 

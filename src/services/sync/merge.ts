@@ -1,41 +1,26 @@
-import { brokenRule } from '@logbook/core/api/edit';
-import { isKnownKind, rulesOf } from '@logbook/core/api/kinds';
-import {
-  fromParts,
-  includesVersion,
-  mergeVersions,
-  partsOf,
-  sameValue,
-} from '@logbook/core/api/merge';
+import { mergeLateVersion } from '@logbook/core/api/lateVersion';
+import { includesVersion, sameValue } from '@logbook/core/api/merge';
 import { pointCountOf, recordKey, type SyncRecord } from '@logbook/core/api/records';
 import type { Sql } from '../database/Database';
 import { readHeld, writeHeld, type Held } from '../logbook/records';
-import { deleteTrack } from '../logbook/tracks';
+import { deleteTrack, replaceTrack } from '../logbook/tracks';
 
-/**
- * Two phones can review one trip. The first to reach the server makes its km final, so the other
- * gives up its own, with the times and places that came with them. What it typed stays.
- */
-function mergedWithPending(ours: SyncRecord, theirs: SyncRecord): SyncRecord {
-  const mixed = mergeVersions(ours, theirs);
-  const { kind } = theirs;
-  if (!isKnownKind(kind)) return mixed;
-  const broken = brokenRule(kind, theirs, ours);
-  if (broken?.code !== 'immutable') return mixed;
-
-  const overtaken = [broken.field, ...(rulesOf(kind).followFixed ?? [])];
-  const [parts, ourParts] = [partsOf(mixed), partsOf(ours)];
-  const editedAt = [...ourParts.values()].find(({ body }) => broken.field in body)?.updatedAt;
-  for (const [name, part] of partsOf(theirs))
-    if (overtaken.some((field) => field in part.body) && ourParts.get(name)?.updatedAt === editedAt)
-      parts.set(name, part);
-  return fromParts(mixed, parts);
+/** A track belongs to the versions of its trip that have as many points. */
+export async function dropStaleTrack(
+  sql: Sql,
+  accountId: string,
+  before: SyncRecord,
+  after: SyncRecord,
+): Promise<void> {
+  const key = { accountId, tripId: after.id };
+  if (after.kind === 'trip' && !after.body) await deleteTrack(sql, key);
+  else if (pointCountOf(before) !== pointCountOf(after)) await replaceTrack(sql, key, []);
 }
 
 function merged(held: Held | undefined, record: SyncRecord, tracksSettled: boolean): Held {
   if (!held?.pending) return { record, pending: false };
   if (!includesVersion(record, held.record))
-    return { record: mergedWithPending(held.record, record), pending: true };
+    return { record: mergeLateVersion(record, held.record), pending: true };
   return { record, pending: pointCountOf(record) > 0 && !tracksSettled };
 }
 
@@ -58,8 +43,7 @@ export async function mergeRecords(
     const next = merged(held, record, tracksSettled);
     if (held && sameValue(held, next)) continue;
     writes.push(next);
-    if (held && pointCountOf(held.record) !== pointCountOf(next.record))
-      await deleteTrack(sql, { accountId, tripId: record.id });
+    if (held) await dropStaleTrack(sql, accountId, held.record, next.record);
   }
   await writeHeld(sql, accountId, writes);
 }

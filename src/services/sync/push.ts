@@ -100,7 +100,7 @@ export async function push(
       // tombstone.
       onReceipt({
         record,
-        refusal: await uploadChunks(logbook, api, record.id, missingChunks).then(
+        refusal: await uploadChunks(logbook, api, record, missingChunks).then(
           () => undefined,
           refusalIn,
         ),

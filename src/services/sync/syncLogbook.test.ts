@@ -5,10 +5,11 @@ import { companionListSchema, ownedTripSchema, tripListSchema } from '@logbook/c
 import { sampleCompanion, sampleProfile, sampleTrip } from '@logbook/core/test/samples';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { startServer, type RunningServer } from '../../../server/src/startServer';
+import { tripRecord } from '../../../server/src/test/Client';
 import { signUp } from '../../../server/src/test/signUp';
 import { openPhone, saveTracked, straightTrack } from '@/test/phone';
 import { onLogbookChange } from '../logbook/changes';
-import { countUnsynced, offerRefusedAgain } from '../logbook/records';
+import { countUnsynced, offerRefusedAgain, writeHeld } from '../logbook/records';
 import { loadTrack } from './tracks';
 
 let server: RunningServer;
@@ -213,7 +214,7 @@ test('a refused trip is marked, blocks nothing, and is offered again only after 
   await sync();
   expect(await logbook.find('trip', 'bad-record')).toMatchObject({
     pendingSync: true,
-    refusal: expect.stringContaining('status'),
+    refusal: 'status: only saved trips are taken',
   });
   expect(await logbook.find('trip', 'bad-track')).toMatchObject({
     pendingSync: true,
@@ -236,6 +237,34 @@ test('a refused trip is marked, blocks nothing, and is offered again only after 
     trips: 1,
     refused: 1,
   });
+});
+
+test('a trip that only release 0.1.0 took stays on the phone, marked, until it is corrected', async () => {
+  const { logbook, api, sync } = await setUp();
+  const record = tripRecord({ distanceKm: 5000 });
+  await writeHeld(logbook.database, logbook.accountId, [{ record, pending: true }]);
+  await sync();
+  expect(await logbook.trips()).toMatchObject([
+    { distanceKm: 5000, pendingSync: true, refusal: 'distanceKm: must be from 0.1 to 1500' },
+  ]);
+  await logbook.update('trip', record.id, { distanceKm: 500 });
+  await sync();
+  expect(await api.get('/trips', tripListSchema)).toMatchObject([{ distanceKm: 500 }]);
+});
+
+test('a restore in the middle of a round is made up for by that round', async () => {
+  const { account, logbook, api, sync, line } = await setUp();
+  await logbook.save('trip', sampleTrip());
+  line.interfere = async (request, send) => {
+    const answer = await send();
+    if (request !== 'POST /sync') return answer;
+    line.interfere = undefined;
+    for (const table of ['record', 'checkpoint'] as const)
+      await server.db.deleteFrom(table).where('userId', '=', account.user.id).execute();
+    return answer;
+  };
+  await sync();
+  expect(await api.get('/trips', tripListSchema)).toHaveLength(1);
 });
 
 test('a batch that is too large is halved until only the record to blame is refused', async () => {

@@ -28,4 +28,6 @@ export async function syncLogbook(logbook: Logbook, api: Api): Promise<void> {
     throw failure;
   }
   await sendPending(logbook, api);
+  // The last pull may have found a restore, or a review that overtook ours. Otherwise this is idle.
+  await sendPending(logbook, api);
 }

@@ -1,3 +1,4 @@
+import { pointCountOf, type SyncRecord } from '@logbook/core/api/records';
 import {
   chunkBodySchema,
   chunkPath,
@@ -17,20 +18,20 @@ import type { Logbook } from '../logbook/Logbook';
 import { findRecord } from '../logbook/records';
 import { replaceTrack } from '../logbook/tracks';
 
-/** A phone that never had the track sends nothing, and leaves it to the one that recorded it. */
+/** A phone without this version's track leaves it to the one that recorded or reviewed it. */
 export async function uploadChunks(
   logbook: Logbook,
   api: Api,
-  tripId: string,
+  trip: SyncRecord,
   indexes: readonly number[],
 ): Promise<void> {
-  const fixes = await logbook.track(tripId);
-  if (fixes.length === 0) return;
+  const fixes = await logbook.track(trip.id);
+  if (fixes.length !== pointCountOf(trip)) return;
   for (const index of indexes) {
     const points = fixes
       .slice(index * MAX_CHUNK_POINTS, (index + 1) * MAX_CHUNK_POINTS)
       .map(packFix);
-    await api.put(chunkPath(tripId, index), chunkReceiptSchema, { points } satisfies ChunkBody);
+    await api.put(chunkPath(trip.id, index), chunkReceiptSchema, { points } satisfies ChunkBody);
   }
 }
 
