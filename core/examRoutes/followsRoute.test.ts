@@ -28,6 +28,16 @@ it.each<[string, boolean, Coordinate[]]>([
   expect(followsRoute(recorded(path, 1), LOOP)).toBe(follows);
 });
 
+it('is followed by a drive that begins later and ends later, but not one that forks off', () => {
+  const road = new RouteLine(waypointsAt([0, 0], [2000, 0], [2000, 2000]));
+  const known = road.between(0, 3500);
+  expect(followsRoute(recorded(road.between(500), 1), known)).toBe(true);
+  const forksOff = [...road.between(500, 3000), ...waypointsAt([2500, 1000])];
+  expect(followsRoute(recorded(forksOff, 1), known)).toBe(false);
+  const joinsFromAside = [...waypointsAt([500, 500]), ...road.between(500, 3500)];
+  expect(followsRoute(recorded(joinsFromAside, 1), known)).toBe(false);
+});
+
 it('tells the same streets in another order apart', () => {
   const petals = [
     waypointsAt([0, 0], [400, 0], [400, 400]),

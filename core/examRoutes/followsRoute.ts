@@ -1,5 +1,5 @@
 import type { Coordinate } from '../model/fields';
-import { Leads } from '../practice/Leads';
+import { Leads, type Lead } from '../practice/Leads';
 import { RouteLine } from '../practice/RouteLine';
 
 const STEP_M = 20;
@@ -20,24 +20,29 @@ export function followsRoute(report: readonly Coordinate[], route: readonly Coor
   // Loose, since noise lengthens a line. It only saves the walk below.
   if (shorterM < longerM / 2) return false;
 
+  const { isLoop } = known;
+  /** `reportedM` is how far the report has come, with this lead. */
+  function isMatch({ along, followedM, movedM }: Lead, reportedM: number): boolean {
+    const [missingM, addedM] = [known.lengthM - followedM, reported.lengthM - movedM];
+    // The two go different ways where both go on past the same end of what they share.
+    const apartM = isLoop
+      ? Math.min(missingM, addedM)
+      : Math.min(along - followedM, reportedM - movedM) +
+        Math.min(known.lengthM - along, reported.lengthM - reportedM);
+    return (
+      missingM <= SPARE_SHARE * known.lengthM &&
+      addedM <= SPARE_SHARE * reported.lengthM &&
+      apartM <= LOOSE_ENDS_M
+    );
+  }
+
   // A loop can be begun anywhere, so it is laid out twice.
-  const leads = new Leads(
-    known.isLoop ? new RouteLine([...route, ...route]) : known,
-    SAME_STREET_M,
-  );
+  const leads = new Leads(isLoop ? new RouteLine([...route, ...route]) : known, SAME_STREET_M);
   for (let along = 0; along < reported.lengthM + STEP_M; along += STEP_M) {
     // A lead that began any later could not match.
     if (along <= SPARE_SHARE * reported.lengthM) leads.add(reported.pointAt(along), STEP_M);
     else leads.advance(reported.pointAt(along), STEP_M);
-    const isMatch = leads.all.some(({ followedM, movedM }) => {
-      const [missingM, addedM] = [known.lengthM - followedM, reported.lengthM - movedM];
-      return (
-        missingM <= SPARE_SHARE * known.lengthM &&
-        addedM <= SPARE_SHARE * reported.lengthM &&
-        Math.min(missingM, addedM) <= LOOSE_ENDS_M
-      );
-    });
-    if (isMatch) return true;
+    if (leads.all.some((lead) => isMatch(lead, along))) return true;
   }
   return false;
 }
