@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { metresBetween } from '../distance/haversine';
+import { trackOf } from '../distance/Track';
 import { OWN_ROUTE_LIMITS } from '../model/ownRoute';
 import type { Fix } from '../model/fix';
 import { driveAlong } from '../practice/driveAlong';
@@ -54,6 +55,22 @@ it('keeps nothing of what lies outside the chosen part', () => {
   ]);
   expect(metresBetween(waypoints[0]!, waypointsAt([900, 100])[0]!)).toBeLessThan(15);
   expect(Object.keys(waypoints[0]!)).toEqual(['lat', 'lon', 'instruction']);
+});
+
+it('leaves out what the trip did not count, such as the walk from the front door', () => {
+  const { fixes } = simulateDrive([
+    [240, 1.3],
+    [30, 0],
+    [150, 12],
+    [30, 0],
+    [240, 1.3],
+  ]);
+  const driven = trackOf(fixes)
+    .stretches()
+    .filter(({ kind }) => kind === 'driven');
+  const line = drivenLine(fixes, driven)!;
+  expect(line.lengthM).toBeCloseTo(1800, -2);
+  expect(metresBetween(fixes[0]!, line.pointAt(0))).toBeGreaterThan(280);
 });
 
 it('has no line for a trip that never moved', () => {

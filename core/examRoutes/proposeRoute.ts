@@ -4,6 +4,7 @@ import { trackOf } from '../distance/Track';
 import { OWN_ROUTE_LIMITS } from '../model/ownRoute';
 import type { Coordinate } from '../model/fields';
 import type { Fix } from '../model/fix';
+import type { Trip } from '../model/trip';
 import { RouteLine } from '../practice/RouteLine';
 import { SECOND } from '../time/units';
 import { findTurns, type Turn } from './findTurns';
@@ -35,12 +36,20 @@ const smoothed = (fixes: readonly Fix[]): Fix[] =>
     return { ...fix, lat: mean('lat'), lon: mean('lon') };
   });
 
-/** The way that a trip took, without its times. Null if it has fewer than two places. */
-export function drivenLine(fixes: readonly Fix[]): RouteLine | null {
-  const counted: Fix[] = [];
+/**
+ * The way that a trip's km were counted on, without its times. A walk to someone's door is no part
+ * of it. Null if it has fewer than two places.
+ */
+export function drivenLine(
+  fixes: readonly Fix[],
+  spans: Trip['countedSpans'] = null,
+): RouteLine | null {
+  const counts = ({ t }: Fix) =>
+    spans?.some((span) => t >= span.startAt && t <= span.endAt) ?? true;
+  const places: Fix[] = [];
   const last = trackOf(fixes).pointAt(Infinity);
-  for (let point = last ?? undefined; point; point = point.before) counted.push(point.fix);
-  const points = smoothed(counted.reverse());
+  for (let point = last ?? undefined; point; point = point.before) places.push(point.fix);
+  const points = smoothed(places.reverse().filter(counts));
   return points.length < 2 ? null : new RouteLine(simplified(points, TOLERANCE_M));
 }
 

@@ -19,7 +19,10 @@ import { hasRouteLength, SpanPicker } from './SpanPicker';
 export function NewRouteScreen({ trip }: { trip: Trip }) {
   const { t } = useTexts();
   const fixes = useTrack(trip);
-  const line = useMemo(() => fixes.data && drivenLine(fixes.data), [fixes.data]);
+  const line = useMemo(
+    () => fixes.data && drivenLine(fixes.data, trip.countedSpans),
+    [fixes.data, trip.countedSpans],
+  );
   if (line && line.lengthM >= OWN_ROUTE_LIMITS.leastKm * 1000)
     return <PickAndCorrect trip={trip} line={line} />;
   return (
