@@ -15,7 +15,7 @@ import { apiFor } from './api';
 import { localValue } from './database/localValues';
 import type { Logbook } from './logbook/Logbook';
 
-export type Region = Pick<Profile, 'regionName' | 'regionLat' | 'regionLon'>;
+type Region = Pick<Profile, 'regionName' | 'regionLat' | 'regionLon'>;
 
 export const regionKey = ({ regionName, regionLat, regionLon }: Region): string =>
   [regionName, regionLat, regionLon].join('|');
@@ -25,7 +25,7 @@ const listed = localValue(
   z.object({ region: z.string(), routes: examRouteListSchema }),
 );
 
-/** A practice keeps its own copy, since the route can change while the car is under way. */
+/** The region's route that was last practised, since it can leave the list on the way. */
 const practised = localValue('practisedRoute', practiceRouteSchema);
 
 export async function downloadRoutes(
@@ -47,11 +47,16 @@ export async function keptRoutes(
   return kept?.region === regionKey(region) ? kept.routes : null;
 }
 
-export const keepPractisedRoute = ({ database, accountId }: Logbook, route: PracticeRoute) =>
-  practised.write(database, accountId, route);
-
-export const practisedRoute = async ({ database, accountId }: Logbook) =>
-  (await practised.read(database, accountId)) ?? null;
+/** The route of a running practice. An own one is never copied, so deleting it leaves nothing. */
+export async function practisedRoute(logbook: Logbook, id: string): Promise<PracticeRoute | null> {
+  const { database, accountId } = logbook;
+  const own = await logbook.find('ownRoute', id);
+  if (own) return own;
+  const route = (await listed.read(database, accountId))?.routes.find((one) => one.id === id);
+  if (route) await practised.write(database, accountId, route);
+  const kept = await practised.read(database, accountId);
+  return kept?.id === id ? kept : null;
+}
 
 export const sendRouteReport = (accountId: string, routeId: string, report: RouteReport) =>
   apiFor(accountId).put(routeReportPath(routeId), reportResultSchema, report);

@@ -11,7 +11,6 @@ import { Button, Chips, EmptyState, Label, Screen, Waiting } from '@/components/
 import { useTexts } from '@/contexts/TextsContext';
 import { useExamRoutes } from '@/hooks/useExamRoutes';
 import { useOwnRoute } from '@/hooks/useOwnRoutes';
-import { useKeptForPractice } from '@/hooks/usePractice';
 import { RouteCard } from './RouteCard';
 import { RoutesNotLoaded } from './RoutesNotLoaded';
 
@@ -49,7 +48,6 @@ function RouteStart({ route }: { route: ExamRoute | OwnRoute }) {
     [replaying, route],
   );
   const replayLabel = t('examRoutes.replay');
-  useKeptForPractice(route);
   return (
     <StartScreen
       title={t('examRoutes.practice')}
