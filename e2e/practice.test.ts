@@ -10,6 +10,7 @@ import { startWith, type Seed } from './support/account';
 import { installGps } from './support/gps';
 import { button, shown, tap, textOf } from './support/page';
 import { expectText, runProduct } from './support/product';
+import { chip } from './support/tripForm';
 
 const product = runProduct();
 
@@ -141,6 +142,7 @@ it(
     await tap(page, 'Mock exam without a route');
     await tap(page, 'Start');
     await expectText(page, 'mock-exam-clock', /^(25:00|24:\d\d)$/);
+    await page.getByRole('heading', { name: 'Mock exam' }).waitFor();
     const { fixes } = simulateDrive([[26 * 60, 10, 0.2]]);
     await gps.drive(fixes.slice(0, 601));
     await expectText(page, 'mock-exam-clock', /^(15:00|14:\d\d)$/);
@@ -150,6 +152,13 @@ it(
     await expectText(page, 'mock-exam-clock', 'Time is up');
 
     await tap(page, 'End practice');
+    await expectText(page, 'fault-summary', /^Mock exam\s+1 fault\s+Lane/);
+    await tap(page, 'Add road types and weather');
+    await chip(page, 'Town').click();
+    await chip(page, 'Dry').click();
+    await tap(page, 'Save');
+    await button(page, 'Add road types and weather').waitFor({ state: 'detached' });
+    for (const fact of ['Town', /^dry$/i]) await shown(page, fact).waitFor();
     await expectText(page, 'fault-summary', /^Mock exam\s+1 fault\s+Lane/);
     await page.goto('/app');
     await expectText(page, 'total-km', '15.6 km');

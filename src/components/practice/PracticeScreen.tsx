@@ -50,7 +50,7 @@ export function PracticeScreen({ view }: { view: TripView }) {
     view.signal === 'silent';
   return (
     <Screen
-      title={t('examRoutes.practice')}
+      title={t(isMockExam ? 'words.mockExam' : 'examRoutes.practice')}
       actions={end}
       footer={<FaultButtons faults={faults} />}
       scrollsItself
@@ -60,10 +60,13 @@ export function PracticeScreen({ view }: { view: TripView }) {
         style={styles.pinned}
         contentContainerStyle={[screenContent, styles.head]}
       >
-        <Label testID="practice-name" variant="smallStrong" ink="quietInk" numberOfLines={1}>
-          {practiceName(view.recording, language)}
-        </Label>
-        {isMockExam && <MockExamClock elapsedMs={elapsedMs} />}
+        {isMockExam ? (
+          <MockExamClock elapsedMs={elapsedMs} />
+        ) : (
+          <Label testID="practice-name" variant="smallStrong" ink="quietInk" numberOfLines={1}>
+            {practiceName(view.recording, language)}
+          </Label>
+        )}
         {guidance && <InstructionCard guidance={guidance} />}
       </ScrollView>
       <ScrollView

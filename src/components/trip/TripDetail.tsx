@@ -7,7 +7,7 @@ import { savedLines } from '@logbook/core/recording/savedLines';
 import { useMemo } from 'react';
 import { ReviewNotice } from '@/components/drive/AutomaticSaveNotice';
 import { TripMap } from '@/components/map/TripMap';
-import { FaultSummary } from '@/components/practice/FaultSummary';
+import { PracticeResult } from '@/components/practice/PracticeResult';
 import { Card, Label, Notice } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useTrack } from '@/hooks/useTrack';
@@ -32,7 +32,7 @@ export function TripDetail({ trip }: { trip: Stored<Trip> }) {
   return (
     <>
       {isUnconfirmed(trip) && <ReviewNotice trip={trip} />}
-      {trip.source === 'practice' && <FaultSummary withPins practice={trip} />}
+      {trip.source === 'practice' && <PracticeResult trip={trip} />}
       <Card>
         <Label testID="trip-km" variant="figure" centred>
           {km(trip.distanceKm)}
