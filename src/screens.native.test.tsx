@@ -149,7 +149,7 @@ test('a mock exam pins its fault, and can be saved as a route and reported', asy
   await screen.findByDisplayValue('At the next junction turn right', {}, WAIT);
   await tap('Save');
   await tap('Report as exam route');
-  expect(await see('2. At the next junction turn right')).toHaveLength(1);
+  expect(await see('1. At the next junction turn right')).toHaveLength(1);
 });
 
 test('every route has a test', () => {

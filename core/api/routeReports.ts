@@ -8,7 +8,7 @@ import {
 
 export const MAX_PENDING_REPORTS = 10;
 
-/** The id is the phone's. A second report under it replaces one that is still waiting. */
+/** The id is the own route's. A new report replaces a waiting one, and deletion withdraws it. */
 export const routeReportPath = (id: string): string => `/exam-routes/reports/${id}`;
 
 /** The body of `PUT /exam-routes/reports/:id`. Strict, so that no name or time can come along. */

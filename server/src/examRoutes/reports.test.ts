@@ -6,6 +6,7 @@ import { sampleRoute, waypointsAt } from '@logbook/core/test/routes';
 import { proposalFrom, townDrive } from '@logbook/core/test/routeSets';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { copyTables } from '../backup/copyTables';
+import { tombstone } from '../test/Client';
 import { newLearner, runServer, serverForTest, type Learner } from '../test/runServer';
 import { ENGINES } from '../test/storage';
 import { approveReport, pendingReports, rejectReport } from './reports';
@@ -100,6 +101,20 @@ describe.each(ENGINES)('route reports on %s', (engine) => {
     await report(learner, SHORT_CUT);
     expect(await waiting()).toMatchObject([{ waypoints: SHORT_CUT }]);
     await expect(approveReport(server.db, read!.id)).rejects.toThrow('No waiting report');
+  });
+
+  it('withdraws a waiting report when its route is deleted, and takes no new one of it', async () => {
+    const [learner, other] = await learners();
+    await report(learner, SHORT_CUT, 'deleted');
+    await report(learner, SHORT_CUT, 'kept');
+    await report(other, LOOP.waypoints, 'deleted');
+    await learner.push({ ...tombstone('deleted'), kind: 'ownRoute' }, tombstone('kept'));
+    const left = server.db.selectFrom('routeReport').select(['userId', 'phonesId']);
+    expect(await left.orderBy('phonesId').execute()).toEqual([
+      { userId: other.id, phonesId: 'deleted' },
+      { userId: learner.id, phonesId: 'kept' },
+    ]);
+    await expect(report(learner, SHORT_CUT, 'deleted')).rejects.toThrow('410');
   });
 
   it("removes a deleted account's waiting reports, and keeps its approved route", async () => {

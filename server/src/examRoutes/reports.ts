@@ -7,6 +7,7 @@ import { nearestPlace } from '@logbook/core/places/nearestPlace';
 import { ApiFailure } from '../ApiFailure';
 import type { Db } from '../database/tables';
 import { changeLogbook } from '../logbook/changeLogbook';
+import { findBody } from '../logbook/records';
 import { examRouteById, findExamRoutes, putExamRoute } from './store';
 
 /** A learner's report that waits for the operator. */
@@ -17,8 +18,8 @@ export interface PendingReport {
 }
 
 /** Made from the content, so that what the operator has read cannot change before approval. */
-const reportId = (userId: string, body: string) =>
-  createHash('sha256').update(`${userId}\n${body}`).digest('hex').slice(0, 12);
+const reportId = (userId: string, phonesId: string, body: string) =>
+  createHash('sha256').update(`${userId}\n${phonesId}\n${body}`).digest('hex').slice(0, 12);
 
 /** Instructions are printed in the operator's terminal, which obeys control characters. */
 const asPlainText = (point: Waypoint): Waypoint => ({
@@ -63,8 +64,7 @@ async function keepPending(trx: Db, userId: string, phonesId: string, waypoints:
   const body = JSON.stringify(waypoints);
   await trx
     .insertInto('routeReport')
-    .values({ id: reportId(userId, body), userId, phonesId, body })
-    .onConflict((conflict) => conflict.doNothing())
+    .values({ id: reportId(userId, phonesId, body), userId, phonesId, body })
     .execute();
 }
 
@@ -79,6 +79,9 @@ export async function reportRoute(
   const known = await knownRouteOf(db, waypoints);
   // Under the account's lock, so that reports sent at once cannot pass the limit together.
   return changeLogbook(db, userId, async ({ trx }): Promise<ReportResult> => {
+    // From a phone that has yet to hear of the deletion. Nothing could withdraw this report.
+    if ((await findBody(trx, userId, 'ownRoute', phonesId)) === null)
+      throw new ApiFailure('deleted', 'This route has been deleted');
     await trx
       .deleteFrom('routeReport')
       .where('userId', '=', userId)
@@ -138,7 +141,7 @@ export async function approveReport(db: Db, id: string, naming: Naming = {}) {
     if (!known) await putExamRoute(trx, route);
     for (const follower of followers) {
       if (await dropReport(trx, follower.id)) await countAccount(trx, route.id, follower.userId);
-      // Its account was deleted just now.
+      // It was withdrawn just now.
       else if (follower === report) throw noSuchReport(id);
     }
   });

@@ -88,6 +88,17 @@ async function dropPoints({ trx, userId }: LockedLogbook, tripIds: string[]): Pr
     .execute();
 }
 
+/** A deleted route takes its report along, if that still waits for the operator. */
+async function dropReports({ trx, userId }: LockedLogbook, rows: Tables['record'][]) {
+  const ids = rows.flatMap(({ kind, id, body }) => (kind === 'ownRoute' && !body ? id : []));
+  if (ids.length === 0) return;
+  await trx
+    .deleteFrom('routeReport')
+    .where('userId', '=', userId)
+    .where('phonesId', 'in', ids)
+    .execute();
+}
+
 /** The merged version, or why the offered one was refused. */
 export type MergeOutcome = SyncRecord | ApiFailure;
 
@@ -137,5 +148,6 @@ export async function mergeRecords(
   });
   await store(logbook, [...changed.values()]);
   await dropPoints(logbook, tripsWithOtherPoints);
+  await dropReports(logbook, [...changed.values()]);
   return outcomes;
 }

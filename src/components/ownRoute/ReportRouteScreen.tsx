@@ -1,5 +1,6 @@
 import { MAX_PENDING_REPORTS, type ReportResult } from '@logbook/core/api/routeReports';
-import { draftOf, waypointsOf, type Span } from '@logbook/core/examRoutes/routeDraft';
+import { draftOf, waypointsOf } from '@logbook/core/examRoutes/routeDraft';
+import { PRIVATE_RADIUS_M, withoutEnds } from '@logbook/core/examRoutes/withoutEnds';
 import type { OwnRoute } from '@logbook/core/model/ownRoute';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
@@ -11,7 +12,9 @@ import { hasRouteLength, SpanPicker } from './SpanPicker';
 
 function whyNotSent(error: Error) {
   const code = error instanceof RequestError ? error.reason?.code : undefined;
-  return code === 'logbook_full' ? 'tooMany' : code === 'rate_limited' ? 'tooOften' : 'failed';
+  if (code === 'deleted') return 'gone';
+  if (code === 'logbook_full') return 'report.tooMany';
+  return code === 'rate_limited' ? 'report.tooOften' : 'report.failed';
 }
 
 /** The pins and the list are made from the very waypoints that are sent. */
@@ -19,7 +22,7 @@ export function ReportRouteScreen({ route }: { route: OwnRoute }) {
   const { t } = useTexts();
   const report = useRouteReport(route.id);
   const [draft] = useState(() => draftOf(route.waypoints));
-  const [span, setSpan] = useState<Span>({ fromM: 0, toM: draft.line.lengthM });
+  const [span, setSpan] = useState(() => withoutEnds(draft.line));
   const [showsNoHome, setShowsNoHome] = useState(false);
   if (report.data) return <Reported result={report.data} />;
 
@@ -31,7 +34,7 @@ export function ReportRouteScreen({ route }: { route: OwnRoute }) {
       <Notice
         tone="caution"
         title={t('ownRoutes.report.cutTitle')}
-        text={t('ownRoutes.report.cutText')}
+        text={t('ownRoutes.report.cutText', { metres: PRIVATE_RADIUS_M })}
       />
       <SpanPicker line={draft.line} span={span} onChange={setSpan} numbered={instructions} />
       <Section title={t('ownRoutes.report.whatIsSent')}>
@@ -54,7 +57,7 @@ export function ReportRouteScreen({ route }: { route: OwnRoute }) {
       {report.error && (
         <Notice
           tone="danger"
-          text={t(`ownRoutes.report.${whyNotSent(report.error)}`, { count: MAX_PENDING_REPORTS })}
+          text={t(`ownRoutes.${whyNotSent(report.error)}`, { count: MAX_PENDING_REPORTS })}
         />
       )}
       {/* Not in the footer, so that nobody sends what they have not scrolled through. */}

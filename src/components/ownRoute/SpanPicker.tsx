@@ -1,5 +1,6 @@
+import { metresToKm } from '@logbook/core/distance/total';
 import type { Span } from '@logbook/core/examRoutes/routeDraft';
-import { OWN_ROUTE_LIMITS } from '@logbook/core/model/ownRoute';
+import { isRouteLength, OWN_ROUTE_LIMITS } from '@logbook/core/model/ownRoute';
 import { clamp } from '@logbook/core/numbers';
 import type { RouteLine } from '@logbook/core/practice/RouteLine';
 import { useMemo } from 'react';
@@ -14,7 +15,7 @@ import { PlaceStepper } from './PlaceStepper';
 const { leastKm, mostKm } = OWN_ROUTE_LIMITS;
 
 export const hasRouteLength = ({ fromM, toM }: Span): boolean =>
-  toM - fromM >= leastKm * 1000 && toM - fromM <= mostKm * 1000;
+  isRouteLength(metresToKm(toM - fromM));
 
 interface SpanPickerProps extends Pick<MapContent, 'numbered'> {
   line: RouteLine;
@@ -28,7 +29,7 @@ export function SpanPicker({ line, span, onChange, numbered }: SpanPickerProps) 
   const { fromM, toM } = span;
   const whole = useMemo(() => line.between(), [line]);
   const points = line.between(fromM, toM);
-  const lengths = { km: km((toM - fromM) / 1000), least: km(leastKm), most: km(mostKm) };
+  const lengths = { km: km(metresToKm(toM - fromM)), least: km(leastKm), most: km(mostKm) };
   const fits = hasRouteLength(span);
   const move = {
     start: (along: number) => onChange({ fromM: clamp(0, along, toM), toM }),

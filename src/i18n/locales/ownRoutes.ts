@@ -37,13 +37,13 @@ export const ownRoutes = inBothLanguages(
     delete: {
       action: 'Delete route',
       title: 'Delete this route?',
-      text: 'Your trips and practices stay. A report that you have sent stays too.',
+      text: 'Your trips and practices stay. A report of this route is withdrawn, unless it has been approved or counted.',
     },
     report: {
       action: 'Report as exam route',
       cutTitle: 'Cut off your home',
       cutText:
-        'Other learners will see this line. If it begins or ends where you or anyone else lives, move its start and end.',
+        'Other learners will see this line, so %{metres} m are left out at each end. Move its start and end if it still shows where anyone lives.',
       whatIsSent: 'What is sent',
       onlyThis:
         'The coloured line and these instructions, with no times and no name. Other learners see it once whoever runs the server has approved it, and never who reported it.',
@@ -54,7 +54,7 @@ export const ownRoutes = inBothLanguages(
       tooOften: 'You have sent many reports. Try again in an hour.',
       pending: {
         title: 'Thank you for your report',
-        text: 'The route appears in the list once it has been approved.',
+        text: 'The route appears in the list once it has been approved. Until then, deleting your route withdraws the report.',
       },
       counted: {
         title: 'Thank you for your report',
@@ -102,13 +102,13 @@ export const ownRoutes = inBothLanguages(
     delete: {
       action: 'Strecke löschen',
       title: 'Diese Strecke löschen?',
-      text: 'Deine Fahrten und Übungen bleiben. Eine Meldung, die du gesendet hast, bleibt auch.',
+      text: 'Deine Fahrten und Übungen bleiben. Eine Meldung dieser Strecke wird zurückgezogen, außer sie ist schon freigegeben oder gezählt.',
     },
     report: {
       action: 'Als Prüfungsstrecke melden',
       cutTitle: 'Lass dein Zuhause weg',
       cutText:
-        'Andere werden diese Linie sehen. Beginnt oder endet sie bei dir oder bei jemand anderem zu Hause, verschiebe Start und Ziel.',
+        'Andere werden diese Linie sehen, daher fehlen an beiden Enden %{metres} m. Verschiebe Start und Ziel, wenn sie noch verrät, wo jemand wohnt.',
       whatIsSent: 'Was gesendet wird',
       onlyThis:
         'Die farbige Linie und diese Anweisungen, ohne Zeiten und ohne Namen. Andere sehen sie erst, wenn der Betreiber des Servers sie freigegeben hat, und nie, von wem sie stammt.',
@@ -120,7 +120,7 @@ export const ownRoutes = inBothLanguages(
       tooOften: 'Du hast viele Meldungen gesendet. Versuch es in einer Stunde noch einmal.',
       pending: {
         title: 'Danke für deine Meldung',
-        text: 'Die Strecke erscheint in der Liste, sobald sie freigegeben ist.',
+        text: 'Die Strecke erscheint in der Liste, sobald sie freigegeben ist. Bis dahin ziehst du die Meldung zurück, indem du deine Strecke löschst.',
       },
       counted: {
         title: 'Danke für deine Meldung',
