@@ -29,7 +29,7 @@ export type ErrorCode = keyof typeof ERROR_STATUS;
 export const apiErrorSchema = z.object({
   /** An `ErrorCode`. Any text passes, so that an installed app can read a later server's errors. */
   code: z.string(),
-  /** In English, for developers. It repeats none of the input. */
+  /** In English, for developers. It begins with `field`, and repeats none of the input. */
   message: z.string(),
   /** A dotted path such as `distanceKm` or `faults.0.type`. */
   field: z.string().optional(),
@@ -40,4 +40,3 @@ export type ApiError = z.infer<typeof apiErrorSchema>;
 
 /** The body of every 4xx and 5xx answer of the API. */
 export const errorBodySchema = z.object({ error: apiErrorSchema });
-export type ErrorBody = z.infer<typeof errorBodySchema>;

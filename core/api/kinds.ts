@@ -14,7 +14,7 @@ export interface BrokenRule<Body> {
   message: string;
 }
 
-export interface KindRules<Body> {
+interface KindRules<Body> {
   /** What can be read. It only ever widens, and a field that is added needs a default. */
   schema: z.ZodType<Body>;
   /** Names the plain route that lists the records, and their list on the website. */

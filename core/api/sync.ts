@@ -54,7 +54,7 @@ export interface PushRequest {
   records: SyncRecord[];
 }
 
-export const pushResultSchema = z.discriminatedUnion('outcome', [
+const pushResultSchema = z.discriminatedUnion('outcome', [
   z.object({
     outcome: z.literal('merged'),
     /** The pushed version merged with the server's, now safely stored. */

@@ -1,4 +1,4 @@
-export type RefusalReason =
+type RefusalReason =
   'wrongPassword' | 'wrongCode' | 'wrongInvitation' | 'emailTaken' | 'staleForm' | 'tooManyTries';
 
 /** Why someone is not let in. The pages and the API each put it in their own words. */

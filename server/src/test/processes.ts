@@ -41,7 +41,7 @@ export async function runCommandLine(name: string, args: string[], settings: Dat
   return { stdout, stderr, exitCode };
 }
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
   /** All that it printed up to its address. */
   output: string;

@@ -28,7 +28,7 @@ export class RequestError extends Error {
   }
 }
 
-export interface ApiOptions {
+interface ApiOptions {
   serverUrl: string;
   /** Asked before every request. Without it, requests carry no token. */
   token?: () => Promise<string>;

@@ -15,7 +15,7 @@ export interface Sql {
   all<Row>(sql: string, ...values: SqlValue[]): Promise<Row[]>;
 }
 
-export interface Transaction extends Sql {
+interface Transaction extends Sql {
   exec(statements: string): Promise<void>;
 }
 

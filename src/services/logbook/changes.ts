@@ -1,4 +1,4 @@
-export interface LogbookChange {
+interface LogbookChange {
   accountId: string;
   /** `phone` for the learner's own edit, `server` for what a sync brought or confirmed. */
   origin: 'phone' | 'server';

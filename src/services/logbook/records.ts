@@ -170,7 +170,7 @@ export async function readOutbox(sql: Sql, accountId: string): Promise<SyncRecor
   return rows.map(fromStored);
 }
 
-export interface Unsynced {
+interface Unsynced {
   /** Everything that the server has not acknowledged, of any kind. */
   records: number;
   trips: number;

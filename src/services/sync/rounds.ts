@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { SharedRun } from '../SharedRun';
 
-export interface RoundState {
+interface RoundState {
   syncing: boolean;
   /** Of the latest round that has ended. */
   failed: boolean;
