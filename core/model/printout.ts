@@ -24,6 +24,8 @@ export const printoutSchema = z.object({
   id: idSchema,
   /** One more than that of any printout before it. Clocks could not tell their order. */
   sequence: z.int().min(1),
+  /** The printouts that its phone knew of. Null stands for all with a lower sequence. */
+  follows: z.array(idSchema).nullable().default(null),
   printedOn: calendarDateSchema,
   /** The total at its foot. */
   totalKm: z.number().min(0),

@@ -8,6 +8,7 @@ import {
   isStruck,
   rowsSharingNumbers,
   type HandedIn,
+  type HeldRow,
 } from './handedIn';
 
 /** Calendar dates, both included. An empty one leaves that end open. */
@@ -26,7 +27,7 @@ interface CurrentRow extends Omit<PrintedRow, 'fingerprint' | 'toldOfSharedNumbe
   /** Null for a row that is struck out. */
   trip: Trip | null;
   /** The row as the school holds it. */
-  handedIn?: PrintedRow;
+  handedIn?: HeldRow;
   /** Whether the school has yet to see it like this. */
   isNews: boolean;
   /** `repeated` is struck out because two phones handed its trip in under different numbers. */
@@ -62,7 +63,13 @@ const rowOf = (trip: Trip) => ({
   km: trip.distanceKm,
 });
 
-function rowsWithNumber(trips: readonly Trip[], held: readonly PrintedRow[]): CurrentRow[] {
+/** The id settles a tie, so that every phone and the website give the same numbers. */
+function inDrivingOrder(a: ReturnType<typeof rowOf>, b: ReturnType<typeof rowOf>): number {
+  if (a.date !== b.date) return a.date < b.date ? -1 : 1;
+  return a.startAt - b.startAt || (a.tripId < b.tripId ? -1 : 1);
+}
+
+function rowsWithNumber(trips: readonly Trip[], held: readonly HeldRow[]): CurrentRow[] {
   const byId = new Map(trips.map((trip) => [trip.id, trip]));
   const placed = new Set<string>();
   const rows = held.map((handedIn): CurrentRow => {
@@ -93,7 +100,11 @@ function rowsWithNumber(trips: readonly Trip[], held: readonly PrintedRow[]): Cu
 const hasUntoldNumber = ({ sharesNumberWith, handedIn }: CurrentRow): boolean =>
   sharesNumberWith !== undefined && !handedIn?.toldOfSharedNumber;
 
-const isToBeHandedIn = (row: CurrentRow): boolean => row.isNews || hasUntoldNumber(row);
+export const isOnTwoPapers = ({ handedIn }: CurrentRow): boolean =>
+  handedIn?.isOnTwoPapers ?? false;
+
+const isToBeHandedIn = (row: CurrentRow): boolean =>
+  row.isNews || hasUntoldNumber(row) || isOnTwoPapers(row);
 
 /** Every row by number. A trip that has not been handed in takes the lowest that is free. */
 function currentRows(trips: readonly Trip[], printouts: readonly HandedIn[]): CurrentRow[] {
@@ -109,7 +120,7 @@ function currentRows(trips: readonly Trip[], printouts: readonly HandedIn[]): Cu
   const fresh = saved
     .filter((trip) => !placed.has(trip))
     .map(rowOf)
-    .sort((a, b) => (a.date === b.date ? a.startAt - b.startAt : a.date < b.date ? -1 : 1))
+    .sort(inDrivingOrder)
     .map((row): CurrentRow => ({
       ...row,
       number: isCarryOver(row.trip) ? 0 : freeNumber(),

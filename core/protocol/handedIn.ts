@@ -3,7 +3,12 @@ import type { Trip } from '../model/trip';
 import { routeText } from '../places/routeText';
 import { tripEnd, tripStart } from '../time/wallTime';
 
-export type HandedIn = Pick<Printout, 'id' | 'sequence' | 'rows'>;
+export type HandedIn = Pick<Printout, 'id' | 'sequence' | 'follows' | 'rows'>;
+
+export interface HeldRow extends PrintedRow {
+  /** Its latest paper was made without knowing of another, so a school could count it twice. */
+  isOnTwoPapers: boolean;
+}
 
 /** Oldest first. Two that phones made without knowing of each other get the same order on both. */
 export const inSequence = <P extends HandedIn>(printouts: readonly P[]): P[] =>
@@ -12,15 +17,24 @@ export const inSequence = <P extends HandedIn>(printouts: readonly P[]): P[] =>
 export const nextSequence = (printouts: readonly HandedIn[]): number =>
   Math.max(0, ...printouts.map(({ sequence }) => sequence)) + 1;
 
+const knewOf = ({ follows, sequence }: HandedIn, earlier: HandedIn) =>
+  follows?.includes(earlier.id) ?? sequence > earlier.sequence;
+
 /** What the school holds: each row in its latest state, by number. A repeated row counts once. */
-export function handedInRows(printouts: readonly HandedIn[]): PrintedRow[] {
-  const rows = new Map<string, PrintedRow>();
-  for (const row of inSequence(printouts).flatMap((printout) => printout.rows)) {
-    const key = `${row.number} ${row.tripId}`;
-    // The first start stays, so that a corrected date makes no addenda of the rows after it.
-    rows.set(key, { ...row, startAt: rows.get(key)?.startAt ?? row.startAt });
-  }
-  return [...rows.values()].sort((a, b) => a.number - b.number || a.startAt - b.startAt);
+export function handedInRows(printouts: readonly HandedIn[]): HeldRow[] {
+  const held = new Map<string, { row: HeldRow; papers: HandedIn[] }>();
+  for (const paper of inSequence(printouts))
+    for (const printed of paper.rows) {
+      const key = `${printed.number} ${printed.tripId}`;
+      const { row: before = printed, papers = [] } = held.get(key) ?? {};
+      const isOnTwoPapers = papers.some((earlier) => !knewOf(paper, earlier));
+      // The first start stays, so that a corrected date makes no addenda of the rows after it.
+      const row = { ...printed, startAt: before.startAt, isOnTwoPapers };
+      held.set(key, { row, papers: [...papers, paper] });
+    }
+  return [...held.values()]
+    .map(({ row }) => row)
+    .sort((a, b) => a.number - b.number || a.startAt - b.startAt);
 }
 
 /** The rows under each number that two phones gave out without knowing of each other. */

@@ -5,12 +5,12 @@ import { routeText } from '../places/routeText';
 import { tripEnd, tripStart } from '../time/wallTime';
 import { conditionsText } from '../tripForm/conditions';
 import { vocabulary } from '../vocabulary';
-import type { ProtocolEntry } from './entries';
+import { isOnTwoPapers, type ProtocolEntry } from './entries';
 import { CELL_PADDING, COLUMN_WIDTHS, COLUMNS, HEIGHTS, TYPE, type Column } from './sheet';
 import { protocolTranslators } from './texts';
 import { widestWord, wrap } from './wrap';
 
-export interface Cell {
+interface Cell {
   lines: string[];
   size: number;
 }
@@ -59,6 +59,7 @@ function markTexts(entry: ProtocolEntry, language: Language): string[] {
     ...sharesNumberWith.map(({ date }) =>
       t('mark.sharedNumber', { number, date: formatDate(date, language) }),
     ),
+    isOnTwoPapers(entry) ? t('mark.onTwoPapers') : '',
     addedKm === 0 && km > 0 ? t('mark.kmCarried', figures) : '',
   ];
 }

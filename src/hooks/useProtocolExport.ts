@@ -1,19 +1,18 @@
 import type { Printout } from '@logbook/core/model/printout';
 import {
   ALL_TRIPS,
+  isOnTwoPapers,
   periodOf,
   protocolEntries,
-  rowsToHandIn,
   untoldSharedNumbers,
   type DateRange,
 } from '@logbook/core/protocol/entries';
-import { nextSequence } from '@logbook/core/protocol/handedIn';
 import { protocolHtml } from '@logbook/core/protocol/html';
 import type { QuerySources } from '@logbook/core/protocol/queries';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useTexts } from '@/contexts/TextsContext';
-import { rememberPdf } from '@/services/protocol/printouts';
+import { createdPdf, rememberPdf } from '@/services/protocol/printouts';
 import { shareProtocol } from '@/services/protocol/shareProtocol';
 import { useFailureToast } from './useFailureToast';
 import { useLogbookEdit } from './useLogbook';
@@ -46,11 +45,8 @@ export function useProtocolExport({ trips, printouts, profile, companions }: Pro
   const creating = useMutation({
     async mutationFn() {
       const html = protocolHtml({ ...content, profile, companions, language });
-      const rows = rowsToHandIn(content.entries);
-      const sequence = nextSequence(printouts);
       // Before the share sheet, from which the app may not come back.
-      if (rows.length > 0)
-        remembering.mutate({ sequence, printedOn: today, totalKm: content.totalKm, rows });
+      remembering.mutate(createdPdf(content, printouts, today));
       await shareProtocol(html);
     },
     onError: useFailureToast('protocol.failed'),
@@ -65,6 +61,7 @@ export function useProtocolExport({ trips, printouts, profile, companions }: Pro
     chooseNew: () => setChosen('new'),
     content,
     sharedNumbers: untoldSharedNumbers(all.entries),
+    rowsOnTwoPapers: all.entries.filter(isOnTwoPapers).length,
     creating,
   };
 }

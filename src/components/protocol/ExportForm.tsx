@@ -7,7 +7,7 @@ import { DateTimeField } from '../form/DateTimeField';
 import { OpenTripBanner } from '../drive/OpenTripBanner';
 import { Button, Card, Chips, Label, Notice, Screen } from '../ui';
 import { BeforePrinting } from './BeforePrinting';
-import { HandedInList, LatestPdf } from './HandingIn';
+import { HandedInList, UnmarkedPdf } from './HandingIn';
 
 const SELECTIONS = ['allTrips', 'onlyNew'] as const;
 
@@ -43,6 +43,7 @@ export function ExportForm(sources: ProtocolSources) {
     chooseNew,
     content,
     sharedNumbers,
+    rowsOnTwoPapers,
     creating,
   } = useProtocolExport(sources);
   const isEmpty = content.entries.length === 0;
@@ -82,6 +83,13 @@ export function ExportForm(sources: ProtocolSources) {
           text={t('protocol.sharedNumber.body')}
         />
       )}
+      {rowsOnTwoPapers > 0 && (
+        <Notice
+          tone="caution"
+          title={t('protocol.onTwoPapers.title', { count: rowsOnTwoPapers })}
+          text={t('protocol.onTwoPapers.body')}
+        />
+      )}
       {anyHandedIn && (
         <Chips
           role="radio"
@@ -115,7 +123,7 @@ export function ExportForm(sources: ProtocolSources) {
       )}
       {onlyNew && isEmpty && <Notice text={t('protocol.nothingNew')} />}
       {!isEmpty && <Summary content={content} />}
-      <LatestPdf printouts={sources.printouts} />
+      <UnmarkedPdf />
       {!isEmpty && <BeforePrinting entries={content.entries} {...sources} />}
       <HandedInList printouts={sources.printouts} />
       <Label variant="small" ink="quietInk">

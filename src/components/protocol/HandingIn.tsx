@@ -1,15 +1,11 @@
 import { formatDate, formatWhole } from '@logbook/core/format';
 import type { Printout } from '@logbook/core/model/printout';
-import { inSequence, nextSequence } from '@logbook/core/protocol/handedIn';
+import { inSequence } from '@logbook/core/protocol/handedIn';
 import { randomUUID } from 'expo-crypto';
 import { useTexts } from '@/contexts/TextsContext';
 import { useLogbookEdit, useLogbookQuery } from '@/hooks/useLogbook';
-import { handIn, readLatestPdf, takeBack, type CreatedPdf } from '@/services/protocol/printouts';
+import { handIn, readUnmarkedPdf, takeBack, type CreatedPdf } from '@/services/protocol/printouts';
 import { Button, ListRow, Notice, Section } from '../ui';
-
-interface Props {
-  printouts: readonly Printout[];
-}
 
 function useDescription() {
   const { t, km, language } = useTexts();
@@ -23,13 +19,12 @@ function useDescription() {
   });
 }
 
-/** The latest PDF of this phone, until it or a later one is marked as handed in. */
-export function LatestPdf({ printouts }: Props) {
+export function UnmarkedPdf() {
   const { t } = useTexts();
   const describe = useDescription();
-  const pdf = useLogbookQuery(['latestPdf'], readLatestPdf).data;
+  const pdf = useLogbookQuery(['unmarkedPdf'], readUnmarkedPdf).data;
   const marking = useLogbookEdit((logbook, made: CreatedPdf) => handIn(logbook, made, randomUUID));
-  if (!pdf || pdf.sequence < nextSequence(printouts)) return null;
+  if (!pdf) return null;
   const { title, detail } = describe(pdf);
   return (
     <Notice title={title} text={`${detail}. ${t('protocol.handIn.why')}`}>
@@ -43,7 +38,7 @@ export function LatestPdf({ printouts }: Props) {
   );
 }
 
-export function HandedInList({ printouts }: Props) {
+export function HandedInList({ printouts }: { printouts: readonly Printout[] }) {
   const { t } = useTexts();
   const describe = useDescription();
   const undoing = useLogbookEdit(takeBack);

@@ -48,6 +48,10 @@ export const protocol = inBothLanguages(
       title: 'Given twice: No. %{numbers}',
       body: 'Two phones gave the same number to different trips. Each trip counts once in your total. A signed number cannot change, so your next printout explains it to the driving school.',
     },
+    onTwoPapers: {
+      title: { one: '1 row was handed in twice', other: '%{count} rows were handed in twice' },
+      body: 'Two phones marked a printout without knowing of each other. Each trip counts once in your total, and your next printout tells the driving school so. If both marked the same paper, undo the last one.',
+    },
     signed: {
       title: 'Already handed in',
       edit: 'The driving school has this row. If you change what it says, your next printout shows a correction.',
@@ -129,6 +133,13 @@ export const protocol = inBothLanguages(
     sharedNumber: {
       title: 'Doppelt vergeben: Nr. %{numbers}',
       body: 'Zwei Handys haben verschiedene Fahrten unter derselben Nummer abgegeben. Jede Fahrt zählt einmal zu deiner Summe. Eine unterschriebene Nummer bleibt, daher erklärt es dein nächster Ausdruck der Fahrschule.',
+    },
+    onTwoPapers: {
+      title: {
+        one: '1 Zeile wurde doppelt abgegeben',
+        other: '%{count} Zeilen wurden doppelt abgegeben',
+      },
+      body: 'Zwei Handys haben je einen Ausdruck markiert, ohne voneinander zu wissen. Jede Fahrt zählt einmal zu deiner Summe, und dein nächster Ausdruck sagt das der Fahrschule. Haben beide denselben markiert, nimm die letzte Abgabe zurück.',
     },
     signed: {
       title: 'Schon abgegeben',

@@ -1,4 +1,6 @@
 import { MAX_PRINTOUT_ROWS, printoutSchema, type Printout } from '@logbook/core/model/printout';
+import { rowsToHandIn, type ProtocolEntries } from '@logbook/core/protocol/entries';
+import { nextSequence } from '@logbook/core/protocol/handedIn';
 import { z } from 'zod';
 import { localValue } from '../database/localValues';
 import type { Logbook } from '../logbook/Logbook';
@@ -11,11 +13,30 @@ export type CreatedPdf = z.infer<typeof createdPdfSchema>;
 /** Kept because the paper is handed in days later, when the logbook has moved on. */
 const latestPdf = localValue('latestPdf', createdPdfSchema);
 
-export const readLatestPdf = async ({ database, accountId }: Logbook) =>
-  (await latestPdf.read(database, accountId)) ?? null;
+/** What handing in a PDF of `content` would record, after the printouts that it was made from. */
+export const createdPdf = (
+  { entries, totalKm }: ProtocolEntries,
+  printouts: readonly Printout[],
+  printedOn: string,
+): CreatedPdf => ({
+  sequence: nextSequence(printouts),
+  follows: printouts.map(({ id }) => id),
+  printedOn,
+  totalKm,
+  rows: rowsToHandIn(entries),
+});
 
-export const rememberPdf = (logbook: Logbook, pdf: CreatedPdf): Promise<void> =>
-  logbook.edit((_, sql) => latestPdf.write(sql, logbook.accountId, pdf));
+/** The latest PDF of this phone, until it or a later one is marked as handed in. */
+export async function readUnmarkedPdf(logbook: Logbook): Promise<CreatedPdf | null> {
+  const pdf = await latestPdf.read(logbook.database, logbook.accountId);
+  return pdf && pdf.sequence >= nextSequence(await logbook.list('printout')) ? pdf : null;
+}
+
+/** A PDF that tells the school nothing new leaves the one before it to be marked. */
+export async function rememberPdf(logbook: Logbook, pdf: CreatedPdf): Promise<void> {
+  if (pdf.rows.length > 0)
+    await logbook.edit((_, sql) => latestPdf.write(sql, logbook.accountId, pdf));
+}
 
 export const handIn = (logbook: Logbook, pdf: CreatedPdf, newId: () => string): Promise<void> =>
   logbook.edit(async (save) => {

@@ -1,0 +1,160 @@
+import {
+  ALL_TRIPS,
+  isOnTwoPapers,
+  protocolEntries,
+  type ProtocolEntry,
+  type Selection,
+} from '@logbook/core/protocol/entries';
+import { inSequence } from '@logbook/core/protocol/handedIn';
+import { sampleTrip } from '@logbook/core/test/samples';
+import { seededRuns } from '@logbook/core/test/seededRuns';
+import { HOUR, MINUTE } from '@logbook/core/time/units';
+import fc from 'fast-check';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { startServer, type RunningServer } from '../../../server/src/startServer';
+import { signUp, type TestAccount } from '../../../server/src/test/signUp';
+import { openPhone } from '@/test/phone';
+import type { Logbook } from '../logbook/Logbook';
+import { saveCarryOver } from '../logbook/saveCarryOver';
+import { createdPdf, handIn, readUnmarkedPdf, rememberPdf, takeBack } from './printouts';
+
+const SCHEDULES = seededRuns(40, 300);
+
+const step = fc.record({
+  type: fc.constantFrom(
+    ...(['add', 'add', 'km', 'day', 'paper', 'delete'] as const),
+    ...(['print', 'mark', 'printAndMark', 'printAndMark', 'undo', 'sync', 'syncBoth'] as const),
+  ),
+  side: fc.constantFrom(0, 1),
+  day: fc.integer({ min: 1, max: 28 }),
+  tenths: fc.integer({ min: 1, max: 3000 }),
+  selection: fc.constantFrom<Selection>('new', 'new', ALL_TRIPS, { from: '2026-05-15', to: '' }),
+});
+type Step = typeof step extends fc.Arbitrary<infer Value> ? Value : never;
+
+let server: RunningServer;
+let account: TestAccount;
+const seen = new Set<string | undefined>();
+
+beforeAll(async () => {
+  server = await startServer({
+    port: 0,
+    dataDir: ':memory:',
+    limits: { requestsPerAccount: { limit: 1e9, windowMs: MINUTE } },
+  });
+  account = await signUp(server.url);
+});
+afterAll(() => server.close());
+
+/**
+ * The km of a school that has only the papers. It adds each row that is presented as new, also one
+ * that it has seen before, and replaces a row's km only where the paper tells it to.
+ */
+function kmAtSchool(papers: Iterable<ProtocolEntry[]>): number {
+  const tenths = new Map<string, number>();
+  for (const row of [...papers].flat()) {
+    const key = `${row.number} ${row.tripId}`;
+    const [held, printed] = [tenths.get(key), Math.round(row.km * 10)];
+    const corrects = row.mark !== undefined && row.mark !== 'addendum';
+    if (isOnTwoPapers(row) || (row.isNews && corrects)) tenths.set(key, printed);
+    else if (row.isNews) tenths.set(key, (held ?? 0) + printed);
+    else if (row.sharesNumberWith && !row.handedIn?.toldOfSharedNumber)
+      tenths.set(key, held ?? printed);
+  }
+  return [...tenths.values()].reduce((sum, km) => sum + km, 0) / 10;
+}
+
+const contentOf = async (logbook: Logbook, selection: Selection) =>
+  protocolEntries(await logbook.trips(), selection, await logbook.list('printout'));
+
+async function run(skew: number, steps: Step[]): Promise<void> {
+  // Hashing a new account's password would take longer than the schedule.
+  await server.db.deleteFrom('record').execute();
+  let time = Date.UTC(2026, 5, 1);
+  const phones = await Promise.all(
+    [0, skew].map((ahead) => openPhone(server.url, account, { now: () => (time += 1) + ahead })),
+  );
+  const unmarked = new Map<Logbook, ProtocolEntry[]>();
+  /** Every paper that was ever handed in, by its printout's id, in the order of arrival. */
+  const papers = new Map<string, ProtocolEntry[]>();
+  const takenBack = new Set<string>();
+
+  async function print(logbook: Logbook, selection: Selection) {
+    const content = await contentOf(logbook, selection);
+    const pdf = createdPdf(content, await logbook.list('printout'), '2026-06-01');
+    await rememberPdf(logbook, pdf);
+    if (pdf.rows.length > 0) unmarked.set(logbook, content.entries);
+  }
+
+  async function mark(logbook: Logbook) {
+    const pdf = await readUnmarkedPdf(logbook);
+    if (!pdf) return;
+    // Real ids are random, and so say nothing of the order.
+    const id = `printout-${(papers.size * 37) % 101}`;
+    await handIn(logbook, pdf, () => id);
+    papers.set(id, unmarked.get(logbook)!);
+  }
+
+  async function syncBoth() {
+    for (const side of [0, 1, 0]) await phones[side]!.sync();
+  }
+
+  async function take({ type, side, day, tenths, selection }: Step, n: number) {
+    const { logbook, sync } = phones[side]!;
+    const trips = await logbook.trips();
+    const old = trips[day % trips.length];
+    const [startAt, km] = [Date.UTC(2026, 4, day, 8), tenths / 10];
+    if (type === 'add')
+      await logbook.save('trip', sampleTrip({ id: `trip-${n}`, startAt, distanceKm: km }));
+    if (type === 'km' && old) await logbook.update('trip', old.id, { distanceKm: km });
+    if (type === 'day' && old)
+      await logbook.update('trip', old.id, { startAt, endAt: startAt + HOUR });
+    if (type === 'paper')
+      await logbook.edit((save) => saveCarryOver(save, { km, date: '2026-04-30' }));
+    if (type === 'delete' && old) await logbook.delete('trip', old.id);
+    if (type === 'print' || type === 'printAndMark') await print(logbook, selection);
+    if (type === 'mark' || type === 'printAndMark') await mark(logbook);
+    if (type === 'sync') await sync();
+    if (type === 'syncBoth') await syncBoth();
+    const latest = inSequence(await logbook.list('printout')).at(-1);
+    if (type === 'undo' && latest) {
+      await takeBack(logbook, latest);
+      takenBack.add(latest.id);
+      unmarked.set(logbook, papers.get(latest.id)!);
+    }
+    for (const whole of [ALL_TRIPS, 'new'] as const)
+      expect((await contentOf(logbook, whole)).totalKm).toBe(await logbook.totalKm());
+  }
+
+  for (const [n, each] of steps.entries()) await take(each, n);
+  await syncBoth();
+  const [ours, theirs] = [phones[0]!.logbook, phones[1]!.logbook];
+  expect(await contentOf(ours, ALL_TRIPS)).toEqual(await contentOf(theirs, ALL_TRIPS));
+  if ((await contentOf(ours, 'new')).entries.length > 0) {
+    await print(ours, 'new');
+    await mark(ours);
+  }
+  expect((await contentOf(ours, 'new')).entries).toEqual([]);
+  const onDesk = [...papers].filter(([id]) => !takenBack.has(id)).map(([, paper]) => paper);
+  expect(kmAtSchool(onDesk)).toBe(await ours.totalKm());
+  expect((await ours.trips()).filter(({ source }) => source === 'paper').length).toBeLessThan(2);
+
+  for (const row of onDesk.flat()) {
+    seen.add(row.mark);
+    if (isOnTwoPapers(row)) seen.add('onTwoPapers');
+    if (row.sharesNumberWith) seen.add('sharedNumber');
+  }
+}
+
+test(
+  'the papers add up to the total, whatever two phones add, change, delete and hand in',
+  { timeout: 600_000 },
+  async () => {
+    const skews = fc.constantFrom(0, -HOUR, HOUR);
+    const steps = fc.array(step, { minLength: 10, maxLength: 40, size: 'max' });
+    await fc.assert(fc.asyncProperty(skews, steps, run), { seed: 17, numRuns: SCHEDULES });
+    // The schedules are only worth running if they reach the hard cases.
+    const cases = ['addendum', 'correction', 'deleted', 'repeated', 'onTwoPapers', 'sharedNumber'];
+    expect(seen).toEqual(new Set([undefined, ...cases]));
+  },
+);
