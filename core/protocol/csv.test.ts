@@ -44,3 +44,8 @@ it.each(['3 Runden', 'Mai', 'a;b "c"\nd', 'Schön 🚗', 'KR 123 AB', ''])(
   'leaves "%s" as it is',
   (note) => expect(noteAsRead(note)).toBe(note),
 );
+
+it('is not held up by a note that nearly reads as a date', () => {
+  const note = `1 ${'mai'.repeat(600)}!`;
+  expect(noteAsRead(note)).toBe(note);
+});

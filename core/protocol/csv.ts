@@ -9,12 +9,13 @@ import type { HandedIn } from './handedIn';
 import type { Protocol } from './html';
 import { protocolTranslators } from './texts';
 
-export interface CsvSources extends Pick<Protocol, 'companions' | 'language'> {
+interface CsvSources extends Pick<Protocol, 'companions' | 'language'> {
   trips: readonly Trip[];
   printouts: readonly HandedIn[];
 }
 
-const MONTH = '(j[aä]n|feb|m[aä]r|apr|ma[iy]|ju[nl]|aug|sep|o[ck]t|nov|de[cz])[a-z]*';
+/** To the end of its word, since trying every shorter match takes exponential time. */
+const MONTH = '(j[aä]n|feb|m[aä]r|apr|ma[iy]|ju[nl]|aug|sep|o[ck]t|nov|de[cz])[a-z]*(?![a-z])';
 /** What Excel would run as a formula, or turn into a number, a date or a truth value. */
 const NOT_TEXT_TO_EXCEL = [
   /^\s*[=+\-@]/,
