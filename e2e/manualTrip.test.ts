@@ -212,6 +212,17 @@ it(
   },
 );
 
+it('names the plate and the night beside Save, since their fields may be out of sight', async () => {
+  const page = await product.newPhone();
+  await startWith(product, page, {
+    trips: [sampleTrip({ plate: 'KR 1 AB', roadTypes: ['town'] })],
+  });
+  await tripRows(page).click();
+  await tap(page, 'Enter again');
+  await fill(page, { Date: '2026-05-20', 'Start time': '22:30', 'End time': '23:30' });
+  await expectText(page, 'trip-suggestions', 'Saves with: KR 1 AB · Town, Night');
+});
+
 it('asks before an overlapping trip counts twice, and before typed text is lost', async () => {
   const page = await product.newPhone();
   await startWith(product, page, { trips: [sampleTrip()] });

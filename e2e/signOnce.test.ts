@@ -3,7 +3,7 @@ import { sampleTrip } from '@logbook/core/test/samples';
 import type { Page } from 'playwright-core';
 import { expect, it } from 'vitest';
 import { signIn, signUpToOnboarding, startWith, submitOnboarding } from './support/account';
-import { shown, tap, tripRows } from './support/page';
+import { button, shown, tap, tripRows } from './support/page';
 import { attachPrinter } from './support/pdf';
 import { expectText, runProduct } from './support/product';
 import { chip, enterTrip, fill } from './support/tripForm';
@@ -31,6 +31,7 @@ async function enterDrive(page: Page, { day, km, plate, isNewCar, odometer }: Dr
     await fill(page, { 'Number plate (optional)': plate });
   } else await chip(page, plate).click();
   await fill(page, { 'Odometer from': `${odometer}` });
+  await chip(page, 'Town').click();
   await chip(page, 'Dry').click();
   await tap(page, 'Save');
   await shown(page, 'History').waitFor();
@@ -66,8 +67,8 @@ it(
       [
         'Carried forward 0.0',
         '30 Apr 2026 Carried over from paper protocol 640.0 640.0',
-        '1 10 May 2026 14:00–17:00 Krems – Melk 160.0 800.0 5,000 5,160 KR 1 AB Dry Test Companion',
-        '2 14 May 2026 14:00–17:00 Krems – Melk 200.0 1,000.0 90,000 90,200 KS 2 CD Dry Test Companion',
+        '1 10 May 2026 14:00–17:00 Krems – Melk 160.0 800.0 5,000 5,160 KR 1 AB Town Dry Test Companion',
+        '2 14 May 2026 14:00–17:00 Krems – Melk 200.0 1,000.0 90,000 90,200 KS 2 CD Town Dry Test Companion',
         'Total km 1,000.0',
       ].join(' '),
     ]);
@@ -96,9 +97,9 @@ it(
     await chip(page, 'New since the last printout').click();
     const second = [
       'Carried forward 1,000.0',
-      '1 10 May 2026 14:00–17:00 CORRECTION 162.5 km instead of 160.0 Krems – Melk +2.5 1,002.5 5,000 5,162 KR 1 AB Dry Test Companion',
-      '3 12 May 2026 14:00–17:00 ADDENDUM Krems – Melk 25.0 1,027.5 5,200 5,225 KR 1 AB Dry Test Companion',
-      '4 20 May 2026 14:00–17:00 Krems – Melk 30.0 1,057.5 90,300 90,330 KS 2 CD Dry Test Companion',
+      '1 10 May 2026 14:00–17:00 CORRECTION 162.5 km instead of 160.0 Krems – Melk +2.5 1,002.5 5,000 5,162 KR 1 AB Town Dry Test Companion',
+      '3 12 May 2026 14:00–17:00 ADDENDUM Krems – Melk 25.0 1,027.5 5,200 5,225 KR 1 AB Town Dry Test Companion',
+      '4 20 May 2026 14:00–17:00 Krems – Melk 30.0 1,057.5 90,300 90,330 KS 2 CD Town Dry Test Companion',
       'Km in this printout 57.5 Total km 1,057.5',
     ].join(' ');
     expect((await print('Create PDF')).map(rowsOf)).toEqual([second]);
@@ -147,9 +148,12 @@ it('leads from each query to its fix and back, and warns before a handed-in row 
     .poll(() => queries.allInnerTexts())
     .toEqual([
       expect.stringMatching(/No\. 2 .*simulated/s),
-      expect.stringMatching(/No\. 1 .*Empty: road and weather/s),
+      expect.stringMatching(/No\. 1 .*Empty: road types, road and weather/s),
     ]);
   await queries.last().click();
+  const [emptyCell, save] = [chip(page, 'Wet'), button(page, 'Save')];
+  expect((await emptyCell.boundingBox())!.y).toBeLessThan((await save.boundingBox())!.y);
+  await chip(page, 'Town').click();
   await chip(page, 'Wet').click();
   await tap(page, 'Save');
   await expect.poll(() => queries.count()).toBe(1);

@@ -11,7 +11,7 @@ import { useCompanions, useProfile, useTrip } from '@/hooks/useLogbook';
 export default function EditTrip() {
   const { t, language } = useTexts();
   const goBack = useGoBack();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, first } = useLocalSearchParams<{ id: string; first?: 'details' }>();
   const trip = useTrip(id);
   const [profile, companions, cars] = [useProfile(), useCompanions(), useCars()];
   const title = t('tripForm.editTitle');
@@ -41,6 +41,7 @@ export default function EditTrip() {
         courseDate={profile.data.courseDate}
         companions={companions.data}
         cars={cars.data}
+        detailsFirst={first === 'details'}
         onSaved={goBack}
       />
       <HandedInWarning tripId={id} />

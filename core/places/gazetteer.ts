@@ -1,7 +1,7 @@
 import type { Place } from '../model/fields';
 import { GAZETTEER_ROWS } from './gazetteerData';
 
-export interface GazetteerEntry {
+interface GazetteerEntry {
   place: Place;
   /** The English or local name of a place that is listed in German. */
   otherName?: string;

@@ -141,7 +141,13 @@ it('gives a row the same fingerprint in every release, since printouts store it'
 });
 
 describe('protocolQueries', () => {
-  const FILLED = { plate: 'KR 1', odometerFrom: 100, odometerTo: 120, conditions: 'Dry' };
+  const FILLED: Partial<Trip> = {
+    plate: 'KR 1',
+    roadTypes: ['town'],
+    odometerFrom: 100,
+    odometerTo: 120,
+    conditions: 'Dry',
+  };
   function queried(trips: Trip[], printouts: HandedIn[] = [], selection: Selection = ALL_TRIPS) {
     const sources = { trips, profile: sampleProfile(), companions: [sampleCompanion()] };
     return protocolQueries(protocolEntries(trips, selection, printouts).entries, sources).map(
@@ -160,7 +166,7 @@ describe('protocolQueries', () => {
       queried([
         PAPER,
         tripOn(1, 20, other('A')),
-        tripOn(9, 20, { startPlace: '', endPlace: '', companionId: 'nobody' }),
+        tripOn(9, 20, { endPlace: '', companionId: 'nobody' }),
         tripOn(10, 20, FILLED),
         tripOn(10, 20, { ...other('B'), id: 'twice', kmAbroad: 3 }),
         tripOn(12, 20, { ...other('C'), simulated: true }),
@@ -174,7 +180,7 @@ describe('protocolQueries', () => {
       '4 abroad overlap',
       '5 simulated',
       '6 unconfirmed',
-      '2 route odometer plate conditions companion',
+      '2 route odometer plate roadTypes conditions companion',
     ]);
   });
 

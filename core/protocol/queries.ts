@@ -1,14 +1,12 @@
 import { endsAbroad } from '../border/abroad';
 import { isCarryOver, type Trip } from '../model/trip';
-import { routeText } from '../places/routeText';
 import { tripStart } from '../time/wallTime';
 import { logbookWarnings, type TripWarning } from '../tripForm/warnings';
 import type { ProtocolEntry } from './entries';
 import type { Protocol } from './html';
 
-export type EmptyCell = 'route' | 'odometer' | 'plate' | 'conditions' | 'companion';
-export type Remark =
-  'unconfirmed' | 'simulated' | 'abroad' | 'endsAbroad' | 'beforeCourse' | 'onPaperToo';
+type EmptyCell = 'route' | 'odometer' | 'plate' | 'roadTypes' | 'conditions' | 'companion';
+type Remark = 'unconfirmed' | 'simulated' | 'abroad' | 'endsAbroad' | 'beforeCourse' | 'onPaperToo';
 
 /** What a driving school would ask about one row. */
 export interface Query {
@@ -50,9 +48,10 @@ export function protocolQueries(
       onPaperToo: date < paperUntil,
     });
     const emptyCells = thoseTrue<EmptyCell>({
-      route: routeText(trip) === '',
+      route: trip.startPlace === '' || trip.endPlace === '',
       odometer: trip.odometerFrom === null || trip.odometerTo === null,
       plate: trip.plate === '',
+      roadTypes: trip.roadTypes.length === 0,
       conditions: trip.conditions === '',
       companion: !companionIds.has(trip.companionId),
     });

@@ -41,7 +41,7 @@ export const protocolTranslators = createTranslators({
       kmInstead: '%{km} km instead of %{before}',
       kmCarried: '%{km} km already carried forward',
       sharedNumber: 'NOTE: No. %{number} was also given to another trip, of %{date}.',
-      onTwoPapers: 'NOTE: Handed in twice. It counts once, as shown here.',
+      onTwoPapers: 'NOTE: Handed in twice. It counts only once.',
     },
     {
       handedIn: 'Schon abgegeben',
@@ -52,7 +52,7 @@ export const protocolTranslators = createTranslators({
       kmInstead: '%{km} km statt %{before}',
       kmCarried: '%{km} km schon im Übertrag',
       sharedNumber: 'HINWEIS: Nr. %{number} trägt auch eine andere Fahrt, vom %{date}.',
-      onTwoPapers: 'HINWEIS: Doppelt abgegeben. Zählt einmal, so wie hier.',
+      onTwoPapers: 'HINWEIS: Doppelt abgegeben. Zählt nur einmal.',
     },
   ),
   csv: inBothLanguages(

@@ -12,7 +12,7 @@ const WORDS = {
   fog: { en: 'Fog', de: 'Nebel' },
 } satisfies Record<string, Record<Language, string>>;
 
-export type Condition = keyof typeof WORDS;
+type Condition = keyof typeof WORDS;
 export const CONDITIONS = Object.keys(WORDS) as Condition[];
 
 export const conditionWord = (condition: Condition, language: Language): string =>

@@ -13,7 +13,7 @@ import {
 } from '../time/wallTime';
 import { isFormDate, refuse, type FormProblem } from './fields';
 
-export type TripTimes = Pick<Trip, 'startAt' | 'endAt' | 'startUtcOffset' | 'endUtcOffset'>;
+type TripTimes = Pick<Trip, 'startAt' | 'endAt' | 'startUtcOffset' | 'endUtcOffset'>;
 
 export interface DateRules {
   courseDate: string;
@@ -76,7 +76,7 @@ const timesText = z.object({
   endTime: z.string(),
   endsNextDay: z.boolean(),
 });
-export type TimesText = z.infer<typeof timesText>;
+type TimesText = z.infer<typeof timesText>;
 
 /** Such times are a mistake or a drive past midnight, and only the learner knows which. */
 export const endsBeforeStart = ({

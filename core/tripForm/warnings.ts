@@ -27,7 +27,7 @@ export type TripWarning =
   | { kind: 'odometerBackwards'; other: CheckedTrip; reading: number; otherReading: number }
   | { kind: 'short' };
 
-export interface Finding<T extends CheckedTrip> {
+interface Finding<T extends CheckedTrip> {
   trip: T;
   warning: TripWarning;
 }

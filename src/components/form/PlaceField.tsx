@@ -8,7 +8,7 @@ import { space } from '@/theme';
 import { ListRow, TextField } from '../ui';
 import type { FieldProps } from '../ui/Field';
 
-export interface PlaceValue {
+interface PlaceValue {
   name: string;
   /** Null for a name that means no known place, or several. */
   coordinate: Coordinate | null;

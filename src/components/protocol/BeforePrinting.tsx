@@ -12,10 +12,13 @@ const FIRST_SHOWN = 5;
 const MORE_SHOWN = 20;
 
 /** Trip Detail is where a trip is deleted. */
-function fixOf({ trip: { id }, remarks, warnings }: Query): Href {
+function fixOf({ trip: { id }, remarks, warnings, emptyCells }: Query): Href {
   if (remarks.includes('unconfirmed')) return `/review/${id}`;
-  const mayNotBelong = remarks.length > 0 || warnings.some(({ kind }) => kind === 'overlap');
-  return mayNotBelong ? `/trip/${id}` : `/edit-trip/${id}`;
+  const kinds = warnings.map(({ kind }) => kind);
+  if (remarks.length > 0 || kinds.includes('overlap')) return `/trip/${id}`;
+  const isAboutTheWay =
+    emptyCells.includes('route') || kinds.includes('tooFast') || kinds.includes('tooLong');
+  return isAboutTheWay ? `/edit-trip/${id}` : `/edit-trip/${id}?first=details`;
 }
 
 function QueryRow({ query }: { query: Query }) {

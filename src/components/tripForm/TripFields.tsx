@@ -4,6 +4,7 @@ import { distanceField } from '@logbook/core/tripForm/distance';
 import { isNightDrive } from '@logbook/core/tripForm/night';
 import { timesFormSchema } from '@logbook/core/tripForm/times';
 import type { TripText } from '@logbook/core/tripForm/trip';
+import { Fragment } from 'react';
 import { Controller, useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTexts } from '@/contexts/TextsContext';
 import type { Cars } from '@/hooks/useCars';
@@ -20,14 +21,25 @@ export interface TripFieldsProps {
   cars: Cars;
   /** The trip that is being edited. Nothing is suggested for it. */
   original?: Trip;
+  /** For a learner who came to fill in a row's empty cells, which otherwise lie below the fold. */
+  detailsFirst?: boolean;
 }
 
-export function TripFields({ companions, cars, original }: TripFieldsProps) {
+export function TripFields({ detailsFirst, ...props }: TripFieldsProps) {
+  const { original } = props;
+  const measuredKm = original?.source === 'manual' ? undefined : original?.distanceKm;
+  const groups = [
+    <WayFields key="way" isMeasured={measuredKm !== undefined} />,
+    <Fragment key="details">
+      <CompanionAndCar {...props} />
+      <Details isNew={!original} measuredKm={measuredKm} />
+    </Fragment>,
+  ];
+  return detailsFirst ? groups.reverse() : groups;
+}
+
+function WayFields({ isMeasured }: { isMeasured: boolean }) {
   const { t } = useTexts();
-  const problemText = useProblemText();
-  const { control, setValue } = useFormContext<TripText>();
-  const plate = useController({ control, name: 'plate' });
-  const isMeasured = original !== undefined && original.source !== 'manual';
   return (
     <>
       <TimeFields />
@@ -41,6 +53,16 @@ export function TripFields({ companions, cars, original }: TripFieldsProps) {
         readOnly={isMeasured}
         inputMode="decimal"
       />
+    </>
+  );
+}
+
+function CompanionAndCar({ companions, cars, original }: TripFieldsProps) {
+  const problemText = useProblemText();
+  const { control, setValue } = useFormContext<TripText>();
+  const plate = useController({ control, name: 'plate' });
+  return (
+    <>
       <Controller
         control={control}
         name="companionId"
@@ -64,7 +86,6 @@ export function TripFields({ companions, cars, original }: TripFieldsProps) {
           plate.field.onBlur();
         }}
       />
-      <Details original={original} />
     </>
   );
 }
@@ -87,15 +108,12 @@ function EndField({ name }: { name: 'start' | 'end' }) {
 const anyTimes = timesFormSchema({ courseDate: '', now: () => Date.UTC(2100, 0) });
 
 /** The optional fields, with what follows from the others as far as they are filled in. */
-function Details({ original }: Pick<TripFieldsProps, 'original'>) {
+function Details({ isNew, measuredKm }: { isNew: boolean; measuredKm?: number }) {
   const typed = useWatch({ compute: (values: TripText) => values });
   const { dirtyFields } = useFormState<TripText>();
   const times = anyTimes.safeParse(typed).data;
-  const isNight = !original && times !== undefined && isNightDrive(times, typed.start.coordinate);
-  const follows = !original || dirtyFields.odometerFrom || dirtyFields.odometerTo;
-  const km =
-    original && original.source !== 'manual'
-      ? original.distanceKm
-      : distanceField.safeParse(typed.distanceKm).data;
+  const isNight = isNew && times !== undefined && isNightDrive(times, typed.start.coordinate);
+  const follows = isNew || dirtyFields.odometerFrom || dirtyFields.odometerTo;
+  const km = measuredKm ?? distanceField.safeParse(typed.distanceKm).data;
   return <TripDetailsFields km={follows ? km : undefined} suggested={isNight ? ['night'] : []} />;
 }

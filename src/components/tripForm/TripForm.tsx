@@ -1,5 +1,6 @@
-import type { TripDraft } from '@logbook/core/tripForm/trip';
-import { FormProvider } from 'react-hook-form';
+import { plateField } from '@logbook/core/tripForm/details';
+import type { TripDraft, TripText } from '@logbook/core/tripForm/trip';
+import { FormProvider, useWatch, type Control } from 'react-hook-form';
 import { useTexts } from '@/contexts/TextsContext';
 import { useTripForm, type TripFormOptions } from '@/hooks/useTripForm';
 import { useLeaveGuard } from '../form/useLeaveGuard';
@@ -12,8 +13,29 @@ interface TripFormProps extends TripFormOptions, TripFieldsProps {
   onSaved: () => void;
 }
 
+/** What a new trip may get untouched. Save stays in view where these fields are not. */
+function Suggestions({ control }: { control: Control<TripText, unknown, TripDraft> }) {
+  const { t } = useTexts();
+  const [plate, roadTypes] = useWatch({ control, name: ['plate', 'roadTypes'] });
+  const words = roadTypes.map((type) => t(`words.roadType.${type}`)).join(', ');
+  const cells = [plateField.safeParse(plate).data, words].filter(Boolean).join(' · ');
+  if (cells === '') return null;
+  return (
+    <Label testID="trip-suggestions" variant="small" ink="quietInk" centred>
+      {t('tripForm.savedWith', { cells })}
+    </Label>
+  );
+}
+
 /** The screen of Manual Trip and of editing a trip. */
-export function TripForm({ title, companions, cars, onSaved, ...options }: TripFormProps) {
+export function TripForm({
+  title,
+  companions,
+  cars,
+  detailsFirst,
+  onSaved,
+  ...options
+}: TripFormProps) {
   const { t } = useTexts();
   const { form, saving, held, release } = useTripForm(options);
   const { dirtyFields, errors } = form.formState;
@@ -33,10 +55,12 @@ export function TripForm({ title, companions, cars, onSaved, ...options }: TripF
 
   const footer = (
     <>
-      {Object.keys(errors).length > 0 && (
+      {Object.keys(errors).length > 0 ? (
         <Label variant="small" ink="danger" centred>
           {t('tripForm.checkFields')}
         </Label>
+      ) : (
+        !options.original && <Suggestions control={form.control} />
       )}
       <Button
         label={t('common.save')}
@@ -48,7 +72,12 @@ export function TripForm({ title, companions, cars, onSaved, ...options }: TripF
   return (
     <Screen title={title} footer={footer}>
       <FormProvider {...form}>
-        <TripFields companions={companions} cars={cars} original={options.original} />
+        <TripFields
+          companions={companions}
+          cars={cars}
+          original={options.original}
+          detailsFirst={detailsFirst}
+        />
       </FormProvider>
       {guard.dialog}
       {held && (

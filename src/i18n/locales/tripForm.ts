@@ -28,6 +28,7 @@ export const tripForm = inBothLanguages(
     odometerHint: 'Type one, and the other follows from the km.',
     conditions: 'Road and weather conditions',
     conditionsTyped: 'Conditions in your own words',
+    savedWith: 'Saves with: %{cells}',
     checkFields: 'Not saved yet. Check the fields marked in red.',
     cars: {
       title: 'Cars',
@@ -108,6 +109,7 @@ export const tripForm = inBothLanguages(
     odometerHint: 'Ein Stand genügt, der andere folgt aus den km.',
     conditions: 'Straßenzustand und Witterung',
     conditionsTyped: 'Zustand und Witterung in eigenen Worten',
+    savedWith: 'Wird gespeichert mit: %{cells}',
     checkFields: 'Noch nicht gespeichert. Prüfe die rot markierten Felder.',
     cars: {
       title: 'Autos',
