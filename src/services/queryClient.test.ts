@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { QueryObserver } from '@tanstack/react-query';
 import { expect, test } from 'vitest';
 import { announceChange } from './logbook/changes';
@@ -35,3 +36,17 @@ test('a change during a screen’s first read is not missed', async () => {
   await expect.poll(() => screen.getCurrentResult().data).toBe(25);
   close();
 });
+
+test.each(['before', 'while'])(
+  'a screen that saves and closes %s reading again leaves nothing old for the next',
+  async (when) => {
+    const { options, saveTrip } = totalQuery(when);
+    await queryClient.fetchQuery(options);
+    const close = new QueryObserver(queryClient, options).subscribe(() => undefined);
+    saveTrip();
+    if (when === 'while') await setImmediate();
+    close();
+    await setImmediate();
+    expect(new QueryObserver(queryClient, options).getCurrentResult().data).not.toBe(10);
+  },
+);

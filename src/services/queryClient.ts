@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryCacheNotifyEvent } from '@tanstack/react-query';
 import { onLogbookChange } from './logbook/changes';
 
 // By default all work would wait while offline. Local work must go on, and a request should fail
@@ -7,7 +7,18 @@ export const queryClient = new QueryClient({
   defaultOptions: { queries: { networkMode: 'always' }, mutations: { networkMode: 'always' } },
 });
 
-export const logbookKey = (accountId: string) => ['logbook', accountId] as const;
+const LOGBOOK = 'logbook';
+export const logbookKey = (accountId: string) => [LOGBOOK, accountId] as const;
+
+/**
+ * A screen that saves closes before it has read again. What it leaves behind is outdated, and the
+ * next form would take its first values from that, such as the car before the last.
+ */
+function dropIfOutdatedAndUnseen({ type, query }: QueryCacheNotifyEvent): void {
+  if (type !== 'observerRemoved' && type !== 'updated') return;
+  const isOutdated = query.queryKey[0] === LOGBOOK && query.state.isInvalidated;
+  if (isOutdated && query.getObserversCount() === 0) queryClient.getQueryCache().remove(query);
+}
 
 async function readAgain(accountId: string): Promise<void> {
   const queryKey = logbookKey(accountId);
@@ -20,6 +31,7 @@ async function readAgain(accountId: string): Promise<void> {
 
 /** Screens read nothing until they can be seen: Android would queue each update until then. */
 export function refreshQueriesOnChange(whenInFront = (work: () => void) => work()): void {
+  queryClient.getQueryCache().subscribe(dropIfOutdatedAndUnseen);
   const waiting = new Set<string>();
   onLogbookChange(({ accountId }) => {
     if (waiting.has(accountId)) return;
