@@ -1,4 +1,4 @@
-import { QueryClient, type QueryCacheNotifyEvent } from '@tanstack/react-query';
+import { matchQuery, QueryClient, type QueryCacheNotifyEvent } from '@tanstack/react-query';
 import { onLogbookChange } from './logbook/changes';
 
 // By default all work would wait while offline. Local work must go on, and a request should fail
@@ -16,7 +16,7 @@ export const logbookKey = (accountId: string) => [LOGBOOK, accountId] as const;
  */
 function dropIfOutdatedAndUnseen({ type, query }: QueryCacheNotifyEvent): void {
   if (type !== 'observerRemoved' && type !== 'updated') return;
-  const isOutdated = query.queryKey[0] === LOGBOOK && query.state.isInvalidated;
+  const isOutdated = query.state.isInvalidated && matchQuery({ queryKey: [LOGBOOK] }, query);
   if (isOutdated && query.getObserversCount() === 0) queryClient.getQueryCache().remove(query);
 }
 
