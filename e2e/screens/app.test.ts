@@ -1,7 +1,7 @@
 // @module-tag long
 import { driveAlong } from '@logbook/core/practice/driveAlong';
 import { simulateDrive } from '@logbook/core/test/drives';
-import { sampleRoute } from '@logbook/core/test/routes';
+import { sampleRoute, waypointsAt } from '@logbook/core/test/routes';
 import { MINUTE } from '@logbook/core/time/units';
 import { describe, test } from 'vitest';
 import { upsertExamRoutes } from '../../server/src/examRoutes/store';
@@ -174,7 +174,12 @@ describe.each(LOOKS)('whole and accessible in $language, $colorScheme', (look) =
     await inspect('route-instructions', 'ownRoutes.add');
     await press('common.save');
     await inspect('route-own', 'ownRoutes.report.action');
-    await visit('route-report', 'ownRoutes.report.action', 'ownRoutes.report.cutTitle');
+    await press('ownRoutes.report.action');
+    await inspect('route-report', 'ownRoutes.report.cutTitle');
+    await chip(page, t('ownRoutes.report.noHome')).click();
+    await press('ownRoutes.report.send');
+    await inspect('route-reported', 'ownRoutes.report.pending.text');
+    await press('common.back');
     await press('ownRoutes.edit');
     await inspect('route-edit', 'ownRoutes.delete.action');
     await ask('route-delete', 'ownRoutes.delete.action', 'ownRoutes.delete.title');
@@ -200,5 +205,25 @@ describe.each(LOOKS)('whole and accessible in $language, $colorScheme', (look) =
     await press('liveTrip.start');
     await gps.drive(WINDING.slice(0, 60), { anew: true });
     await inspect('mock-exam', 'examRoutes.end');
+  });
+
+  test('a practice that goes astray', async () => {
+    await upsertExamRoutes(product.db, [ROUTE]);
+    const { page, press, inspect, gps } = await phoneOnHome(product, look);
+    await page.goto(`/app/practice/${ROUTE.id}`);
+    await press('liveTrip.start');
+    // Across the loop, and along its far side first against and then in its direction.
+    const path = waypointsAt([0, 0], [450, 0], [450, 600], [700, 600], [0, 600], [0, 0]);
+    const fixes = driveAlong(path);
+    await gps.drive(fixes.slice(0, 70));
+    await inspect('practice-off-route', 'examRoutes.offRoute.title');
+    await gps.drive(fixes.slice(70, 105));
+    await inspect('practice-rejoining', 'examRoutes.rejoining.title');
+    await gps.drive(fixes.slice(105, 125));
+    await inspect('practice-wrong-way', 'examRoutes.wrongWay.title');
+    await gps.drive(fixes.slice(125));
+    await inspect('practice-complete', 'examRoutes.finished.title');
+    await press('examRoutes.end');
+    await inspect('practice-saved', 'examRoutes.addDetails');
   });
 });
