@@ -83,7 +83,7 @@ test('a drive under battery saving says so, leads to the setting, and shares its
   await tap('Stop');
 
   await see(/^For 5 min no position came while the car moved/);
-  await tap('Open battery settings');
+  await tap('Open Settings');
   expect(Platform.OS === 'android' ? sendIntent : openSettings).toHaveBeenCalledTimes(1);
 
   await tap('Save');

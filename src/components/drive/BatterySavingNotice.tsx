@@ -27,11 +27,11 @@ export function BatterySavingNotice({ view: { recording, fixes } }: { view: Trip
     <Notice
       tone="caution"
       title={t('diagnostics.batterySaving.title')}
-      text={`${cause} ${t(`diagnostics.batterySaving.${Platform.OS}`)}`}
+      text={`${cause}\n\n${t(`diagnostics.batterySaving.${Platform.OS}`)}`}
     >
       <Button
         variant="raised"
-        label={t('diagnostics.batterySaving.open')}
+        label={t('liveTrip.openSettings')}
         onPress={() => void openBatterySettings().catch(reportError)}
       />
     </Notice>

@@ -32,7 +32,6 @@ export const diagnostics = inBothLanguages(
       android:
         'Switch the battery saver off for drives, and set this app’s battery use to “Unrestricted”.',
       ios: 'Switch Low Power Mode off for drives, allow location “Always”, and do not swipe the app away.',
-      open: 'Open battery settings',
     },
     openTheApp: {
       title: 'Open the app to keep recording',
@@ -70,7 +69,6 @@ export const diagnostics = inBothLanguages(
       android:
         'Schalte den Energiesparmodus zum Fahren aus und stell die Akkunutzung dieser App auf „Nicht eingeschränkt“.',
       ios: 'Schalte den Stromsparmodus zum Fahren aus, erlaube den Standort „Immer“ und wisch die App nicht weg.',
-      open: 'Akku-Einstellungen öffnen',
     },
     openTheApp: {
       title: 'Öffne die App, damit sie weiter aufzeichnet',
