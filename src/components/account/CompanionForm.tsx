@@ -9,7 +9,7 @@ import { useTexts } from '@/contexts/TextsContext';
 import { useLogbookEdit } from '@/hooks/useLogbook';
 import { space } from '@/theme';
 import { useLeaveGuard } from '../form/useLeaveGuard';
-import { Button, Chips, Field } from '../ui';
+import { Button, ChipsField } from '../ui';
 import { CompanionFields } from './CompanionFields';
 import { CompanionLimitNotice } from './CompanionLimitNotice';
 
@@ -48,18 +48,16 @@ export function CompanionForm({ companion, mayDeactivate, onSaved, onCancel }: C
         {!companion && <CompanionLimitNotice adding />}
         <CompanionFields />
         {mayDeactivate && (
-          <Field label={offerLabel}>
-            <Chips
-              label={offerLabel}
-              role="radio"
-              options={(['yes', 'no'] as const).map((value) => ({
-                value,
-                label: t(`settings.companions.${value}`),
-              }))}
-              isChosen={(value) => (value === 'yes') === active}
-              onPress={(value) => setActive(value === 'yes')}
-            />
-          </Field>
+          <ChipsField
+            label={offerLabel}
+            role="radio"
+            options={(['yes', 'no'] as const).map((value) => ({
+              value,
+              label: t(`settings.companions.${value}`),
+            }))}
+            isChosen={(value) => (value === 'yes') === active}
+            onPress={(value) => setActive(value === 'yes')}
+          />
         )}
         <Button
           label={t('account.companion.save')}

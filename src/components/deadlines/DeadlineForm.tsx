@@ -19,7 +19,7 @@ import { useLogbookEdit } from '@/hooks/useLogbook';
 import { RecordDeletedError } from '@/services/logbook/Logbook';
 import { FormText } from '../form/FormText';
 import { useLeaveGuard } from '../form/useLeaveGuard';
-import { Button, Chips, DeleteButton, Field, Label, Notice, Screen } from '../ui';
+import { Button, ChipsField, DeleteButton, Label, Notice, Screen } from '../ui';
 import { DeadlineDate } from './DeadlineDate';
 
 const STATES = ['open', 'done'] as const;
@@ -83,15 +83,13 @@ export function DeadlineForm({ deadline: latest, record, context }: DeadlineForm
         ) : (
           <Label ink="quietInk">{deadlineStatus(deadline, context.today, language)}</Label>
         )}
-        <Field label={t('deadlines.state.label')}>
-          <Chips
-            label={t('deadlines.state.label')}
-            role="radio"
-            options={STATES.map((value) => ({ value, label: t(`deadlines.state.${value}`) }))}
-            isChosen={(state) => (state === 'done') === done.value}
-            onPress={(state) => done.onChange(state === 'done')}
-          />
-        </Field>
+        <ChipsField
+          label={t('deadlines.state.label')}
+          role="radio"
+          options={STATES.map((value) => ({ value, label: t(`deadlines.state.${value}`) }))}
+          isChosen={(state) => (state === 'done') === done.value}
+          onPress={(state) => done.onChange(state === 'done')}
+        />
         {done.value && (
           <DeadlineDate
             name="doneOn"

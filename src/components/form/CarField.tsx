@@ -2,7 +2,7 @@ import { carId, type CarDraft } from '@logbook/core/cars/cars';
 import { TEXT_LIMITS } from '@logbook/core/model/fields';
 import { useState } from 'react';
 import { useTexts } from '@/contexts/TextsContext';
-import { Chips, Field, TextField } from '../ui';
+import { ChipsField, TextField } from '../ui';
 
 interface CarFieldProps {
   cars: readonly CarDraft[];
@@ -38,18 +38,16 @@ export function CarField({ cars, value, onChange }: CarFieldProps) {
   return (
     <>
       {offered.length > 0 && (
-        <Field label={t('tripForm.cars.car')}>
-          <Chips
-            label={t('tripForm.cars.car')}
-            role="radio"
-            options={[
-              ...offered.map(({ id, plate }) => ({ value: id, label: plate })),
-              { value: OTHER, label: t('tripForm.cars.other') },
-            ]}
-            isChosen={(id) => (isOther ? id === OTHER : id !== OTHER && id === carId(value))}
-            onPress={(id) => (id === OTHER && isOther) || choose(id)}
-          />
-        </Field>
+        <ChipsField
+          label={t('tripForm.cars.car')}
+          role="radio"
+          options={[
+            ...offered.map(({ id, plate }) => ({ value: id, label: plate })),
+            { value: OTHER, label: t('tripForm.cars.other') },
+          ]}
+          isChosen={(id) => (isOther ? id === OTHER : id !== OTHER && id === carId(value))}
+          onPress={(id) => (id === OTHER && isOther) || choose(id)}
+        />
       )}
       {isOther && (
         <TextField

@@ -2,7 +2,7 @@ import type { Companion } from '@logbook/core/model/profile';
 import { companionLabels } from '@logbook/core/profile/companionLabels';
 import { useState } from 'react';
 import { useTexts } from '@/contexts/TextsContext';
-import { Chips, Field } from '../ui';
+import { ChipsField } from '../ui';
 
 interface CompanionChipsProps {
   companions: readonly Companion[];
@@ -22,18 +22,15 @@ export function CompanionChips({ companions, value, onChange, error }: Companion
     .filter(({ id, active }) => active || id === firstValue)
     .map(({ id, name }) => ({ value: id, label: labels.get(id) ?? name }));
   return (
-    <Field
+    <ChipsField
       label={label}
       error={error}
       hint={options.length === 0 ? t('tripForm.noCompanions') : undefined}
-    >
-      <Chips
-        label={label}
-        role="radio"
-        options={options}
-        isChosen={(id) => id === value}
-        onPress={onChange}
-      />
-    </Field>
+
+      role="radio"
+      options={options}
+      isChosen={(id) => id === value}
+      onPress={onChange}
+    />
   );
 }

@@ -7,7 +7,7 @@ import {
 import type { TripDetailsText } from '@logbook/core/tripForm/details';
 import { useController } from 'react-hook-form';
 import { useTexts } from '@/contexts/TextsContext';
-import { Chips, Field } from '../ui';
+import { ChipsField } from '../ui';
 import { FormText } from './FormText';
 
 /** Road state and weather: chips that write into a text, which can also be typed. */
@@ -17,15 +17,13 @@ export function ConditionFields() {
   const label = t('tripForm.conditions');
   return (
     <>
-      <Field label={label}>
-        <Chips
-          label={label}
-          role="checkbox"
-          options={CONDITIONS.map((value) => ({ value, label: conditionWord(value, language) }))}
-          isChosen={(condition) => hasCondition(field.value, condition)}
-          onPress={(condition) => field.onChange(toggleCondition(field.value, condition, language))}
-        />
-      </Field>
+      <ChipsField
+        label={label}
+        role="checkbox"
+        options={CONDITIONS.map((value) => ({ value, label: conditionWord(value, language) }))}
+        isChosen={(condition) => hasCondition(field.value, condition)}
+        onPress={(condition) => field.onChange(toggleCondition(field.value, condition, language))}
+      />
       <FormText name="conditions" label={t('tripForm.conditionsTyped')} />
     </>
   );

@@ -3,7 +3,7 @@ import type { TripDetailsText } from '@logbook/core/tripForm/details';
 import { useEffect, useRef } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTexts } from '@/contexts/TextsContext';
-import { Chips, Field } from '../ui';
+import { ChipsField } from '../ui';
 
 /** A chip follows each change of `suggested`, and otherwise stays as the learner left it. */
 export function RoadTypeChips({ suggested }: { suggested: readonly RoadType[] }) {
@@ -26,18 +26,16 @@ export function RoadTypeChips({ suggested }: { suggested: readonly RoadType[] })
 
   const isSuggestion = suggested.length > 0 && suggested.join() === field.value.join();
   return (
-    <Field label={t(isSuggestion ? 'tripForm.roadTypesSuggested' : 'tripForm.roadTypes')}>
-      <Chips
-        label={t('tripForm.roadTypes')}
-        role="checkbox"
-        options={ROAD_TYPES.map((value) => ({ value, label: t(`words.roadType.${value}`) }))}
-        isChosen={(type) => field.value.includes(type)}
-        onPress={(pressed) =>
-          field.onChange(
-            ROAD_TYPES.filter((type) => field.value.includes(type) !== (type === pressed)),
-          )
-        }
-      />
-    </Field>
+    <ChipsField
+      label={t(isSuggestion ? 'tripForm.roadTypesSuggested' : 'tripForm.roadTypes')}
+      role="checkbox"
+      options={ROAD_TYPES.map((value) => ({ value, label: t(`words.roadType.${value}`) }))}
+      isChosen={(type) => field.value.includes(type)}
+      onPress={(pressed) =>
+        field.onChange(
+          ROAD_TYPES.filter((type) => field.value.includes(type) !== (type === pressed)),
+        )
+      }
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { Chips, Field, Notice } from '@/components/ui';
+import { ChipsField, Notice } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { REPLAY_SPEEDS, useReplayStore } from '@/stores/replayStore';
 
@@ -10,14 +10,12 @@ export function ReplayControls({ running }: { running?: boolean }) {
   if (running && finished) return <Notice text={t('liveTrip.replay.finished')} />;
   const label = t('liveTrip.replay.speed');
   return (
-    <Field label={label}>
-      <Chips
-        label={label}
-        role="radio"
-        options={SPEED_OPTIONS}
-        isChosen={(option) => option === speed}
-        onPress={(option) => useReplayStore.setState({ speed: option })}
-      />
-    </Field>
+    <ChipsField
+      label={label}
+      role="radio"
+      options={SPEED_OPTIONS}
+      isChosen={(option) => option === speed}
+      onPress={(option) => useReplayStore.setState({ speed: option })}
+    />
   );
 }

@@ -2,7 +2,7 @@ import { newCar, type CarDraft } from '@logbook/core/cars/cars';
 import { plateField } from '@logbook/core/tripForm/details';
 import { useState } from 'react';
 import { PLATE_INPUT } from '@/components/form/CarField';
-import { Button, Chips, Field, Section, TextField } from '@/components/ui';
+import { Button, ChipsField, Section, TextField } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useCars } from '@/hooks/useCars';
 import { useLogbookEdit } from '@/hooks/useLogbook';
@@ -28,15 +28,14 @@ export function CarsSection() {
   return (
     <Section title={t('tripForm.cars.title')}>
       {cars.length > 0 && (
-        <Field label={t('tripForm.cars.offered')} hint={t('tripForm.cars.offeredHint')}>
-          <Chips
-            label={t('tripForm.cars.offered')}
-            role="checkbox"
-            options={cars.map(({ id, plate }) => ({ value: id, label: plate }))}
-            isChosen={(id) => cars.some((car) => car.id === id && car.active)}
-            onPress={toggle}
-          />
-        </Field>
+        <ChipsField
+          label={t('tripForm.cars.offered')}
+          hint={t('tripForm.cars.offeredHint')}
+          role="checkbox"
+          options={cars.map(({ id, plate }) => ({ value: id, label: plate }))}
+          isChosen={(id) => cars.some((car) => car.id === id && car.active)}
+          onPress={toggle}
+        />
       )}
       <TextField
         {...PLATE_INPUT}

@@ -8,7 +8,7 @@ import { useTexts } from '@/contexts/TextsContext';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useProfileEdit } from '@/hooks/useProfileEdit';
-import { Button, Chips, Field, Notice, Section } from '../ui';
+import { Button, ChipsField, Notice, Section } from '../ui';
 
 interface ChoiceProps<Value> {
   title: string;
@@ -27,15 +27,13 @@ function Choice<Value extends string>({
 }: ChoiceProps<Value>) {
   const options = values.map((value) => ({ value, label: nameOf(value) }));
   return (
-    <Field label={title}>
-      <Chips
-        label={title}
-        role="radio"
-        options={options}
-        isChosen={(value) => value === chosen}
-        onPress={onChoose}
-      />
-    </Field>
+    <ChipsField
+      label={title}
+      role="radio"
+      options={options}
+      isChosen={(value) => value === chosen}
+      onPress={onChoose}
+    />
   );
 }
 

@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useAppearance } from '@/contexts/AppearanceContext';
-import { corner, space, TOUCH_TARGET } from '@/theme';
+import { space, TOUCH_TARGET } from '@/theme';
+import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Label } from './Label';
 
@@ -52,6 +53,19 @@ export function Chips<Value extends string | number>({
   );
 }
 
+/** Chips under a label that all can see. */
+export function ChipsField<Value extends string | number>({
+  hint,
+  error,
+  ...chips
+}: ChipsProps<Value> & FieldProps) {
+  return (
+    <Field label={chips.label} hint={hint} error={error}>
+      <Chips {...chips} />
+    </Field>
+  );
+}
+
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
   chip: {
@@ -64,7 +78,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.normal,
     paddingVertical: space.hair,
     borderWidth: 1,
-    borderRadius: corner.pill,
+    // Fully round on one line, and clear of the words on several.
+    borderRadius: TOUCH_TARGET / 2,
   },
   label: { flexShrink: 1 },
 });

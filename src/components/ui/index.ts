@@ -1,6 +1,6 @@
 export { Button } from './Button';
 export { Card } from './Card';
-export { Chips } from './Chips';
+export { Chips, ChipsField } from './Chips';
 export { DeleteButton } from './DeleteButton';
 export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
