@@ -4,6 +4,7 @@ import { version } from './package.json';
 
 const { env } = process;
 const APP_ID = env.APP_ID || 'at.l17logbook.app';
+/** The theme's accent. Expo loads this file alone, and so it cannot import the tokens. */
 const BRAND = '#6366f1';
 const MAPS_KEYS = { ios: env.GOOGLE_MAPS_IOS_KEY, android: env.GOOGLE_MAPS_ANDROID_KEY };
 const SENTRY_SETTINGS = ['SENTRY_AUTH_TOKEN', 'SENTRY_ORG', 'SENTRY_PROJECT'];

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import plists from '@expo/plist';
 import { SIGN_IN } from '@logbook/core/api/signIn';
+import { palettes } from '@logbook/core/theme/tokens';
 import { AndroidConfig } from 'expo/config-plugins';
 import { afterAll, expect, test } from 'vitest';
 import { ROOT } from './run';
@@ -150,4 +151,9 @@ test('source maps are uploaded only with all three of Sentry’s settings', () =
     configWith(settings).plugins.includes('@sentry/react-native/expo');
   const two = { SENTRY_AUTH_TOKEN: 'token', SENTRY_ORG: 'school' };
   expect([uploads(two), uploads({ ...two, SENTRY_PROJECT: 'logbook' })]).toEqual([false, true]);
+});
+
+test('the icon, the splash screen and notifications have the theme’s accent', () => {
+  const colours = JSON.stringify(configWith({})).match(/#[0-9a-f]{6}/gi);
+  expect(new Set(colours)).toEqual(new Set([palettes.light.brand]));
 });
