@@ -1,6 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { newCredentials } from '../../server/src/test/signUp';
+import { translators as siteTranslators } from '../../website/src/i18n';
 import { seedAccount } from '../support/account';
+import { shown, tap } from '../support/page';
 import { runProduct } from '../support/product';
 import { signInToWebsite } from '../support/website';
 import { LOOKS, phoneIn } from './inspector';
@@ -45,5 +47,19 @@ describe.each(LOOKS)('whole and accessible in $language, $colorScheme', (look) =
       await page.locator('nav a').last().click();
       await inspect(`site-trips-${width}`, page.getByRole('listitem'));
     }
+  });
+
+  test('the website without its server, and a broken link', { tags: 'long' }, async () => {
+    const { page, part, inspect } = await phoneIn(product, look);
+    await page.goto(`/auth/sign-in?client_id=unknown&lang=${look.language}`);
+    await inspect('auth-bad-link', page.locator('code'));
+    await signInToWebsite(page, await seedAccount(product.url, awkwardLogbook(look.language)));
+    await part('total').waitFor();
+    for (const path of ['/me', '/auth/**']) await page.route(path, (route) => route.abort());
+    await page.reload();
+    const t = siteTranslators[look.language];
+    await shown(page, t('site.failed.title')).waitFor();
+    await tap(page, t('site.signOut'));
+    await inspect('site-failed', shown(page, t('site.signOutFailed')));
   });
 });
