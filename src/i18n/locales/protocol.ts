@@ -21,7 +21,7 @@ export const protocol = inBothLanguages(
       },
       more: 'Show more',
       row: 'No. %{number} · %{date}',
-      unconfirmed: 'This trip saved itself, and you have not checked it yet.',
+      unconfirmed: 'This trip saved itself, and you have not reviewed it yet.',
       simulated: 'This trip is simulated. Delete it before you hand the protocol in.',
       abroad: '%{km} of it lie outside Austria, where the permit is not valid.',
       endsAbroad: 'This trip begins or ends outside Austria, where the permit is not valid.',
@@ -108,7 +108,7 @@ export const protocol = inBothLanguages(
       more: 'Mehr anzeigen',
       row: 'Nr. %{number} · %{date}',
       unconfirmed: 'Diese Fahrt wurde automatisch gespeichert, und du hast sie noch nicht geprüft.',
-      simulated: 'Diese Fahrt ist simuliert. Lösche sie, bevor du das Protokoll abgibst.',
+      simulated: 'Diese Fahrt ist simuliert. Lösche sie, bevor du das Fahrtenprotokoll abgibst.',
       abroad: '%{km} davon liegen außerhalb Österreichs, wo die Bewilligung nicht gilt.',
       endsAbroad:
         'Diese Fahrt beginnt oder endet außerhalb Österreichs, wo die Bewilligung nicht gilt.',
@@ -167,7 +167,7 @@ export const protocol = inBothLanguages(
         'Die Datei konnte nicht erstellt werden. Prüfe, ob dein Handy freien Speicher hat, und versuch es noch einmal.',
     },
     about:
-      'Das Protokoll hat für jede Fahrt eine Zeile mit Platz zum Unterschreiben. Deine Notizen bleiben privat und werden nicht gedruckt.',
+      'Das Fahrtenprotokoll hat für jede Fahrt eine Zeile mit Platz zum Unterschreiben. Deine Notizen bleiben privat und werden nicht gedruckt.',
     create: 'PDF erstellen',
     backwards: 'Dieses Datum liegt vor dem ersten.',
     noneInRange: 'In diesem Zeitraum gibt es keine Fahrt.',
@@ -179,7 +179,7 @@ export const protocol = inBothLanguages(
     },
     empty: {
       title: 'Noch nichts zu drucken',
-      body: 'Das Protokoll braucht mindestens eine gespeicherte Fahrt.',
+      body: 'Das Fahrtenprotokoll braucht mindestens eine gespeicherte Fahrt.',
     },
   },
 );
