@@ -212,6 +212,44 @@ it(
   },
 );
 
+it('shows every field of a manual trip, with pins and no line, and keeps it on Cancel', async () => {
+  const page = await product.newPhone();
+  const trip = sampleTrip({
+    startCoordinate: { lat: 48.409, lon: 15.614 },
+    endCoordinate: { lat: 48.227, lon: 15.332 },
+    via: 'Spitz',
+    roadTypes: ['town', 'night'],
+    plate: 'KR 1 AB',
+    odometerFrom: 45_210,
+    odometerTo: 45_253,
+    conditions: 'Nass',
+    note: 'Roundabouts',
+  });
+  await startWith(product, page, { trips: [trip] });
+  await tripRows(page).click();
+  await tap(page, 'Delete');
+  await tap(page, 'Cancel');
+  await expectText(page, 'trip-km', '42.5 km');
+  for (const value of [
+    ...['9 May 2026', '10:00–11:00', '1 h 00 min', 'Krems an der Donau', 'Test Companion'],
+    ...['Town, Night', 'KR 1 AB', '45,210 – 45,253', 'Wet', 'Roundabouts'],
+  ])
+    await shown(page, value).waitFor();
+  expect(await page.getByRole('main').last().innerText()).toMatch(/Via\s+Spitz\s+To\s+Melk/);
+  for (const pin of ['map-start', 'map-end']) await page.getByTestId(pin).waitFor();
+  expect(await page.getByTestId('map-track').count()).toBe(0);
+});
+
+it('offers the places of the server’s search, which may know more than the phone', async () => {
+  const page = await product.newPhone();
+  await startWith(product, page);
+  const json = [{ name: 'Neudorf-Siedlung', lat: 48, lon: 15 }];
+  await page.context().route('**/places?q=Neudorf-S', (route) => route.fulfill({ json }));
+  await tap(page, 'Add trip manually');
+  await fill(page, { 'Start place': 'Neudorf-S' });
+  await shown(page, 'Neudorf-Siedlung').waitFor();
+});
+
 it('names the plate and the night beside Save, since their fields may be out of sight', async () => {
   const page = await product.newPhone();
   await startWith(product, page, {

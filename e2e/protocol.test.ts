@@ -93,6 +93,7 @@ it.each(['W', 'WWWWWWW ', 'Öß-', 'Mag.a Šimić-Müller ', 'щ'])(
     const [place, name] = [longest(TEXT_LIMITS.place), longest(TEXT_LIMITS.name)];
     const texts = {
       startPlace: place,
+      via: place,
       endPlace: place,
       plate: longest(TEXT_LIMITS.plate),
       conditions: name,
@@ -113,7 +114,7 @@ it.each(['W', 'WWWWWWW ', 'Öß-', 'Mag.a Šimić-Müller ', 'щ'])(
     const printed = (await print(sampleProtocolHtml(trips, 'de', { ...range, ...people })))
       .join('')
       .replaceAll(' ', '');
-    expect(printed.split(`${place}–${place}`.replaceAll(' ', ''))).toHaveLength(
+    expect(printed.split(`${place}–${place}–${place}`.replaceAll(' ', ''))).toHaveLength(
       range.entries.length + 1,
     );
     expect(printed).toContain('Gesamtkm18.000,0');

@@ -10,8 +10,9 @@ import { sampleTrip } from '@logbook/core/test/samples';
 import { seededRuns } from '@logbook/core/test/seededRuns';
 import { HOUR, MINUTE } from '@logbook/core/time/units';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { startServer, type RunningServer } from '../../../server/src/startServer';
+import { expect, test } from 'vitest';
+import type { RunningServer } from '../../../server/src/startServer';
+import { serverForTest } from '../../../server/src/test/runServer';
 import { signUp, type TestAccount } from '../../../server/src/test/signUp';
 import { openPhone } from '@/test/phone';
 import type { Logbook } from '../logbook/Logbook';
@@ -32,19 +33,7 @@ const step = fc.record({
 });
 type Step = typeof step extends fc.Arbitrary<infer Value> ? Value : never;
 
-let server: RunningServer;
-let account: TestAccount;
 const seen = new Set<string | undefined>();
-
-beforeAll(async () => {
-  server = await startServer({
-    port: 0,
-    dataDir: ':memory:',
-    limits: { requestsPerAccount: { limit: 1e9, windowMs: MINUTE } },
-  });
-  account = await signUp(server.url);
-});
-afterAll(() => server.close());
 
 /**
  * The km of a school that has only the papers. It adds each row that is presented as new, also one
@@ -67,7 +56,12 @@ function kmAtSchool(papers: Iterable<ProtocolEntry[]>): number {
 const contentOf = async (logbook: Logbook, selection: Selection) =>
   protocolEntries(await logbook.trips(), selection, await logbook.list('printout'));
 
-async function run(skew: number, steps: Step[]): Promise<void> {
+async function run(
+  server: RunningServer,
+  account: TestAccount,
+  skew: number,
+  steps: Step[],
+): Promise<void> {
   // Hashing a new account's password would take longer than the schedule.
   await server.db.deleteFrom('record').execute();
   let time = Date.UTC(2026, 5, 1);
@@ -150,9 +144,13 @@ test(
   'the papers add up to the total, whatever two phones add, change, delete and hand in',
   { timeout: 600_000 },
   async () => {
+    const limits = { requestsPerAccount: { limit: 1e9, windowMs: MINUTE } };
+    const server = await serverForTest({ limits });
+    const account = await signUp(server.url);
     const skews = fc.constantFrom(0, -HOUR, HOUR);
     const steps = fc.array(step, { minLength: 10, maxLength: 40, size: 'max' });
-    await fc.assert(fc.asyncProperty(skews, steps, run), { seed: 17, numRuns: SCHEDULES });
+    const property = fc.asyncProperty(skews, steps, (...each) => run(server, account, ...each));
+    await fc.assert(property, { seed: 17, numRuns: SCHEDULES });
     // The schedules are only worth running if they reach the hard cases.
     const cases = ['addendum', 'correction', 'deleted', 'repeated', 'onTwoPapers', 'sharedNumber'];
     expect(seen).toEqual(new Set([undefined, ...cases]));
