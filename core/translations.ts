@@ -13,10 +13,7 @@ export type TextKey<Texts> = {
     : `${Key}.${TextKey<Texts[Key]>}`;
 }[keyof Texts & string];
 
-export type Translate<Texts> = (
-  key: TextKey<Texts>,
-  values?: Record<string, string | number>,
-) => string;
+type Translate<Texts> = (key: TextKey<Texts>, values?: Record<string, string | number>) => string;
 
 /** English sets the keys, so a key that German lacks or adds is a type error. */
 export const inBothLanguages = <Texts>(en: Texts, de: NoInfer<Texts>): Record<Language, Texts> => ({

@@ -8,7 +8,7 @@ import { seededRuns } from '../test/seededRuns';
 import { inTimeZone, TIME_ZONES } from '../test/timeZones';
 import { addDays } from '../time/calendar';
 import { earliestExamDate, permitEndDate } from './dates';
-import { deriveDeadlines, type CurrentDeadline, type DeadlineSources } from './derive';
+import { deriveDeadlines, trainingsIn, type CurrentDeadline, type DeadlineSources } from './derive';
 import { deadlineNote, deadlineStatus, deadlineTitle } from './describe';
 import { isOverdue, needsProtocol } from './order';
 import { outlookOf } from './outlook';
@@ -105,6 +105,16 @@ describe('the second training', () => {
 
   it('is never due before 2,000 km', () => {
     expect(second({ stored: [doneOn(FIRST, '2026-07-01')] }).training?.dueAtKm).toBe(2000);
+  });
+
+  it('is put at the total of its day once it is done, so that the marks keep their order', () => {
+    const marks = (stored: Changes['stored']) =>
+      trainingsIn(
+        derive({ trips: [tripOn('2026-08-01', 2300), tripOn('2026-09-10', 1100)], stored }),
+      ).map(({ dueAtKm }) => dueAtKm);
+    const first = doneOn(FIRST, '2026-09-01');
+    expect(marks([first, doneOn(SECOND, '2026-09-01')])).toEqual([1000, 2300, 3000]);
+    expect(marks([first, doneOn(SECOND, '2026-09-20')])).toEqual([1000, 3300, 3300]);
   });
 
   it('holds the final training back when it lies past 3,000 km', () => {
@@ -253,6 +263,8 @@ it('never names a later training before an open earlier one, nor a future day as
       expect(named(comingUp)).toEqual(open.slice(0, named(comingUp).length));
       const overdue = named(deadlines.filter((deadline) => isOverdue(deadline, TODAY)));
       expect(overdue).toEqual(open.slice(0, Math.min(1, overdue.length)));
+      const marks = trainingsIn(deadlines).map(({ dueAtKm }) => dueAtKm);
+      expect(marks).toEqual([...marks].sort((a, b) => a - b));
       expect(deadlines.filter(({ doneOn }) => doneOn !== null && doneOn > TODAY)).toEqual([]);
     }),
     { seed: 17, numRuns: seededRuns(500, 20_000) },

@@ -66,12 +66,17 @@ function dayDone({ done, doneOn, dueAt, updatedAt }: Deadline, today: string): s
   return day < today ? day : today;
 }
 
-/** A trip of that very day follows the training only if it began once that was marked done. */
-function totalAtTraining(day: string, markedAt: number, trips: readonly DatedDistance[]) {
+/**
+ * Null while it is open. A trip of that very day follows the training only if it began once that
+ * was marked done.
+ */
+function totalAtTraining(record: Deadline | undefined, { trips, today }: DeadlineSources) {
+  const day = record && dayDone(record, today);
+  if (!day) return null;
   const [fromThatDay, fromNextDay] = [startsFrom(day), startsFrom(addDays(day, 1))];
-  return totalKm(
-    trips.filter((trip) => !fromNextDay(trip) && !(fromThatDay(trip) && trip.startAt > markedAt)),
-  );
+  const follows = (trip: DatedDistance) =>
+    fromNextDay(trip) || (fromThatDay(trip) && trip.startAt > record.updatedAt);
+  return totalKm(trips.filter((trip) => !follows(trip)));
 }
 
 function current(
@@ -94,34 +99,37 @@ function current(
   };
 }
 
-function trainingsOf({ trips, stored, today }: DeadlineSources): CurrentDeadline[] {
+function trainingsOf(sources: DeadlineSources): CurrentDeadline[] {
+  const { trips, stored, today } = sources;
   const oldestFirst = [...trips].sort((a, b) => a.startAt - b.startAt);
   const total = totalKm(trips);
   const paper = trips.find(isCarryOver);
   let waitsFor: TrainingKind | null = null;
-  let previous: { record?: Deadline; dueAtKm: number } = { dueAtKm: 0 };
-  return L17.trainings.map((rule) => {
-    const { record: before } = previous;
-    const day = before && rule.kmAfterPrevious > 0 ? dayDone(before, today) : null;
-    const fromKm = before && day ? totalAtTraining(day, before.updatedAt, trips) : 0;
-    const counted = totalKm([{ distanceKm: rule.kmAfterPrevious, status: 'saved' }], fromKm);
-    const dueAtKm = Math.max(rule.dueAtKm, counted, before?.done ? 0 : previous.dueAtKm);
-    const record = stored.find(({ id }) => id === rule.kind);
+  let previous = { dueAtKm: 0, doneAtKm: null as number | null, doneOn: null as string | null };
+  return L17.trainings.map(({ kind, dueAtKm: leastKm, kmAfterPrevious }) => {
+    const record = stored.find(({ id }) => id === kind);
+    const doneAtKm = totalAtTraining(record, sources);
+    const fromKm = kmAfterPrevious > 0 ? previous.doneAtKm : null;
+    const counted = totalKm([{ distanceKm: kmAfterPrevious, status: 'saved' }], fromKm ?? 0);
+    // One that is done asks for no more km than there were on its day.
+    const dueAtKm = Math.max(leastKm, previous.dueAtKm, Math.min(counted, doneAtKm ?? counted));
     const training = {
       dueAtKm,
       kmLeft: kmLeft(dueAtKm, total),
-      kmAfterPrevious: rule.kmAfterPrevious,
+      kmAfterPrevious,
       waitsFor,
-      countedFromKm: counted > rule.dueAtKm ? fromKm : null,
+      countedFromKm: counted > leastKm ? fromKm : null,
       countsFromPaper:
         paper !== undefined &&
-        day !== null &&
-        day < tripStart(paper).date &&
-        paper.distanceKm + rule.kmAfterPrevious > dueAtKm,
+        kmAfterPrevious > 0 &&
+        previous.doneOn !== null &&
+        previous.doneOn < tripStart(paper).date &&
+        paper.distanceKm + kmAfterPrevious > dueAtKm,
     };
-    if (!record?.done) waitsFor ??= rule.kind;
-    previous = { record, dueAtKm };
-    return { ...current(rule.kind, record, dateOfReaching(dueAtKm, oldestFirst), today), training };
+    const deadline = current(kind, record, dateOfReaching(dueAtKm, oldestFirst), today);
+    if (!deadline.done) waitsFor ??= kind;
+    previous = { dueAtKm, doneAtKm, doneOn: deadline.doneOn };
+    return { ...deadline, training };
   });
 }
 
