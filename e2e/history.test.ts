@@ -31,6 +31,26 @@ it('finds one outing among forty school runs, keeps the total, and adds a trip',
   await field(page, 'Distance in km').waitFor();
 });
 
+it('shows the last three trips on Home, and each trip in History under its month', async () => {
+  const page = await product.newPhone();
+  const [first, ...later] = ['03-31', '04-01', '04-02', '05-01'].map((day, index) =>
+    tripOn(`2026-${day}`, index + 1),
+  );
+  await startWith(product, page, { trips: [{ ...first!, source: 'tracked' }, ...later] });
+  const listedKm = async () =>
+    (await tripRows(page).allInnerTexts()).map((row) => /\d\.0 km/.exec(row)?.[0]);
+  await expect.poll(listedKm).toEqual(['4.0 km', '3.0 km', '2.0 km']);
+
+  await tap(page, 'History');
+  await expect
+    .poll(() => page.getByRole('main').filter({ visible: true }).innerText())
+    .toMatch(/^10.0 km.*May 2026\s+4.0 km.*April 2026\s+5.0 km.*March 2026\s+1.0 km/is);
+  const [newest, oldest] = [tripRows(page).first(), tripRows(page).last()];
+  expect(await oldest.innerText()).toMatch(/31 Mar 2026 · 1 h 00 min · Test Companion/);
+  await oldest.getByRole('img', { name: 'Tracked' }).waitFor();
+  await newest.getByRole('img', { name: 'Manual' }).waitFor();
+});
+
 it('sums and searches all trips while it lists only the newest, and scrolls to the oldest', async () => {
   const page = await product.newPhone();
   const ofMay = Array.from({ length: 220 }, (_, index) =>

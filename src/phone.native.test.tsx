@@ -232,3 +232,23 @@ test('a screen that crashes keeps a phone awake that records only in front', asy
   await tap('Try again');
   await see('May 2026');
 });
+
+test('with notifications refused, Home still names the next deadline', async () => {
+  open('index');
+  expect(await see('First training drive')).toHaveLength(1);
+  expect(notifications.waiting.size).toBe(0);
+});
+
+test('Settings says that notifications are refused, and leads to the phone’s settings', async () => {
+  const REFUSED = /^This phone does not let the app send notifications/;
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  open('settings');
+  await see(REFUSED);
+  await tap('Allow notifications');
+  await waitFor(() => expect(openSettings).toHaveBeenCalledTimes(1), WAIT);
+
+  await lock();
+  notifications.permission = 'granted';
+  await unlock();
+  await waitFor(() => expect(screen.queryByText(REFUSED)).toBeNull(), WAIT);
+});
