@@ -1,11 +1,11 @@
 import { forecastFigures, pastTargetText } from '@logbook/core/deadlines/describe';
+import type { Outlook } from '@logbook/core/deadlines/outlook';
 import { kmLeft } from '@logbook/core/distance/total';
 import { formatWhole } from '@logbook/core/format';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Label } from '@/components/ui';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { useTexts } from '@/contexts/TextsContext';
-import type { Outlook } from '@logbook/core/deadlines/outlook';
 import { space } from '@/theme';
 import { Milestones } from './Milestones';
 
@@ -47,7 +47,9 @@ export function Progress({ outlook }: { outlook: Outlook }) {
         <View testID="forecast" style={[below, styles.figures]}>
           {forecastFigures(forecast, language).map(({ value, caption }) => (
             <View key={caption} accessible style={styles.figure}>
-              <Label variant="smallStrong">{value}</Label>
+              <Label variant="smallStrong" maxFontSizeMultiplier={1.4}>
+                {value}
+              </Label>
               <Label variant="caption" ink="quietInk">
                 {caption}
               </Label>
