@@ -5,7 +5,7 @@ import { useTexts } from '@/contexts/TextsContext';
 export function OtherTripScreen() {
   const { t } = useTexts();
   return (
-    <Screen title={t('examRoutes.practice')} footer={<StartTripButton />}>
+    <Screen title={t('examRoutes.title')} footer={<StartTripButton />}>
       <EmptyState
         icon="car-outline"
         title={t('examRoutes.otherTrip.title')}
