@@ -6,6 +6,7 @@ import { MINUTE } from '@logbook/core/time/units';
 import type { Page } from 'playwright-core';
 import { beforeEach, expect, it } from 'vitest';
 import { removeExamRoute, upsertExamRoutes } from '../server/src/examRoutes/store';
+import { enlargeText } from './screens/layout';
 import { startWith, type Seed } from './support/account';
 import { installGps } from './support/gps';
 import { button, shown, tap, textOf } from './support/page';
@@ -44,6 +45,11 @@ const parkedAfter = (last: Fix, ms: number): Fix[] =>
 
 const pinsOn = (page: Page) =>
   page.getByTestId('map-number').filter({ visible: true }).allTextContents();
+
+const shareInView = (element: Element) =>
+  new Promise<number>((resolve) =>
+    new IntersectionObserver(([seen]) => resolve(seen!.intersectionRatio)).observe(element),
+  );
 
 async function practising() {
   const phone = await atExamRoutes();
@@ -180,14 +186,26 @@ it(
     await expectText(page, 'instruction', `${long}!`);
     await shown(page, `Now: ${long}`).waitFor();
 
-    const shareInView = (element: Element) =>
-      new Promise<number>((resolve) =>
-        new IntersectionObserver(([seen]) => resolve(seen!.intersectionRatio)).observe(element),
-      );
     expect(await page.getByTestId('instruction').evaluate(shareInView)).toBe(1);
     await button(page, 'Keep going').scrollIntoViewIfNeeded();
     expect(await page.getByTestId('instruction').evaluate(shareInView)).toBe(1);
     await tap(page, 'Keep going');
+  },
+);
+
+it(
+  'keeps the instruction in view on a small phone with the largest text',
+  { tags: 'long' },
+  async () => {
+    const turn = 'Am Ende der Straße rechts in die Hafenstraße abbiegen.';
+    const waypoints = waypointsAt([0, 0, 'Go'], [300, 0, turn], [300, 300, `${turn}!`], [0, 300]);
+    await upsertExamRoutes(product.db, [{ ...LOOP, waypoints }]);
+    const { page, gps } = await practising();
+    await page.setViewportSize({ width: 360, height: 640 });
+    await gps.drive(driveAlong(waypoints).slice(0, 30));
+    await shown(page, `Now: ${turn}`).waitFor();
+    await enlargeText(page, 2);
+    expect(await page.getByTestId('instruction').evaluate(shareInView)).toBe(1);
   },
 );
 

@@ -43,10 +43,10 @@ export function FaultButtons({ faults }: { faults: readonly Fault[] }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
-  // Three to a row, or fewer where large text makes them wider.
+  // Three to a row, with room for one long word among them.
   cell: {
     flexGrow: 1,
-    minWidth: '31%',
+    minWidth: '28%',
     minHeight: TOUCH_TARGET + space.tight,
     paddingHorizontal: space.hair / 2,
   },

@@ -8,13 +8,16 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { TripNotices } from '@/components/drive/TripNotices';
 import { TripMap } from '@/components/map/TripMap';
 import { ReplayControls } from '@/components/replay/ReplayControls';
-import { Button, Label, Notice, Screen, screenContent } from '@/components/ui';
+import { Button, Label, LargestText, Notice, Screen, screenContent } from '@/components/ui';
 import { useTexts } from '@/contexts/TextsContext';
 import { useEndPractice, useGuidance } from '@/hooks/usePractice';
-import { space, TOUCH_TARGET } from '@/theme';
+import { LARGEST_TEXT, space, TOUCH_TARGET } from '@/theme';
 import { FaultButtons } from './FaultButtons';
 import { InstructionCard } from './InstructionCard';
 import { MockExamClock } from './MockExam';
+
+/** The instruction is large already. Any larger, it and the buttons do not fit a small phone. */
+const LARGEST_PINNED_TEXT = 1.15;
 
 /** A running practice or mock exam. Faults and the end work without a route. */
 export function PracticeScreen({ view }: { view: TripView }) {
@@ -36,7 +39,6 @@ export function PracticeScreen({ view }: { view: TripView }) {
     <Button
       variant="plainDestructive"
       label={t('examRoutes.end')}
-      style={styles.end}
       onPress={() => void endPractice()}
     />
   );
@@ -49,56 +51,60 @@ export function PracticeScreen({ view }: { view: TripView }) {
     view.signal === 'weak' ||
     view.signal === 'silent';
   return (
-    <Screen
-      title={t(isMockExam ? 'words.mockExam' : 'examRoutes.practice')}
-      actions={end}
-      footer={<FaultButtons faults={faults} />}
-      scrollsItself
-    >
-      <ScrollView
-        tabIndex={0}
-        style={styles.pinned}
-        contentContainerStyle={[screenContent, styles.head]}
+    <LargestText value={LARGEST_PINNED_TEXT}>
+      <Screen
+        title={t(isMockExam ? 'words.mockExam' : 'examRoutes.practice')}
+        actions={end}
+        footer={<FaultButtons faults={faults} />}
+        scrollsItself
       >
-        {isMockExam ? (
-          <MockExamClock elapsedMs={elapsedMs} />
-        ) : (
-          <Label testID="practice-name" variant="smallStrong" ink="quietInk" numberOfLines={1}>
-            {practiceName(view.recording, language)}
-          </Label>
-        )}
-        {guidance && <InstructionCard guidance={guidance} />}
-      </ScrollView>
-      <ScrollView
-        tabIndex={0}
-        style={styles.rest}
-        contentContainerStyle={[screenContent, styles.stack]}
-      >
-        {isUrgent && <TripNotices view={view} />}
-        {isLost && !isMockExam && <Notice tone="caution" text={t('examRoutes.routeLost')} />}
-        <TripMap
-          grows
-          height={140}
-          label={t('examRoutes.map')}
-          route={route?.waypoints}
-          start={route?.waypoints[0]}
-          track={view.line}
-          position={view.position}
-          numbered={faultPlaces(faults, view.track)}
-        />
-        <Label
-          testID="practice-figures"
-          variant="smallStrong"
-          ink="quietInk"
-          centred
-          style={styles.figures}
+        <ScrollView
+          tabIndex={0}
+          style={styles.pinned}
+          contentContainerStyle={[screenContent, styles.head]}
         >
-          {figures.join(' · ')}
-        </Label>
-        {!isUrgent && <TripNotices view={view} />}
-        {simulated && <ReplayControls running />}
-      </ScrollView>
-    </Screen>
+          {isMockExam ? (
+            <MockExamClock elapsedMs={elapsedMs} />
+          ) : (
+            <Label testID="practice-name" variant="smallStrong" ink="quietInk" numberOfLines={1}>
+              {practiceName(view.recording, language)}
+            </Label>
+          )}
+          {guidance && <InstructionCard guidance={guidance} />}
+        </ScrollView>
+        <ScrollView
+          tabIndex={0}
+          style={styles.rest}
+          contentContainerStyle={[screenContent, styles.stack]}
+        >
+          <LargestText value={LARGEST_TEXT}>
+            {isUrgent && <TripNotices view={view} />}
+            {isLost && !isMockExam && <Notice tone="caution" text={t('examRoutes.routeLost')} />}
+            <TripMap
+              grows
+              height={140}
+              label={t('examRoutes.map')}
+              route={route?.waypoints}
+              start={route?.waypoints[0]}
+              track={view.line}
+              position={view.position}
+              numbered={faultPlaces(faults, view.track)}
+            />
+            <Label
+              testID="practice-figures"
+              variant="smallStrong"
+              ink="quietInk"
+              centred
+              style={styles.figures}
+            >
+              {figures.join(' · ')}
+            </Label>
+            {!isUrgent && <TripNotices view={view} />}
+            {simulated && <ReplayControls running />}
+          </LargestText>{' '}
+        </ScrollView>
+      </Screen>
+    </LargestText>
   );
 }
 
@@ -108,6 +114,5 @@ const styles = StyleSheet.create({
   rest: { flexBasis: 0, minHeight: TOUCH_TARGET },
   head: { gap: space.hair, paddingVertical: space.tight },
   stack: { gap: space.tight, paddingTop: 0 },
-  end: { maxWidth: '50%' },
   figures: { fontVariant: ['tabular-nums'] },
 });

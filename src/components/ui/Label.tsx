@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useAppearance } from '@/contexts/AppearanceContext';
 import { LARGEST_TEXT, typeface, typeSize } from '@/theme';
@@ -13,14 +14,19 @@ interface LabelProps extends TextProps {
 /** The large figures are already readable, and would no longer fit a line. */
 const LIMITS: Partial<Record<keyof typeof variants, number>> = { hero: 1, figure: 1.2 };
 
+/** How far the text inside may grow, for a part of a screen that has to be seen whole. */
+export const LargestText = createContext<number>(LARGEST_TEXT);
+
 /** All text in the app. */
 export function Label({ variant = 'body', ink = 'ink', centred, style, ...text }: LabelProps) {
   const { palette } = useAppearance();
+  const ownLimit = text.maxFontSizeMultiplier ?? LIMITS[variant] ?? Infinity;
+  const limit = Math.min(ownLimit, useContext(LargestText));
   return (
     <Text
-      maxFontSizeMultiplier={LIMITS[variant] ?? LARGEST_TEXT}
       style={[variants[variant], { color: palette[ink] }, centred && styles.centred, style]}
       {...text}
+      maxFontSizeMultiplier={limit}
     />
   );
 }

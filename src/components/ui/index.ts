@@ -8,7 +8,7 @@ export { Facts } from './Facts';
 export { Field } from './Field';
 export { Icon, type IconName } from './Icon';
 export { IconAction } from './IconAction';
-export { Label } from './Label';
+export { Label, LargestText } from './Label';
 export { ListRow } from './ListRow';
 export { Mark } from './Mark';
 export { Notice } from './Notice';
