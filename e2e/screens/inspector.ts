@@ -26,7 +26,8 @@ const ALL_LOOKS: Look[] = [
   { language: 'de', colorScheme: 'light' },
   { language: 'en', colorScheme: 'dark' },
 ];
-/** The first two cover both languages and both themes. */
+/** Enough to cover both languages and both themes. */
+export const TWO_LOOKS = ALL_LOOKS.slice(0, 2);
 export const LOOKS = ALL_LOOKS.slice(0, seededRuns(2, 4));
 
 const LARGE = { size: 'large', factor: 1.6, lettersAcross: 17 };

@@ -7,7 +7,7 @@ import { describe, test } from 'vitest';
 import { tap } from '../support/page';
 import { runProduct } from '../support/product';
 import { fill } from '../support/tripForm';
-import { LOOKS, phoneOnHome } from './inspector';
+import { TWO_LOOKS, phoneOnHome } from './inspector';
 
 const product = runProduct();
 const trips = [0, 1, 2].map((week) =>
@@ -28,7 +28,7 @@ const deadlines = DEADLINE_KINDS.map((kind): Deadline => ({
   updatedAt: 1,
 }));
 
-describe.each(LOOKS)('whole and accessible in $language, $colorScheme', (look) => {
+describe.each(TWO_LOOKS)('whole and accessible in $language, $colorScheme', (look) => {
   test('a finished logbook', async () => {
     const phone = await phoneOnHome(product, look, { trips, deadlines });
     const { page, t, press, part, inspect, ask } = phone;

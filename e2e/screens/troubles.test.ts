@@ -9,7 +9,7 @@ import { passSignInPage, seedAccount, waitForHome } from '../support/account';
 import { shown } from '../support/page';
 import { runProduct } from '../support/product';
 import { field, fill } from '../support/tripForm';
-import { LOOKS, phoneIn, phoneOnHome } from './inspector';
+import { TWO_LOOKS, phoneIn, phoneOnHome } from './inspector';
 
 const product = runProduct();
 /** A fix every two seconds, which halves the wait. */
@@ -19,7 +19,7 @@ const cutOff = (page: Page, path: string) =>
   page.route(`${product.url}${path}*`, (route) => route.abort());
 const comeOnline = (page: Page) => page.evaluate("window.dispatchEvent(new Event('online'))");
 
-describe.each(LOOKS)('whole and accessible in $language, $colorScheme', (look) => {
+describe.each(TWO_LOOKS)('whole and accessible in $language, $colorScheme', (look) => {
   test('a logbook that is in another tab, or does not arrive', async () => {
     const { page, press, inspect } = await phoneIn(product, look);
     const otherTab = await page.context().newPage();
