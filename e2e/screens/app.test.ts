@@ -165,7 +165,7 @@ describe.each(LOOKS)('whole and accessible in $language, $colorScheme', (look) =
 
   test('routes, practice and the mock exam', async () => {
     await upsertExamRoutes(product.db, [ROUTE]);
-    const { page, t, press, inspect, visit, ask, gps } = await phoneOnHome(product, look);
+    const { page, t, press, inspect, ask, gps } = await phoneOnHome(product, look);
     await page.goto('/app/trip/tracked');
     await press('ownRoutes.saveAs');
     await inspect('route-new', 'ownRoutes.pickHowTo');
