@@ -225,9 +225,9 @@ describe('a failing database', () => {
     const learner = await newLearner(url);
     await learner.push(tripRecord());
     await db.updateTable('record').set({ body: 'Melk 48.2' }).execute();
-    const answer = await learner.call('GET', '/trips');
+    const answer = await learner.call('GET', '/trips/trip-1');
     expect(log.mock.calls).toEqual([
-      [expect.stringMatching(/^GET \/trips failed: SyntaxError\n +at /)],
+      [expect.stringMatching(/^GET \/trips\/:id failed: SyntaxError\n +at /)],
     ]);
     expect(JSON.stringify([answer.body, log.mock.calls])).not.toContain('Melk');
   });
