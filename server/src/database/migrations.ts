@@ -66,6 +66,7 @@ const MIGRATIONS: Migration[] = [
     'ALTER TABLE record ADD COLUMN "startAt" bigint NOT NULL DEFAULT 0',
     `UPDATE record SET "startAt" = CAST(${BODY_AS_JSON[engine]} ->> 'startAt' AS bigint)
       WHERE kind = 'trip' AND body IS NOT NULL`,
+    'CREATE INDEX record_by_start ON record ("userId", kind, "startAt" DESC, id)',
   ],
 ];
 

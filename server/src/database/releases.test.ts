@@ -65,6 +65,7 @@ it.each(ENGINES)('trips in database 3 on %s stay in order, whatever their text',
     tripRecord({ id: `t${n}`, note, startAt: 1e12 + n }),
   );
   await learner.push(...trips, tombstone('deleted'));
+  await sql`DROP INDEX record_by_start`.execute(db);
   await sql`ALTER TABLE record DROP COLUMN "startAt"`.execute(db);
   await db.deleteFrom('schemaVersion').where('version', '>', 3).execute();
 

@@ -23,21 +23,24 @@ export async function readList(
   const ofKind = db
     .selectFrom('record')
     .where((row) => row.and({ userId, kind }))
-    .where('body', 'is not', null)
+    .where('body', 'is not', null);
+  const entries = await ofKind
+    .select(['id', BODY_BYTES])
     .orderBy('startAt', 'desc')
-    .orderBy('id');
-  const entries = await ofKind.select(['id', BODY_BYTES]).execute();
+    .orderBy('id')
+    .execute();
 
   /** However many lists an account asks for, other requests are heard after each batch. */
   const read = (ids: string[]) =>
     inTurn(userId, async () => {
       await setImmediate();
       const rows = await ofKind
-        .select('body')
+        .select(['id', 'body'])
         .$narrowType<{ body: NotNull }>()
         .where('id', 'in', ids)
         .execute();
-      return rows.flatMap<object>(({ body }) => readBody(kind, JSON.parse(body) as Fields) ?? []);
+      const bodies = new Map(rows.map(({ id, body }) => [id, JSON.parse(body) as Fields]));
+      return ids.flatMap<object>((id) => readBody(kind, bodies.get(id)) ?? []);
     });
 
   async function* batches() {
