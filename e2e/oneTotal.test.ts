@@ -10,9 +10,14 @@ import { signInToWebsite } from './support/website';
 
 const product = runProduct();
 
-/** Added as binary fractions, these come to 3.0000000000000013. */
+/** Added as binary fractions, these come to 3.0000000000000013. Every third is a practice. */
 const TENTHS = Array.from({ length: 30 }, (_, day) =>
-  sampleTrip({ id: `trip-${day}`, distanceKm: 0.1, startAt: Date.UTC(2026, 2, 1, 8) + day * DAY }),
+  sampleTrip({
+    id: `trip-${day}`,
+    distanceKm: 0.1,
+    startAt: Date.UTC(2026, 2, 1, 8) + day * DAY,
+    ...(day % 3 === 0 && { source: 'practice', examRouteId: 'test-loop' }),
+  }),
 );
 const TYPED = ['0,1', '0.7', ' 1099,9 km '];
 const TOTAL = '1,103.7';
