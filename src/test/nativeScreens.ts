@@ -1,5 +1,5 @@
 // Importing this starts the app, and gives each test an account of its own with one trip.
-import { afterEach, beforeEach, jest } from '@jest/globals';
+import { afterEach, beforeEach, expect, jest } from '@jest/globals';
 import { sampleCompanion, sampleProfile, sampleTrip } from '@logbook/core/test/samples';
 import { act, cleanup, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import type { ComponentType, ReactNode } from 'react';
@@ -24,7 +24,19 @@ export const { system: notifications } = jest.requireMock<{ system: FakeNotifica
 );
 export const WAIT = { timeout: 20_000 };
 
-export const see = (text: string | RegExp) => screen.findAllByText(text, {}, WAIT);
+type Rendered = { type: string; children: (Rendered | string)[] | null };
+
+/** A browser shows text outside a `Text`, and a phone does not. */
+const bareTextsIn = ({ type, children }: Rendered): string[] =>
+  (children ?? []).flatMap((child) =>
+    typeof child !== 'string' ? bareTextsIn(child) : type === 'Text' ? [] : [child],
+  );
+
+export async function see(text: string | RegExp) {
+  const found = await screen.findAllByText(text, {}, WAIT);
+  expect([screen.toJSON() ?? []].flat().flatMap(bareTextsIn)).toEqual([]);
+  return found;
+}
 
 export async function tap(name: string | RegExp) {
   const buttons = await screen.findAllByRole('button', { name }, WAIT);

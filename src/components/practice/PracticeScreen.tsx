@@ -101,7 +101,7 @@ export function PracticeScreen({ view }: { view: TripView }) {
             </Label>
             {!isUrgent && <TripNotices view={view} />}
             {simulated && <ReplayControls running />}
-          </LargestText>{' '}
+          </LargestText>
         </ScrollView>
       </Screen>
     </LargestText>
