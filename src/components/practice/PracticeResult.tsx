@@ -19,7 +19,7 @@ export function PracticeResult({ trip }: { trip: Trip }) {
           variant="raised"
           icon="create-outline"
           label={t('examRoutes.addDetails')}
-          onPress={() => router.navigate(`/edit-trip/${trip.id}`)}
+          onPress={() => router.navigate(`/edit-trip/${trip.id}?first=details`)}
         />
       )}
     </>
