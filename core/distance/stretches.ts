@@ -17,6 +17,9 @@ export interface Span {
   endAt: number;
 }
 
+export const isWithin = (spans: readonly Span[], t: number): boolean =>
+  spans.some(({ startAt, endAt }) => t >= startAt && t <= endAt);
+
 /** It begins where and when the one before it ended, so a halt belongs to what follows it. */
 export interface Stretch extends Classification, Span {
   metres: number;

@@ -1,5 +1,6 @@
 import simplify from 'simplify-js';
 import { eastScaleAt, METRES_PER_DEGREE } from '../distance/haversine';
+import { isWithin } from '../distance/stretches';
 import { trackOf } from '../distance/Track';
 import { OWN_ROUTE_LIMITS } from '../model/ownRoute';
 import type { Coordinate } from '../model/fields';
@@ -44,8 +45,7 @@ export function drivenLine(
   fixes: readonly Fix[],
   spans: Trip['countedSpans'] = null,
 ): RouteLine | null {
-  const counts = ({ t }: Fix) =>
-    spans?.some((span) => t >= span.startAt && t <= span.endAt) ?? true;
+  const counts = ({ t }: Fix) => spans === null || isWithin(spans, t);
   const places: Fix[] = [];
   const last = trackOf(fixes).pointAt(Infinity);
   for (let point = last ?? undefined; point; point = point.before) places.push(point.fix);

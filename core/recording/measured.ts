@@ -1,3 +1,4 @@
+import { isWithin } from '../distance/stretches';
 import type { Track } from '../distance/Track';
 import type { Coordinate } from '../model/fields';
 import type { Fix } from '../model/fix';
@@ -25,9 +26,7 @@ export function measuredRoute({ stretches, countedSpans }: Summary, track: Track
 /** What the counted stretches point to. It is stored only once the learner has seen it. */
 export function suggestedRoadTypes(summary: Summary, fixes: readonly Fix[]): RoadType[] {
   const { countedSpans, stretches } = summary;
-  const counted = fixes.filter(({ t }) =>
-    countedSpans.some(({ startAt, endAt }) => t >= startAt && t <= endAt),
-  );
+  const counted = fixes.filter(({ t }) => isWithin(countedSpans, t));
   const isNight = isNightDrive(summary, stretches.find(({ counts }) => counts)?.from);
   return [...roadTypesDriven(counted), ...(isNight ? (['night'] as const) : [])];
 }

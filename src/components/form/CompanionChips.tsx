@@ -26,7 +26,6 @@ export function CompanionChips({ companions, value, onChange, error }: Companion
       label={label}
       error={error}
       hint={options.length === 0 ? t('tripForm.noCompanions') : undefined}
-
       role="radio"
       options={options}
       isChosen={(id) => id === value}
