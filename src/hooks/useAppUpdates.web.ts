@@ -1,6 +1,7 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Workbox } from 'workbox-window';
+import { useRounds } from '@/services/sync/rounds';
 import { useOpenTripStore } from '@/stores/openTripStore';
 
 /**
@@ -27,7 +28,10 @@ export function useAppUpdates(): void {
     return () => document.removeEventListener('visibilitychange', check);
   }, []);
 
+  // A trip that was just saved goes up first. Chromium also puts a change of worker off if a
+  // request passes through the old one meanwhile.
+  const isSyncing = useRounds((rounds) => Object.values(rounds).some((round) => round?.syncing));
   useEffect(() => {
-    if (isIdle) waiting?.messageSkipWaiting();
-  }, [isIdle, waiting]);
+    if (isIdle && !isSyncing) waiting?.messageSkipWaiting();
+  }, [isIdle, isSyncing, waiting]);
 }
