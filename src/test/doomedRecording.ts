@@ -35,7 +35,7 @@ async function record() {
   const rig = new RecorderRig(await prepareDatabase(connection));
   // Triggers put steps inside statements as well, between a row's change and its commit.
   sqlite.function('step', step);
-  for (const table of ['track_chunks', 'recordings', 'records']) {
+  for (const table of ['track_chunks', 'recordings', 'records', 'local_values']) {
     for (const event of ['INSERT', 'DELETE']) {
       sqlite.exec(
         `CREATE TEMP TRIGGER ${table}_${event} AFTER ${event} ON ${table} BEGIN SELECT step(); END`,

@@ -2,7 +2,7 @@ import type { Fix } from '@logbook/core/model/fix';
 import { repeated, seededRandom, simulateDrive } from '@logbook/core/test/drives';
 
 const { fixes } = simulateDrive(
-  repeated(14, [
+  repeated(28, [
     [90, 14],
     [10, 6, 9],
     [20, 0],
@@ -12,6 +12,6 @@ const { fixes } = simulateDrive(
 );
 const random = seededRandom(5);
 
-/** A drive of more than one chunk, in deliveries of 1 to 60 fixes. */
+/** A drive of three chunks, in deliveries of 1 to 60 fixes. */
 export const KILL_DRIVE_DELIVERIES: Fix[][] = [];
 while (fixes.length > 0) KILL_DRIVE_DELIVERIES.push(fixes.splice(0, 1 + Math.floor(random() * 60)));

@@ -101,7 +101,7 @@ test(
     const uninterrupted = await recordUntil(0);
     const expected = await recoverAndFinish(0, uninterrupted);
     expect(expected).toMatchObject({
-      trips: [{ distanceKm: expect.closeTo(26.9, 0), pointCount: 2101 }],
+      trips: [{ distanceKm: expect.closeTo(53.8, 0), pointCount: 4201 }],
       integrity: 'ok',
     });
 
