@@ -38,8 +38,10 @@ export function useTripForm({ initial, courseDate, original }: TripFormOptions) 
 
   const saving = useLogbookEdit(
     async (logbook, { draft, anyway }: { draft: TripDraft; anyway?: boolean }) => {
-      const others = await readCheckedTrips(logbook.database, logbook.accountId);
-      const warnings = anyway ? [] : warningsAbout(draft, others, original);
+      const { database, accountId } = logbook;
+      const warnings = anyway
+        ? []
+        : warningsAbout(draft, await readCheckedTrips(database, accountId), original);
       const saved = warnings.length === 0;
       setHeld(saved ? null : { draft, original, warnings });
       if (saved) await logbook.save('trip', draft, anyway && held ? held.original : original);
