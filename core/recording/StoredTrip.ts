@@ -35,7 +35,7 @@ export class StoredTrip {
     const { recording, fixCount } = trip;
     if (fixCount === stored.fixCount && recording === stored.recording) return;
     const isCheckpointDue = fixCount - stored.checkpointAt >= FIXES_PER_CHECKPOINT;
-    // A row for each delivery takes four times the room, and Save would have to erase it all.
+    // Each row repeats its key, and Save would have to erase one for every delivery.
     const firstPoint = isCheckpointDue ? stored.checkpointAt : stored.fixCount;
     await this.store.write(this.accountId, {
       tripId: recording.tripId,
